@@ -1,0 +1,27 @@
+import alerts from './alerts.json';
+import auth from './auth.json';
+import calculator from './calculator.json';
+import common from './common.json';
+import documents from './documents.json';
+import loans from './loans.json';
+import profile from './profile.json';
+import request from './request.json';
+import schedule from './schedule.json';
+import staff from './staff.json';
+import tranches from './tranches.json';
+import welcome from './welcome.json';
+
+export const english = {
+  alerts,
+  auth,
+  calculator,
+  common,
+  documents,
+  loans,
+  profile,
+  request,
+  schedule,
+  staff,
+  tranches,
+  welcome,
+};
