@@ -1,0 +1,19 @@
+import { Readable } from 'node:stream';
+import { guarded, type FileStore } from './file-store';
+
+export function memoryFileStore(): FileStore {
+  const files = new Map<string, Buffer>();
+  return guarded({
+    async put(key, bytes) {
+      files.set(key, bytes);
+    },
+    async read(key) {
+      const bytes = files.get(key);
+      if (!bytes) throw Object.assign(new Error('No such file'), { code: 'ENOENT' });
+      return Readable.from(bytes, { objectMode: false });
+    },
+    async remove(key) {
+      files.delete(key);
+    },
+  });
+}
