@@ -1,0 +1,47 @@
+import { z } from 'zod';
+import { ALERT_KINDS, REMINDER_DAYS } from '../rules/reminders';
+import { id, listOf, timestamp } from './fields';
+
+export const alertReply = z.object({
+  id,
+  customer_id: id,
+  kind: z.enum(ALERT_KINDS),
+  title: z.string(),
+  body: z.string(),
+  loan_id: id,
+  ref_id: id
+    .nullable()
+    .describe('The request for tranche_status; the document for a published statement; else the loan'),
+  read: z.boolean(),
+  created_at: timestamp,
+});
+export type InboxAlert = z.infer<typeof alertReply>;
+
+export const unreadReply = z.object({ unread_count: z.int() });
+export const alertListReply = listOf(alertReply).extend(unreadReply.shape);
+
+export const markReadBody = z.object({
+  ids: z.array(id).max(500).optional().describe('Left out: all of them'),
+});
+
+export const alertPrefs = z.object({
+  due_days: z
+    .array(z.literal(REMINDER_DAYS, 'Reminders can be 1, 3 or 7 days before'), 'Give the days as a list')
+    .max(10)
+    .overwrite((days) => REMINDER_DAYS.filter((each) => days.includes(each))),
+  activity: z.boolean('Say true or false'),
+  tranche: z.boolean('Say true or false'),
+});
+export type AlertPrefs = z.infer<typeof alertPrefs>;
+export const alertPrefsReply = alertPrefs.extend({ customer_id: id });
+
+/** The longest that the server holds a live call before it answers with the same cursor. */
+export const LIVE_WAIT_MS = 25_000;
+export const liveQuery = z.object({ cursor: z.string().max(100).optional() });
+export const liveReply = unreadReply.extend({
+  cursor: z
+    .string()
+    .describe("Differs from the one sent when any of the caller's loans, requests or alerts has changed"),
+  alerts: z.array(alertReply).describe('New since the cursor sent, oldest first; none without a cursor'),
+});
+export type LiveUpdate = z.infer<typeof liveReply>;

@@ -1,0 +1,78 @@
+import { z } from 'zod';
+import { isDay } from '../rules/days';
+import { MAX_AMOUNT } from '../rules/money';
+
+/** The headers that the API reads besides Authorization. */
+export const HEADERS = {
+  idempotencyKey: 'idempotency-key',
+  timeZone: 'x-time-zone',
+  /** Milliseconds since the user last touched the app, so that background calls keep no session alive. */
+  idle: 'x-idle-ms',
+} as const;
+
+export const id = z.guid('This is not a valid id');
+export const paise = z.int().describe('Paise');
+export const day = z
+  .string('Give the date as YYYY-MM-DD')
+  .refine(isDay, 'Give a real date as YYYY-MM-DD')
+  .meta({ format: 'date' });
+export const timestamp = z.string().meta({ format: 'date-time' });
+export const version = z.int32('Send the version of the request that you last saw');
+
+export const amountInput = z
+  .int('The amount must be a whole number of paise')
+  .positive('Enter an amount above zero')
+  .max(MAX_AMOUNT, 'This amount is too large');
+
+// A database cannot hold NUL or half a surrogate pair, and direction overrides can disguise a payee.
+const UNPRINTABLE = /(?![\t\n\r])\p{Cc}|\p{Cs}|[\u202d\u202e]/u;
+
+export function textInput(maxLength: number) {
+  return z
+    .string('This must be text')
+    .trim()
+    .max(maxLength, `Use at most ${maxLength} characters`)
+    .refine((text) => !UNPRINTABLE.test(text), 'Remove the hidden control characters');
+}
+
+/** Text that a rule reads into its plain form. */
+export function parsedText(parse: (text: string) => string | null, message: string) {
+  return z
+    .string(message)
+    .max(40, message)
+    .refine((text) => parse(text) !== null, message)
+    .overwrite((text) => parse(text) ?? text);
+}
+
+export function choice<const Options extends readonly [string, ...string[]]>(options: Options) {
+  return z.enum(options, `Choose one of: ${options.join(', ')}`);
+}
+
+export const idParams = z.object({ id });
+export const pageQuery = z.object({ cursor: z.string().max(200).optional() });
+
+export function listOf<Item extends z.ZodType>(item: Item) {
+  return z.object({ items: z.array(item), next_cursor: z.string().nullable() });
+}
+
+export interface Page<Item> {
+  items: Item[];
+  next_cursor: string | null;
+}
+
+export const errorReply = z.object({
+  code: z.string(),
+  message: z.string(),
+  fields: z.record(z.string(), z.string()).optional(),
+  retry_after_seconds: z.int().optional(),
+});
+export type ErrorReply = z.infer<typeof errorReply>;
+
+export const doneReply = z.object({ ok: z.literal(true) });
+export const healthReply = z.object({ status: z.literal('ok') });
+export const aboutReply = z.object({
+  lender_name: z.string(),
+  support_contact: z.string().nullable(),
+  demo: z.boolean(),
+});
+export type About = z.infer<typeof aboutReply>;

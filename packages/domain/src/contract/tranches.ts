@@ -1,0 +1,134 @@
+import { z } from 'zod';
+import { MAX_REFERENCE_LENGTH } from '../rules/account-events';
+import { ATTACHMENT_TYPES } from '../rules/attachments';
+import { parseForeignAmount } from '../rules/fx';
+import { TRANCHE_STATUSES } from '../rules/tranche-moves';
+import {
+  DECLARATION_NEEDED,
+  MAX_PAYEE_LENGTH,
+  MAX_REMARK_LENGTH,
+  PAYEE_TYPES,
+  PURPOSES,
+} from '../rules/tranche-rules';
+import {
+  amountInput,
+  choice,
+  day,
+  id,
+  listOf,
+  pageQuery,
+  paise,
+  parsedText,
+  textInput,
+  timestamp,
+  version,
+} from './fields';
+import { currency } from './fx';
+
+const status = z.enum(TRANCHE_STATUSES);
+
+/** A draft may lack any field. In an edit, one left out stays as it is and null clears it. */
+export const requestFieldsBody = z.object({
+  amount: amountInput.nullish(),
+  purpose: choice(PURPOSES).nullish(),
+  payee_type: choice(PAYEE_TYPES).nullish(),
+  payee_name: textInput(MAX_PAYEE_LENGTH).nullish(),
+  payee_account_ref: textInput(MAX_PAYEE_LENGTH).nullish(),
+  fee_currency: currency.nullish(),
+  fee_foreign_amount: parsedText(parseForeignAmount, 'Enter the fee as a number, such as 12500.50').nullish(),
+  needed_by: day.nullish(),
+});
+export type RequestFieldsBody = z.infer<typeof requestFieldsBody>;
+
+export const editRequestBody = requestFieldsBody.extend({ version });
+export const versionBody = z.object({ version });
+export const submitBody = z.object({ declaration: z.literal(true, DECLARATION_NEEDED), version });
+
+export const decisionBody = z.object({
+  status: choice(TRANCHE_STATUSES),
+  version,
+  remark: textInput(MAX_REMARK_LENGTH).nullish(),
+  utr: textInput(MAX_REFERENCE_LENGTH).nullish(),
+  disbursed_on: day.nullish(),
+});
+export type DecisionBody = z.infer<typeof decisionBody>;
+
+export const trancheReply = z.object({
+  id,
+  loan_id: id,
+  amount: paise.nullable(),
+  purpose: z.enum(PURPOSES).nullable(),
+  payee_type: z.enum(PAYEE_TYPES).nullable(),
+  payee_name: z.string().nullable(),
+  payee_account_ref: z.string().nullable(),
+  fee_currency: z.string().nullable(),
+  fee_foreign_amount: z.string().nullable(),
+  fx_rate: z.string().nullable(),
+  needed_by: day.nullable(),
+  status,
+  remark: z.string().nullable(),
+  utr: z.string().nullable(),
+  disbursed_on: day.nullable(),
+  version: z.int(),
+  created_at: timestamp,
+  updated_at: timestamp,
+});
+export type Tranche = z.infer<typeof trancheReply>;
+export const trancheListReply = listOf(trancheReply);
+
+/** A request as the dashboard shows it. */
+export const requestBrief = trancheReply
+  .pick({
+    id: true,
+    status: true,
+    purpose: true,
+    payee_name: true,
+    payee_account_ref: true,
+    needed_by: true,
+    remark: true,
+    version: true,
+  })
+  .extend({ amount: paise });
+export type RequestBrief = z.infer<typeof requestBrief>;
+
+export const attachmentReply = z.object({
+  id,
+  tranche_id: id,
+  file_key: z.string(),
+  file_name: z.string(),
+  mime: z.enum(ATTACHMENT_TYPES),
+  size_bytes: z.int(),
+  uploaded_at: timestamp,
+});
+export type Attachment = z.infer<typeof attachmentReply>;
+
+export const trancheEventReply = z.object({
+  id,
+  tranche_id: id,
+  from_status: status,
+  to_status: status,
+  actor: id.nullable().describe("Null for the operator's command"),
+  actor_role: z.enum(['borrower', 'co_applicant', 'lender']),
+  note: z.string().nullable(),
+  at: timestamp,
+});
+export type TrancheEvent = z.infer<typeof trancheEventReply>;
+export const trancheEventListReply = listOf(trancheEventReply);
+
+export const trancheDetailReply = trancheReply.extend({
+  attachments: z.array(attachmentReply),
+  events: z.array(trancheEventReply),
+});
+export type TrancheDetail = z.infer<typeof trancheDetailReply>;
+
+export const queueQuery = pageQuery.extend({
+  status: choice(TRANCHE_STATUSES).optional().describe('Left out: every open request'),
+});
+export const queueReply = listOf(
+  trancheReply.extend({
+    loan_number: z.string(),
+    borrower_name: z.string(),
+    borrower_customer_id: z.string(),
+  }),
+);
+export type QueuedTranche = z.infer<typeof queueReply>['items'][number];

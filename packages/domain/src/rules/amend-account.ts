@@ -1,0 +1,160 @@
+import {
+  BLANK_MEMORY,
+  disbursementsOf,
+  maturityOf,
+  scheduleOf,
+  type Account,
+  type ScheduleMemory,
+} from './account';
+import { admitEvents, referenceKey, refuseEvent, standingEvents, type Posting } from './account-events';
+import { formatDay, laterDay, type Day } from './days';
+import { adoptLenderRows } from './lender-rows';
+import { formatRupees, sumOf } from './money';
+import { rowsDueBy, type RowFigures, type ScheduleRow } from './schedule';
+import { checkTerms, refuseTerm, sameSchedule, studyEnd, type Terms } from './terms';
+
+export interface Amendment<Event extends Posting = Posting> {
+  terms?: Terms;
+  events?: readonly Event[];
+  /** The lender's own schedule, which replaces the whole of ours. */
+  lenderRows?: readonly RowFigures[];
+  /** Left out, the loan stays as it is. */
+  closed?: boolean;
+}
+
+export interface Amended<Event extends Posting> {
+  account: Account<Event | Posting>;
+  added: Event[];
+  /** False when the amendment held nothing new. */
+  changed: boolean;
+}
+
+/** The one way that a loan changes. Throws a RuleError, or gives the loan as it now stands. */
+export function amendAccount<Event extends Posting>(
+  before: Account,
+  amendment: Amendment<Event>,
+  today: Day,
+): Amended<Event> {
+  const terms = amendment.terms ?? before.terms;
+  checkTerms(terms);
+  const added = admitEvents(before.events, amendment.events ?? [], today);
+  const closed = amendment.closed ?? before.closed_on !== null;
+  const rowsBefore = scheduleOf(before);
+
+  const after: Account = {
+    terms,
+    events: [...before.events, ...added],
+    memory: BLANK_MEMORY,
+    closed_on: null,
+  };
+  if (amendment.lenderRows?.length) {
+    after.memory = { ...BLANK_MEMORY, rows: adoptLenderRows(amendment.lenderRows, disbursementsOf(after)) };
+  } else if (rowsBefore.length > 0) {
+    after.memory = carryMemory(before, after, added, rowsBefore, today);
+  }
+  checkPayouts(before, after, added, closed, !amendment.lenderRows?.length);
+
+  const rows = scheduleOf(after);
+  const fallenDue = rowsDueBy(rows, today);
+  if (closed) {
+    const ownHistory = rowsBefore.length === 0 && !amendment.lenderRows?.length;
+    const lastEvent = after.events.reduce((day, event) => laterDay(day, event.date), '');
+    // A loan that comes to us closed billed nothing after the period of its last event.
+    const billed = ownHistory
+      ? fallenDue.filter((_, index) => (rows[index - 1]?.due_date ?? '') < lastEvent)
+      : fallenDue;
+    const ended = rowsBefore.length === 0 && laterDay(lastEvent, billed.at(-1)?.due_date ?? '');
+    after.closed_on = before.closed_on ?? (ended || today);
+    after.memory = { ...after.memory, rows: rowsDueBy(billed, after.closed_on) };
+    if (before.closed_on !== null && !amendment.lenderRows?.length) after.memory = before.memory;
+  } else if (fallenDue.length > after.memory.rows.length) {
+    after.memory = { ...after.memory, rows: fallenDue };
+  }
+
+  const changed =
+    added.length > 0 ||
+    after.closed_on !== before.closed_on ||
+    terms.sanctioned_amount !== before.terms.sanctioned_amount ||
+    !sameSchedule(terms, before.terms) ||
+    (Boolean(amendment.lenderRows?.length) && JSON.stringify(after.memory) !== JSON.stringify(before.memory));
+  return { account: changed ? after : before, added, changed };
+}
+
+/** Keeps the rows that have fallen due, and frees the rest if payouts or terms have changed. */
+function carryMemory(
+  before: Account,
+  after: Account,
+  added: readonly Posting[],
+  rowsBefore: readonly ScheduleRow[],
+  today: Day,
+): ScheduleMemory {
+  const rows = rowsDueBy(rowsBefore, today);
+  const last = rows.at(-1);
+  const payouts = disbursementsOf(before);
+  let payoutsChanged = added.some((event) => event.kind === 'disbursement');
+  for (const event of added) {
+    const target = referenceKey(event.reverses ?? '');
+    const cancelled = payouts.find((each) => referenceKey(each.reference) === target);
+    if (!cancelled) continue;
+    payoutsChanged = true;
+    if (last && cancelled.counts_from < last.due_date) {
+      const message = `An instalment has already billed ${cancelled.reference}, so it cannot be cancelled`;
+      refuseEvent(event, 'reverses', 'already_billed', message);
+    }
+  }
+  const termsChanged = !sameSchedule(before.terms, after.terms);
+  if (!payoutsChanged && !termsChanged) return before.memory;
+
+  if (last && termsChanged) rows[rows.length - 1] = { ...last, emi: null };
+  const backDated = added.filter((event) => event.kind === 'disbursement' && event.date < today);
+  const recorded_late = [
+    ...before.memory.recorded_late,
+    ...backDated.map((each) => [each.reference, today] as const),
+  ];
+  const memory = { rows, recorded_late, held_due_date: before.memory.held_due_date };
+
+  const nextBefore = rowsBefore[rows.length];
+  const nextAfter = scheduleOf({ ...after, memory })[rows.length];
+  if (nextBefore && nextAfter && nextAfter.due_date <= today) memory.held_due_date = nextBefore.due_date;
+  return memory;
+}
+
+function checkPayouts(
+  before: Account,
+  after: Account,
+  added: readonly Posting[],
+  closed: boolean,
+  ownRows: boolean,
+) {
+  const standing = new Set(standingEvents(after.events));
+  const fresh = added.filter((event) => event.kind === 'disbursement' && standing.has(event));
+  const payouts = disbursementsOf(after);
+  const maturity = ownRows ? maturityOf(after) : null;
+  const sanctioned = after.terms.sanctioned_amount;
+
+  let disbursed = sumOf(payouts, (each) => each.amount) - sumOf(fresh, (each) => each.amount);
+  if (disbursed > sanctioned) {
+    refuseTerm('sanctioned_amount', `It is less than the ${formatRupees(disbursed)} already disbursed`);
+  }
+  for (const event of fresh) {
+    if (closed && before.closed_on !== null) refuseEvent(event, 'kind', 'loan_closed', 'This loan is closed');
+    const countsFrom = payouts.find((each) => each.reference === event.reference)?.counts_from ?? event.date;
+    if (maturity !== null && countsFrom >= maturity) {
+      const message = `Nothing can be paid out on or after the loan's last due date, ${formatDay(maturity)}`;
+      refuseEvent(event, 'date', 'loan_matured', message);
+    }
+    if (disbursed + event.amount > sanctioned) {
+      const message = `Only ${formatRupees(sanctioned - disbursed)} of the sanctioned amount is left to pay out`;
+      refuseEvent(event, 'amount', 'over_sanction', message);
+    }
+    disbursed += event.amount;
+  }
+
+  const reshaped = fresh.length > 0 || !sameSchedule(before.terms, after.terms);
+  if (reshaped && maturity !== null && maturity <= (studyEnd(after.terms) ?? '')) {
+    refuseTerm(
+      'moratorium_end',
+      `The study period must end before the last due date, ${formatDay(maturity)}`,
+    );
+  }
+}

@@ -1,0 +1,56 @@
+/** A calendar date, `YYYY-MM-DD`. Never a Date, so that no time zone can move it; compare with < and >. */
+export type Day = string;
+/** Months since January of year 0. */
+export type Month = number;
+
+export const INDIA_ZONE = 'Asia/Kolkata';
+export const MINUTE_MS = 60_000;
+export const DAY_MS = 24 * 60 * MINUTE_MS;
+const INDIA_OFFSET_MS = 330 * MINUTE_MS;
+export const MONTH_NAMES = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
+
+const utcDay = (ms: number): Day => new Date(ms).toISOString().slice(0, 10);
+const twoDigits = (value: number) => String(value).padStart(2, '0');
+
+export const yearOf = (day: Day): number => Number(day.slice(0, 4));
+export const monthOf = (day: Day): Month => yearOf(day) * 12 + Number(day.slice(5, 7)) - 1;
+const dateOf = (day: Day): number => Number(day.slice(8));
+
+// Schedules ask for the same few thousand dates over and over.
+const daysByMonth: Day[][] = [];
+const FIRST_MONTH = 1900 * 12;
+
+/** That date of the month, or the month's last day if it is shorter. */
+export function dayInMonth(month: Month, date: number): Day {
+  const days = (daysByMonth[month - FIRST_MONTH] ??= []);
+  return (days[date] ??= spellDay(month, date));
+}
+
+function spellDay(month: Month, date: number): Day {
+  const year = Math.floor(month / 12);
+  const lastDate = new Date(Date.UTC(year, (month % 12) + 1, 0)).getUTCDate();
+  return `${year}-${twoDigits((month % 12) + 1)}-${twoDigits(Math.min(date, lastDate))}`;
+}
+
+/** A real date from 1900 to 2199. */
+export function isDay(text: string): boolean {
+  return (
+    /^(?:19|20|21)\d\d-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01])$/.test(text) &&
+    dayInMonth(monthOf(text), dateOf(text)) === text
+  );
+}
+
+/** The business date at an instant. India has one offset all year, so this needs no Intl. */
+export const indiaDay = (ms: number): Day => utcDay(ms + INDIA_OFFSET_MS);
+export const indiaMidnight = (day: Day): number => Date.parse(day) - INDIA_OFFSET_MS;
+
+export const addDays = (day: Day, count: number): Day => utcDay(Date.parse(day) + count * DAY_MS);
+export const addMonths = (day: Day, count: number): Day => dayInMonth(monthOf(day) + count, dateOf(day));
+export const daysBetween = (from: Day, to: Day): number => (Date.parse(to) - Date.parse(from)) / DAY_MS;
+export const laterDay = (a: Day, b: Day): Day => (a > b ? a : b);
+export const compareDays = (a: Day, b: Day): number => (a < b ? -1 : a > b ? 1 : 0);
+
+/** `Sep 2026` */
+export const formatMonth = (day: Day): string => `${MONTH_NAMES[monthOf(day) % 12]} ${yearOf(day)}`;
+/** `5 Sep 2026` */
+export const formatDay = (day: Day): string => `${dateOf(day)} ${formatMonth(day)}`;

@@ -1,0 +1,72 @@
+import { formatDay } from './days';
+import { formatRupees, RUPEE, sumOf } from './money';
+import { RuleError } from './rule-error';
+import type { Disbursement, RowFigures, ScheduleRow } from './schedule';
+
+export const MAX_LENDER_ROWS = 1200;
+
+function refuse(row: RowFigures, field: keyof RowFigures, message: string): never {
+  throw new RuleError('bad_instalments', message, { seq: row.seq, field });
+}
+
+function checkRow(row: RowFigures, previous: RowFigures | undefined): void {
+  if (row.principal > row.amount) refuse(row, 'principal', 'The principal is more than the instalment');
+  if (!previous) return;
+  if (row.seq === previous.seq) refuse(row, 'seq', `Instalment ${row.seq} is given twice`);
+  if (row.due_date < previous.due_date) {
+    refuse(
+      row,
+      'due_date',
+      `It is due before instalment ${previous.seq}, on ${formatDay(previous.due_date)}`,
+    );
+  }
+  // A lender's printed columns can be a rupee out through rounding.
+  if (row.closing_balance + row.principal < previous.closing_balance - RUPEE) {
+    const before = formatRupees(previous.closing_balance);
+    refuse(row, 'closing_balance', `The balance falls from ${before} by more than this row's principal`);
+  }
+}
+
+/** Checks the lender's own schedule, and finds where deferred interest joined the principal in it. */
+export function adoptLenderRows(
+  given: readonly RowFigures[],
+  disbursements: readonly Disbursement[],
+): ScheduleRow[] {
+  const rows = [...given].sort((a, b) => a.seq - b.seq);
+  const last = rows.at(-1);
+  if (!last) return [];
+  if (rows.length > MAX_LENDER_ROWS)
+    refuse(last, 'seq', `A loan can have at most ${MAX_LENDER_ROWS} instalments`);
+  rows.forEach((row, index) => checkRow(row, rows[index - 1]));
+
+  const disbursed = sumOf(disbursements, (each) => each.amount);
+  if (disbursed === 0) refuse(last, 'seq', 'The loan has instalments but no disbursement');
+  let repaid = sumOf(rows, (row) => row.principal);
+  if (repaid < disbursed) {
+    const shortfall = `${formatRupees(repaid)} of the ${formatRupees(disbursed)} disbursed`;
+    refuse(last, 'principal', `The instalments repay only ${shortfall}`);
+  }
+  if (last.closing_balance !== 0)
+    refuse(last, 'closing_balance', 'The last instalment must clear the balance');
+  if (disbursements.some((each) => each.date >= last.due_date)) {
+    refuse(last, 'due_date', 'The instalments end before the last disbursement');
+  }
+
+  // Walking back from the end keeps the running total from ever falling, whatever day the lender counts a payout from.
+  const joinedBy: number[] = [];
+  let joined = repaid - disbursed;
+  for (const [index, row] of [...rows.entries()].reverse()) {
+    const paidOut = sumOf(disbursements, (each) => (each.date < row.due_date ? each.amount : 0));
+    joined = Math.min(joined, Math.max(row.closing_balance + repaid - paidOut, 0));
+    joinedBy[index] = joined;
+    repaid -= row.principal;
+  }
+
+  return rows.map(({ seq, due_date, amount, interest, principal, closing_balance }, index) => {
+    const joined = (joinedBy[index] ?? 0) - (joinedBy[index - 1] ?? 0);
+    // An EMI row starts its period with the interest joined; a study row adds its own when it falls due.
+    const day = (principal > 0 && rows[index - 1]?.due_date) || due_date;
+    const joined_on = joined > 0 ? day : null;
+    return { seq, due_date, amount, interest, principal, closing_balance, joined, joined_on, emi: null };
+  });
+}

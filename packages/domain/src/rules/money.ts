@@ -1,0 +1,56 @@
+import { parseScaled } from './decimal';
+
+/** A whole number of paise. */
+export type Paise = number;
+
+export const RUPEE = 100;
+export const LAKH = 100_000 * RUPEE;
+export const CRORE = 100 * LAKH;
+/** Far above any loan, and low enough that sums of amounts stay exact. */
+export const MAX_AMOUNT = 10_000 * CRORE;
+
+/** Reads rupees as people type or paste them: `5,00,000`, `500000.50`, `₹ 5,000`, `Rs. 5000/-`. */
+export function parseRupees(text: string): Paise | null {
+  const paise = parseScaled(text.trim().replace(/^(?:₹|rs\.?|inr)|(?:\/-|inr)$/gi, ''), 2);
+  return paise !== null && paise <= MAX_AMOUNT ? paise : null;
+}
+
+function split(amount: Paise): { rupees: number; paise: number } {
+  const size = Math.abs(amount);
+  return { rupees: Math.floor(size / RUPEE), paise: size % RUPEE };
+}
+
+function groupIndian(whole: number): string {
+  return String(whole).replace(/\B(?=(?:\d{2})*\d{3}$)/g, ',');
+}
+
+/** `12,34,567`, with paise only where there are some. No symbol and no sign. */
+export function formatFigure(amount: Paise): string {
+  const { rupees, paise } = split(amount);
+  return groupIndian(rupees) + (paise ? `.${String(paise).padStart(2, '0')}` : '');
+}
+
+export function formatRupees(amount: Paise): string {
+  return `${amount < 0 ? '-' : ''}₹${formatFigure(amount)}`;
+}
+
+/** `5 lakh 20 thousand rupees`: for screen readers, and to echo a typed amount. */
+export function spokenRupees(amount: Paise): string {
+  const { rupees, paise } = split(amount);
+  const groups: [count: number, name: string][] = [
+    [Math.floor(rupees / 10_000_000), ' crore'],
+    [Math.floor(rupees / 100_000) % 100, ' lakh'],
+    [Math.floor(rupees / 1000) % 100, ' thousand'],
+    [rupees % 1000, ''],
+  ];
+  const words = groups.filter(([count]) => count > 0).map(([count, name]) => groupIndian(count) + name);
+  const whole = `${words.join(' ') || 0} ${rupees === 1 ? 'rupee' : 'rupees'}`;
+  const rest = paise ? ` and ${paise} ${paise === 1 ? 'paisa' : 'paise'}` : '';
+  return `${amount < 0 ? 'minus ' : ''}${whole}${rest}`;
+}
+
+export function sumOf<Item>(items: readonly Item[], amountOf: (item: Item) => Paise): Paise {
+  let total = 0;
+  for (const item of items) total += amountOf(item);
+  return total;
+}

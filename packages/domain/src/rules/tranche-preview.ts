@@ -1,0 +1,53 @@
+import type { Day } from './days';
+import type { Paise } from './money';
+import { buildSchedule, rowsDueBy, type Disbursement, type RowFigures } from './schedule';
+import { firstEmiOf, type DueAmount } from './standing';
+import { inStudyPeriod, type ScheduleTerms } from './terms';
+
+/** A schedule as the API gives it. */
+export interface KnownSchedule {
+  items: readonly (RowFigures & { joined: Paise })[];
+  disbursements: readonly Disbursement[];
+  held_due_date: Day | null;
+}
+
+export interface InstalmentChange extends DueAmount {
+  /** What it would be without the tranche. */
+  without: Paise;
+}
+
+export interface TranchePreview {
+  rows: RowFigures[];
+  /** The instalment that takes the tranche in, with interest for its days alone. */
+  first: InstalmentChange;
+  /** The one after it, the first with a whole month's interest. */
+  following: InstalmentChange | null;
+  /** The full EMI, where the tranche comes in the study period. */
+  fullEmi: InstalmentChange | null;
+}
+
+/** The schedule that a payout on that day would give, by the same function as the real one. */
+export function previewTranche(
+  terms: ScheduleTerms,
+  schedule: KnownSchedule,
+  amount: Paise,
+  paidOutOn: Day,
+): TranchePreview | null {
+  const fixed = rowsDueBy(schedule.items, paidOutOn).map((row) => ({ ...row, joined_on: null, emi: null }));
+  const payouts = [...schedule.disbursements, { date: paidOutOn, counts_from: paidOutOn, amount }];
+  const rows = buildSchedule(terms, payouts, { rows: fixed, held_due_date: schedule.held_due_date });
+
+  const change = ({ due_date, amount }: DueAmount): InstalmentChange => {
+    const without = schedule.items.find((row) => row.due_date === due_date)?.amount ?? 0;
+    return { due_date, amount, without };
+  };
+  const [first, following] = rows.filter((row) => row.due_date > paidOutOn);
+  if (!first) return null;
+  const fullEmi = inStudyPeriod(terms, first.due_date) ? firstEmiOf(terms, rows) : null;
+  return {
+    rows,
+    first: change(first),
+    following: following ? change(following) : null,
+    fullEmi: fullEmi && change(fullEmi),
+  };
+}
