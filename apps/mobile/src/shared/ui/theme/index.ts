@@ -11,19 +11,26 @@ export const typeface = {
   heavy: 'Manrope_700Bold',
 } as const;
 
-/** Size and line height, in dp. */
+/**
+ * In dp. `largest` is where the user's text size stops growing it: small text doubles and more, while big
+ * figures, already easy to read, stay whole on a narrow phone.
+ */
 export const typeScale = {
-  hero: [38, 46],
-  display: [30, 36],
-  title: [24, 32],
-  figure: [20, 25],
-  lead: [16, 22],
-  body: [15, 22],
-  label: [13, 18],
-  caps: [11, 15],
+  hero: { size: 38, line: 46, largest: 40 },
+  display: { size: 30, line: 36, largest: 36 },
+  title: { size: 24, line: 32, largest: 36 },
+  figure: { size: 20, line: 25, largest: 34 },
+  lead: { size: 16, line: 22, largest: 32 },
+  body: { size: 15, line: 22, largest: 32 },
+  label: { size: 13, line: 18, largest: 30 },
+  caps: { size: 11, line: 15, largest: 26 },
+  tab: { size: 12, line: 16, largest: 14 },
 } as const;
 
 export const corners = { field: 12, card: 16, panel: 20 } as const;
+
+/** Page padding, and the gap between cards. */
+export const gutter = 16;
 
 /** The widest that a screen's content grows on a tablet or desktop. */
 export const columnWidth = 720;
@@ -32,3 +39,13 @@ export const shadows = {
   card: { boxShadow: `0 4px 20px ${palette.ink}0D` },
   raised: { boxShadow: `0 10px 32px ${palette.ink}1A` },
 } as const;
+
+/** The colours of a state: `strong` for text and icons, on `soft`. */
+export const stateColours = {
+  neutral: { strong: 'muted', soft: 'tint' },
+  info: { strong: 'navy', soft: 'tint-strong' },
+  success: { strong: 'success', soft: 'success-soft' },
+  warning: { strong: 'warning', soft: 'warning-soft' },
+  error: { strong: 'error', soft: 'error-soft' },
+} as const satisfies Record<string, { strong: PaletteColour; soft: PaletteColour }>;
+export type StateTone = keyof typeof stateColours;

@@ -1,0 +1,55 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+
+import type { StateTone } from '../theme';
+import { type Glyph, Icon } from './Icon';
+import { IconTile } from './IconTile';
+import { Text } from './Text';
+
+interface ListRowProps {
+  title: string;
+  detail?: string;
+  icon?: Glyph;
+  tone?: StateTone;
+  /** At the right, in place of the chevron. It may be a control only where the row has no `onPress`. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+  disabled?: boolean;
+  'aria-label'?: string;
+  /** More lines under the detail. */
+  children?: ReactNode;
+}
+
+const rowClasses = 'min-h-14 flex-row items-center gap-3 px-4 py-3';
+
+export function ListRow({ title, detail, icon, tone, trailing, children, ...press }: ListRowProps) {
+  const { onPress, disabled } = press;
+  const content = (
+    <>
+      {icon && <IconTile icon={icon} tone={tone} />}
+      <View className="flex-1 gap-0.5">
+        <Text variant="strong">{title}</Text>
+        {detail ? (
+          <Text variant="small" tone="muted">
+            {detail}
+          </Text>
+        ) : null}
+        {children}
+      </View>
+      {trailing ?? (onPress && <Icon icon={ChevronRight} tone="muted" />)}
+    </>
+  );
+
+  if (!onPress) return <View className={rowClasses}>{content}</View>;
+  return (
+    <Pressable
+      role="button"
+      {...press}
+      onPress={() => onPress()}
+      className={`${rowClasses} active:bg-tint ${disabled ? 'opacity-40' : ''}`}
+    >
+      {content}
+    </Pressable>
+  );
+}

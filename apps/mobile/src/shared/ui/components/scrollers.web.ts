@@ -1,0 +1,1 @@
+export { FlatList, RefreshControl, ScrollView } from 'react-native';
