@@ -1,0 +1,35 @@
+// Runs every suite, also after one has failed, and ends by saying what passed, failed or could not run.
+import { canStartPostgres } from '../apps/server/test/support/postgres';
+import { hasSeaweed } from '../apps/server/test/support/seaweed';
+import { findChromium, installDebianPackage, onPath, succeeds } from './programs';
+
+function provideBrowser(): boolean {
+  if (findChromium() || installDebianPackage('chromium') || succeeds('playwright install chromium'))
+    return true;
+  console.error(
+    'No browser could be found or installed. Put Chromium on the PATH, or name it in CHROMIUM_PATH.',
+  );
+  return false;
+}
+
+if (!onPath('pdftotext') && !installDebianPackage('poppler-utils')) {
+  console.error('pdftotext was not found, so the tests that read PDFs will fail. Install Poppler.');
+}
+
+const suites = {
+  'rules and server (Vitest)': () => succeeds('vitest run'),
+  'app on the iOS and Android presets (Jest)': () => succeeds('npm test -w apps/mobile'),
+  'app in a browser (Playwright)': () =>
+    provideBrowser() && succeeds('tsx scripts/build.ts && playwright test'),
+};
+
+const summary = Object.entries(suites).map(([name, run]) => {
+  console.log(`\n── ${name}\n`);
+  const started = Date.now();
+  const passed = run();
+  if (!passed) process.exitCode = 1;
+  return `${passed ? 'passed ' : 'FAILED '} ${name}, ${Math.round((Date.now() - started) / 1000)} s`;
+});
+if (!canStartPostgres) summary.push('NOT RUN the tests that start PostgreSQL: see docs/development.md');
+if (!hasSeaweed) summary.push('NOT RUN the tests that start SeaweedFS: see docs/development.md');
+console.log(`\n${summary.join('\n')}`);
