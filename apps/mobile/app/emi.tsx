@@ -1,0 +1,5 @@
+import { EmiScreen } from '@/features/calculator/EmiScreen';
+
+export default function SignedOutCalculator() {
+  return <EmiScreen leave="back" />;
+}
