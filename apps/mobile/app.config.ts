@@ -1,7 +1,28 @@
 import type { ExpoConfig } from 'expo/config';
 
+import palette from './src/shared/ui/theme/palette.json';
+
+const apiUrl = process.env.EDLOAN_API_URL;
 // The server hosts the web build under /app. On phones a base URL would break asset paths and links.
 const isWebBuild = process.env.EDLOAN_TARGET === 'web';
+
+const appId = 'app.edloan.borrower';
+const cameraPermission = 'The camera photographs a fee invoice or admission letter for your tranche request.';
+const photosPermission = 'Only the photos that you choose are attached to your tranche request.';
+const faceIDPermission = 'Face ID unlocks your saved loan details while you are offline.';
+
+// Libraries ask for these by default. The system's pickers need none of them, and a lending app should hold none.
+const blockedPermissions = [
+  'READ_EXTERNAL_STORAGE',
+  'WRITE_EXTERNAL_STORAGE',
+  'READ_MEDIA_IMAGES',
+  'READ_MEDIA_VIDEO',
+  'READ_MEDIA_AUDIO',
+  'READ_MEDIA_VISUAL_USER_SELECTED',
+  'DOWNLOAD_WITHOUT_NOTIFICATION',
+  'RECORD_AUDIO',
+  'SYSTEM_ALERT_WINDOW',
+].map((name) => `android.permission.${name}`);
 
 const config: ExpoConfig = {
   name: 'Education Loan',
@@ -10,12 +31,49 @@ const config: ExpoConfig = {
   version: '0.1.0',
   orientation: 'portrait',
   userInterfaceStyle: 'light',
-  ios: { bundleIdentifier: 'app.edloan.borrower' },
-  android: { package: 'app.edloan.borrower' },
-  web: { bundler: 'metro', output: 'single' },
-  plugins: ['expo-router', 'expo-localization'],
+  backgroundColor: palette.page,
+  icon: './assets/icon.png',
+  ios: {
+    bundleIdentifier: appId,
+    infoPlist: {
+      NSAppTransportSecurity: {
+        NSAllowsArbitraryLoads: false,
+        // A development build reaches Metro and the demo over plain http. A release has an https address.
+        NSAllowsLocalNetworking: !apiUrl?.startsWith('https://'),
+      },
+    },
+  },
+  android: {
+    package: appId,
+    allowBackup: false,
+    blockedPermissions,
+    adaptiveIcon: {
+      foregroundImage: './assets/icon-foreground.png',
+      monochromeImage: './assets/icon-foreground.png',
+      backgroundColor: palette.navy,
+    },
+  },
+  web: { bundler: 'metro', output: 'single', favicon: './assets/favicon.png', themeColor: palette.page },
+  plugins: [
+    ['expo-router', { sitemap: false }],
+    'expo-localization',
+    ['expo-splash-screen', { image: './assets/splash.png', imageWidth: 180, backgroundColor: palette.page }],
+    [
+      'expo-camera',
+      {
+        cameraPermission,
+        microphonePermission: false,
+        recordAudioAndroid: false,
+        barcodeScannerEnabled: false,
+      },
+    ],
+    ['expo-image-picker', { cameraPermission, photosPermission, microphonePermission: false }],
+    ['expo-notifications', { icon: './assets/notification.png', color: palette.navy }],
+    ['expo-local-authentication', { faceIDPermission }],
+    ['expo-secure-store', { faceIDPermission }],
+  ],
   experiments: isWebBuild ? { baseUrl: '/app' } : {},
-  extra: { apiUrl: process.env.EDLOAN_API_URL },
+  extra: { apiUrl },
 };
 
 export default config;

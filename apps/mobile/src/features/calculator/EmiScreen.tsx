@@ -1,12 +1,13 @@
 import { CALCULATOR_LIMITS, formatRupees } from '@edloan/domain';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Card } from '@/shared/ui/components/Card';
 import { FormScreen } from '@/shared/ui/components/FormScreen';
 import { RupeeField } from '@/shared/ui/components/RupeeField';
 import { Text } from '@/shared/ui/components/Text';
 import { TextField } from '@/shared/ui/components/TextField';
+import { useRoomForText } from '@/shared/ui/components/useRoomForText';
 
 import { QuoteCard } from './QuoteCard';
 import { useQuoteForm } from './useQuoteForm';
@@ -18,7 +19,7 @@ export function EmiScreen({ leave }: { leave?: 'back' }) {
   const { t } = useTranslation('calculator');
   const { quote, field } = useQuoteForm();
   // Side by side, the short fields leave the EMI in view above the keyboard. Large text stacks them.
-  const half = useWindowDimensions().fontScale > 1.2 ? 'w-full' : 'shrink grow basis-[7.5rem]';
+  const half = useRoomForText(120);
 
   return (
     <FormScreen title={t('title')} leave={leave}>
@@ -30,7 +31,7 @@ export function EmiScreen({ leave }: { leave?: 'back' }) {
           {...field('principal')}
         />
         <View className="flex-row flex-wrap gap-x-3 gap-y-4">
-          <View className={half}>
+          <View style={half}>
             <TextField
               label={t('annualRate')}
               hint={t('annualRateHint', annualRate)}
@@ -39,7 +40,7 @@ export function EmiScreen({ leave }: { leave?: 'back' }) {
               {...field('annualRate')}
             />
           </View>
-          <View className={half}>
+          <View style={half}>
             <TextField
               label={t('months')}
               hint={t('monthsHint', months)}

@@ -6,6 +6,7 @@ import type { StateTone } from '../theme';
 import { type Glyph, Icon } from './Icon';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
+import { useRoomForText } from './useRoomForText';
 
 interface ListRowProps {
   title: string;
@@ -25,19 +26,23 @@ const rowClasses = 'min-h-14 flex-row items-center gap-3 px-4 py-3';
 
 export function ListRow({ title, detail, icon, tone, trailing, children, ...press }: ListRowProps) {
   const { onPress, disabled } = press;
+  const textRoom = useRoomForText(96);
   const content = (
     <>
       {icon && <IconTile icon={icon} tone={tone} />}
-      <View className="flex-1 gap-0.5">
-        <Text variant="strong">{title}</Text>
-        {detail ? (
-          <Text variant="small" tone="muted">
-            {detail}
-          </Text>
-        ) : null}
-        {children}
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-2">
+        <View className="gap-0.5" style={textRoom}>
+          <Text variant="strong">{title}</Text>
+          {detail ? (
+            <Text variant="small" tone="muted">
+              {detail}
+            </Text>
+          ) : null}
+          {children}
+        </View>
+        {trailing}
       </View>
-      {trailing ?? (onPress && <Icon icon={ChevronRight} tone="muted" />)}
+      {onPress && !trailing && <Icon icon={ChevronRight} tone="muted" />}
     </>
   );
 

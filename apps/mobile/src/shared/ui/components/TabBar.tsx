@@ -23,7 +23,8 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
     const options = descriptors[route.key]?.options ?? {};
     if (StyleSheet.flatten(options.tabBarItemStyle)?.display === 'none') return null;
 
-    const { title = route.name, tabBarBadge: unread } = options;
+    const { title = route.name, tabBarBadge } = options;
+    const unread = Number(tabBarBadge) > 99 ? '99+' : tabBarBadge;
     const focused = index === state.index;
     const tone = focused ? 'navy' : 'muted';
     const open = () => {
@@ -45,11 +46,11 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
           className={`h-8 w-14 items-center justify-center rounded-card ${focused ? 'bg-tint-strong' : 'bg-white'}`}
         >
           {options.tabBarIcon?.({ focused, color: palette[tone], size: 22 })}
-          {unread ? <Badge count={unread} /> : null}
         </View>
         <Text variant="tab" tone={tone}>
           {title}
         </Text>
+        {unread ? <Badge count={unread} /> : null}
       </Selectable>
     );
   });
@@ -71,9 +72,9 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
 
 function Badge({ count }: { count: number | string }) {
   return (
-    <View className="absolute -top-1 left-8 min-w-[18px] items-center rounded-full bg-error px-1 py-px">
+    <View className="absolute left-1/2 top-1 ml-1 min-w-[18px] items-center rounded-full bg-error px-1 py-px">
       <Text variant="tab" tone="white" className="web:whitespace-nowrap">
-        {Number(count) > 99 ? '99+' : count}
+        {count}
       </Text>
     </View>
   );

@@ -12,18 +12,18 @@ export const typeface = {
 } as const;
 
 /**
- * In dp. `largest` is where the user's text size stops growing it: small text doubles and more, while big
+ * In dp. `largest` is where the user's text size stops growing it: body text and labels double, while big
  * figures, already easy to read, stay whole on a narrow phone.
  */
 export const typeScale = {
   hero: { size: 38, line: 46, largest: 40 },
-  display: { size: 30, line: 36, largest: 36 },
-  title: { size: 24, line: 32, largest: 36 },
-  figure: { size: 20, line: 25, largest: 34 },
-  lead: { size: 16, line: 22, largest: 32 },
-  body: { size: 15, line: 22, largest: 32 },
-  label: { size: 13, line: 18, largest: 30 },
-  caps: { size: 11, line: 15, largest: 26 },
+  display: { size: 30, line: 36, largest: 33 },
+  title: { size: 24, line: 32, largest: 32 },
+  figure: { size: 20, line: 25, largest: 30 },
+  lead: { size: 16, line: 22, largest: 30 },
+  body: { size: 15, line: 22, largest: 30 },
+  label: { size: 13, line: 18, largest: 26 },
+  caps: { size: 11, line: 15, largest: 22 },
   tab: { size: 12, line: 16, largest: 14 },
 } as const;
 
