@@ -1,6 +1,7 @@
 import { Pressable, View, type ViewProps } from 'react-native';
 
 import { shadows } from '../theme';
+import { phoneLabel } from './phoneLabel';
 
 const surfaces = {
   plain: { classes: 'rounded-card border border-line bg-white', shadow: shadows.card },
@@ -12,7 +13,7 @@ interface CardProps extends ViewProps {
   variant?: keyof typeof surfaces;
   /** No padding, for rows that reach the edges. */
   flush?: boolean;
-  /** Makes the whole card one button: give it an `aria-label`, and put no other control inside. */
+  /** Makes the whole card one button: phones speak its `aria-label`. Put no other control inside. */
   onPress?: () => void;
 }
 
@@ -36,6 +37,7 @@ export function Card({
       className={`${classes} active:opacity-70`}
       style={styles}
       {...rest}
+      aria-label={phoneLabel(rest['aria-label'])}
     />
   );
 }

@@ -5,6 +5,7 @@ import { Pressable, View } from 'react-native';
 import type { StateTone } from '../theme';
 import { type Glyph, Icon } from './Icon';
 import { IconTile } from './IconTile';
+import { phoneLabel } from './phoneLabel';
 import { Text } from './Text';
 import { useRoomForText } from './useRoomForText';
 
@@ -50,7 +51,8 @@ export function ListRow({ title, detail, icon, tone, trailing, children, ...pres
   return (
     <Pressable
       role="button"
-      {...press}
+      disabled={disabled}
+      aria-label={phoneLabel(press['aria-label'])}
       onPress={() => onPress()}
       className={`${rowClasses} active:bg-tint ${disabled ? 'opacity-40' : ''}`}
     >

@@ -5,7 +5,7 @@ import { palette } from '../theme';
 /** Only the picture of a switch: its row takes the press and carries the role. */
 export function SwitchMark({ on }: { on: boolean }) {
   return (
-    <View aria-hidden className="pointer-events-none">
+    <View aria-hidden pointerEvents="none">
       <Switch
         value={on}
         trackColor={{ true: palette.navy, false: palette['line-strong'] }}

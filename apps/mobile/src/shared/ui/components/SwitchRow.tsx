@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import type { FieldProps } from './FieldFrame';
+import { phoneLabel } from './phoneLabel';
 import { Selectable } from './Selectable';
 import { SwitchMark } from './SwitchMark';
 import { Text } from './Text';
@@ -10,7 +11,7 @@ export function SwitchRow({ label, hint, value, onChange, disabled }: Omit<Field
   return (
     <Selectable
       role="switch"
-      aria-label={label}
+      aria-label={phoneLabel(label)}
       accessibilityHint={hint}
       selected={value}
       disabled={disabled}
