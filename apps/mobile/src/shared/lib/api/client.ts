@@ -1,0 +1,118 @@
+import { errorReply, HEADERS } from '@edloan/domain/contract';
+import axios, { type AxiosError, type AxiosRequestConfig, type AxiosResponse, isAxiosError } from 'axios';
+import axiosRetry from 'axios-retry';
+import type { ZodType } from 'zod';
+
+import { deviceZone } from '../display/time';
+import { reachable, recheckConnection } from '../session/connection';
+import { lastTouchAt, lockIfIdle, lockSession, session, sessionSignal } from '../session/state';
+import { serverAddress } from './address';
+import { ApiError } from './ApiError';
+
+const CALL_TIMEOUT_MS = 10_000;
+const GATEWAY_FAULTS = [502, 503, 504];
+
+export interface CallOptions {
+  params?: Record<string, string | number | null | undefined>;
+  /** Makes a write safe to repeat, so it is also retried when its reply is lost. */
+  idempotencyKey?: string;
+  signal?: AbortSignal;
+  timeout?: number;
+}
+
+const timedOut = (error: AxiosError) => error.code === 'ETIMEDOUT';
+
+function isWorthRepeating(error: AxiosError): boolean {
+  const { config, response } = error;
+  const harmless = config?.method === 'get' || config?.headers.has(HEADERS.idempotencyKey) === true;
+  const passing = response ? GATEWAY_FAULTS.includes(response.status) : !timedOut(error);
+  return harmless && passing && !config?.signal?.aborted && reachable.get();
+}
+
+const http = axios.create({ timeout: CALL_TIMEOUT_MS, transitional: { clarifyTimeoutError: true } });
+// The tries share the one timeout.
+axiosRetry(http, { retries: 2, retryDelay: axiosRetry.exponentialDelay, retryCondition: isWorthRepeating });
+
+let touchReported = 0;
+/** The latest touch that the server is known to have heard of. */
+export const lastTouchReported = () => touchReported;
+
+function refusalIn({ status, data }: AxiosResponse<unknown>): ApiError | undefined {
+  try {
+    const isBytes = data instanceof ArrayBuffer || ArrayBuffer.isView(data);
+    const body: unknown = isBytes ? JSON.parse(new TextDecoder().decode(data as ArrayBuffer)) : data;
+    return new ApiError({ ...errorReply.parse(body), status });
+  } catch {
+    return undefined;
+  }
+}
+
+function explain(error: unknown): ApiError {
+  if (isAxiosError(error) && timedOut(error)) return new ApiError('timeout');
+  return (isAxiosError(error) && error.response && refusalIn(error.response)) || new ApiError('offline');
+}
+
+/** One exchange with the server. `read` throws on a reply that is not ours. */
+export async function exchange<Reply>(
+  { idempotencyKey, signal, ...request }: CallOptions & Omit<AxiosRequestConfig, 'signal'>,
+  read: (reply: AxiosResponse<unknown>) => Reply,
+): Promise<Reply> {
+  lockIfIdle();
+  const { state, token } = session.get();
+  if (state === 'readOnly') throw new ApiError('offline');
+
+  const call = new AbortController();
+  const abort = () => call.abort();
+  const stoppers = signal ? [sessionSignal(), signal] : [sessionSignal()];
+  for (const stopper of stoppers) stopper.addEventListener('abort', abort);
+  if (signal?.aborted) abort();
+
+  const touch = lastTouchAt();
+  const headers = {
+    ...request.headers,
+    ...(token && { authorization: `Bearer ${token}` }),
+    ...(idempotencyKey && { [HEADERS.idempotencyKey]: idempotencyKey }),
+    [HEADERS.timeZone]: deviceZone(),
+    [HEADERS.idle]: token ? Math.max(0, Date.now() - touch) : 0,
+  };
+
+  try {
+    const reply = read(await http({ ...request, baseURL: serverAddress(), headers, signal: call.signal }));
+    if (call.signal.aborted) throw new ApiError('cancelled');
+    if (token) touchReported = Math.max(touchReported, touch);
+    if (!reachable.get()) recheckConnection();
+    return reply;
+  } catch (error) {
+    if (call.signal.aborted) throw new ApiError('cancelled');
+    const failure = explain(error);
+    if (failure.status === 401) lockSession();
+    if (failure.kind === 'offline' && reachable.get()) recheckConnection();
+    throw failure;
+  } finally {
+    for (const stopper of stoppers) stopper.removeEventListener('abort', abort);
+  }
+}
+
+const withoutBody =
+  (method: 'get' | 'delete') =>
+  <Reply>(url: string, shape: ZodType<Reply>, options?: CallOptions) =>
+    exchange({ method, url, ...options }, ({ data }) => shape.parse(data));
+
+const withBody =
+  (method: 'post' | 'put') =>
+  <Reply>(url: string, shape: ZodType<Reply>, body: object = {}, options?: CallOptions) =>
+    exchange({ method, url, data: body, ...options }, ({ data }) => shape.parse(data));
+
+/** Each call names the contract's shape for its reply, and fails with an ApiError. */
+export const api = {
+  get: withoutBody('get'),
+  delete: withoutBody('delete'),
+  post: withBody('post'),
+  put: withBody('put'),
+};
+
+/** Outlives the session. If it fails, the server ends the idle session by itself. */
+export function tellServerOfSignOut(token: string): void {
+  const headers = { authorization: `Bearer ${token}` };
+  http.post('/auth/logout', {}, { baseURL: serverAddress(), headers }).catch(() => undefined);
+}

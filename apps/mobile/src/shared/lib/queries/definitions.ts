@@ -1,0 +1,70 @@
+import {
+  accountEventListReply,
+  alertPrefsReply,
+  loanListReply,
+  type Page,
+  scheduleReply,
+  trancheListReply,
+} from '@edloan/domain/contract';
+import { infiniteQueryOptions, type QueryKey, queryOptions } from '@tanstack/react-query';
+import type { ZodType } from 'zod';
+
+import { api } from '../api/client';
+import { session } from '../session/state';
+import { queryKeys } from './client';
+
+export const isBorrower = () => session.get().customer?.role === 'borrower';
+
+/** A path for one record. The id may come from a link, so it cannot be allowed to name another route. */
+export const pathOf = (collection: string, id: string, rest = '') =>
+  `/${collection}/${encodeURIComponent(id)}${rest}`;
+
+/** Options for `useInfiniteQuery` over any list that is paged by cursor. Its `data` is the items so far. */
+export function pagedQuery<Item>(
+  queryKey: QueryKey,
+  url: string,
+  shape: ZodType<Page<Item>>,
+  params?: Record<string, string | undefined>,
+) {
+  return infiniteQueryOptions({
+    queryKey,
+    queryFn: ({ pageParam }) => api.get(url, shape, { params: { ...params, cursor: pageParam } }),
+    initialPageParam: null as string | null,
+    getNextPageParam: (page) => page.next_cursor,
+    select: itemsOf<Item>,
+  });
+}
+
+const itemsOf = <Item>({ pages }: { pages: Page<Item>[] }) => pages.flatMap((page) => page.items);
+
+// A borrower's copy is fetched again when the loan's revision moves. Staff have no list to tell them.
+const untilRevised = () => (isBorrower() ? Infinity : 0);
+
+export const loansQuery = queryOptions({
+  queryKey: queryKeys.loans,
+  queryFn: async () => (await api.get('/loans', loanListReply)).items,
+});
+
+export const scheduleQuery = (loanId: string) =>
+  queryOptions({
+    queryKey: queryKeys.schedule(loanId),
+    queryFn: () => api.get(pathOf('loans', loanId, '/instalments'), scheduleReply),
+    staleTime: untilRevised,
+  });
+
+export const accountEventsQuery = (loanId: string) => ({
+  ...pagedQuery(
+    queryKeys.accountEvents(loanId),
+    pathOf('loans', loanId, '/account-events'),
+    accountEventListReply,
+  ),
+  staleTime: untilRevised,
+});
+
+export const tranchesQuery = (loanId: string) =>
+  pagedQuery(queryKeys.tranches(loanId), pathOf('loans', loanId, '/tranches'), trancheListReply);
+
+export const alertPrefsQuery = queryOptions({
+  queryKey: queryKeys.alertPrefs,
+  queryFn: () => api.get('/alert-prefs', alertPrefsReply),
+});

@@ -1,0 +1,50 @@
+import type { Loan } from '@edloan/domain/contract';
+
+import { sessionSignal } from '../session/state';
+import { customerStore } from '../storage/customerStore';
+import { queryClient, queryKeys } from './client';
+import { accountEventsQuery, loansQuery, scheduleQuery, tranchesQuery } from './definitions';
+
+const STAMPS = 'fetched-ahead/';
+const partsOf = (id: string) => [queryKeys.schedule(id), queryKeys.tranches(id), queryKeys.accountEvents(id)];
+
+async function fetchParts({ id, revision, as_of }: Loan, signal: AbortSignal) {
+  const stamp = `${revision} ${as_of}`;
+  const whole = partsOf(id).every((key) => queryClient.getQueryData(key) !== undefined);
+  if (whole && customerStore.get(STAMPS + id) === stamp) return;
+
+  for (const queryKey of partsOf(id)) {
+    // A call already under way may have been answered before the change.
+    if (queryClient.getQueryData(queryKey) !== undefined) void queryClient.cancelQueries({ queryKey });
+    void queryClient.invalidateQueries({ queryKey, refetchType: 'none' });
+  }
+  await Promise.all([
+    queryClient.prefetchQuery(scheduleQuery(id)),
+    queryClient.prefetchInfiniteQuery(tranchesQuery(id)),
+    queryClient.prefetchInfiniteQuery(accountEventsQuery(id)),
+  ]);
+  const arrived = partsOf(id).every((key) => queryClient.getQueryState(key)?.status === 'success');
+  if (arrived && !signal.aborted) customerStore.set(STAMPS + id, stamp);
+}
+
+function forgetUnlisted(loans: Loan[]) {
+  for (const name of customerStore.names(STAMPS)) {
+    const id = name.slice(STAMPS.length);
+    if (loans.some((loan) => loan.id === id)) continue;
+    for (const queryKey of partsOf(id)) queryClient.removeQueries({ queryKey });
+    customerStore.remove(name);
+  }
+}
+
+let queue = Promise.resolve();
+
+/** Brings each changed loan's schedule, requests and activity, one loan at a time to spare a poor line. */
+export function fetchAhead(): void {
+  const signal = sessionSignal();
+  queue = queue.then(async () => {
+    const loans = queryClient.getQueryData(loansQuery.queryKey);
+    if (!loans || signal.aborted) return;
+    forgetUnlisted(loans);
+    for (const loan of loans) if (!signal.aborted) await fetchParts(loan, signal);
+  });
+}

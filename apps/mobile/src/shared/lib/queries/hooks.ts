@@ -1,0 +1,55 @@
+import { aboutReply, liveReply, type Loan, loanReply, trancheDetailReply } from '@edloan/domain/contract';
+import { useInfiniteQuery, useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import { api } from '../api/client';
+import { queryKeys } from './client';
+import {
+  accountEventsQuery,
+  alertPrefsQuery,
+  isBorrower,
+  loansQuery,
+  pathOf,
+  scheduleQuery,
+  tranchesQuery,
+} from './definitions';
+
+export const useLoans = () => useQuery(loansQuery);
+export const useSchedule = (loanId: string) => useQuery(scheduleQuery(loanId));
+export const useTranches = (loanId: string) => useInfiniteQuery(tranchesQuery(loanId));
+export const useAccountEvents = (loanId: string) => useInfiniteQuery(accountEventsQuery(loanId));
+export const useAlertPrefs = () => useQuery(alertPrefsQuery);
+
+/** A borrower's loan comes from the dashboard's list, so the two never disagree. */
+export function useLoan(loanId: string): UseQueryResult<Loan> {
+  const listed = useQuery({
+    ...loansQuery,
+    enabled: isBorrower(),
+    select: (loans) => loans.find((loan) => loan.id === loanId) ?? null,
+  });
+  const unlisted = !isBorrower() || listed.data === null;
+  const single = useQuery({
+    queryKey: queryKeys.loan(loanId),
+    queryFn: () => api.get(pathOf('loans', loanId), loanReply),
+    enabled: unlisted,
+  });
+  return unlisted ? single : (listed as UseQueryResult<Loan>);
+}
+
+/** With its attachments and timeline. It waits while there is no id. */
+export const useTranche = (trancheId: string | undefined) =>
+  useQuery({
+    queryKey: queryKeys.tranche(trancheId ?? ''),
+    queryFn: () => api.get(pathOf('tranches', trancheId ?? ''), trancheDetailReply),
+    enabled: Boolean(trancheId),
+  });
+
+/** The live feed keeps it current. */
+export const useUnreadCount = (): number =>
+  useQuery({
+    queryKey: queryKeys.unread,
+    queryFn: async () => (await api.get('/live', liveReply)).unread_count,
+    staleTime: Infinity,
+  }).data ?? 0;
+
+export const useAbout = () =>
+  useQuery({ queryKey: queryKeys.about, queryFn: () => api.get('/about', aboutReply), staleTime: Infinity });

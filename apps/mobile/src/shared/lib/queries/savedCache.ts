@@ -1,0 +1,56 @@
+import { hashKey, type QueryCacheNotifyEvent, type QueryKey } from '@tanstack/react-query';
+
+import { ApiError } from '../api/ApiError';
+import { session, showsLoans } from '../session/state';
+import { CACHE_PREFIX, customerStore } from '../storage/customerStore';
+import { queryClient, queryKeys, SAVED } from './client';
+import { isBorrower } from './definitions';
+import { fetchAhead } from './fetchAhead';
+import { refreshServerData } from './updates';
+
+interface SavedQuery {
+  queryKey: QueryKey;
+  data: unknown;
+  updatedAt: number;
+}
+
+let swapping = false;
+
+/** Memory holds a customer's data only while they may see it. */
+function swapCache() {
+  swapping = true;
+  queryClient.removeQueries({ predicate: ({ queryHash }) => queryHash !== hashKey(queryKeys.about) });
+  queryClient.getMutationCache().clear();
+  if (showsLoans(session.get())) {
+    for (const name of customerStore.names(CACHE_PREFIX)) {
+      const saved = customerStore.get<SavedQuery>(name);
+      if (saved) queryClient.setQueryData(saved.queryKey, saved.data, { updatedAt: saved.updatedAt });
+    }
+    void refreshServerData();
+  }
+  swapping = false;
+}
+
+// Staff read other people's loans, so nothing of theirs is kept.
+function saveChange(event: QueryCacheNotifyEvent) {
+  const { queryKey, queryHash, state } = event.query;
+  if (swapping || queryKey[0] !== SAVED || !isBorrower() || session.get().state !== 'active') return;
+  const name = CACHE_PREFIX + queryHash;
+
+  if (event.type === 'removed') return customerStore.remove(name);
+  // A query of an earlier session can still report its end.
+  if (event.type !== 'updated' || queryClient.getQueryCache().get(queryHash) !== event.query) return;
+  if (event.action.type === 'success') {
+    customerStore.set(name, {
+      queryKey,
+      data: state.data,
+      updatedAt: state.dataUpdatedAt,
+    } satisfies SavedQuery);
+    if (queryHash === hashKey(queryKeys.loans)) fetchAhead();
+  } else if (state.error instanceof ApiError && state.error.status === 404) {
+    customerStore.remove(name);
+  }
+}
+
+session.subscribe(swapCache);
+queryClient.getQueryCache().subscribe(saveChange);

@@ -1,0 +1,2 @@
+export { useOnline } from './connection';
+export { onSessionEnd, signOut, useDraftCount, useSession } from './useSession';

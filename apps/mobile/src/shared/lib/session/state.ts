@@ -1,0 +1,108 @@
+import { MINUTE_MS, SESSION_IDLE_MS } from '@edloan/domain';
+import type { Customer, SignedIn } from '@edloan/domain/contract';
+
+import { observable } from '../observable';
+import { customerStore, destroyStore, dropCache, openStoreOf, storeOwner } from '../storage/customerStore';
+import { fileShelf } from '../storage/fileShelf';
+import { secrets } from '../storage/secrets';
+
+/**
+ * - `locked`: the session ran out. The token is gone; drafts and saved data wait for the same customer.
+ * - `readOnly`: locked, with the saved data opened by the phone's own unlock.
+ */
+export type Session =
+  | { state: 'signedOut'; customer?: undefined; token?: undefined }
+  | { state: 'locked' | 'readOnly'; customer: Customer; token?: undefined }
+  | { state: 'active'; customer: Customer; token: string };
+
+const TOKEN = 'session-token';
+const OWNER = 'session-owner';
+const CUSTOMER = 'session/customer';
+const LAST_TOUCH = 'session/last-touch';
+
+export const session = observable<Session>({ state: 'signedOut' });
+let lifetime = new AbortController();
+let lastTouch = 0;
+
+export const showsLoans = ({ state }: Session) => state === 'active' || state === 'readOnly';
+/** Aborts at the next change of session, so that work begun in one cannot land in another. */
+export const sessionSignal = (): AbortSignal => lifetime.signal;
+export const lastTouchAt = () => lastTouch;
+
+function become(next: Session) {
+  lifetime.abort();
+  lifetime = new AbortController();
+  session.set(next);
+}
+
+function hasIdledOut(): boolean {
+  const idle = Date.now() - lastTouch;
+  // Setting the clock back must not hold the lock off.
+  return idle >= SESSION_IDLE_MS || idle < -MINUTE_MS;
+}
+
+export function saveLastTouch(): void {
+  if (session.get().state === 'active') customerStore.set(LAST_TOUCH, lastTouch);
+}
+
+export function recordTouch(): void {
+  lockIfIdle();
+  const previous = lastTouch;
+  lastTouch = Date.now();
+  // At most one write a second, however fast the finger moves.
+  if (Math.floor(previous / 1000) !== Math.floor(lastTouch / 1000)) saveLastTouch();
+}
+
+/** Picks up where the last run of the app stopped. Synchronous, so the first screen drawn is the right one. */
+export function restoreSession(): void {
+  const owner = secrets.get(OWNER);
+  if (owner) openStoreOf(owner);
+  const customer = owner ? customerStore.get<Customer>(CUSTOMER) : undefined;
+  const token = secrets.get(TOKEN);
+  lastTouch = customerStore.get<number>(LAST_TOUCH) ?? 0;
+
+  if (customer && token && !hasIdledOut()) return become({ state: 'active', customer, token });
+  if (token) secrets.remove(TOKEN);
+  become(customer ? { state: 'locked', customer } : { state: 'signedOut' });
+}
+
+export function beginSession({ token, customer }: SignedIn): void {
+  // The last customer's drafts stay in their own store, in case they come back.
+  if (storeOwner() !== customer.id) dropCache();
+  openStoreOf(customer.id);
+  secrets.set(OWNER, customer.id);
+  secrets.set(TOKEN, token);
+  lastTouch = Date.now();
+  customerStore.set(CUSTOMER, customer);
+  customerStore.set(LAST_TOUCH, lastTouch);
+  become({ state: 'active', customer, token });
+}
+
+export function lockSession(): void {
+  const current = session.get();
+  if (!current.customer || current.state === 'locked') return;
+  secrets.remove(TOKEN);
+  become({ state: 'locked', customer: current.customer });
+}
+
+export function lockIfIdle(): void {
+  if (hasIdledOut()) lockSession();
+}
+
+export function openReadOnly(): void {
+  const current = session.get();
+  if (current.state !== 'locked') return;
+  lastTouch = Date.now();
+  become({ state: 'readOnly', customer: current.customer });
+}
+
+/** Erases all that the phone holds of the customer. It needs no network. */
+export async function eraseSession(): Promise<void> {
+  const owner = storeOwner();
+  const filesErased = owner && fileShelf.clear(owner);
+  secrets.remove(TOKEN);
+  secrets.remove(OWNER);
+  destroyStore();
+  become({ state: 'signedOut' });
+  await filesErased;
+}

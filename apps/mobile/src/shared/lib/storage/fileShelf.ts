@@ -1,0 +1,55 @@
+import { Directory, File, Paths } from 'expo-file-system';
+
+/** A file in the customer's app storage. Plain JSON, to be kept in a draft or a list. */
+export interface StoredFile {
+  key: string;
+  name: string;
+  mime: string;
+  size: number;
+}
+
+export type FileLabel = Omit<StoredFile, 'size'>;
+/** A uri from a picker or the camera, or the content itself. */
+export type FileSource = string | Blob | Uint8Array<ArrayBuffer>;
+
+// Paths are worked out on each use, since iOS moves the app's folder at an update.
+const shelfOf = (owner: string) => new Directory(Paths.document, 'customers', owner);
+const folderOf = (owner: string, { key }: FileLabel) => new Directory(shelfOf(owner), key);
+// The share sheet shows the name on disk.
+const fileOf = (owner: string, label: FileLabel) =>
+  new File(folderOf(owner, label), label.name.replace(/[^\w.-]+|^\.+/g, '_').slice(-100) || 'file');
+
+function discard(folder: Directory) {
+  if (folder.exists) folder.delete();
+}
+
+export const fileShelf = {
+  /** Resolves to the size in bytes. */
+  async put(owner: string, label: FileLabel, source: FileSource): Promise<number> {
+    folderOf(owner, label).create({ intermediates: true });
+    const file = fileOf(owner, label);
+    if (typeof source === 'string') await new File(source).copy(file);
+    else file.write('arrayBuffer' in source ? new Uint8Array(await source.arrayBuffer()) : source);
+    return file.size;
+  },
+
+  async uri(owner: string, label: FileLabel): Promise<string | null> {
+    const file = fileOf(owner, label);
+    return file.exists ? file.uri : null;
+  },
+
+  remove: async (owner: string, label: FileLabel) => discard(folderOf(owner, label)),
+
+  async clear(owner: string): Promise<void> {
+    discard(shelfOf(owner));
+    // The pickers and the camera leave their own copies in the cache folder.
+    for (const name of ['DocumentPicker', 'ImagePicker', 'ImageManipulator', 'Camera']) {
+      discard(new Directory(Paths.cache, name));
+    }
+  },
+
+  /** React Native streams a part that is given as a uri. */
+  async appendTo(form: FormData, { uri, name, mime }: { uri: string; name: string; mime: string }) {
+    form.append('file', { uri, name, type: mime } as unknown as Blob);
+  },
+};

@@ -1,0 +1,43 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import Lock from 'lucide-react-native/icons/lock';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useTranslation } from 'react-i18next';
+
+import { formatTimestamp } from '@/shared/lib/display/time';
+import { useObserved } from '@/shared/lib/observable';
+import { useSession } from '@/shared/lib/session';
+import { reachable } from '@/shared/lib/session/connection';
+import { lockSession } from '@/shared/lib/session/state';
+
+import { Notice } from '../components/Notice';
+
+interface StaleDataNoticeProps {
+  /** The query whose data the screen shows. */
+  query: Pick<UseQueryResult, 'dataUpdatedAt' | 'error'> & { refetch: () => unknown };
+}
+
+/** Says why the screen shows saved data, and from when. It draws nothing while the data is current. */
+export function StaleDataNotice({ query: { dataUpdatedAt, error, refetch } }: StaleDataNoticeProps) {
+  const { t } = useTranslation(['auth', 'common']);
+  const { state } = useSession();
+  const connected = useObserved(reachable);
+  const message = dataUpdatedAt
+    ? t('stale.lastUpdated', { when: formatTimestamp(dataUpdatedAt) })
+    : t('stale.nothingSaved');
+
+  if (!connected)
+    return <Notice tone="warning" icon={WifiOff} title={t('stale.offline')} message={message} />;
+  if (state === 'readOnly') {
+    const signIn = { label: t('signIn.title'), onPress: lockSession };
+    return <Notice icon={Lock} title={t('stale.readOnly')} message={message} action={signIn} />;
+  }
+  if (!dataUpdatedAt || !error || error.kind === 'cancelled') return null;
+  return (
+    <Notice
+      tone="warning"
+      title={t(error.kind === 'timeout' ? 'stale.slow' : 'stale.failed')}
+      message={message}
+      action={{ label: t('common:retry'), onPress: refetch }}
+    />
+  );
+}
