@@ -1,5 +1,4 @@
-import { Redirect } from 'expo-router';
-
+/** Never drawn: the root layout's gate sends everyone on, to their first screen. */
 export default function Start() {
-  return <Redirect href="/welcome" />;
+  return null;
 }

@@ -41,16 +41,13 @@ function hasIdledOut(): boolean {
   return idle >= SESSION_IDLE_MS || idle < -MINUTE_MS;
 }
 
-export function saveLastTouch(): void {
-  if (session.get().state === 'active') customerStore.set(LAST_TOUCH, lastTouch);
-}
-
 export function recordTouch(): void {
   lockIfIdle();
   const previous = lastTouch;
   lastTouch = Date.now();
   // At most one write a second, however fast the finger moves.
-  if (Math.floor(previous / 1000) !== Math.floor(lastTouch / 1000)) saveLastTouch();
+  const newSecond = Math.floor(previous / 1000) !== Math.floor(lastTouch / 1000);
+  if (newSecond && session.get().state === 'active') customerStore.set(LAST_TOUCH, lastTouch);
 }
 
 /** Picks up where the last run of the app stopped. Synchronous, so the first screen drawn is the right one. */

@@ -1,0 +1,83 @@
+import { Redirect } from 'expo-router';
+import Mail from 'lucide-react-native/icons/mail';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { formatTimestamp } from '@/shared/lib/display/time';
+import { useObserved } from '@/shared/lib/observable';
+import { Button } from '@/shared/ui/components/Button';
+import { Card } from '@/shared/ui/components/Card';
+import { Chip } from '@/shared/ui/components/Chip';
+import { FormScreen } from '@/shared/ui/components/FormScreen';
+import { Notice } from '@/shared/ui/components/Notice';
+import { Text } from '@/shared/ui/components/Text';
+import { TextField } from '@/shared/ui/components/TextField';
+
+import { type SentCode, sentCode } from './challenge';
+import { DemoNotice } from './DemoNotice';
+import { useCodeEntry } from './useCodeEntry';
+
+const isEmail = (destination: string) => destination.includes('@');
+
+function CodeForm({ sent }: { sent: SentCode }) {
+  const { t } = useTranslation('auth');
+  const entry = useCodeEntry(sent);
+  const { lock, resendIn } = entry;
+  const minutes = Math.round(sent.expires_in_seconds / 60);
+
+  return (
+    <FormScreen
+      title={t('code.title')}
+      leave="back"
+      actions={
+        <Button label={t('code.verify')} busy={entry.verifying} disabled={!!lock} onPress={entry.verify} />
+      }
+    >
+      {lock && (
+        <Notice
+          tone="error"
+          title={lock.message}
+          message={t('code.lockedUntil', { when: formatTimestamp(lock.until) })}
+        />
+      )}
+      <Card className="gap-4">
+        <View className="gap-2">
+          <Text tone="muted">{t('code.sentTo')}</Text>
+          <View className="flex-row flex-wrap gap-2">
+            {sent.sent_to.map((each) => (
+              <Chip key={each} label={each} tone="info" icon={isEmail(each) ? Mail : Smartphone} />
+            ))}
+          </View>
+        </View>
+        <TextField
+          label={t('code.field')}
+          hint={t(sent.sent_to.some(isEmail) ? 'code.hint' : 'code.hintMobileOnly', { minutes })}
+          value={entry.code}
+          error={entry.error}
+          disabled={!!lock}
+          onChange={entry.type}
+          onSubmitEditing={() => entry.verify()}
+          autoFocus
+          autoComplete="one-time-code"
+          inputMode="numeric"
+        />
+        {entry.resent && <Notice tone="success" message={t('code.resent')} />}
+        <Button
+          variant="secondary"
+          compact
+          label={resendIn > 0 ? t('code.resendIn', { seconds: resendIn }) : t('code.resend')}
+          disabled={resendIn > 0 || !!lock}
+          busy={entry.resending}
+          onPress={entry.resend}
+        />
+      </Card>
+      <DemoNotice about="code" />
+    </FormScreen>
+  );
+}
+
+export function CodeScreen() {
+  const sent = useObserved(sentCode);
+  return sent ? <CodeForm sent={sent} /> : <Redirect href="/sign-in" />;
+}

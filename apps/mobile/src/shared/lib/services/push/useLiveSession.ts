@@ -1,0 +1,40 @@
+import { deviceReply } from '@edloan/domain/contract';
+import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { Platform } from 'react-native';
+
+import { api } from '../../api/client';
+import { alertPrefsQuery, isBorrower, loansQuery } from '../../queries/definitions';
+import { refreshServerData, setUnreadCount } from '../../queries/updates';
+import { deviceId } from '../device/deviceId';
+import { pushChannel } from '.';
+import { rescheduleReminders } from './reminders';
+
+async function registerDevice() {
+  // Staff have no reminders, so they are not asked for permission.
+  const token = isBorrower() ? await pushChannel.register().catch(() => null) : null;
+  if (token) rescheduleReminders();
+  return api.post('/devices', deviceReply, {
+    device_id: deviceId(),
+    platform: Platform.OS,
+    push_token: token,
+  });
+}
+
+/** What runs behind every screen of a live session. */
+export function useLiveSession(): void {
+  // Watched from here, the loans refresh on any screen, and with them the schedules and reminders.
+  useQuery({ ...loansQuery, enabled: isBorrower(), notifyOnChangeProps: [] });
+  useQuery({ ...alertPrefsQuery, enabled: isBorrower(), notifyOnChangeProps: [] });
+  // As a query, it is done once a session, and tried again when the connection returns.
+  useQuery({ queryKey: ['registration'], queryFn: registerDevice, staleTime: 'static' });
+
+  useEffect(
+    () =>
+      pushChannel.onMessage(({ changed, unreadCount }) => {
+        setUnreadCount(unreadCount);
+        if (changed) void refreshServerData();
+      }),
+    [],
+  );
+}

@@ -1,0 +1,31 @@
+import { customerReply } from '@edloan/domain/contract';
+import { MINUTE_MS } from '@edloan/domain';
+
+import { api, lastTouchReported } from '../api/client';
+import { inForeground } from '../services/device/foreground';
+import { reachable } from './connection';
+import { lastTouchAt, lockIfIdle, recordTouch, session } from './state';
+
+let reporting = false;
+
+/** Any call tells the server of the last touch. Where none has for a minute, one is made for the purpose. */
+export function noteActivity(): void {
+  recordTouch();
+  const overdue = lastTouchAt() - lastTouchReported() > MINUTE_MS;
+  if (!overdue || reporting || !reachable.get() || session.get().state !== 'active') return;
+  reporting = true;
+  api
+    .get('/me', customerReply)
+    .catch(() => undefined)
+    .finally(() => (reporting = false));
+}
+
+/** Reads the clock instead of counting down, since timers stand still while the app is suspended. */
+export function watchIdleTime(): () => void {
+  const timer = setInterval(lockIfIdle, 1000);
+  const stop = inForeground.subscribe(lockIfIdle);
+  return () => {
+    clearInterval(timer);
+    stop();
+  };
+}
