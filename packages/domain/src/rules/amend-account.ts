@@ -27,6 +27,8 @@ export interface Amended<Event extends Posting> {
   added: Event[];
   /** False when the amendment held nothing new. */
   changed: boolean;
+  /** The first due date from today on, whether or not it is covered. */
+  nextDueDate: Day | null;
 }
 
 /** The one way that a loan changes. Throws a RuleError, or gives the loan as it now stands. */
@@ -77,7 +79,8 @@ export function amendAccount<Event extends Posting>(
     terms.sanctioned_amount !== before.terms.sanctioned_amount ||
     !sameSchedule(terms, before.terms) ||
     (Boolean(amendment.lenderRows?.length) && JSON.stringify(after.memory) !== JSON.stringify(before.memory));
-  return { account: changed ? after : before, added, changed };
+  const nextDueDate = (!closed && rows.find((row) => row.due_date >= today)?.due_date) || null;
+  return { account: changed ? after : before, added, changed, nextDueDate };
 }
 
 /** Keeps the rows that have fallen due, and frees the rest if payouts or terms have changed. */

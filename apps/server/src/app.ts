@@ -1,0 +1,105 @@
+import multipart from '@fastify/multipart';
+import { MINUTE_MS } from '@edloan/domain';
+import { aboutReply, healthReply } from '@edloan/domain/contract';
+import { sql } from 'drizzle-orm';
+import Fastify, { type FastifyServerOptions } from 'fastify';
+import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import { trackActivity } from './modules/auth/activity';
+import { deviceRoutes } from './modules/auth/device-routes';
+import { guardRoutes } from './modules/auth/guard';
+import { authRoutes } from './modules/auth/routes';
+import { fxRoutes } from './modules/fx/routes';
+import { ledgerRoutes } from './modules/ledger/routes';
+import { loanRoutes } from './modules/loans/routes';
+import { attachmentRoutes } from './modules/tranches/attachment-routes';
+import { queueRoutes } from './modules/tranches/queue-routes';
+import { trancheRoutes } from './modules/tranches/routes';
+import type { Api } from './platform/http/api';
+import { answerError } from './platform/http/error-handler';
+import { describeApi } from './platform/http/openapi';
+import { notFound } from './platform/http/refusal';
+import { UPLOAD_LIMITS } from './platform/http/upload';
+import { serveWebApp } from './platform/http/web-app';
+import type { Services } from './platform/services';
+import type { Settings } from './platform/settings';
+
+const MAX_JSON_BYTES = 64 * 1024;
+
+export interface AppOptions extends Partial<Pick<Settings, 'tls' | 'trustProxy'>> {
+  logger?: FastifyServerOptions['logger'];
+  /** Holds every reply to the contract. It is slow, so only tests ask for it. */
+  checkReplies?: boolean;
+}
+
+/** Builds the API and the web app without listening. */
+export async function buildApp(services: Services, options: AppOptions = {}): Promise<Api> {
+  const api: Api = Fastify({
+    ...(options.tls && { https: options.tls }),
+    logger: options.logger ?? false,
+    trustProxy: options.trustProxy ?? false,
+    bodyLimit: MAX_JSON_BYTES,
+    // A slow upload may take long, but not stand still.
+    connectionTimeout: 2 * MINUTE_MS,
+    requestTimeout: 60 * MINUTE_MS,
+    frameworkErrors: (_, request, reply) =>
+      void answerError(Object.assign(notFound(), { code: '' }), request, reply),
+  }).withTypeProvider<ZodTypeProvider>();
+
+  api.setValidatorCompiler(validatorCompiler);
+  api.setSerializerCompiler(
+    options.checkReplies ? serializerCompiler : () => (reply) => JSON.stringify(reply),
+  );
+  api.setErrorHandler(answerError);
+  api.setNotFoundHandler(() => Promise.reject(notFound()));
+  acceptEmptyJson(api);
+  const encrypted = Boolean(options.tls || options.trustProxy);
+  api.addHook('onRequest', (_, reply, next) => {
+    reply.header('cache-control', 'no-store').header('x-content-type-options', 'nosniff');
+    if (encrypted) reply.header('strict-transport-security', 'max-age=31536000');
+    next();
+  });
+  await api.register(multipart, { limits: UPLOAD_LIMITS });
+
+  const activity = trackActivity(services.db);
+  api.addHook('onClose', activity.stop);
+  guardRoutes(api, services, activity);
+
+  await describeApi(api);
+  await serveWebApp(api);
+  statusRoutes(api, services);
+  authRoutes(api, services);
+  deviceRoutes(api, services, activity);
+  loanRoutes(api, services);
+  ledgerRoutes(api, services);
+  trancheRoutes(api, services);
+  attachmentRoutes(api, services);
+  queueRoutes(api, services);
+  fxRoutes(api, services);
+  return api;
+}
+
+/** Many clients send the JSON content type on every call, with or without a body. */
+function acceptEmptyJson(api: Api): void {
+  const parse = api.getDefaultJsonParser('error', 'error');
+  api.removeAllContentTypeParsers();
+  api.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>
+    parse(request, body || '{}', done),
+  );
+}
+
+function statusRoutes(api: Api, { db, about }: Services): void {
+  const config = { public: true };
+  api.get(
+    '/health',
+    { config, schema: { summary: 'Whether the server can work', response: { 200: healthReply } } },
+    async () => {
+      await db.execute(sql`select 1`);
+      return { status: 'ok' as const };
+    },
+  );
+  api.get(
+    '/about',
+    { config, schema: { summary: 'The lender, and whether this is a demo', response: { 200: aboutReply } } },
+    () => about,
+  );
+}

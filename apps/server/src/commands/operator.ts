@@ -1,0 +1,70 @@
+import {
+  formatRupees,
+  MAX_NAME_LENGTH,
+  MAX_REMARK_LENGTH,
+  parseCustomerId,
+  parseEmail,
+  parseMobile,
+} from '@edloan/domain';
+import { id as requestId, textInput } from '@edloan/domain/contract';
+import { addStaff, liftLock, removeStaff } from '../modules/auth/customers';
+import { voidRequest } from '../modules/tranches/moves';
+import type { Db } from '../platform/database/database';
+import { openPostgres } from '../platform/database/postgres';
+import { Refusal } from '../platform/http/refusal';
+import { readDatabaseUrl } from '../platform/settings';
+
+async function withDatabase<Result>(work: (db: Db) => Promise<Result>): Promise<Result> {
+  const database = await openPostgres(readDatabaseUrl(process.env));
+  return work(database.db).finally(database.close);
+}
+
+function required(value: string | null | undefined, message: string): string {
+  if (!value) throw new Refusal(422, 'invalid', message);
+  return value;
+}
+
+const customerId = (text: string) => required(parseCustomerId(text), 'The ID must be 8 to 12 digits');
+const plainText = (text: string, option: string, max: number) =>
+  required(textInput(max).safeParse(text).data, `${option} must be text of 1 to ${max} characters`);
+
+export async function staffAdd(given: {
+  id: string;
+  name: string;
+  mobile: string;
+  email?: string;
+}): Promise<void> {
+  const staff = {
+    customer_id: customerId(given.id),
+    name: plainText(given.name, '--name', MAX_NAME_LENGTH),
+    mobile: required(parseMobile(given.mobile), '--mobile must be a 10-digit Indian mobile'),
+    email:
+      given.email === undefined
+        ? null
+        : required(parseEmail(given.email), '--email must be an e-mail address'),
+  };
+  const { wasCustomer } = await withDatabase((db) => addStaff(db, staff, new Date()));
+  const note = wasCustomer
+    ? ' They are also a customer, and cannot act for the lender on their own loans.'
+    : '';
+  console.log(`${staff.customer_id} can now sign in as staff.${note}`);
+}
+
+export async function staffRemove(id: string): Promise<void> {
+  await withDatabase((db) => removeStaff(db, customerId(id)));
+  console.log(`${id} is no longer staff, and is signed out.`);
+}
+
+export async function trancheVoid(id: string, reason: string): Promise<void> {
+  required(requestId.safeParse(id).data, "The id must be a request's, as the staff queue shows it");
+  const remark = plainText(reason, '--reason', MAX_REMARK_LENGTH);
+  const request = await withDatabase((db) => db.transaction((tx) => voidRequest(tx, id, remark, new Date())));
+  console.log(
+    `The request is now Rejected, and ${formatRupees(request.amount ?? 0)} of the limit is free again.`,
+  );
+}
+
+export async function unlock(id: string): Promise<void> {
+  await withDatabase((db) => liftLock(db, customerId(id)));
+  console.log(`${id} can sign in again.`);
+}

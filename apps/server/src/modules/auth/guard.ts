@@ -1,0 +1,58 @@
+import { INDIA_ZONE, SESSION_IDLE_MS } from '@edloan/domain';
+import { HEADERS } from '@edloan/domain/contract';
+import { eq, sql } from 'drizzle-orm';
+import type { FastifyRequest } from 'fastify';
+import { isTimeZone } from '../../platform/clock';
+import { sha256 } from '../../platform/digest';
+import type { Api } from '../../platform/http/api';
+import { forbidden, Refusal } from '../../platform/http/refusal';
+import type { Services } from '../../platform/services';
+import { changeReminderSettings } from '../alerts/reminder-settings';
+import type { Activity } from './activity';
+import { customers, sessions } from './tables';
+
+const signInAgain = () => new Refusal(401, 'signed_out', 'Your session has ended. Sign in again');
+
+function idleMsOf(request: FastifyRequest): number {
+  const given = Number(request.headers[HEADERS.idle] ?? NaN);
+  if (given >= 0) return given;
+  return request.routeOptions.config.background ? Infinity : 0;
+}
+
+/** Makes every route need a session unless it says that it is public, and every /staff/ route the staff role. */
+export function guardRoutes(api: Api, { db, clock }: Services, activity: Activity): void {
+  const findSession = db
+    .select({
+      sessionId: sessions.id,
+      last_seen: sessions.last_seen,
+      id: customers.id,
+      role: customers.role,
+      time_zone: customers.time_zone,
+    })
+    .from(sessions)
+    .innerJoin(customers, eq(customers.id, sessions.customer_id))
+    .where(eq(sessions.token_hash, sql.placeholder('hash')))
+    .prepare('find_session');
+
+  api.decorateRequest('caller');
+  api.addHook('onRequest', async (request) => {
+    const { config, url } = request.routeOptions;
+    if (config.public || url === undefined) return;
+    const token = /^bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+    const [session] = token ? await findSession.execute({ hash: sha256(token) }) : [];
+    if (!session) throw signInAgain();
+
+    const { id, role, sessionId } = session;
+    const now = clock.now();
+    const lastSeen = activity.lastSeen(sessionId, session.last_seen);
+    if (now.getTime() - lastSeen >= SESSION_IDLE_MS) throw signInAgain();
+    const touched = now.getTime() - idleMsOf(request);
+    if (touched > lastSeen) activity.note(sessionId, touched);
+    if (url.startsWith('/staff/') && role !== 'staff') throw forbidden('Only staff can do this');
+
+    const given = request.headers[HEADERS.timeZone];
+    const zone = typeof given === 'string' && isTimeZone(given) ? given : null;
+    if (zone && zone !== session.time_zone) await changeReminderSettings(db, id, { time_zone: zone }, now);
+    request.caller = { id, role, sessionId, zone: zone ?? INDIA_ZONE };
+  });
+}

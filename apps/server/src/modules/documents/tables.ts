@@ -1,0 +1,23 @@
+import { DOCUMENT_KINDS } from '@edloan/domain';
+import { boolean, date, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { instant, primaryId, serial } from '../../platform/database/columns';
+import { loans } from '../loans/tables';
+
+export const documents = pgTable(
+  'documents',
+  {
+    id: primaryId(),
+    serial: serial(),
+    loan_id: uuid()
+      .notNull()
+      .references(() => loans.id),
+    kind: text({ enum: DOCUMENT_KINDS }).notNull(),
+    period_from: date(),
+    period_to: date(),
+    file_key: text().notNull(),
+    size_bytes: integer().notNull(),
+    published: boolean().notNull(),
+    generated_at: instant().notNull(),
+  },
+  (table) => [index().on(table.loan_id, table.serial)],
+);

@@ -1,0 +1,31 @@
+import { fxBody, fxQuery, fxReply } from '@edloan/domain/contract';
+import type { Api } from '../../platform/http/api';
+import { writeOnce } from '../../platform/http/idempotency';
+import { Refusal } from '../../platform/http/refusal';
+import type { Services } from '../../platform/services';
+import { freshRate, setRate } from './rates';
+
+export function fxRoutes(api: Api, services: Services): void {
+  api.get(
+    '/fx-rate',
+    {
+      schema: {
+        summary: 'Rupees for one unit of a currency',
+        querystring: fxQuery,
+        response: { 200: fxReply },
+      },
+    },
+    async ({ query }) => {
+      const rate = await freshRate(services.db, query.currency, services.clock.now());
+      if (!rate) throw new Refusal(404, 'no_rate', `There is no recent exchange rate for ${query.currency}`);
+      return rate;
+    },
+  );
+
+  api.put(
+    '/staff/fx-rate',
+    { schema: { summary: 'Set an exchange rate', body: fxBody, response: { 200: fxReply } } },
+    (request) =>
+      writeOnce(services, request, (tx, now) => setRate(tx, request.body.currency, request.body.rate, now)),
+  );
+}

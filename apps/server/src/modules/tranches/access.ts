@@ -1,0 +1,61 @@
+import { isEditable, TRANCHE_STATUS_NAMES } from '@edloan/domain';
+import { eq, ne, or, sql } from 'drizzle-orm';
+import type { Db } from '../../platform/database/database';
+import { notFound, Refusal } from '../../platform/http/refusal';
+import { checkAccess, lockLoan, type Actor, type Need } from '../loans/access';
+import type { LoanRecord } from '../loans/records';
+import { loans } from '../loans/tables';
+import { tranches, type TrancheRow } from './tables';
+
+/** A draft is private to its author. */
+export const visibleTo = (actor: Actor) =>
+  or(ne(tranches.status, 'draft'), actor.id === null ? undefined : eq(tranches.author_id, actor.id));
+
+export async function reachRequest(
+  db: Db,
+  actor: Actor,
+  id: string,
+  need: Need = 'see',
+): Promise<TrancheRow> {
+  const { loan_number, customer_id, co_applicant_id } = loans;
+  const [found] = await db
+    .select({ request: tranches, loan: { id: loans.id, loan_number, customer_id, co_applicant_id } })
+    .from(tranches)
+    .innerJoin(loans, eq(loans.id, tranches.loan_id))
+    .where(sql`${eq(tranches.id, id)} and ${visibleTo(actor)}`);
+  if (!found) throw notFound();
+  checkAccess(found.loan, actor, need);
+  return found.request;
+}
+
+export interface LockedRequest {
+  loan: LoanRecord;
+  request: TrancheRow;
+}
+
+/** Locks the request's loan, then reads the request as it stands under that lock. */
+export async function lockRequest(tx: Db, actor: Actor, id: string, need: Need): Promise<LockedRequest> {
+  const { loan_id } = await reachRequest(tx, actor, id, need);
+  const loan = await lockLoan(tx, actor, loan_id, need);
+  return { loan, request: await reachRequest(tx, actor, id, need) };
+}
+
+export function checkVersion(request: TrancheRow, version: number): void {
+  if (request.version === version) return;
+  throw new Refusal(
+    409,
+    'stale_version',
+    'This request has changed since you opened it. Check it and try again',
+  );
+}
+
+export const wrongState = (request: TrancheRow, consequence: string) =>
+  new Refusal(
+    409,
+    'wrong_state',
+    `This request is ${TRANCHE_STATUS_NAMES[request.status]}, so ${consequence}`,
+  );
+
+export function checkEditable(request: TrancheRow): void {
+  if (!isEditable(request.status)) throw wrongState(request, 'it cannot be changed');
+}

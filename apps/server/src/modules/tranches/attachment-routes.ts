@@ -1,0 +1,85 @@
+import { fileProblem } from '@edloan/domain';
+import { attachmentReply, doneReply, idParams } from '@edloan/domain/contract';
+import { eq } from 'drizzle-orm';
+import { onlyRow, type Db } from '../../platform/database/database';
+import { DONE, type Api } from '../../platform/http/api';
+import { writeOnce } from '../../platform/http/idempotency';
+import { notFound } from '../../platform/http/refusal';
+import { discardFiles, sendStoredFile, storeThenRecord } from '../../platform/http/stored-file';
+import { readUpload, refuseFile } from '../../platform/http/upload';
+import { spendAllowance } from '../../platform/rate-limit';
+import type { Services } from '../../platform/services';
+import { checkEditable, lockRequest, reachRequest } from './access';
+import { presentAttachment } from './present';
+import { attachments } from './tables';
+
+async function findAttachment(db: Db, id: string) {
+  const [row] = await db.select().from(attachments).where(eq(attachments.id, id));
+  if (!row) throw notFound();
+  return row;
+}
+
+export function attachmentRoutes(api: Api, services: Services): void {
+  const { db, files, clock } = services;
+
+  api.post(
+    '/tranches/:id/attachments',
+    {
+      schema: {
+        summary: 'Attach a PDF, JPEG or PNG, sent as the multipart field "file"',
+        params: idParams,
+        response: { 201: attachmentReply },
+      },
+    },
+    async (request, reply) => {
+      const { caller } = request;
+      const { id: tranche_id } = await reachRequest(db, caller, request.params.id, 'borrow');
+      await spendAllowance(db, 'uploads', caller.id, clock.now());
+      const upload = await readUpload(request);
+
+      const record = (file_key: string) => async (tx: Db, now: Date) => {
+        checkEditable((await lockRequest(tx, caller, tranche_id, 'borrow')).request);
+        const problem = fileProblem({}, await tx.$count(attachments, eq(attachments.tranche_id, tranche_id)));
+        if (problem) throw refuseFile(problem);
+        const row = {
+          tranche_id,
+          file_key,
+          file_name: upload.name,
+          mime: upload.mime,
+          size_bytes: upload.bytes.length,
+          uploaded_at: now,
+        };
+        return presentAttachment(onlyRow(await tx.insert(attachments).values(row).returning()));
+      };
+      const attachment = await storeThenRecord(files, { ...upload, folder: 'attachments' }, (key) =>
+        writeOnce(services, request, record(key), upload.digest),
+      );
+      return reply.code(201).send(attachment);
+    },
+  );
+
+  api.get(
+    '/attachments/:id/file',
+    { schema: { summary: 'Download an attachment', params: idParams } },
+    async ({ caller, params }, reply) => {
+      const attachment = await findAttachment(db, params.id);
+      await reachRequest(db, caller, attachment.tranche_id);
+      return sendStoredFile(reply, files, attachment);
+    },
+  );
+
+  api.delete(
+    '/attachments/:id',
+    { schema: { summary: 'Remove an attachment', params: idParams, response: { 200: doneReply } } },
+    async (request) => {
+      const fileKey = await writeOnce(services, request, async (tx) => {
+        const { id, tranche_id, file_key } = await findAttachment(tx, request.params.id);
+        checkEditable((await lockRequest(tx, request.caller, tranche_id, 'borrow')).request);
+        await tx.delete(attachments).where(eq(attachments.id, id));
+        return file_key;
+      });
+      await discardFiles(files, [fileKey]);
+      return DONE;
+    },
+  );
+}

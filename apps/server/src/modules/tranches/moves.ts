@@ -1,0 +1,145 @@
+import {
+  canMove,
+  decisionProblems,
+  referenceKey,
+  requestBlock,
+  requestProblems,
+  RuleError,
+  standingEvents,
+  TRANCHE_STATUS_NAMES,
+  type Day,
+  type Mover,
+  type TrancheStatus,
+} from '@edloan/domain';
+import type { DecisionBody } from '@edloan/domain/contract';
+import { and, eq } from 'drizzle-orm';
+import { businessDay, dayIn } from '../../platform/clock';
+import { onlyRow, type Db } from '../../platform/database/database';
+import type { Caller } from '../../platform/http/api';
+import { Refusal, refuseIfProblems } from '../../platform/http/refusal';
+import { raiseAlerts } from '../alerts/raise';
+import { trancheAlert } from '../alerts/wording';
+import { freshRate } from '../fx/rates';
+import { amendLoan } from '../ledger/ledger';
+import { OPERATOR, type Actor } from '../loans/access';
+import { presentLoan } from '../loans/present';
+import { markChanged } from '../loans/revision';
+import { checkVersion, lockRequest, wrongState, type LockedRequest } from './access';
+import { trancheEvents, tranches, type TrancheRow } from './tables';
+
+interface Move {
+  actor: Actor;
+  as: Mover;
+  id: string;
+  to: TrancheStatus;
+  /** The operator's command names no version. */
+  version: number | null;
+  now: Date;
+}
+
+/** Every move: lock the loan, check, then write the status, the event and the alerts. */
+async function makeMove(
+  tx: Db,
+  move: Move,
+  prepare: (locked: LockedRequest) => Promise<Partial<TrancheRow>>,
+) {
+  const { actor, id, to, now } = move;
+  const { loan, request } = await lockRequest(tx, actor, id, move.as === 'borrower' ? 'borrow' : 'decide');
+  if (!canMove(request.status, to, move.as))
+    throw wrongState(request, `it cannot become ${TRANCHE_STATUS_NAMES[to]} this way`);
+  if (move.version !== null) checkVersion(request, move.version);
+
+  const changes = { remark: null, ...(await prepare({ loan, request })) };
+  const set = { ...changes, status: to, dismissed_by: [], version: request.version + 1, updated_at: now };
+  const moved = onlyRow(await tx.update(tranches).set(set).where(eq(tranches.id, id)).returning());
+  const party = actor.id === loan.customer_id ? 'borrower' : 'co_applicant';
+  await tx.insert(trancheEvents).values({
+    tranche_id: id,
+    from_status: request.status,
+    to_status: to,
+    actor: actor.id,
+    actor_role: move.as === 'borrower' ? party : 'lender',
+    note: moved.remark,
+    at: now,
+  });
+  await raiseAlerts(tx, [trancheAlert(loan, moved)], now);
+  await markChanged(tx, loan);
+  return moved;
+}
+
+export function submitRequest(
+  tx: Db,
+  caller: Omit<Caller, 'sessionId'>,
+  id: string,
+  version: number,
+  now: Date,
+) {
+  return makeMove(
+    tx,
+    { actor: caller, as: 'borrower', id, to: 'submitted', version, now },
+    async ({ loan, request }) => {
+      const room = presentLoan(loan, caller.id, businessDay(now));
+      const block = requestBlock(room, room.as_of);
+      // With no limit left, the amount's own message says more.
+      if (block && block.code !== 'limit_used') throw new Refusal(422, block.code, block.message);
+      refuseIfProblems(requestProblems(request, room, dayIn(caller.zone, now)));
+      const rate = request.fee_currency === null ? null : await freshRate(tx, request.fee_currency, now);
+      return { fx_rate: rate?.rate ?? null };
+    },
+  );
+}
+
+export function cancelRequest(tx: Db, actor: Actor, id: string, version: number, now: Date) {
+  return makeMove(tx, { actor, as: 'borrower', id, to: 'cancelled', version, now }, async () => ({}));
+}
+
+export function decideRequest(tx: Db, actor: Actor, id: string, decision: DecisionBody, now: Date) {
+  const { status, version, utr, disbursed_on } = decision;
+  return makeMove(tx, { actor, as: 'staff', id, to: status, version, now }, async (locked) => {
+    refuseIfProblems(decisionProblems(decision, businessDay(now)));
+    const payout =
+      status === 'disbursed' && utr && disbursed_on ? await payOut(tx, locked, utr, disbursed_on, now) : {};
+    return { ...payout, remark: decision.remark || null };
+  });
+}
+
+/** Ends an approved request whose payment failed. */
+export function voidRequest(tx: Db, id: string, reason: string, now: Date) {
+  return makeMove(
+    tx,
+    { actor: OPERATOR, as: 'operator', id, to: 'rejected', version: null, now },
+    async () => {
+      refuseIfProblems(decisionProblems({ status: 'rejected', remark: reason }, businessDay(now)));
+      return { remark: reason };
+    },
+  );
+}
+
+const DECISION_FIELDS: Record<string, string> = { reference: 'utr', date: 'disbursed_on' };
+
+/** Posts the payout, or links to it if a posted event or an import brought the same UTR first. */
+async function payOut(tx: Db, { loan, request }: LockedRequest, utr: string, date: Day, now: Date) {
+  const narration = `Tranche to ${request.payee_name}`;
+  const payout = {
+    kind: 'disbursement',
+    reference: utr,
+    date,
+    amount: request.amount ?? 0,
+    reverses: null,
+    narration,
+  } as const;
+  await amendLoan(tx, loan, { events: [payout] }, now).catch((error: unknown) => {
+    if (!(error instanceof RuleError)) throw error;
+    throw new RuleError(error.code, error.message, { field: DECISION_FIELDS[error.subject.field ?? ''] });
+  });
+
+  const events = loan.events ?? [];
+  const known = events.find((event) => referenceKey(event.reference) === referenceKey(utr));
+  if (!known) return { utr, disbursed_on: date };
+  if (!standingEvents(events).includes(known))
+    refuseIfProblems({ utr: 'The payout with this UTR was cancelled' });
+  if (await tx.$count(tranches, and(eq(tranches.loan_id, loan.id), eq(tranches.utr, known.reference)))) {
+    refuseIfProblems({ utr: 'This UTR has already paid out another request' });
+  }
+  return { utr: known.reference, disbursed_on: known.date };
+}

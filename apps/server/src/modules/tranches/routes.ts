@@ -1,0 +1,146 @@
+import {
+  doneReply,
+  editRequestBody,
+  idParams,
+  pageQuery,
+  requestFieldsBody,
+  submitBody,
+  trancheDetailReply,
+  trancheEventListReply,
+  trancheListReply,
+  versionBody,
+} from '@edloan/domain/contract';
+import { and, desc, eq, lt } from 'drizzle-orm';
+import type { FastifyRequest } from 'fastify';
+import type { Db } from '../../platform/database/database';
+import { DONE, type Api } from '../../platform/http/api';
+import { writeOnce } from '../../platform/http/idempotency';
+import { PAGE_SIZE, pageOf, readSerialCursor, wholeList } from '../../platform/http/paging';
+import { discardFiles } from '../../platform/http/stored-file';
+import type { Services } from '../../platform/services';
+import { reachLoan } from '../loans/access';
+import { reachRequest, visibleTo } from './access';
+import { createDraft, deleteDraft, dismissReturned, editRequest } from './drafts';
+import { cancelRequest, submitRequest } from './moves';
+import { detailOf, presentRequest, timelineOf } from './present';
+import { tranches, type TrancheRow } from './tables';
+
+export function trancheRoutes(api: Api, services: Services): void {
+  const { db, files } = services;
+  const detail = { params: idParams, response: { 200: trancheDetailReply } };
+  const done = { params: idParams, response: { 200: doneReply } };
+  const change = (request: FastifyRequest, work: (tx: Db, now: Date) => Promise<TrancheRow>) =>
+    writeOnce(services, request, async (tx, now) => detailOf(tx, await work(tx, now)));
+
+  api.get(
+    '/loans/:id/tranches',
+    {
+      schema: {
+        summary: "A loan's requests, newest first",
+        params: idParams,
+        querystring: pageQuery,
+        response: { 200: trancheListReply },
+      },
+    },
+    async ({ caller, params, query }) => {
+      const loan = await reachLoan(db, caller, params.id);
+      const after = readSerialCursor(query.cursor);
+      const rows = await db
+        .select()
+        .from(tranches)
+        .where(
+          and(
+            eq(tranches.loan_id, loan.id),
+            visibleTo(caller),
+            after ? lt(tranches.serial, after) : undefined,
+          ),
+        )
+        .orderBy(desc(tranches.serial))
+        .limit(PAGE_SIZE + 1);
+      return pageOf(rows, (row) => row.serial, presentRequest);
+    },
+  );
+
+  api.post(
+    '/loans/:id/tranches',
+    {
+      schema: {
+        summary: 'Start a draft',
+        params: idParams,
+        body: requestFieldsBody,
+        response: { 201: trancheDetailReply },
+      },
+    },
+    async (request, reply) => {
+      const draft = await change(request, (tx, now) =>
+        createDraft(tx, request.caller, request.params.id, request.body, now),
+      );
+      return reply.code(201).send(draft);
+    },
+  );
+
+  api.get(
+    '/tranches/:id',
+    { schema: { summary: 'A request with its files and timeline', ...detail } },
+    ({ caller, params }) =>
+      // One snapshot, so that the version, the files and the timeline agree.
+      db.transaction(async (tx) => detailOf(tx, await reachRequest(tx, caller, params.id)), {
+        isolationLevel: 'repeatable read',
+      }),
+  );
+
+  api.get(
+    '/tranches/:id/events',
+    {
+      schema: {
+        summary: "A request's timeline, oldest first",
+        params: idParams,
+        response: { 200: trancheEventListReply },
+      },
+    },
+    async ({ caller, params }) =>
+      wholeList(await timelineOf(db, (await reachRequest(db, caller, params.id)).id)),
+  );
+
+  api.put(
+    '/tranches/:id',
+    { schema: { summary: 'Edit a Draft or Returned request', body: editRequestBody, ...detail } },
+    (request) =>
+      change(request, (tx, now) => editRequest(tx, request.caller, request.params.id, request.body, now)),
+  );
+
+  api.post(
+    '/tranches/:id/submit',
+    { schema: { summary: 'Submit or resubmit a request', body: submitBody, ...detail } },
+    (request) =>
+      change(request, (tx, now) =>
+        submitRequest(tx, request.caller, request.params.id, request.body.version, now),
+      ),
+  );
+
+  api.post(
+    '/tranches/:id/cancel',
+    { schema: { summary: 'Cancel a Submitted request', body: versionBody, ...detail } },
+    (request) =>
+      change(request, (tx, now) =>
+        cancelRequest(tx, request.caller, request.params.id, request.body.version, now),
+      ),
+  );
+
+  api.post(
+    '/tranches/:id/dismiss',
+    { schema: { summary: 'Take a Returned request off the dashboard', ...done } },
+    (request) =>
+      writeOnce(services, request, (tx) =>
+        dismissReturned(tx, request.caller, request.params.id).then(() => DONE),
+      ),
+  );
+
+  api.delete('/tranches/:id', { schema: { summary: 'Delete a draft', ...done } }, async (request) => {
+    await discardFiles(
+      files,
+      await writeOnce(services, request, (tx) => deleteDraft(tx, request.caller, request.params.id)),
+    );
+    return DONE;
+  });
+}

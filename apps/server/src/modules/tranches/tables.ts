@@ -1,0 +1,80 @@
+import { ATTACHMENT_TYPES, PAYEE_TYPES, PURPOSES, TRANCHE_STATUSES } from '@edloan/domain';
+import { date, index, integer, numeric, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { instant, paise, primaryId, serial } from '../../platform/database/columns';
+import { customers } from '../auth/tables';
+import { loans } from '../loans/tables';
+
+const status = () => text({ enum: TRANCHE_STATUSES }).notNull();
+
+export const tranches = pgTable(
+  'tranches',
+  {
+    id: primaryId(),
+    serial: serial(),
+    loan_id: uuid()
+      .notNull()
+      .references(() => loans.id),
+    author_id: uuid()
+      .notNull()
+      .references(() => customers.id),
+    amount: paise(),
+    purpose: text({ enum: PURPOSES }),
+    payee_type: text({ enum: PAYEE_TYPES }),
+    payee_name: text(),
+    payee_account_ref: text(),
+    fee_currency: text(),
+    fee_foreign_amount: numeric(),
+    fx_rate: numeric(),
+    needed_by: date(),
+    status: status(),
+    remark: text(),
+    utr: text(),
+    disbursed_on: date(),
+    /** Who has put this Returned request away from their dashboard. */
+    dismissed_by: uuid().array().notNull().default([]),
+    version: integer().notNull().default(1),
+    created_at: instant().notNull(),
+    updated_at: instant().notNull(),
+  },
+  (table) => [
+    uniqueIndex().on(table.loan_id, table.utr),
+    index().on(table.status, table.needed_by, table.serial),
+  ],
+);
+export type TrancheRow = typeof tranches.$inferSelect;
+
+const trancheId = () =>
+  uuid()
+    .notNull()
+    .references(() => tranches.id, { onDelete: 'cascade' });
+
+export const trancheEvents = pgTable(
+  'tranche_events',
+  {
+    id: primaryId(),
+    serial: serial(),
+    tranche_id: trancheId(),
+    from_status: status(),
+    to_status: status(),
+    actor: uuid().references(() => customers.id),
+    actor_role: text({ enum: ['borrower', 'co_applicant', 'lender'] }).notNull(),
+    note: text(),
+    at: instant().notNull(),
+  },
+  (table) => [index().on(table.tranche_id)],
+);
+
+export const attachments = pgTable(
+  'attachments',
+  {
+    id: primaryId(),
+    serial: serial(),
+    tranche_id: trancheId(),
+    file_key: text().notNull(),
+    file_name: text().notNull(),
+    mime: text({ enum: ATTACHMENT_TYPES }).notNull(),
+    size_bytes: integer().notNull(),
+    uploaded_at: instant().notNull(),
+  },
+  (table) => [index().on(table.tranche_id)],
+);

@@ -1,0 +1,7 @@
+import { bigint, timestamp, uuid } from 'drizzle-orm/pg-core';
+
+export const primaryId = () => uuid().primaryKey().defaultRandom();
+export const paise = () => bigint({ mode: 'number' });
+export const instant = () => timestamp({ withTimezone: true, precision: 3 });
+/** Orders rows written in the same millisecond, and pages lists. */
+export const serial = () => bigint({ mode: 'number' }).notNull().generatedAlwaysAsIdentity();

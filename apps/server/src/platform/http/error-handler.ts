@@ -1,0 +1,74 @@
+import { finished } from 'node:stream/promises';
+import { RuleError } from '@edloan/domain';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { describeFault, isDatabaseAway } from '../failures';
+import { FileStoreError } from '../files/file-store';
+import { notFound, Refusal } from './refusal';
+import { MAX_UPLOAD_BODY_BYTES } from './upload';
+
+function fromValidation({ validation = [], validationContext }: FastifyError): Refusal {
+  if (validationContext === 'params') return notFound();
+  const fields: Record<string, string> = {};
+  for (const { instancePath, message } of validation) {
+    const field = instancePath.split('/')[1];
+    if (field) fields[field] ??= message ?? 'This is not valid';
+  }
+  const [first] = Object.values(fields);
+  return first
+    ? new Refusal(422, 'invalid', first, { fields })
+    : new Refusal(422, 'invalid', 'Send the fields as a JSON object');
+}
+
+function asRefusal(error: FastifyError): Refusal | null {
+  if (error instanceof Refusal) return error;
+  if (error instanceof RuleError) {
+    const { field } = error.subject;
+    return new Refusal(422, error.code, error.message, field ? { fields: { [field]: error.message } } : {});
+  }
+  if (error.validation) return fromValidation(error);
+  if (error.statusCode === 413) return new Refusal(413, 'too_large', 'This request is too large');
+  if (error.statusCode === 415)
+    return new Refusal(415, 'wrong_content_type', 'Send JSON, or multipart for a file');
+  if (error.statusCode === 403 || error.statusCode === 404) return notFound();
+  if (error.statusCode && error.statusCode < 500) {
+    return new Refusal(422, 'unreadable', 'The request could not be read. Check that it is valid JSON');
+  }
+  return null;
+}
+
+function asOutage(error: unknown): Refusal {
+  if (error instanceof FileStoreError) {
+    return new Refusal(
+      503,
+      'files_unavailable',
+      'Files cannot be saved or opened just now. Try again shortly',
+    );
+  }
+  if (isDatabaseAway(error))
+    return new Refusal(503, 'unavailable', 'The service is away just now. Try again shortly');
+  return new Refusal(500, 'server_error', 'Something went wrong on our side. Try again');
+}
+
+/** A phone reports an answer that comes before it has finished sending as a network fault, and never reads it. */
+async function letSenderFinish(request: FastifyRequest, reply: FastifyReply): Promise<void> {
+  const { raw, headers } = request;
+  if (raw.complete !== false || (!headers['content-length'] && !headers['transfer-encoding'])) return;
+  if (Number(headers['content-length']) <= MAX_UPLOAD_BODY_BYTES) {
+    await finished(raw.unpipe().resume()).catch(() => undefined);
+  } else {
+    reply.header('connection', 'close');
+  }
+}
+
+export async function answerError(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
+  let refusal = asRefusal(error);
+  if (!refusal) {
+    request.log.error(`${request.method} ${request.routeOptions.url} failed: ${describeFault(error)}`);
+    refusal = asOutage(error);
+  }
+  await letSenderFinish(request, reply);
+  const wait = refusal.reply.retry_after_seconds;
+  if (wait !== undefined) reply.header('retry-after', wait);
+  reply.removeHeader('content-disposition').removeHeader('content-length');
+  return reply.code(refusal.status).type('application/json').send(JSON.stringify(refusal.reply));
+}

@@ -1,0 +1,83 @@
+import {
+  FILE_PROBLEMS,
+  fileProblem,
+  MAX_FILE_BYTES,
+  type AttachmentType,
+  type FileProblem,
+} from '@edloan/domain';
+import type { FastifyRequest } from 'fastify';
+import { fileTypeFromBuffer } from 'file-type';
+import { sha256 } from '../digest';
+import { Refusal } from './refusal';
+
+/** Room for a file that is somewhat too large to be sent whole, so that its sender hears why it is refused. */
+export const MAX_UPLOAD_BODY_BYTES = 3 * MAX_FILE_BYTES;
+export const UPLOAD_LIMITS = {
+  fileSize: MAX_FILE_BYTES + 1,
+  files: 1,
+  fields: 10,
+  fieldSize: 1000,
+  parts: 12,
+};
+const MAX_NAME_LENGTH = 150;
+
+export interface Upload {
+  bytes: Buffer;
+  name: string;
+  /** Judged by the content. */
+  mime: AttachmentType;
+  extension: string;
+  digest: string;
+  fields: Record<string, unknown>;
+}
+
+const STATUS: Record<FileProblem, number> = {
+  too_many_files: 422,
+  empty_file: 422,
+  file_too_large: 413,
+  wrong_file_type: 415,
+};
+
+export const refuseFile = (problem: FileProblem) =>
+  new Refusal(STATUS[problem], problem, FILE_PROBLEMS[problem]);
+
+const noFile = () => new Refusal(422, 'no_file', 'Send one file, in the multipart field "file"');
+
+async function readParts(request: FastifyRequest) {
+  const fields: Record<string, unknown> = {};
+  let file: { bytes: Buffer; name: string } | undefined;
+  try {
+    for await (const part of request.parts()) {
+      if (part.type === 'field') fields[part.fieldname] = part.value;
+      else file = { bytes: await part.toBuffer(), name: part.filename };
+    }
+  } catch (error) {
+    if ((error as { code?: string }).code === 'FST_REQ_FILE_TOO_LARGE') throw refuseFile('file_too_large');
+    throw noFile();
+  }
+  if (!file) throw noFile();
+  return { ...file, fields };
+}
+
+/** Reads a multipart body that holds one PDF, JPEG or PNG. */
+export async function readUpload(request: FastifyRequest): Promise<Upload> {
+  if (!request.isMultipart())
+    throw new Refusal(415, 'wrong_content_type', 'Send the file as multipart/form-data');
+  if (Number(request.headers['content-length']) > MAX_UPLOAD_BODY_BYTES) throw refuseFile('file_too_large');
+  const { bytes, name, fields } = await readParts(request);
+  const type = await fileTypeFromBuffer(bytes).catch(() => undefined);
+  const problem = fileProblem({ size: bytes.length, mime: type?.mime ?? '' }, 0);
+  if (problem || !type) throw refuseFile(problem ?? 'wrong_file_type');
+
+  // The saved name always ends as the content says, so that a download cannot pose as a program or a page.
+  const stem = [...name.replace(/[\p{Cc}\p{Cs}\u202a-\u202e\u2066-\u2069]|\.(pdf|jpe?g|png)$/giu, '').trim()];
+  const safeName = `${stem.slice(0, MAX_NAME_LENGTH).join('') || 'file'}.${type.ext}`;
+  return {
+    bytes,
+    name: safeName,
+    mime: type.mime as AttachmentType,
+    extension: type.ext,
+    digest: sha256(bytes),
+    fields,
+  };
+}

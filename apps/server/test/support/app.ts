@@ -1,0 +1,134 @@
+import { randomUUID } from 'node:crypto';
+import { LAKH, type Terms } from '@edloan/domain';
+import { eq } from 'drizzle-orm';
+import { buildApp } from '../../src/app';
+import { DEMO_CODE, openMemoryDatabase, standInServices } from '../../src/demo/stand-in';
+import { customers } from '../../src/modules/auth/tables';
+import { openLoan, type LoanDetails } from '../../src/modules/ledger/ledger';
+import { openPostgres } from '../../src/platform/database/postgres';
+import type { Services } from '../../src/platform/services';
+import { createTestDatabase, hasPostgres } from './postgres';
+
+export const PDF = Buffer.from('%PDF-1.4\n1 0 obj<<>>endobj\ntrailer<<>>\n%%EOF\n');
+
+export const TERMS: Terms = {
+  sanctioned_amount: 10 * LAKH,
+  annual_rate: '12',
+  tenure_months: 120,
+  repayment_mode: 'full_emi',
+  due_day: 5,
+  moratorium_end: null,
+  partial_amount: null,
+};
+
+export const FIELDS = {
+  amount: LAKH,
+  purpose: 'tuition',
+  payee_type: 'institution',
+  payee_name: 'Lakeshore University',
+  payee_account_ref: 'LSU-448120',
+  needed_by: '2030-01-20',
+};
+
+export function fakeClock(start: string) {
+  let ms = Date.parse(start);
+  return {
+    now: () => new Date(ms),
+    advance: (by: number) => void (ms += by),
+    set: (instant: string) => void (ms = Date.parse(instant)),
+  };
+}
+
+export function multipart(bytes: Buffer, name = 'invoice.pdf', fields: Record<string, string> = {}) {
+  const form = new FormData();
+  for (const [key, value] of Object.entries(fields)) form.append(key, value);
+  form.append('file', new Blob([new Uint8Array(bytes)], { type: 'application/pdf' }), name);
+  return form;
+}
+
+export type TestApp = Awaited<ReturnType<typeof startApp>>;
+export type TestUser = Awaited<ReturnType<TestApp['newUser']>>;
+
+/** The real app on a fake clock (noon in India on 6 Jan 2027), on PostgreSQL where there is one. */
+export async function startApp(overrides: Partial<Services> = {}) {
+  const postgres = hasPostgres ? await createTestDatabase() : null;
+  const database = postgres ? await openPostgres(postgres.url) : await openMemoryDatabase();
+  const clock = fakeClock('2027-01-06T06:30:00Z');
+  const about = { lender_name: 'Test Lender', support_contact: null };
+  const services = { ...standInServices(database, clock, about), ...overrides };
+  const api = await buildApp(services, { checkReplies: true, logger: { level: 'error' } });
+
+  function clientWith(token?: string) {
+    const call =
+      (method: 'GET' | 'POST' | 'PUT' | 'DELETE') =>
+      async (url: string, payload?: object, headers = {}) => {
+        const bearer = token ? { authorization: `Bearer ${token}` } : {};
+        const reply = await api.inject({ method, url, payload, headers: { ...bearer, ...headers } });
+        const isJson = String(reply.headers['content-type']).includes('json');
+        return {
+          status: reply.statusCode,
+          headers: reply.headers,
+          bytes: reply.rawPayload,
+          body: isJson ? reply.json() : null,
+        };
+      };
+    return { token, get: call('GET'), post: call('POST'), put: call('PUT'), delete: call('DELETE') };
+  }
+  const visitor = clientWith();
+
+  async function signIn(identifier: string) {
+    const { challenge_id } = (await visitor.post('/auth/identify', { identifier })).body;
+    const { body } = await visitor.post('/auth/verify', { challenge_id, code: DEMO_CODE });
+    return { ...clientWith(body.token), id: body.customer.id as string, customerId: identifier };
+  }
+
+  let count = 0;
+  async function addCustomer(fields: Partial<typeof customers.$inferInsert> = {}) {
+    const customer_id = String(30_000_000 + ++count);
+    const row = {
+      customer_id,
+      name: `Customer ${count}`,
+      mobile: `98${customer_id}`,
+      created_at: clock.now(),
+    };
+    return (
+      await database.db
+        .insert(customers)
+        .values({ ...row, type: 'student', ...fields })
+        .returning()
+    )[0]!;
+  }
+
+  return {
+    api,
+    services,
+    clock,
+    db: database.db,
+    databaseUrl: postgres?.url,
+    visitor,
+    signIn,
+    addCustomer,
+    newUser: async (fields: Partial<typeof customers.$inferInsert> = {}) =>
+      signIn((await addCustomer(fields)).customer_id),
+    customerRow: async (id: string) =>
+      (await database.db.select().from(customers).where(eq(customers.id, id)))[0]!,
+    /** A sanctioned loan with nothing disbursed. */
+    addLoan(borrower: { id: string }, terms: Partial<Terms> = {}, details: Partial<LoanDetails> = {}) {
+      const loan: LoanDetails = {
+        loan_number: `EDU${randomUUID().slice(0, 8)}`,
+        customer_id: borrower.id,
+        co_applicant_id: null,
+        product: 'student_international',
+        security: 'unsecured',
+        collateral_note: null,
+        ...details,
+      };
+      return openLoan(database.db, loan, { ...TERMS, ...terms }, clock.now());
+    },
+    async stop() {
+      await api.close();
+      await database.close();
+      await postgres?.drop();
+    },
+  };
+}
