@@ -1,0 +1,25 @@
+import axios, { AxiosError } from 'axios';
+import { File } from 'expo-file-system';
+
+import { phone } from './phone';
+
+// React Native takes a file part as { uri, name, type } and reads it from disk. Node's FormData needs bytes.
+const NodeFormData = FormData;
+globalThis.FormData = class extends NodeFormData {
+  append(field, part, ...rest) {
+    if (!part?.uri) return super.append(field, part, ...rest);
+    super.append(field, new Blob([new File(part.uri).bytesSync()], { type: part.type }), part.name);
+  }
+};
+
+// Real HTTP to the demo, behind the phone's airplane switch.
+const overHttp = axios.getAdapter('http');
+axios.defaults.proxy = false;
+axios.defaults.adapter = async (request) => {
+  const failIfOffline = () => {
+    if (!phone.online) throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, request);
+  };
+  phone.calls.push(`${request.method.toUpperCase()} ${request.url}`);
+  failIfOffline();
+  return overHttp(request).finally(failIfOffline);
+};

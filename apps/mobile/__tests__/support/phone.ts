@@ -1,0 +1,23 @@
+/** The phone under the app: what its native modules hold, for a test to set and to inspect. */
+const fresh = () => ({
+  apiUrl: undefined as string | undefined,
+  online: true,
+  keychain: new Map<string, string>(),
+  /** MMKV's files by id, each with the settings that it was created with. */
+  stores: new Map<string, { encryptionKey?: string; encryptionType?: string; values: Map<string, string> }>(),
+  hasLock: true,
+  unlockSucceeds: true,
+  allowsNotifications: true,
+  scheduled: [] as { content: { title: string; body: string; data: object }; trigger: { date: Date } }[],
+  lastNotificationTap: null as object | null,
+  blursInSwitcher: false,
+  blocksCapture: false,
+  /** Every call that the app has tried, as `GET /loans`. */
+  calls: [] as string[],
+  listeners: { network: new Set<Listener>(), appState: new Set<Listener>(), tap: new Set<Listener>() },
+});
+
+export type Listener = (event: unknown) => void;
+
+export const phone = fresh();
+export const resetPhone = () => Object.assign(phone, fresh());
