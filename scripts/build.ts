@@ -1,7 +1,8 @@
 // Progress goes to stderr, since `npm pack` runs this and callers read the tarball's name from stdout.
 import { execSync } from 'node:child_process';
-import { cpSync, readdirSync } from 'node:fs';
+import { cpSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
+import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
 import { build } from 'esbuild';
 import { dependencies } from '../package.json';
 import { filesUnder, remakeIfStale, STAMP } from './stale';
@@ -18,6 +19,18 @@ function exportWebApp() {
     env: { ...process.env, EDLOAN_API_URL: undefined },
     stdio: ['ignore', process.stderr, process.stderr],
   });
+}
+
+/** The server sends these in place of the originals, to browsers that take them. */
+function precompress(folder: string) {
+  for (const file of filesUnder(folder).filter((name) => /\.(m?js|css|ttf)$/.test(name))) {
+    const bytes = readFileSync(file);
+    writeFileSync(`${file}.gz`, gzipSync(bytes));
+    writeFileSync(
+      `${file}.br`,
+      brotliCompressSync(bytes, { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } }),
+    );
+  }
 }
 
 async function bundleServer() {
@@ -42,6 +55,7 @@ async function bundleServer() {
 
   cpSync(MIGRATIONS, 'dist/migrations', { recursive: true });
   cpSync(WEB_EXPORT, 'dist/web', { recursive: true, filter: (file) => path.basename(file) !== STAMP });
+  precompress('dist/web');
 }
 
 const appSource = readdirSync('apps/mobile')

@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { test as base, expect, type BrowserContext, type Page } from '@playwright/test';
 import { webFolder } from '../../apps/server/src/platform/paths';
-import { startServer } from '../../apps/server/test/support/process';
+import { fromSource, startServer } from '../../apps/server/test/support/process';
 import { demoApi } from './api';
 import { sessionsOn } from './sessions';
 
@@ -10,7 +10,9 @@ async function startDemo() {
   if (!existsSync(path.join(webFolder, 'index.html'))) {
     throw new Error('The web app has not been built. Run: npm run export:web -w apps/mobile');
   }
-  const server = await startServer('demo');
+  // Optimising the database's WebAssembly takes a quarter of the CPU of a demo that lives for seconds.
+  const nodeArgs = ['--liftoff-only', ...fromSource.nodeArgs];
+  const server = await startServer('demo', {}, { ...fromSource, nodeArgs });
   // An earlier demo may have had this port.
   sessionsOn(server.url).clear();
   return {

@@ -9,7 +9,7 @@ export interface Installation {
   cwd: string;
 }
 
-const fromSource: Installation = {
+export const fromSource: Installation = {
   nodeArgs: ['--import', 'tsx', 'apps/server/src/cli.ts'],
   cwd: path.join(import.meta.dirname, '../../../..'),
 };
