@@ -1,0 +1,18 @@
+import type { LoanStatus, Product, RepaymentMode, Security } from '@edloan/domain';
+
+import { i18n } from '../i18n';
+
+const DIGITS_SHOWN = 4;
+
+export const productName = (product: Product): string => i18n.t(`loans:product.${product}`);
+export const securityName = (security: Security): string => i18n.t(`loans:security.${security}`);
+export const repaymentModeName = (mode: RepaymentMode): string => i18n.t(`loans:mode.${mode}`);
+export const loanStatusName = (status: LoanStatus): string => i18n.t(`loans:status.${status}`);
+
+/** `•••• 4821` */
+export const maskedLoanNumber = (loanNumber: string): string =>
+  i18n.t('loans:number.masked', { last: loanNumber.slice(-DIGITS_SHOWN) });
+
+/** `loan ending 4821`: for a sentence, or a screen reader. */
+export const loanEnding = (loanNumber: string): string =>
+  i18n.t('loans:number.ending', { last: loanNumber.slice(-DIGITS_SHOWN) });
