@@ -1,0 +1,73 @@
+import { useMemo, useSyncExternalStore } from 'react';
+
+import { observable } from '../observable';
+import { onSessionEnd } from '../session';
+import { customerStore, DRAFT_PREFIX, removeFile, useStoredValues } from '../storage';
+import { type Draft, DRAFT_FORMAT } from './draft';
+
+/** Drafts that are open but untouched, and any that the phone had no room for. */
+const unstored = observable<Record<string, Draft | undefined>>({});
+onSessionEnd(() => unstored.set({}));
+
+const hold = (id: string, draft: Draft | undefined) => {
+  if (unstored.get()[id] !== draft) unstored.set({ ...unstored.get(), [id]: draft });
+};
+
+/** One written by a later release is left alone. */
+const isReadable = (draft: Draft | undefined): draft is Draft => draft?.format === DRAFT_FORMAT;
+
+export function readDraft(id: string): Draft | undefined {
+  const draft = unstored.get()[id] ?? customerStore.get<Draft>(DRAFT_PREFIX + id);
+  return isReadable(draft) ? draft : undefined;
+}
+
+/** By its own id or the server's. */
+export const findStoredDraft = (id: string): Draft | undefined =>
+  customerStore
+    .names(DRAFT_PREFIX)
+    .map((name) => customerStore.get<Draft>(name))
+    .filter(isReadable)
+    .find((draft) => draft.id === id || draft.server?.id === id);
+
+export function writeDraft(draft: Draft): void {
+  const stored = draft.editedAt !== null && customerStore.set(DRAFT_PREFIX + draft.id, draft);
+  hold(draft.id, stored ? undefined : draft);
+}
+
+/** Does nothing once the draft is gone, so a late reply cannot bring it back. */
+export function updateDraft(id: string, change: (draft: Draft) => Partial<Draft>): void {
+  const draft = readDraft(id);
+  if (draft) writeDraft({ ...draft, ...change(draft) });
+}
+
+/** A change made by the user, which makes the draft worth storing. */
+export const editDraft = (id: string, change: (draft: Draft) => Partial<Draft>) =>
+  updateDraft(id, (draft) => ({ ...change(draft), editedAt: Date.now() }));
+
+export const failedToStore = (draft: Draft) =>
+  draft.editedAt !== null && unstored.get()[draft.id] !== undefined;
+
+/** Takes it off this phone, with its files. */
+export function forgetDraft(id: string): void {
+  const files = readDraft(id)?.files ?? [];
+  customerStore.remove(DRAFT_PREFIX + id);
+  hold(id, undefined);
+  for (const file of files) if (file.onPhone) removeFile(file).catch(() => undefined);
+}
+
+export function watchDrafts(listener: () => void): () => void {
+  const stops = [customerStore.subscribe(listener), unstored.subscribe(listener)];
+  return () => stops.forEach((stop) => stop());
+}
+
+/** Draws again only when the part changes, and not at every key. The part must be plain JSON. */
+export function useDraftPart<Part>(id: string, select: (draft: Draft) => Part): Part | undefined {
+  const text = useSyncExternalStore(watchDrafts, () => {
+    const draft = readDraft(id);
+    return draft && JSON.stringify(select(draft));
+  });
+  return useMemo(() => (text === undefined ? undefined : (JSON.parse(text) as Part)), [text]);
+}
+
+export const useStoredDrafts = (loanId: string): Draft[] =>
+  useStoredValues<Draft>(DRAFT_PREFIX).filter((draft) => isReadable(draft) && draft.loanId === loanId);
