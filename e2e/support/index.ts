@@ -5,3 +5,4 @@ export { test, type Demo } from './fixtures';
 export { makePdf, pdfFile } from './pdf';
 export { BORROWER, DEMO_CODE, STAFF } from './sessions';
 export { signIn } from './sign-in';
+export { storedText, untilFetchedAhead } from './saved-data';

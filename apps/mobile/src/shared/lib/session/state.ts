@@ -64,8 +64,11 @@ export function restoreSession(): void {
 }
 
 export function beginSession({ token, customer }: SignedIn): void {
-  // The last customer's drafts stay in their own store, in case they come back.
-  if (storeOwner() !== customer.id) dropCache();
+  if (storeOwner() !== customer.id) {
+    // The last customer's drafts and files stay in their own store, in case they come back.
+    dropCache();
+    customerStore.names('session/').forEach(customerStore.remove);
+  }
   openStoreOf(customer.id);
   secrets.set(OWNER, customer.id);
   secrets.set(TOKEN, token);

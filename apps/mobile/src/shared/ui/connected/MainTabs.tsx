@@ -59,10 +59,8 @@ export function MainTabs() {
         </>
       )}
     >
-      <Tabs.Protected guard={isStaff}>
-        <Tabs.Screen name="queue" options={tab('queue')} />
-      </Tabs.Protected>
       <Tabs.Screen name="loans" options={{ ...tab('loans'), ...(isStaff && { href: null }) }} />
+      <Tabs.Screen name="queue" options={{ ...tab('queue'), ...(!isStaff && { href: null }) }} />
       <Tabs.Screen name="alerts" options={{ ...tab('alerts'), tabBarBadge: unread || undefined }} />
       <Tabs.Screen name="calculator" options={tab('calculator')} />
       <Tabs.Screen name="profile" options={tab('profile')} />
