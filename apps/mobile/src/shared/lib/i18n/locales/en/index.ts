@@ -9,6 +9,7 @@ import request from './request.json';
 import schedule from './schedule.json';
 import staff from './staff.json';
 import tranches from './tranches.json';
+import viewer from './viewer.json';
 import welcome from './welcome.json';
 
 export const english = {
@@ -23,5 +24,6 @@ export const english = {
   schedule,
   staff,
   tranches,
+  viewer,
   welcome,
 };
