@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { DOCUMENT_KINDS } from '../rules/statement';
-import { choice, day, id, listOf, timestamp } from './fields';
+import { choice, day, id, listOf, pageQuery, timestamp } from './fields';
 
 export const documentBody = z.object({
   kind: choice(DOCUMENT_KINDS),
@@ -11,6 +11,12 @@ export type DocumentBody = z.infer<typeof documentBody>;
 
 /** The text parts that go with `file` when staff publish a statement. */
 export const publishFields = z.object({ loan_id: id, period_from: day, period_to: day });
+
+export const documentListQuery = pageQuery.extend({
+  published: choice(['true', 'false'])
+    .optional()
+    .describe('Only those that staff uploaded, or only the rest'),
+});
 
 export const documentReply = z.object({
   id,

@@ -1,6 +1,6 @@
 import { scheduleOf, type Account } from './account';
 import { describeEvent, type EventKind, type Posting } from './account-events';
-import { addDays, addMonths, compareDays, laterDay, yearOf, type Day } from './days';
+import { addDays, addMonths, compareDays, formatDay, indiaDay, laterDay, yearOf, type Day } from './days';
 import type { Paise } from './money';
 import { settle } from './payments';
 import type { FieldProblems } from './rule-error';
@@ -57,6 +57,22 @@ export function lastThreeMonths(today: Day): StatementPeriod {
 export function lastFinancialYear(today: Day): StatementPeriod {
   const endYear = yearOf(today) - (today.slice(5) < '04-01' ? 1 : 0);
   return { period_from: `${endYear - 1}-04-01`, period_to: `${endYear}-03-31` };
+}
+
+/** `7 Oct 2026 to 6 Jan 2027` */
+export const formatPeriod = ({ period_from, period_to }: StatementPeriod): string =>
+  `${formatDay(period_from)} to ${formatDay(period_to)}`;
+
+/** The name that a document is saved under, wherever it is downloaded. */
+export function documentFileName(document: {
+  period_from: Day | null;
+  period_to: Day | null;
+  generated_at: string;
+}): string {
+  const { period_from, period_to, generated_at } = document;
+  return period_from && period_to
+    ? `Statement ${formatPeriod({ period_from, period_to })}.pdf`
+    : `Amortisation schedule ${formatDay(indiaDay(Date.parse(generated_at)))}.pdf`;
 }
 
 const ownLine = (date: Day, kind: StatementLineKind, description: string, amount: Paise): Movement => ({

@@ -4,16 +4,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { hasPhoneLock, passesPhoneLock } from '@/shared/lib/services/device/privacy';
-import { useDraftCount, useOnline, useSession } from '@/shared/lib/session';
+import { useOnline, useSession } from '@/shared/lib/session';
 import { openReadOnly } from '@/shared/lib/session/state';
-import { ConfirmDialog } from '@/shared/ui/components/ConfirmDialog';
 import { Notice } from '@/shared/ui/components/Notice';
+import { SignOutDialog } from '@/shared/ui/connected/SignOutDialog';
 
 /** Why the user is back at Sign-in, and what they can do without a code: read saved data, or erase it. */
 export function LockedNotice() {
   const { t } = useTranslation('auth');
-  const { role, signOut } = useSession();
-  const drafts = useDraftCount();
+  const { role } = useSession();
   const [asking, setAsking] = useState(false);
   const phoneLock = useQuery({ queryKey: ['phone-lock'], queryFn: hasPhoneLock, staleTime: 0 });
   const canRead = !useOnline() && role === 'borrower' && phoneLock.data === true;
@@ -21,7 +20,6 @@ export function LockedNotice() {
   const readSaved = async () => {
     if (await passesPhoneLock(t('locked.prompt'))) openReadOnly();
   };
-  const warning = [t('locked.eraseMessage'), drafts > 0 && t('locked.eraseDrafts', { count: drafts })];
 
   return (
     <>
@@ -32,15 +30,7 @@ export function LockedNotice() {
         action={canRead ? { label: t('locked.readSaved'), onPress: readSaved } : undefined}
         secondAction={{ label: t('locked.erase'), onPress: () => setAsking(true) }}
       />
-      <ConfirmDialog
-        destructive
-        visible={asking}
-        title={t('locked.eraseTitle')}
-        message={warning.filter(Boolean).join(' ')}
-        confirmLabel={t('locked.eraseConfirm')}
-        onConfirm={signOut}
-        onCancel={() => setAsking(false)}
-      />
+      <SignOutDialog visible={asking} onCancel={() => setAsking(false)} />
     </>
   );
 }

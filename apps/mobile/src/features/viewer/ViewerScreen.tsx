@@ -27,9 +27,15 @@ export function ViewerScreen() {
 }
 
 function FileScreen({ source }: { source: Viewable }) {
+  const { t } = useTranslation('viewer');
   const { file, error, progress, retry } = useLocalCopy(source);
   return (
-    <Screen title={source.name} leave="close" actions={file && <ShareButton file={file} />}>
+    <Screen
+      title={t('title')}
+      subtitle={source.name}
+      leave="close"
+      actions={file && <ShareButton file={file} />}
+    >
       {file && <Content file={file} />}
       {error && <Failure message={error.message} onRetry={'path' in source ? retry : undefined} />}
       {!file && !error && <Opening progress={progress} />}

@@ -21,13 +21,16 @@ async function registerDevice() {
   });
 }
 
+/** As a query, it is done once a session, and tried again when the connection returns. */
+export const useRegistration = () =>
+  useQuery({ queryKey: ['registration'], queryFn: registerDevice, staleTime: 'static' });
+
 /** What runs behind every screen of a live session. */
 export function useLiveSession(): void {
   // Watched from here, the loans refresh on any screen, and with them the schedules and reminders.
   useQuery({ ...loansQuery, enabled: isBorrower(), notifyOnChangeProps: [] });
   useQuery({ ...alertPrefsQuery, enabled: isBorrower(), notifyOnChangeProps: [] });
-  // As a query, it is done once a session, and tried again when the connection returns.
-  useQuery({ queryKey: ['registration'], queryFn: registerDevice, staleTime: 'static' });
+  useRegistration();
 
   useEffect(
     () =>

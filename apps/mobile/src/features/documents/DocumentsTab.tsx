@@ -1,0 +1,55 @@
+import type { Loan } from '@edloan/domain/contract';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useTranslation } from 'react-i18next';
+
+import { useOnline } from '@/shared/lib/session';
+import { useFileViewer } from '@/shared/lib/viewer';
+import { Notice } from '@/shared/ui/components/Notice';
+import { RowGroup } from '@/shared/ui/components/RowGroup';
+import { ScrollBody } from '@/shared/ui/components/ScrollBody';
+import { SectionLabel } from '@/shared/ui/components/SectionLabel';
+import { Text } from '@/shared/ui/components/Text';
+
+import { AmortisationCard } from './AmortisationCard';
+import { DocumentRow } from './DocumentRow';
+import { useDownloads } from './downloads';
+import { PublishedStatements } from './PublishedStatements';
+import { StatementCard } from './StatementCard';
+
+export function DocumentsTab({ loan }: { loan: Loan }) {
+  const { t } = useTranslation('documents');
+  const online = useOnline();
+  return (
+    <ScrollBody>
+      {!online && <Notice tone="warning" icon={WifiOff} message={t('offline')} />}
+      {/* Offline, what still opens comes first. */}
+      {!online && <Downloaded loanId={loan.id} />}
+      <StatementCard loan={loan} />
+      {loan.disbursed_amount > 0 ? <AmortisationCard loanId={loan.id} /> : <Notice message={t('notYet')} />}
+      <PublishedStatements loanId={loan.id} />
+      {online && <Downloaded loanId={loan.id} />}
+    </ScrollBody>
+  );
+}
+
+function Downloaded({ loanId }: { loanId: string }) {
+  const { t } = useTranslation('documents');
+  const viewer = useFileViewer();
+  const downloads = useDownloads(loanId);
+  return (
+    <>
+      <SectionLabel>{t('downloaded')}</SectionLabel>
+      {downloads.length === 0 ? (
+        <Text tone="muted" className="px-1">
+          {t('noneDownloaded')}
+        </Text>
+      ) : (
+        <RowGroup>
+          {downloads.map(({ document, file }) => (
+            <DocumentRow key={file.key} document={document} onPress={() => viewer.open(file)} />
+          ))}
+        </RowGroup>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,61 @@
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
+import LogOut from 'lucide-react-native/icons/log-out';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAbout } from '@/shared/lib/queries';
+import { useSession } from '@/shared/lib/session';
+import { Button } from '@/shared/ui/components/Button';
+import { Card } from '@/shared/ui/components/Card';
+import { FactRow } from '@/shared/ui/components/FactRow';
+import { Heading } from '@/shared/ui/components/Heading';
+import { ListRow } from '@/shared/ui/components/ListRow';
+import { RowGroup } from '@/shared/ui/components/RowGroup';
+import { Screen } from '@/shared/ui/components/Screen';
+import { ScrollBody } from '@/shared/ui/components/ScrollBody';
+import { SectionLabel } from '@/shared/ui/components/SectionLabel';
+import { Text } from '@/shared/ui/components/Text';
+import { SignOutDialog } from '@/shared/ui/connected/SignOutDialog';
+
+import { Devices } from './Devices';
+
+export function ProfileScreen() {
+  const { t } = useTranslation('profile');
+  const { customer } = useSession();
+  const about = useAbout().data;
+  const [asking, setAsking] = useState(false);
+  if (!customer) return null;
+
+  return (
+    <Screen title={t('title')}>
+      <ScrollBody>
+        <SectionLabel>{t('details')}</SectionLabel>
+        <Card className="gap-3">
+          <Heading level={3}>{customer.name}</Heading>
+          <FactRow label={t('customerId')} value={customer.customer_id} />
+          <FactRow label={t('mobile')} value={customer.mobile} />
+          <FactRow label={t('email')} value={customer.email ?? t('noEmail')} />
+        </Card>
+
+        <SectionLabel>{t('devices.title')}</SectionLabel>
+        <Devices />
+
+        {about && (
+          <>
+            <SectionLabel>{t('support.title')}</SectionLabel>
+            <RowGroup>
+              <ListRow icon={LifeBuoy} title={about.lender_name} detail={t('support.hint')}>
+                <Text selectable dataDetectorType="all" tone="navy">
+                  {about.support_contact ?? t('support.noContact')}
+                </Text>
+              </ListRow>
+            </RowGroup>
+          </>
+        )}
+
+        <Button variant="danger" icon={LogOut} label={t('signOut')} onPress={() => setAsking(true)} />
+      </ScrollBody>
+      <SignOutDialog visible={asking} onCancel={() => setAsking(false)} />
+    </Screen>
+  );
+}
