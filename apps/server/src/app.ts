@@ -4,6 +4,8 @@ import { aboutReply, healthReply } from '@edloan/domain/contract';
 import { sql } from 'drizzle-orm';
 import Fastify, { type FastifyServerOptions } from 'fastify';
 import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import { liveRoute } from './modules/alerts/live';
+import { alertRoutes } from './modules/alerts/routes';
 import { trackActivity } from './modules/auth/activity';
 import { deviceRoutes } from './modules/auth/device-routes';
 import { guardRoutes } from './modules/auth/guard';
@@ -75,6 +77,8 @@ export async function buildApp(services: Services, options: AppOptions = {}): Pr
   attachmentRoutes(api, services);
   queueRoutes(api, services);
   fxRoutes(api, services);
+  alertRoutes(api, services);
+  await liveRoute(api, services);
   return api;
 }
 

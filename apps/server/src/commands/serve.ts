@@ -1,9 +1,11 @@
 import { buildApp } from '../app';
+import { runJobs } from '../jobs';
 import { randomCode } from '../modules/auth/sign-in';
 import { systemClock } from '../platform/clock';
 import { openPostgres } from '../platform/database/postgres';
 import { openFileStore } from '../platform/files/open';
 import { createCodeSender } from '../platform/messages';
+import type { Services } from '../platform/services';
 import { readSettings } from '../platform/settings';
 import { listenUntilStopped, LOGGER } from './listen';
 
@@ -11,22 +13,25 @@ export async function serve(): Promise<void> {
   const settings = readSettings(process.env);
   const files = await openFileStore(settings);
   const database = await openPostgres(settings.databaseUrl);
-  const api = await buildApp(
-    {
-      db: database.db,
-      listen: database.listen,
-      files,
-      sender: createCodeSender(settings, { warn: (message) => api.log.warn(message) }),
-      clock: systemClock,
-      newCode: randomCode,
-      about: {
-        lender_name: settings.lenderName,
-        support_contact: settings.supportContact ?? null,
-        demo: false,
-      },
+  const services: Services = {
+    db: database.db,
+    listen: database.listen,
+    files,
+    sender: createCodeSender(settings, { warn: (message) => api.log.warn(message) }),
+    clock: systemClock,
+    newCode: randomCode,
+    about: {
+      lender_name: settings.lenderName,
+      support_contact: settings.supportContact ?? null,
+      demo: false,
     },
-    { tls: settings.tls, trustProxy: settings.trustProxy, logger: LOGGER },
-  );
+  };
+  const api = await buildApp(services, {
+    tls: settings.tls,
+    trustProxy: settings.trustProxy,
+    logger: LOGGER,
+  });
+  runJobs(api, services);
   const { host, port } = settings;
   console.log(`Listening on ${await listenUntilStopped(api, database, { host, port })}`);
 }

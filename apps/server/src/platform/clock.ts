@@ -1,4 +1,4 @@
-import { indiaDay, INDIA_ZONE, type Day } from '@edloan/domain';
+import { indiaDay, MINUTE_MS, type Day } from '@edloan/domain';
 
 export interface Clock {
   now(): Date;
@@ -13,14 +13,28 @@ const formatters = new Map<string, Intl.DateTimeFormat>();
 
 function formatterFor(zone: string): Intl.DateTimeFormat {
   const key = zone.toLowerCase();
-  const formatter = formatters.get(key) ?? new Intl.DateTimeFormat('en-CA', { timeZone: zone });
+  const formatter =
+    formatters.get(key) ?? new Intl.DateTimeFormat('en', { timeZone: zone, timeZoneName: 'longOffset' });
   formatters.set(key, formatter);
   return formatter;
 }
 
+function offsetMs(zone: string, ms: number): number {
+  const [, sign, hours = 0, minutes = 0] = /GMT([+-])(\d\d):(\d\d)/.exec(formatterFor(zone).format(ms)) ?? [];
+  return (sign === '-' ? -1 : 1) * (Number(hours) * 60 + Number(minutes)) * MINUTE_MS;
+}
+
 /** The calendar date in an IANA zone. */
-export const dayIn = (zone: string, instant: Date): Day =>
-  zone === INDIA_ZONE ? businessDay(instant) : formatterFor(zone).format(instant);
+export function dayIn(zone: string, instant: Date): Day {
+  return new Date(instant.getTime() + offsetMs(zone, instant.getTime())).toISOString().slice(0, 10);
+}
+
+/** The instant, in milliseconds, at which a zone's clocks show that hour of that date. */
+export function hourIn(zone: string, day: Day, hour: number): number {
+  const wallClock = Date.parse(day) + hour * 60 * MINUTE_MS;
+  // Twice, since the offset at the first guess may be from before the clocks changed.
+  return wallClock - offsetMs(zone, wallClock - offsetMs(zone, wallClock));
+}
 
 export function isTimeZone(zone: string): boolean {
   try {

@@ -4,7 +4,10 @@ import {
   formatRupees,
   maskLoanNumber,
   TRANCHE_STATUS_NAMES,
+  type Day,
+  type Paise,
   type Posting,
+  type Reminder,
 } from '@edloan/domain';
 import type { Tranche } from '@edloan/domain/contract';
 import { partiesOf, type LoanParties } from '../loans/records';
@@ -34,5 +37,22 @@ export function trancheAlert(
     kind: 'tranche_status',
     title: `Request ${TRANCHE_STATUS_NAMES[request.status].toLowerCase()}`,
     body: [what, request.utr && `UTR ${request.utr}.`, request.remark].filter(Boolean).join(' '),
+  };
+}
+
+export function reminderAlert(
+  loan: LoanParties,
+  reader: string,
+  reminder: Reminder<{ due_date: Day; left_to_pay: Paise }>,
+): NewAlert {
+  const { due_date, left_to_pay } = reminder.instalment;
+  return {
+    to: [reader],
+    loan_id: loan.id,
+    ref_id: loan.id,
+    kind: 'due_reminder',
+    title: `Instalment due on ${formatDay(due_date)}`,
+    body: `${formatRupees(left_to_pay)} is to be paid on loan ${maskLoanNumber(loan.loan_number)}.`,
+    once_key: `${loan.id} ${due_date} ${reminder.daysBefore}`,
   };
 }

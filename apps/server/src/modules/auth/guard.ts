@@ -5,13 +5,11 @@ import type { FastifyRequest } from 'fastify';
 import { isTimeZone } from '../../platform/clock';
 import { sha256 } from '../../platform/digest';
 import type { Api } from '../../platform/http/api';
-import { forbidden, Refusal } from '../../platform/http/refusal';
+import { forbidden, signInAgain } from '../../platform/http/refusal';
 import type { Services } from '../../platform/services';
 import { changeReminderSettings } from '../alerts/reminder-settings';
 import type { Activity } from './activity';
 import { customers, sessions } from './tables';
-
-const signInAgain = () => new Refusal(401, 'signed_out', 'Your session has ended. Sign in again');
 
 function idleMsOf(request: FastifyRequest): number {
   const given = Number(request.headers[HEADERS.idle] ?? NaN);

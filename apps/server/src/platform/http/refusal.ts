@@ -40,3 +40,5 @@ export function retryLater(status: number, code: string, cause: string, waitMs: 
   const message = `${cause}. Try again in ${count} ${unit}${count === 1 ? '' : 's'}`;
   return new Refusal(status, code, message, { retry_after_seconds: seconds });
 }
+
+export const signInAgain = () => new Refusal(401, 'signed_out', 'Your session has ended. Sign in again');

@@ -1,0 +1,82 @@
+import { liveQuery, liveReply } from '@edloan/domain/contract';
+import { and, desc, eq, gt, sql } from 'drizzle-orm';
+import { businessDay } from '../../platform/clock';
+import type { Api, Caller } from '../../platform/http/api';
+import { PAGE_SIZE } from '../../platform/http/paging';
+import { signInAgain } from '../../platform/http/refusal';
+import type { Services } from '../../platform/services';
+import { sessions } from '../auth/tables';
+import { presentAlert } from './inbox';
+import { LIVE_CHANNEL } from './raise';
+import { alerts } from './tables';
+import { openWaitingRoom } from './waiting-room';
+
+/**
+ * A long poll. Its cursor sums up the caller's state, so a phone that was away catches up on its next call,
+ * whichever server takes it, and no server keeps a queue.
+ */
+export async function liveRoute(api: Api, { db, clock, listen }: Services): Promise<void> {
+  const room = openWaitingRoom();
+  await listen(LIVE_CHANNEL, room.wake);
+  api.addHook('preClose', async () => room.wake(null));
+
+  const stateOfSession = db
+    .select({
+      lastAlert:
+        sql`(select coalesce(max(serial), 0) from alerts where customer_id = sessions.customer_id)`.mapWith(
+          Number,
+        ),
+      unread:
+        sql`(select count(*) from alerts where customer_id = sessions.customer_id and not read)`.mapWith(
+          Number,
+        ),
+      loans: sql<string | null>`(
+        select left(md5(string_agg(loans.id || ' ' || revision, ' ' order by loans.id)), 16) from loans
+        where sessions.customer_id in (customer_id, co_applicant_id))`,
+    })
+    .from(sessions)
+    .where(eq(sessions.id, sql.placeholder('id')))
+    .prepare('live_state');
+
+  async function readState(caller: Caller) {
+    const [state] = await stateOfSession.execute({ id: caller.sessionId });
+    // The device may have been signed out while it waited.
+    if (!state) throw signInAgain();
+    return {
+      ...state,
+      cursor: [state.lastAlert, state.unread, state.loans, businessDay(clock.now())].join('.'),
+    };
+  }
+
+  api.get(
+    '/live',
+    {
+      config: { background: true },
+      schema: {
+        summary: "Wait for a change to the caller's loans, requests or alerts",
+        querystring: liveQuery,
+        response: { 200: liveReply },
+      },
+    },
+    async ({ caller, query }, reply) => {
+      // In the room before reading, so that news in between is not missed.
+      const { woken, leave } = room.enter(caller.id);
+      reply.raw.once('close', leave);
+      let state = await readState(caller);
+      if (state.cursor === query.cursor) state = await woken.then(() => readState(caller));
+      leave();
+
+      const seen = Number(/^\d{1,15}(?=\.)/.exec(query.cursor ?? '')?.[0] ?? state.lastAlert);
+      const unseen = and(
+        eq(alerts.customer_id, caller.id),
+        gt(alerts.serial, seen),
+        sql`${alerts.serial} <= ${state.lastAlert}`,
+      );
+      const rows =
+        seen < state.lastAlert
+          ? await db.select().from(alerts).where(unseen).orderBy(desc(alerts.serial)).limit(PAGE_SIZE)
+          : [];
+      return { cursor: state.cursor, unread_count: state.unread, alerts: rows.reverse().map(presentAlert) };
+    },
+  );
+}

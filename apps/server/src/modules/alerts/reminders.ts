@@ -1,0 +1,102 @@
+import {
+  addDays,
+  indiaMidnight,
+  instalmentsOf,
+  REMINDER_HOUR,
+  remindersFrom,
+  type Day,
+} from '@edloan/domain';
+import { inArray, lte, sql } from 'drizzle-orm';
+import { businessDay, dayIn, hourIn } from '../../platform/clock';
+import type { Db } from '../../platform/database/database';
+import { customers, type CustomerRow } from '../auth/tables';
+import { accountOf, partiesOf, selectLoans, type LoanRecord } from '../loans/records';
+import { loans } from '../loans/tables';
+import { announceChange, raiseAlerts, type NewAlert } from './raise';
+import { reminderAlert } from './wording';
+
+const BATCH_SIZE = 100;
+/** Enough rows to hold the next reminders, even with a prepayment among them. */
+const ROWS_AHEAD = 3;
+
+type Reader = Pick<CustomerRow, 'id' | 'time_zone' | 'remind_days'>;
+
+/** The reminders that are due now, and when to look at the loan again. */
+function planReminders(loan: LoanRecord, readers: Reader[], now: Date) {
+  const today = businessDay(now);
+  // It may still be yesterday where the borrower is.
+  const yesterday = addDays(today, -1);
+  const ahead = instalmentsOf(accountOf(loan), today, ({ due_date }, { left_to_pay }) => ({
+    due_date,
+    left_to_pay,
+  }))
+    .filter((row) => row.due_date >= yesterday)
+    .slice(0, ROWS_AHEAD);
+  if (!ahead[0]) return { due: [], lookAgainAt: null };
+
+  let lookAgainAt = indiaMidnight(addDays(ahead[0].due_date, 2));
+  const due: NewAlert[] = [];
+  for (const { id, time_zone, remind_days } of readers) {
+    // After an outage, only the latest of an instalment's missed reminders is worth sending.
+    const latest = new Map<Day, NewAlert>();
+    const localToday = dayIn(time_zone, now);
+    for (const reminder of remindersFrom(ahead, remind_days, '')) {
+      const { due_date } = reminder.instalment;
+      const at = hourIn(time_zone, reminder.on, REMINDER_HOUR);
+      if (at > now.getTime()) lookAgainAt = Math.min(lookAgainAt, at);
+      else if (at >= loan.created_at.getTime() && due_date >= localToday)
+        latest.set(due_date, reminderAlert(loan, id, reminder));
+    }
+    due.push(...latest.values());
+  }
+  return { due, lookAgainAt: new Date(lookAgainAt) };
+}
+
+async function remindBatch(tx: Db, now: Date): Promise<number> {
+  const claimed = await tx
+    .select({ id: loans.id })
+    .from(loans)
+    .where(lte(loans.remind_at, now))
+    .orderBy(loans.remind_at)
+    .limit(BATCH_SIZE)
+    .for('no key update', { skipLocked: true });
+  if (claimed.length === 0) return 0;
+
+  const batch = await selectLoans(tx).where(
+    inArray(
+      loans.id,
+      claimed.map((loan) => loan.id),
+    ),
+  );
+  const { id, time_zone, remind_days } = customers;
+  const readers = await tx
+    .select({ id, time_zone, remind_days })
+    .from(customers)
+    .where(inArray(id, batch.flatMap(partiesOf)));
+  const readerById = new Map(readers.map((reader) => [reader.id, reader]));
+  const plans = batch.map((loan) => ({
+    id: loan.id,
+    ...planReminders(
+      loan,
+      partiesOf(loan).flatMap((party) => readerById.get(party) ?? []),
+      now,
+    ),
+  }));
+
+  const due = plans.flatMap((plan) => plan.due);
+  await raiseAlerts(tx, due, now);
+  await announceChange(
+    tx,
+    due.flatMap((alert) => alert.to),
+  );
+  const next = JSON.stringify(plans.map((plan) => ({ id: plan.id, at: plan.lookAgainAt })));
+  await tx.execute(sql`
+    update loans set remind_at = next.at
+    from json_to_recordset(${next}::text::json) as next (id uuid, at timestamptz) where loans.id = next.id`);
+  return claimed.length;
+}
+
+/** Writes each reminder whose 09:00 has come, once, however many servers run this and however late. */
+export async function writeDueReminders(db: Db, now: Date): Promise<void> {
+  while ((await db.transaction((tx) => remindBatch(tx, now))) === BATCH_SIZE);
+}
