@@ -18,3 +18,16 @@ export function daysLeft(day: Day, today: Day): string {
 /** `Needed by 12 Jan 2027 · 6 days left` */
 export const neededByLine = (day: Day, today: Day): string =>
   i18n.t('tranches:days.neededBy', { date: formatDay(day), left: daysLeft(day, today) });
+
+/** `CAD 12,500.50`: in thousands, as the foreign invoice has it. */
+export function foreignFee(currency: string, amount: string): string {
+  const [whole = '', fraction] = amount.split('.');
+  return `${currency} ${whole.replace(/\B(?=(?:\d{3})+$)/g, ',')}${fraction ? `.${fraction.padEnd(2, '0')}` : ''}`;
+}
+
+const KILOBYTE = 1024;
+
+export const attachmentSize = (bytes: number): string =>
+  bytes < KILOBYTE ** 2
+    ? i18n.t('tranches:files.kilobytes', { size: Math.ceil(bytes / KILOBYTE) })
+    : i18n.t('tranches:files.megabytes', { size: (bytes / KILOBYTE ** 2).toFixed(1) });

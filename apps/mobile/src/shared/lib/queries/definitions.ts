@@ -4,6 +4,7 @@ import {
   loanListReply,
   type Page,
   scheduleReply,
+  trancheDetailReply,
   trancheListReply,
 } from '@edloan/domain/contract';
 import { infiniteQueryOptions, type QueryKey, queryOptions } from '@tanstack/react-query';
@@ -63,6 +64,12 @@ export const accountEventsQuery = (loanId: string) => ({
 
 export const tranchesQuery = (loanId: string) =>
   pagedQuery(queryKeys.tranches(loanId), pathOf('loans', loanId, '/tranches'), trancheListReply);
+
+export const trancheQuery = (trancheId: string) =>
+  queryOptions({
+    queryKey: queryKeys.tranche(trancheId),
+    queryFn: () => api.get(pathOf('tranches', trancheId), trancheDetailReply),
+  });
 
 export const alertPrefsQuery = queryOptions({
   queryKey: queryKeys.alertPrefs,

@@ -1,12 +1,23 @@
+import { isOpen } from '@edloan/domain';
 import type { Loan } from '@edloan/domain/contract';
 
 import { sessionSignal } from '../session/state';
 import { customerStore } from '../storage/customerStore';
 import { queryClient, queryKeys } from './client';
-import { accountEventsQuery, loansQuery, scheduleQuery, tranchesQuery } from './definitions';
+import { accountEventsQuery, loansQuery, scheduleQuery, trancheQuery, tranchesQuery } from './definitions';
 
 const STAMPS = 'fetched-ahead/';
 const partsOf = (id: string) => [queryKeys.schedule(id), queryKeys.tranches(id), queryKeys.accountEvents(id)];
+
+const requestsOf = (loanId: string) =>
+  queryClient.getQueryData(tranchesQuery(loanId).queryKey)?.pages.flatMap((page) => page.items) ?? [];
+
+/** Requests in progress whose timeline is not saved yet, and any whose saved timeline has fallen behind. */
+const timelinesWanted = (loanId: string) =>
+  requestsOf(loanId).filter(({ id, status, version }) => {
+    const saved = queryClient.getQueryData(trancheQuery(id).queryKey);
+    return saved ? saved.version < version : isOpen(status) || status === 'returned';
+  });
 
 async function fetchParts({ id, revision, as_of }: Loan, signal: AbortSignal) {
   const stamp = `${revision} ${as_of}`;
@@ -23,15 +34,19 @@ async function fetchParts({ id, revision, as_of }: Loan, signal: AbortSignal) {
     queryClient.prefetchInfiniteQuery(tranchesQuery(id)),
     queryClient.prefetchInfiniteQuery(accountEventsQuery(id)),
   ]);
+  for (const request of timelinesWanted(id)) {
+    if (!signal.aborted) await queryClient.prefetchQuery({ ...trancheQuery(request.id), staleTime: 0 });
+  }
   const arrived = partsOf(id).every((key) => queryClient.getQueryState(key)?.status === 'success');
-  if (arrived && !signal.aborted) customerStore.set(STAMPS + id, stamp);
+  if (arrived && timelinesWanted(id).length === 0 && !signal.aborted) customerStore.set(STAMPS + id, stamp);
 }
 
 function forgetUnlisted(loans: Loan[]) {
   for (const name of customerStore.names(STAMPS)) {
     const id = name.slice(STAMPS.length);
     if (loans.some((loan) => loan.id === id)) continue;
-    for (const queryKey of partsOf(id)) queryClient.removeQueries({ queryKey });
+    const timelines = requestsOf(id).map((request) => queryKeys.tranche(request.id));
+    for (const queryKey of [...timelines, ...partsOf(id)]) queryClient.removeQueries({ queryKey });
     customerStore.remove(name);
   }
 }

@@ -1,4 +1,4 @@
-import { aboutReply, liveReply, type Loan, loanReply, trancheDetailReply } from '@edloan/domain/contract';
+import { aboutReply, liveReply, type Loan, loanReply } from '@edloan/domain/contract';
 import { useInfiniteQuery, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { api } from '../api/client';
@@ -10,6 +10,7 @@ import {
   loansQuery,
   pathOf,
   scheduleQuery,
+  trancheQuery,
   tranchesQuery,
 } from './definitions';
 
@@ -37,11 +38,7 @@ export function useLoan(loanId: string): UseQueryResult<Loan> {
 
 /** With its attachments and timeline. It waits while there is no id. */
 export const useTranche = (trancheId: string | undefined) =>
-  useQuery({
-    queryKey: queryKeys.tranche(trancheId ?? ''),
-    queryFn: () => api.get(pathOf('tranches', trancheId ?? ''), trancheDetailReply),
-    enabled: Boolean(trancheId),
-  });
+  useQuery({ ...trancheQuery(trancheId ?? ''), enabled: Boolean(trancheId) });
 
 /** The live feed keeps it current. */
 export const useUnreadCount = (): number =>

@@ -1,0 +1,1 @@
+export { FindLoanScreen as default } from '@/features/staff/FindLoanScreen';

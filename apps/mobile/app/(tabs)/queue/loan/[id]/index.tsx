@@ -1,0 +1,1 @@
+export { StaffLoanScreen as default } from '@/features/staff/StaffLoanScreen';

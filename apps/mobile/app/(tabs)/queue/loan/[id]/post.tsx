@@ -1,0 +1,1 @@
+export { PostEventScreen as default } from '@/features/staff/PostEventScreen';

@@ -1,0 +1,1 @@
+export { TrancheScreen as default } from '@/features/tranches/TrancheScreen';

@@ -1,0 +1,125 @@
+import {
+  FILE_PROBLEMS,
+  type FieldProblems,
+  fileProblem,
+  formatDay,
+  isDay,
+  type StatementPeriod,
+  statementPeriodProblems,
+} from '@edloan/domain';
+import { documentReply, type Loan } from '@edloan/domain/contract';
+import FileText from 'lucide-react-native/icons/file-text';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { upload } from '@/shared/lib/api';
+import { i18n } from '@/shared/lib/i18n';
+import { useKeyedWrite } from '@/shared/lib/queries';
+import { type PickedFile, pickFiles } from '@/shared/lib/services/picker';
+import { Button } from '@/shared/ui/components/Button';
+import { Card } from '@/shared/ui/components/Card';
+import { DateField } from '@/shared/ui/components/DateField';
+import { FieldFrame, type FieldProps } from '@/shared/ui/components/FieldFrame';
+import { FormField } from '@/shared/ui/components/FormField';
+import { ListRow } from '@/shared/ui/components/ListRow';
+import { ProgressBar } from '@/shared/ui/components/ProgressBar';
+
+import { LoanGate } from './LoanGate';
+import { ToolForm } from './ToolForm';
+import { useCheckedForm } from './useCheckedForm';
+
+const PDF = 'application/pdf';
+type Statement = StatementPeriod & { file: PickedFile | null };
+
+function statementFileProblem(file: PickedFile | null): string | undefined {
+  if (!file) return i18n.t('staff:publish.noFile');
+  if ((file.mime ?? PDF) !== PDF) return i18n.t('staff:publish.notPdf');
+  const problem = fileProblem(file, 0);
+  return problem ? FILE_PROBLEMS[problem] : undefined;
+}
+
+function statementProblems({ file, ...period }: Statement, loan: Loan): FieldProblems {
+  const missing = Object.entries(period).filter(([, day]) => !isDay(day));
+  const dates = missing.length
+    ? Object.fromEntries(missing.map(([name]) => [name, i18n.t('staff:noDate')]))
+    : statementPeriodProblems(period, loan.as_of);
+  return { ...dates, file: statementFileProblem(file) };
+}
+
+function PdfField({ label, value, onChange, error }: FieldProps<PickedFile | null>) {
+  const { t } = useTranslation('staff');
+  const choose = async () => onChange((await pickFiles({ types: [PDF] }))[0] ?? value);
+  return (
+    <FieldFrame label={label} hint={t('publish.fileHint')} error={error}>
+      {value && (
+        <Card flush variant="tinted">
+          <ListRow icon={FileText} title={value.name} />
+        </Card>
+      )}
+      <Button
+        compact
+        variant="secondary"
+        label={t(value ? 'publish.change' : 'publish.choose')}
+        onPress={choose}
+      />
+    </FieldFrame>
+  );
+}
+
+function PublishForm({ loan }: { loan: Loan }) {
+  const { t } = useTranslation('staff');
+  const [progress, setProgress] = useState(0);
+  const { form, showRefusal, failure } = useCheckedForm<Statement>(
+    { period_from: '', period_to: '', file: null },
+    (statement) => statementProblems(statement, loan),
+  );
+  const write = useKeyedWrite(
+    `publish/${loan.id}`,
+    ({ file, ...period }: StatementPeriod & { file: PickedFile }, idempotencyKey) =>
+      upload('/staff/documents', documentReply, {
+        file: { ...file, mime: PDF },
+        fields: { loan_id: loan.id, ...period },
+        idempotencyKey,
+        onProgress: setProgress,
+      }),
+  );
+  const publish = form.handleSubmit(({ file, ...period }) => {
+    setProgress(0);
+    if (file)
+      write.mutate(
+        { file, ...period },
+        { onSuccess: () => form.reset(), onError: (error) => showRefusal(error) },
+      );
+  });
+  const sent = write.isSuccess ? write.variables : undefined;
+
+  return (
+    <ToolForm
+      title={t('publish.title')}
+      subtitle={`${loan.loan_number} · ${loan.borrower_name}`}
+      action={{ label: t('publish.action'), onPress: publish }}
+      busy={write.isPending}
+      unsent={form.formState.isDirty}
+      failure={failure}
+      done={sent && t('publish.done', { from: formatDay(sent.period_from), to: formatDay(sent.period_to) })}
+    >
+      <Card className="gap-4">
+        <FormField control={form.control} name="period_from">
+          {(field) => <DateField label={t('publish.from')} max={loan.as_of} {...field} />}
+        </FormField>
+        <FormField control={form.control} name="period_to">
+          {(field) => <DateField label={t('publish.to')} max={loan.as_of} {...field} />}
+        </FormField>
+        <FormField control={form.control} name="file">
+          {({ ref, ...field }) => <PdfField label={t('publish.file')} {...field} />}
+        </FormField>
+        {write.isPending && <ProgressBar fraction={progress} label={t('publish.progress')} />}
+      </Card>
+    </ToolForm>
+  );
+}
+
+export function PublishScreen() {
+  const { t } = useTranslation('staff');
+  return <LoanGate title={t('publish.title')}>{(loan) => <PublishForm loan={loan} />}</LoanGate>;
+}
