@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { defineConfig } from 'vitest/config';
 
@@ -6,6 +7,8 @@ export default defineConfig({
     // Many tests start a database or a server, on machines that are busy with the other suites.
     testTimeout: 60_000,
     hookTimeout: 120_000,
+    // Those tests mostly wait, so two cores can carry more than the default of one worker.
+    maxWorkers: Math.max(3, availableParallelism() - 1),
     projects: [
       { extends: true, test: { name: 'domain', include: ['packages/*/test/**/*.test.ts'] } },
       {
