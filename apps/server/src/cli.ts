@@ -1,5 +1,5 @@
 #!/usr/bin/env node
-import { Command } from 'commander';
+import { Command, Option } from 'commander';
 import { reportFailure } from './commands/failure';
 
 // Each command is loaded when it runs, so that `serve` never loads the demo and --help is quick.
@@ -26,6 +26,47 @@ Optional: PORT (4000), HOST (127.0.0.1), SMS_TEXT, TLS_CERT with TLS_KEY, TRUST_
 LENDER_NAME, SUPPORT_CONTACT.`,
   )
   .action(async () => (await import('./commands/serve')).serve());
+
+program
+  .command('import')
+  .description('Load or update the loan book from CSV or xlsx files')
+  .option('--customers <file>', 'customer_id, name, mobile, email?, type')
+  .option(
+    '--loans <file>',
+    'loan_number, customer_id, co_applicant_id?, product, security, collateral_note?, sanctioned_amount, ' +
+      'annual_rate, tenure_months, repayment_mode, due_day, moratorium_end?, partial_amount?, status?, ' +
+      'outstanding_principal? with as_of?',
+  )
+  .option('--events <file>', 'loan_number, reference, kind, date, amount, narration?, reverses?')
+  .option('--instalments <file>', 'loan_number, seq, due_date, amount, interest, principal, closing_balance')
+  .addOption(
+    new Option('--dates <order>', 'how to read 05/09/2026, where nothing in the file settles it').choices([
+      'day-first',
+      'month-first',
+    ]),
+  )
+  .option('--dry-run', 'report the same counts and errors, and write nothing')
+  .addHelpText(
+    'after',
+    `
+Columns may come in any order; ? marks an optional one. Amounts are in rupees.
+  type            student, institution
+  product         student_international, student_domestic, institution
+  security        secured, unsecured, rftl
+  repayment_mode  full_emi, simple_interest, partial_interest
+  status          sanctioned, active, closed
+  kind            credit, debit, charge, disbursement
+
+A loan's first import carries its whole history of events; later ones carry what is new.
+Running an import again changes nothing, and it is safe beside a running server.
+A bad row skips its loan and is reported; the rest loads, and the exit status is 1.
+
+Required setting: DATABASE_URL.
+
+Example:
+  edloan import --customers customers.csv --loans loans.xlsx --events events.csv`,
+  )
+  .action(async (options) => (await import('./commands/import')).runImport(options));
 
 const staff = program.command('staff').description('Manage staff accounts');
 staff

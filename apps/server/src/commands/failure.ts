@@ -1,7 +1,7 @@
 import { describeFault, isDatabaseAway } from '../platform/failures';
 
 /** These errors are written for people. Any other may quote a query's values, so only its kind is shown. */
-const WORDED = ['SettingsError', 'Refusal', 'RuleError', 'FileStoreError'];
+const WORDED = ['SettingsError', 'Refusal', 'RuleError', 'FileStoreError', 'ImportError'];
 // PostgreSQL refused the role, its password or the database's name.
 const BAD_LOGIN = /^(28|3D)/;
 

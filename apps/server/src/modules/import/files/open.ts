@@ -1,0 +1,37 @@
+import { access, constants, stat } from 'node:fs/promises';
+import { fileTypeFromFile } from 'file-type';
+import { ImportError, type FileKind } from '../report';
+import { openCsv } from './csv';
+import type { Table } from './header';
+import { openXlsx } from './xlsx';
+
+/** Rows of text take about this many times the room that they do in a workbook. */
+const WORKBOOK_PACKING = 3;
+
+export interface Source {
+  file: string;
+  kind: FileKind;
+  /** About how many bytes of text it holds. */
+  weight: number;
+  open(): Promise<Table>;
+}
+
+/** Checks that a file can be read, and tells a workbook from text by its content. */
+export async function findSource(file: string, kind: FileKind): Promise<Source> {
+  const refuse = (cause: string) => new ImportError({ file, cause });
+  await access(file, constants.R_OK).catch(({ code }: NodeJS.ErrnoException) => {
+    throw refuse(code === 'ENOENT' ? 'There is no such file' : `It cannot be read (${code})`);
+  });
+  const info = await stat(file);
+  if (!info.isFile()) throw refuse('This is a folder or a pipe, not a file');
+  const { size } = info;
+
+  const format = (await fileTypeFromFile(file).catch(() => undefined))?.ext;
+  if (format === 'cfb')
+    throw refuse('This is an old xls workbook, or has a password. Save it as plain xlsx or CSV');
+  if (format === 'ods' || format === 'gz' || format === 'pdf')
+    throw refuse(`This is ${format}, not CSV or xlsx`);
+  return format === 'xlsx' || format === 'xlsm' || format === 'zip'
+    ? { file, kind, weight: size * WORKBOOK_PACKING, open: () => openXlsx(file, kind, size) }
+    : { file, kind, weight: size, open: () => openCsv(file, kind, size) };
+}
