@@ -10,6 +10,7 @@ export * from './rules/fx';
 export * from './rules/identifiers';
 export * from './rules/lender-rows';
 export * from './rules/money';
+export * from './rules/overview';
 export * from './rules/payments';
 export * from './rules/products';
 export * from './rules/rate';

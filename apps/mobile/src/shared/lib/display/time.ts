@@ -1,4 +1,4 @@
-import { type Day, dayInMonth, formatDay, MINUTE_MS } from '@edloan/domain';
+import { type Day, dayInMonth, formatDay, indiaDay, MINUTE_MS } from '@edloan/domain';
 import { getCalendars } from 'expo-localization';
 import { useSyncExternalStore } from 'react';
 
@@ -20,6 +20,7 @@ function everyMinute(tick: () => void) {
 }
 
 export const useLocalToday = (): Day => useSyncExternalStore(everyMinute, () => localDay());
+export const useIndiaToday = (): Day => useSyncExternalStore(everyMinute, () => indiaDay(Date.now()));
 
 /** `2:05 pm`, in the device's zone. */
 export function formatClock(at: Instant): string {

@@ -1,0 +1,100 @@
+import { headwayOf, spokenRupees } from '@edloan/domain';
+import type { Loan } from '@edloan/domain/contract';
+import { router } from 'expo-router';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+
+import { loanEnding, loanStatusName, productName, repaymentModeName } from '@/shared/lib/display/loan';
+import { pathOf } from '@/shared/lib/queries';
+import { Card } from '@/shared/ui/components/Card';
+import { Fact, type NotedFactProps } from '@/shared/ui/components/Fact';
+import { FactGrid } from '@/shared/ui/components/FactGrid';
+import { Icon } from '@/shared/ui/components/Icon';
+import { phoneLabel } from '@/shared/ui/components/phoneLabel';
+import { ProgressBar } from '@/shared/ui/components/ProgressBar';
+import { Text } from '@/shared/ui/components/Text';
+import { RequestTrancheButton } from '@/shared/ui/connected/RequestTrancheButton';
+
+import { dueFacts } from '../dueFacts';
+import { LoanIdentity } from '../LoanIdentity';
+import { LoanStatusChip } from '../LoanStatusChip';
+import { OpenRequest } from './OpenRequest';
+
+const speak = ({ label, paise, value, note }: NotedFactProps) =>
+  [label, paise === undefined ? value : spokenRupees(paise), note].filter(Boolean).join(' ');
+
+export function LoanCard({ loan }: { loan: Loan }) {
+  const { t } = useTranslation('loans');
+  const name = `${productName(loan.product)}, ${loanEnding(loan.loan_number)}`;
+  const outstanding = { label: t('facts.outstanding'), paise: loan.outstanding_principal };
+  const facts: NotedFactProps[] = [
+    { label: t('facts.sanctioned'), paise: loan.sanctioned_amount },
+    { label: t('facts.disbursed'), paise: loan.disbursed_amount },
+    ...dueFacts(loan),
+    ...(loan.unpaid_charges > 0 ? [{ label: t('facts.charges'), paise: loan.unpaid_charges }] : []),
+    ...(loan.advance > 0 ? [{ label: t('facts.advance'), paise: loan.advance }] : []),
+    { label: t('facts.mode'), value: repaymentModeName(loan.repayment_mode) },
+  ];
+  const spoken = [
+    name,
+    loan.borrower_name,
+    loanStatusName(loan.status),
+    ...[outstanding, ...facts].map(speak),
+  ];
+
+  return (
+    <Card flush role="group" aria-label={name}>
+      <Pressable
+        role="button"
+        aria-label={phoneLabel(spoken.join('. '))}
+        onPress={() => router.push(pathOf('loans', loan.id))}
+        className="gap-3 p-4 active:opacity-70"
+      >
+        <View className="flex-row items-center gap-1">
+          <LoanIdentity loan={loan} />
+          <Icon icon={ChevronRight} tone="muted" />
+        </View>
+        <View className="gap-2 rounded-field bg-tint p-3">
+          <View className="flex-row flex-wrap-reverse items-end justify-between gap-2">
+            <Fact {...outstanding} variant="display" tone="navy" />
+            <LoanStatusChip status={loan.status} />
+          </View>
+          <Progress loan={loan} />
+        </View>
+        <FactGrid>
+          {facts.map((fact) => (
+            <Fact key={fact.label} {...fact} />
+          ))}
+        </FactGrid>
+      </Pressable>
+      {loan.open_requests.map((request) => (
+        <OpenRequest key={request.id} request={request} />
+      ))}
+      {loan.status !== 'closed' && (
+        <View className="border-t border-line p-4">
+          <RequestTrancheButton loan={loan} />
+        </View>
+      )}
+    </Card>
+  );
+}
+
+function Progress({ loan }: { loan: Loan }) {
+  const { t } = useTranslation('loans');
+  if (loan.status !== 'active') {
+    return <Text variant="small">{t(loan.status === 'closed' ? 'card.closed' : 'card.notDisbursed')}</Text>;
+  }
+  const { measure, fraction, percent } = headwayOf(loan);
+  const line = t(`headway.${measure}Line`, { percent });
+  return (
+    <>
+      <View aria-hidden>
+        <ProgressBar label={line} fraction={fraction} tone={measure === 'drawn' ? 'gauge' : 'teal'} />
+      </View>
+      <Text variant="small" tone="muted">
+        {line}
+      </Text>
+    </>
+  );
+}

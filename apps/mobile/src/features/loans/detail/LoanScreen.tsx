@@ -1,0 +1,74 @@
+import type { Loan } from '@edloan/domain/contract';
+import { router, useLocalSearchParams } from 'expo-router';
+import SearchX from 'lucide-react-native/icons/search-x';
+import type { ComponentType } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { maskedLoanNumber } from '@/shared/lib/display/loan';
+import { useLoan } from '@/shared/lib/queries';
+import { EmptyState } from '@/shared/ui/components/EmptyState';
+import { ErrorState } from '@/shared/ui/components/ErrorState';
+import { LoadingState } from '@/shared/ui/components/LoadingState';
+import { Screen } from '@/shared/ui/components/Screen';
+import { ScrollBody } from '@/shared/ui/components/ScrollBody';
+import { TabStrip } from '@/shared/ui/components/TabStrip';
+
+import { useRefresh } from '../useRefresh';
+import { SwipeArea } from './SwipeArea';
+
+const TABS = ['summary', 'schedule', 'tranches', 'documents'] as const;
+type TabName = (typeof TABS)[number];
+
+/** Each tab draws its own scrolling body. The route brings them, since most belong to other features. */
+export type LoanTabs = Partial<Record<TabName, ComponentType<{ loan: Loan }>>>;
+
+export function LoanScreen({ tabs }: { tabs: LoanTabs }) {
+  const { t } = useTranslation('loans');
+  const params = useLocalSearchParams<{ id: string; tab?: string }>();
+  const { data: loan, error, refetch } = useLoan(params.id);
+  const refresh = useRefresh();
+
+  if (!loan) {
+    return (
+      <Screen title={t('detail.untitled')} leave="back">
+        <ScrollBody>
+          {error?.status === 404 || error?.status === 422 ? (
+            <EmptyState
+              icon={SearchX}
+              title={t('detail.missing')}
+              message={t('detail.missingHelp')}
+              action={{ label: t('detail.toLoans'), onPress: () => router.dismissTo('/loans') }}
+            />
+          ) : error ? (
+            <ErrorState message={error.message} onRetry={refetch} />
+          ) : (
+            <LoadingState />
+          )}
+        </ScrollBody>
+      </Screen>
+    );
+  }
+
+  const current = TABS.find((name) => name === params.tab) ?? 'summary';
+  const show = (tab: TabName | undefined) => tab && router.setParams({ tab });
+  const Body = tabs[current];
+  return (
+    <Screen
+      title={t('detail.title', { number: maskedLoanNumber(loan.loan_number) })}
+      leave="back"
+      refresh={refresh}
+      pinned={
+        <TabStrip
+          label={t('detail.tabsLabel')}
+          tabs={TABS.map((value) => ({ value, label: t(`detail.tabs.${value}`) }))}
+          value={current}
+          onChange={show}
+        />
+      }
+    >
+      <SwipeArea onSwipe={(step) => show(TABS[TABS.indexOf(current) + step])}>
+        {Body && <Body key={loan.id} loan={loan} />}
+      </SwipeArea>
+    </Screen>
+  );
+}
