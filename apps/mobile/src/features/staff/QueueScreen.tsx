@@ -17,6 +17,8 @@ import { Screen } from '@/shared/ui/components/Screen';
 import { PagedList } from '@/shared/ui/connected/PagedList';
 import { RequestCard } from '@/shared/ui/connected/RequestCard';
 
+/** The live feed carries a customer's own loans only. */
+const POLL_MS = 30_000;
 const ALL_OPEN = 'open';
 const STATUSES = TRANCHE_STATUSES.filter((status) => status !== 'draft');
 
@@ -27,6 +29,7 @@ export function QueueScreen() {
   const query = useInfiniteQuery({
     ...pagedQuery(['queue', status], '/staff/tranches', queueReply, { status }),
     staleTime: 0,
+    refetchInterval: POLL_MS,
   });
   const filters = [
     { value: ALL_OPEN, label: t('queue.open') },
