@@ -1,6 +1,7 @@
 import { LoanScreen } from '@/features/loans/detail/LoanScreen';
+import { TranchesTab } from '@/features/tranches/TranchesTab';
 
-const tabs = {};
+const tabs = { tranches: TranchesTab };
 
 export default function LoanRoute() {
   return <LoanScreen tabs={tabs} />;
