@@ -68,7 +68,8 @@ export type Instalment = z.infer<typeof instalmentReply>;
 
 export const scheduleReply = listOf(instalmentReply).extend({
   disbursements: z.array(z.object({ reference: z.string(), date: day, amount: paise, counts_from: day })),
-  held_due_date: day.nullable(),
+  held_due_date: day.nullable().describe('Set where a row kept its date through a change of due day'),
+  prepayments: z.array(z.int()).describe('The seq of each row that is a prepayment'),
   as_of: day,
   revision: z.int(),
 });

@@ -1,6 +1,13 @@
 import { standingEvents, type Posting } from './account-events';
 import type { Day } from './days';
-import { buildSchedule, maturityDate, type Disbursement, type FixedRows, type ScheduleRow } from './schedule';
+import {
+  buildSchedule,
+  NOTHING_FIXED,
+  maturityDate,
+  type Disbursement,
+  type FixedRows,
+  type ScheduleRow,
+} from './schedule';
 import type { Terms } from './terms';
 
 /** What a schedule must remember besides its terms and events. */
@@ -17,7 +24,7 @@ export interface Account<Event extends Posting = Posting> {
   closed_on: Day | null;
 }
 
-export const BLANK_MEMORY: ScheduleMemory = { rows: [], held_due_date: null, recorded_late: [] };
+export const BLANK_MEMORY: ScheduleMemory = { ...NOTHING_FIXED, recorded_late: [] };
 
 export function openAccount<Event extends Posting = Posting>(terms: Terms): Account<Event> {
   return { terms, events: [], memory: BLANK_MEMORY, closed_on: null };

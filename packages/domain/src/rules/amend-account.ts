@@ -42,6 +42,7 @@ export function amendAccount<Event extends Posting>(
   const added = admitEvents(before.events, amendment.events ?? [], today);
   const closed = amendment.closed ?? before.closed_on !== null;
   const rowsBefore = scheduleOf(before);
+  const lenderRows = amendment.lenderRows?.length ? amendment.lenderRows : null;
 
   const after: Account = {
     terms,
@@ -49,38 +50,48 @@ export function amendAccount<Event extends Posting>(
     memory: BLANK_MEMORY,
     closed_on: null,
   };
-  if (amendment.lenderRows?.length) {
-    after.memory = { ...BLANK_MEMORY, rows: adoptLenderRows(amendment.lenderRows, disbursementsOf(after)) };
+  if (lenderRows) {
+    const rows = adoptLenderRows(lenderRows, disbursementsOf(after));
+    const prepayments = rows.filter((row) => row.interest === 0 && row.principal > 0).map((row) => row.seq);
+    after.memory = { ...BLANK_MEMORY, rows, prepayments };
   } else if (rowsBefore.length > 0) {
     after.memory = carryMemory(before, after, added, rowsBefore, today);
   }
-  checkPayouts(before, after, added, closed, !amendment.lenderRows?.length);
+  checkPayouts(before, after, added, closed, !lenderRows);
 
   const rows = scheduleOf(after);
-  const fallenDue = rowsDueBy(rows, today);
+  let fallenDue = rowsDueBy(rows, today);
   if (closed) {
-    const ownHistory = rowsBefore.length === 0 && !amendment.lenderRows?.length;
-    const lastEvent = after.events.reduce((day, event) => laterDay(day, event.date), '');
-    // A loan that comes to us closed billed nothing after the period of its last event.
-    const billed = ownHistory
-      ? fallenDue.filter((_, index) => (rows[index - 1]?.due_date ?? '') < lastEvent)
-      : fallenDue;
-    const ended = rowsBefore.length === 0 && laterDay(lastEvent, billed.at(-1)?.due_date ?? '');
-    after.closed_on = before.closed_on ?? (ended || today);
-    after.memory = { ...after.memory, rows: rowsDueBy(billed, after.closed_on) };
-    if (before.closed_on !== null && !amendment.lenderRows?.length) after.memory = before.memory;
-  } else if (fallenDue.length > after.memory.rows.length) {
-    after.memory = { ...after.memory, rows: fallenDue };
+    after.closed_on =
+      before.closed_on ?? (rowsBefore.length > 0 ? today : endOfHistory(after, fallenDue, today));
+    fallenDue = rowsDueBy(rows, after.closed_on);
   }
+  if (closed || fallenDue.length > after.memory.rows.length)
+    after.memory = { ...after.memory, rows: fallenDue };
 
   const changed =
     added.length > 0 ||
     after.closed_on !== before.closed_on ||
     terms.sanctioned_amount !== before.terms.sanctioned_amount ||
     !sameSchedule(terms, before.terms) ||
-    (Boolean(amendment.lenderRows?.length) && JSON.stringify(after.memory) !== JSON.stringify(before.memory));
+    (lenderRows !== null && !sameRows(after.memory.rows, before.memory.rows));
   const nextDueDate = (!closed && rows.find((row) => row.due_date >= today)?.due_date) || null;
   return { account: changed ? after : before, added, changed, nextDueDate };
+}
+
+function sameRows(a: readonly ScheduleRow[], b: readonly ScheduleRow[]): boolean {
+  const columns = ['seq', 'due_date', 'amount', 'interest', 'principal', 'closing_balance', 'emi'] as const;
+  return (
+    a.length === b.length && a.every((row, index) => columns.every((name) => row[name] === b[index]?.[name]))
+  );
+}
+
+/** When a loan that comes to us already closed is taken to have ended: with the period of its last event. */
+function endOfHistory(account: Account, fallenDue: readonly ScheduleRow[], today: Day): Day {
+  const lastEvent = account.events.reduce((day, event) => laterDay(day, event.date), '') || today;
+  const lastRow =
+    account.memory.rows.length > 0 ? fallenDue.at(-1) : fallenDue.find((row) => row.due_date >= lastEvent);
+  return laterDay(lastEvent, lastRow?.due_date ?? '');
 }
 
 /** Keeps the rows that have fallen due, and frees the rest if payouts or terms have changed. */
@@ -114,7 +125,8 @@ function carryMemory(
     ...before.memory.recorded_late,
     ...backDated.map((each) => [each.reference, today] as const),
   ];
-  const memory = { rows, recorded_late, held_due_date: before.memory.held_due_date };
+  const prepayments = before.memory.prepayments.filter((seq) => seq <= (last?.seq ?? 0));
+  const memory = { ...before.memory, rows, recorded_late, prepayments };
 
   const nextBefore = rowsBefore[rows.length];
   const nextAfter = scheduleOf({ ...after, memory })[rows.length];

@@ -34,14 +34,14 @@ export interface FixedRows {
   rows: readonly ScheduleRow[];
   /** Keeps the next row on its old date, where a new due day would have put it in the past. */
   held_due_date: Day | null;
+  /** The numbers of the lender's prepayment rows, which sit between the monthly ones and use up no tenure. */
+  prepayments: readonly number[];
 }
 
-const NOTHING_FIXED: FixedRows = { rows: [], held_due_date: null };
+export const NOTHING_FIXED: FixedRows = { rows: [], held_due_date: null, prepayments: [] };
 
 /** The interest that a row bills but does not ask for. */
 export const deferredBy = (row: RowFigures): Paise => row.interest + row.principal - row.amount;
-
-const isPrepayment = (row: RowFigures) => row.interest === 0 && row.principal > 0;
 
 function monthDueAfter(day: Day, dueDay: number): Month {
   const month = monthOf(day);
@@ -54,16 +54,19 @@ function monthsAhead(terms: ScheduleTerms, disbursements: readonly Disbursement[
   if (start === undefined) return null;
   const lastFixed = fixed.rows.at(-1)?.due_date ?? start;
   const held = fixed.held_due_date !== null && fixed.held_due_date > lastFixed ? fixed.held_due_date : null;
-  // A prepayment sits between the monthly rows and takes no month of its own.
-  const monthly = fixed.rows.filter((row) => !isPrepayment(row));
-  const firstMonthly = monthly[0];
+  const isMonthly = (row: RowFigures) => !fixed.prepayments.includes(row.seq);
+  const monthly = fixed.prepayments.length > 0 ? fixed.rows.filter(isMonthly) : fixed.rows;
   const lastMonthly = monthly.at(-1);
   const next = held
     ? monthOf(held)
     : Math.max(monthDueAfter(lastFixed, terms.due_day), lastMonthly ? monthOf(lastMonthly.due_date) + 1 : 0);
-  let first = fixed.rows.length ? monthDueAfter(start, terms.due_day) : next;
-  if (firstMonthly && !isPrepayment(fixed.rows[0] ?? firstMonthly)) first = monthOf(firstMonthly.due_date);
-  return { next, last: first + terms.tenure_months - 1, held };
+  const opener = fixed.rows[0];
+  const first = !opener
+    ? next
+    : isMonthly(opener)
+      ? monthOf(opener.due_date)
+      : monthDueAfter(start, terms.due_day);
+  return { next, last: first + terms.tenure_months - 1, held, lastFixed };
 }
 
 /** The last due date that the tenure allows. Later disbursements never move it. */
@@ -73,7 +76,9 @@ export function maturityDate(
   fixed: FixedRows = NOTHING_FIXED,
 ): Day | null {
   const months = monthsAhead(terms, disbursements, fixed);
-  return months && dayInMonth(months.last, terms.due_day);
+  if (!months) return null;
+  if (months.next > months.last) return months.lastFixed;
+  return (months.next === months.last && months.held) || dayInMonth(months.last, terms.due_day);
 }
 
 /** What the fixed rows leave for the rest of the schedule. */
@@ -154,7 +159,7 @@ export function buildSchedule(
       amount += principal;
       balance -= principal;
     }
-    const joined_on = joined > 0 ? periodStart : null;
+    const joined_on = joined > 0 ? (rows.at(-1)?.due_date ?? periodStart) : null;
     rows.push({
       seq: ++seq,
       due_date,

@@ -1,14 +1,13 @@
 import type { Day } from './days';
 import type { Paise } from './money';
-import { buildSchedule, rowsDueBy, type Disbursement, type RowFigures } from './schedule';
+import { buildSchedule, rowsDueBy, type Disbursement, type FixedRows, type RowFigures } from './schedule';
 import { firstEmiOf, type DueAmount } from './standing';
 import { inStudyPeriod, type ScheduleTerms } from './terms';
 
 /** A schedule as the API gives it. */
-export interface KnownSchedule {
+export interface KnownSchedule extends Omit<FixedRows, 'rows'> {
   items: readonly (RowFigures & { joined: Paise })[];
   disbursements: readonly Disbursement[];
-  held_due_date: Day | null;
 }
 
 export interface InstalmentChange extends DueAmount {
@@ -35,7 +34,7 @@ export function previewTranche(
 ): TranchePreview | null {
   const fixed = rowsDueBy(schedule.items, paidOutOn).map((row) => ({ ...row, joined_on: null, emi: null }));
   const payouts = [...schedule.disbursements, { date: paidOutOn, counts_from: paidOutOn, amount }];
-  const rows = buildSchedule(terms, payouts, { rows: fixed, held_due_date: schedule.held_due_date });
+  const rows = buildSchedule(terms, payouts, { ...schedule, rows: fixed });
 
   const change = ({ due_date, amount }: DueAmount): InstalmentChange => {
     const without = schedule.items.find((row) => row.due_date === due_date)?.amount ?? 0;

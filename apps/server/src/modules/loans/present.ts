@@ -46,6 +46,7 @@ export function presentSchedule(loan: LoanRecord, today: Day): Schedule {
     next_cursor: null,
     disbursements: disbursementsOf(account),
     held_due_date: account.memory.held_due_date,
+    prepayments: [...account.memory.prepayments],
     as_of: today,
     revision: loan.revision,
   };
