@@ -17,6 +17,7 @@ export * from './rules/rate';
 export * from './rules/reminders';
 export * from './rules/rule-error';
 export * from './rules/schedule';
+export * from './rules/schedule-totals';
 export * from './rules/sign-in';
 export * from './rules/standing';
 export * from './rules/statement';

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useIndiaToday } from '@/shared/lib/display/time';
 import { useAbout, useLoans } from '@/shared/lib/queries';
+import { usePlots } from '@/shared/ui/charts/usePlots';
 import { EmptyState } from '@/shared/ui/components/EmptyState';
 import { ErrorState } from '@/shared/ui/components/ErrorState';
 import { LoadingState } from '@/shared/ui/components/LoadingState';
@@ -15,6 +16,9 @@ import { StaleDataNotice } from '@/shared/ui/connected/StaleDataNotice';
 import { useRefresh } from '../useRefresh';
 import { Concerns } from './Concerns';
 import { LoanCard } from './LoanCard';
+
+/** The Summary's charts are fetched ahead, once the dashboard and its data have had the line. */
+const CHARTS_AHEAD_MS = 1500;
 
 export function DashboardScreen() {
   const { t } = useTranslation('loans');
@@ -39,6 +43,7 @@ export function DashboardScreen() {
 
 function Loans({ loans }: { loans: Loan[] }) {
   const today = useIndiaToday();
+  usePlots(CHARTS_AHEAD_MS);
   return (
     <>
       <Concerns concerns={concernsOf(loans, today)} nameLoans={loans.length > 1} />

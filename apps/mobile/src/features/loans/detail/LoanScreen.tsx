@@ -20,7 +20,7 @@ const TABS = ['summary', 'schedule', 'tranches', 'documents'] as const;
 type TabName = (typeof TABS)[number];
 
 /** Each tab draws its own scrolling body. The route brings them, since most belong to other features. */
-export type LoanTabs = Partial<Record<TabName, ComponentType<{ loan: Loan }>>>;
+export type LoanTabs = Record<TabName, ComponentType<{ loan: Loan }>>;
 
 export function LoanScreen({ tabs }: { tabs: LoanTabs }) {
   const { t } = useTranslation('loans');
@@ -67,7 +67,7 @@ export function LoanScreen({ tabs }: { tabs: LoanTabs }) {
       }
     >
       <SwipeArea onSwipe={(step) => show(TABS[TABS.indexOf(current) + step])}>
-        {Body && <Body key={loan.id} loan={loan} />}
+        <Body key={loan.id} loan={loan} />
       </SwipeArea>
     </Screen>
   );

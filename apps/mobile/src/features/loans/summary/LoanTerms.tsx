@@ -1,0 +1,40 @@
+import type { Loan } from '@edloan/domain/contract';
+import { useTranslation } from 'react-i18next';
+
+import { loanStatusName, repaymentModeName, securityName } from '@/shared/lib/display/loan';
+import { Fact } from '@/shared/ui/components/Fact';
+import { FactGrid } from '@/shared/ui/components/FactGrid';
+
+import { Section } from './Section';
+
+const SHORTEST_MONTH = 28;
+
+export function LoanTerms({ loan }: { loan: Loan }) {
+  const { t } = useTranslation('loans');
+  const { tenure_months: months, due_day: day } = loan;
+  return (
+    <Section title={t('terms.title')}>
+      <FactGrid>
+        <Fact label={t('terms.rate')} value={t('terms.rateValue', { rate: loan.annual_rate })} />
+        <Fact
+          label={t('terms.tenure')}
+          value={t('terms.months', { count: months })}
+          note={months % 12 === 0 ? t('terms.years', { count: months / 12 }) : undefined}
+        />
+        <Fact label={t('facts.mode')} value={repaymentModeName(loan.repayment_mode)} />
+        <Fact
+          label={t('terms.dueDay')}
+          value={t('terms.dueDayValue', { day })}
+          note={day > SHORTEST_MONTH ? t('terms.dueDayClamped') : undefined}
+        />
+        <Fact label={t('facts.status')} value={loanStatusName(loan.status)} />
+        <Fact label={t('terms.security')} value={securityName(loan.security)} />
+        {loan.status !== 'sanctioned' && (
+          <Fact label={t('terms.principalPaid')} paise={loan.principal_paid} />
+        )}
+        {loan.status !== 'sanctioned' && <Fact label={t('terms.interestPaid')} paise={loan.interest_paid} />}
+        {loan.collateral_note ? <Fact label={t('terms.collateral')} value={loan.collateral_note} /> : null}
+      </FactGrid>
+    </Section>
+  );
+}

@@ -1,0 +1,41 @@
+import type { Loan } from '@edloan/domain/contract';
+import { useDeferredValue } from 'react';
+
+import { useLoan, useSchedule } from '@/shared/lib/queries';
+import { ScrollBody } from '@/shared/ui/components/ScrollBody';
+import { StaleDataNotice } from '@/shared/ui/connected/StaleDataNotice';
+
+import { Activity } from './Activity';
+import { BalanceChart } from './BalanceChart';
+import { LimitSum } from './LimitSum';
+import { LoanTerms } from './LoanTerms';
+import { RepaymentPlan } from './RepaymentPlan';
+import { StandingPanel } from './StandingPanel';
+import { YearlyChart } from './YearlyChart';
+
+export function SummaryTab({ loan }: { loan: Loan }) {
+  const query = useLoan(loan.id);
+  const schedule = useSchedule(loan.id).data;
+  // The cards far below the fold wait for the first paint.
+  const painted = useDeferredValue(true, false);
+  return (
+    <ScrollBody>
+      <StaleDataNotice query={query} />
+      <StandingPanel loan={loan} />
+      {loan.status !== 'closed' && (
+        <>
+          <LimitSum loan={loan} />
+          <RepaymentPlan loan={loan} />
+        </>
+      )}
+      <LoanTerms loan={loan} />
+      {painted && <Activity loanId={loan.id} />}
+      {painted && schedule && schedule.items.length > 0 && (
+        <>
+          <BalanceChart schedule={schedule} />
+          <YearlyChart rows={schedule.items} />
+        </>
+      )}
+    </ScrollBody>
+  );
+}
