@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useLoan, useSchedule } from '@/shared/lib/queries';
+import { useOnline } from '@/shared/lib/session';
 import { EmptyState } from '@/shared/ui/components/EmptyState';
 import { ErrorState } from '@/shared/ui/components/ErrorState';
 import { LoadingState } from '@/shared/ui/components/LoadingState';
@@ -21,14 +22,13 @@ export function ScheduleTab({ loan }: { loan: Loan }) {
   const schedule = useSchedule(loan.id);
   const listed = useLoan(loan.id);
   const { data, error } = schedule;
-  // A schedule is fetched only when its loan changes, so while they agree it is as fresh as the loan.
-  const current = data?.revision === loan.revision && data.as_of === loan.as_of;
-  const stale = <StaleDataNotice query={current ? listed : schedule} />;
+  // The frame's notice speaks for the loan. This one is for a loan that refreshed when its schedule did not.
+  const stale = useOnline() && !listed.error && error && <StaleDataNotice query={schedule} />;
 
   if (data?.items.length) {
     return (
       <View className="w-full max-w-column flex-1 self-center">
-        <View className="px-3 pb-1">{stale}</View>
+        {stale && <View className="px-4 pb-1">{stale}</View>}
         <MeasuredTable loan={loan} schedule={data} />
       </View>
     );

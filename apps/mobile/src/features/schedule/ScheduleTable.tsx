@@ -2,9 +2,10 @@ import { inStudyPeriod, totalsOf, yearOf } from '@edloan/domain';
 import type { Instalment, Loan } from '@edloan/domain/contract';
 import { useCallback, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type FlatList, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { ListBody } from '@/shared/ui/components/ListBody';
+import type { FlatList } from '@/shared/ui/components/scrollers';
 
 import { columnNames } from './cells';
 import { InstalmentLine } from './InstalmentLine';

@@ -3,6 +3,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { maskedLoanNumber } from '@/shared/lib/display/loan';
 import { useLoan } from '@/shared/lib/queries';
@@ -12,6 +13,7 @@ import { LoadingState } from '@/shared/ui/components/LoadingState';
 import { Screen } from '@/shared/ui/components/Screen';
 import { ScrollBody } from '@/shared/ui/components/ScrollBody';
 import { TabStrip } from '@/shared/ui/components/TabStrip';
+import { StaleDataNotice } from '@/shared/ui/connected/StaleDataNotice';
 
 import { useRefresh } from '../useRefresh';
 import { SwipeArea } from './SwipeArea';
@@ -25,7 +27,8 @@ export type LoanTabs = Record<TabName, ComponentType<{ loan: Loan }>>;
 export function LoanScreen({ tabs }: { tabs: LoanTabs }) {
   const { t } = useTranslation('loans');
   const params = useLocalSearchParams<{ id: string; tab?: string }>();
-  const { data: loan, error, refetch } = useLoan(params.id);
+  const query = useLoan(params.id);
+  const { data: loan, error, refetch } = query;
   const refresh = useRefresh();
 
   if (!loan) {
@@ -66,6 +69,9 @@ export function LoanScreen({ tabs }: { tabs: LoanTabs }) {
         />
       }
     >
+      <View className="w-full max-w-column self-center px-4 pb-1">
+        <StaleDataNotice query={query} />
+      </View>
       <SwipeArea onSwipe={(step) => show(TABS[TABS.indexOf(current) + step])}>
         <Body key={loan.id} loan={loan} />
       </SwipeArea>

@@ -1,9 +1,8 @@
 import type { Loan } from '@edloan/domain/contract';
 import { useDeferredValue } from 'react';
 
-import { useLoan, useSchedule } from '@/shared/lib/queries';
+import { useSchedule } from '@/shared/lib/queries';
 import { ScrollBody } from '@/shared/ui/components/ScrollBody';
-import { StaleDataNotice } from '@/shared/ui/connected/StaleDataNotice';
 
 import { Activity } from './Activity';
 import { BalanceChart } from './BalanceChart';
@@ -14,13 +13,11 @@ import { StandingPanel } from './StandingPanel';
 import { YearlyChart } from './YearlyChart';
 
 export function SummaryTab({ loan }: { loan: Loan }) {
-  const query = useLoan(loan.id);
   const schedule = useSchedule(loan.id).data;
   // The cards far below the fold wait for the first paint.
   const painted = useDeferredValue(true, false);
   return (
     <ScrollBody>
-      <StaleDataNotice query={query} />
       <StandingPanel loan={loan} />
       {loan.status !== 'closed' && (
         <>
