@@ -10,6 +10,8 @@ import { trackActivity } from './modules/auth/activity';
 import { deviceRoutes } from './modules/auth/device-routes';
 import { guardRoutes } from './modules/auth/guard';
 import { authRoutes } from './modules/auth/routes';
+import { publishRoutes } from './modules/documents/publish-routes';
+import { documentRoutes } from './modules/documents/routes';
 import { fxRoutes } from './modules/fx/routes';
 import { ledgerRoutes } from './modules/ledger/routes';
 import { loanRoutes } from './modules/loans/routes';
@@ -76,6 +78,8 @@ export async function buildApp(services: Services, options: AppOptions = {}): Pr
   trancheRoutes(api, services);
   attachmentRoutes(api, services);
   queueRoutes(api, services);
+  documentRoutes(api, services);
+  publishRoutes(api, services);
   fxRoutes(api, services);
   alertRoutes(api, services);
   await liveRoute(api, services);

@@ -1,12 +1,14 @@
 import {
   describeEvent,
   formatDay,
+  formatPeriod,
   formatRupees,
   maskLoanNumber,
   TRANCHE_STATUS_NAMES,
   type Day,
   type Paise,
   type Posting,
+  type StatementPeriod,
   type Reminder,
 } from '@edloan/domain';
 import type { Tranche } from '@edloan/domain/contract';
@@ -54,5 +56,16 @@ export function reminderAlert(
     title: `Instalment due on ${formatDay(due_date)}`,
     body: `${formatRupees(left_to_pay)} is to be paid on loan ${maskLoanNumber(loan.loan_number)}.`,
     once_key: `${loan.id} ${due_date} ${reminder.daysBefore}`,
+  };
+}
+
+export function statementAlert(loan: LoanParties, documentId: string, period: StatementPeriod): NewAlert {
+  return {
+    to: partiesOf(loan),
+    loan_id: loan.id,
+    ref_id: documentId,
+    kind: 'activity',
+    title: 'New statement',
+    body: `${formatPeriod(period)}, loan ${maskLoanNumber(loan.loan_number)}.`,
   };
 }

@@ -1,0 +1,49 @@
+import { RuleError, scheduleOf, type Account, type Posting, type StatementPeriod } from '@edloan/domain';
+import type { About, FoundLoan } from '@edloan/domain/contract';
+import { and, between, eq } from 'drizzle-orm';
+import { businessDay } from '../../platform/clock';
+import type { Db } from '../../platform/database/database';
+import type { Services } from '../../platform/services';
+import { accountEvents } from '../ledger/tables';
+import { presentLoan } from '../loans/present';
+import { accountOf, type LoanRecord } from '../loans/records';
+
+/** All that goes on a PDF, as plain data for the worker thread. */
+export interface PrintJob {
+  about: About;
+  loan: FoundLoan;
+  account: Account<Posting & { narration?: string }>;
+  /** A statement's range; null for the amortisation schedule. */
+  period: StatementPeriod | null;
+  at: Date;
+}
+
+async function narrationsIn(db: Db, loanId: string, { period_from, period_to }: StatementPeriod) {
+  const rows = await db
+    .select({ reference: accountEvents.reference, narration: accountEvents.narration })
+    .from(accountEvents)
+    .where(and(eq(accountEvents.loan_id, loanId), between(accountEvents.date, period_from, period_to)));
+  return new Map(rows.map(({ reference, narration }) => [reference, narration]));
+}
+
+/** Every figure comes from `record`, which was read at one moment. An event's narration never changes. */
+export async function printJobFor(
+  { db, about }: Services,
+  record: LoanRecord,
+  period: StatementPeriod | null,
+  at: Date,
+): Promise<PrintJob> {
+  const account = accountOf(record);
+  // A fee can be charged before anything is paid out, and then there is a statement to give.
+  if (period ? account.events.length === 0 : scheduleOf(account).length === 0) {
+    const what = period ? 'statement' : 'schedule';
+    throw new RuleError('no_schedule', `Nothing has been disbursed on this loan, so it has no ${what} yet`);
+  }
+  const narrations = period && (await narrationsIn(db, record.id, period));
+  const events = account.events.map((event) => ({ ...event, narration: narrations?.get(event.reference) }));
+  const loan = {
+    ...presentLoan(record, record.customer_id, businessDay(at)),
+    borrower_customer_id: record.borrower_customer_id,
+  };
+  return { about, loan, account: { ...account, events }, period, at };
+}

@@ -1,0 +1,109 @@
+import { documentFileName, statementPeriodProblems, type StatementPeriod } from '@edloan/domain';
+import {
+  documentBody,
+  documentListQuery,
+  documentListReply,
+  documentReply,
+  idParams,
+  type DocumentBody,
+} from '@edloan/domain/contract';
+import { and, desc, eq, lt } from 'drizzle-orm';
+import { businessDay } from '../../platform/clock';
+import type { Db } from '../../platform/database/database';
+import type { Api } from '../../platform/http/api';
+import { writeOnce } from '../../platform/http/idempotency';
+import { PAGE_SIZE, pageOf, readSerialCursor } from '../../platform/http/paging';
+import { notFound, refuseIfProblems } from '../../platform/http/refusal';
+import { sendStoredFile, storeThenRecord } from '../../platform/http/stored-file';
+import { spendAllowance } from '../../platform/rate-limit';
+import type { Services } from '../../platform/services';
+import { reachLoan } from '../loans/access';
+import { printJobFor } from './print-job';
+import { openPrinter } from './printer';
+import { pdfToStore, presentDocument, recordDocument } from './records';
+import { documents } from './tables';
+
+function periodOf({ kind, period_from, period_to }: DocumentBody, now: Date): StatementPeriod | null {
+  if (kind !== 'statement') return null;
+  const period = { period_from: period_from ?? '', period_to: period_to ?? '' };
+  if (!period_from) refuseIfProblems({ period_from: 'Give the start date of the statement' });
+  if (!period_to) refuseIfProblems({ period_to: 'Give the end date of the statement' });
+  refuseIfProblems(statementPeriodProblems(period, businessDay(now)));
+  return period;
+}
+
+export function documentRoutes(api: Api, services: Services): void {
+  const { db, files, clock } = services;
+  const printer = openPrinter();
+  api.addHook('onClose', printer.close);
+
+  api.get(
+    '/loans/:id/documents',
+    {
+      schema: {
+        summary: "A loan's documents, newest first",
+        params: idParams,
+        querystring: documentListQuery,
+        response: { 200: documentListReply },
+      },
+    },
+    async ({ caller, params, query }) => {
+      const loan = await reachLoan(db, caller, params.id);
+      const after = readSerialCursor(query.cursor);
+      const rows = await db
+        .select()
+        .from(documents)
+        .where(
+          and(
+            eq(documents.loan_id, loan.id),
+            query.published && eq(documents.published, query.published === 'true'),
+            after === undefined ? undefined : lt(documents.serial, after),
+          ),
+        )
+        .orderBy(desc(documents.serial))
+        .limit(PAGE_SIZE + 1);
+      return pageOf(rows, (row) => row.serial, presentDocument);
+    },
+  );
+
+  api.post(
+    '/loans/:id/documents',
+    {
+      schema: {
+        summary: 'Make a statement or the amortisation schedule as a PDF',
+        params: idParams,
+        body: documentBody,
+        response: { 201: documentReply },
+      },
+    },
+    async (request, reply) => {
+      const now = clock.now();
+      const loan = await reachLoan(db, request.caller, request.params.id);
+      const period = periodOf(request.body, now);
+      await spendAllowance(db, 'documents', request.caller.id, now);
+      const bytes = await printer.print(await printJobFor(services, loan, period, now));
+
+      const row = { loan_id: loan.id, size_bytes: bytes.length, published: false, generated_at: now };
+      const record = (file_key: string) => (tx: Db) => recordDocument(tx, period, { ...row, file_key });
+      const document = await storeThenRecord(files, pdfToStore(bytes), (key) =>
+        writeOnce(services, request, record(key)),
+      );
+      return reply.code(201).send(document);
+    },
+  );
+
+  api.get(
+    '/documents/:id/file',
+    { schema: { summary: 'Download a document', params: idParams } },
+    async ({ caller, params }, reply) => {
+      const [row] = await db.select().from(documents).where(eq(documents.id, params.id));
+      if (!row) throw notFound();
+      await reachLoan(db, caller, row.loan_id);
+      return sendStoredFile(reply, files, {
+        ...row,
+        file_name: documentFileName(presentDocument(row)),
+        mime: 'application/pdf',
+      });
+    },
+  );
+}

@@ -1,0 +1,225 @@
+import { CRORE, LAKH, RUPEE } from '@edloan/domain';
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { printJobFor } from '../src/modules/documents/print-job';
+import { MAX_QUEUED_JOBS, openPrinter } from '../src/modules/documents/printer';
+import { OPERATOR, reachLoan } from '../src/modules/loans/access';
+import { multipart, PDF, startApp, type TestApp, type TestUser } from './support/app';
+import { pagesOf } from './support/pdf-text';
+
+let app: TestApp;
+let staff: TestUser;
+beforeAll(async () => {
+  app = await startApp();
+  staff = await app.newUser({ role: 'staff' });
+});
+afterAll(() => app.stop());
+
+const SCHEDULE = { kind: 'amortisation' };
+const EMI = 28_694 * RUPEE;
+const statement = (period_from: string, period_to: string) => ({ kind: 'statement', period_from, period_to });
+
+/** ₹20 lakh at 12% over 120 months unless told, paid out on a due day, so that the first month is whole. */
+async function drawnLoan({ name = 'Asha Verma', amount = 20 * LAKH, terms = {}, date = '2026-09-05' } = {}) {
+  const user = await app.newUser({ name });
+  const id = await app.addLoan(user, { sanctioned_amount: amount, ...terms });
+  async function post(kind: string, date: string, amount: number, more = {}) {
+    const posted = await staff.post('/staff/account-events', { loan_id: id, kind, date, amount, ...more });
+    expect(posted.status, posted.body.message).toBe(201);
+  }
+  await post('disbursement', date, amount, { reference: 'UTR1' });
+  const ask = (body: object, headers = {}) => user.post(`/loans/${id}/documents`, body, headers);
+  async function read(body: object) {
+    const made = await ask(body);
+    expect(made.status, made.body.message).toBe(201);
+    return pagesOf((await user.get(`/documents/${made.body.id}/file`)).bytes);
+  }
+  return { id, user, post, ask, read };
+}
+
+describe('the amortisation schedule', () => {
+  test('prints the worked example, row by row, with its totals', async () => {
+    const loan = await drawnLoan();
+    await loan.post('credit', '2026-10-05', EMI);
+    const text = (await loan.read(SCHEDULE)).join(' ');
+
+    expect(text).toContain(
+      '₹20,00,000 paid out on 5 Sep 2026 1 5 Oct 2026 ₹28,694 ₹20,000 ₹8,694 ₹19,91,306 Paid',
+    );
+    expect(text).toContain('2 5 Nov 2026 ₹28,694 ₹19,913 ₹8,781 ₹19,82,525 Overdue');
+    expect(text).toMatch(/120 5 Sep 2036 ₹28,746 \S+ \S+ ₹0 Due/);
+    expect(text).toContain('Total ₹34,43,332 ₹14,43,332 ₹20,00,000');
+  });
+
+  test('has all 204 rows of a ₹10 crore loan, under a header on each numbered page', async () => {
+    const loan = await drawnLoan({ amount: 10 * CRORE, terms: { tenure_months: 204 } });
+    const pages = await loan.read(SCHEDULE);
+
+    expect(pages.length).toBeGreaterThan(3);
+    pages.forEach((page, index) => {
+      expect(page).toContain('No. Due date Instalment Interest Principal Balance Status');
+      expect(page).toContain(`Page ${index + 1} of ${pages.length}`);
+    });
+    const numbers = [...pages.join(' ').matchAll(/(\d+) 5 \w{3} \d{4} ₹/g)].map((row) => Number(row[1]));
+    expect(numbers).toEqual(Array.from({ length: 204 }, (_, index) => index + 1));
+    expect(pages[0]).toContain('Sanctioned ₹10,00,00,000');
+  });
+
+  test('explains deferred interest where it joins the principal', async () => {
+    const terms = {
+      repayment_mode: 'partial_interest',
+      partial_amount: 5000 * RUPEE,
+      moratorium_end: '2027-03-05',
+    };
+    const text = (await (await drawnLoan({ terms })).read(SCHEDULE)).join(' ');
+    // Six months of ₹20,000, less ₹5,000 paid in each.
+    expect(text).toContain(
+      '6 5 Mar 2027 ₹5,000 ₹20,000 ₹0 ₹20,00,000 Due ₹90,000 of deferred interest joins the principal 7 5 Apr 2027',
+    );
+  });
+});
+
+describe('a statement', () => {
+  test('adds up from its opening to its closing balance, which opens the next', async () => {
+    const loan = await drawnLoan();
+    await loan.post('credit', '2026-10-05', EMI);
+    await loan.post('credit', '2026-11-05', EMI, { reference: 'NOV', narration: 'NACH' });
+    await loan.post('credit', '2026-12-05', EMI, { reference: 'DEC' });
+    await loan.post('debit', '2026-12-07', EMI, { reverses: 'DEC' });
+    await loan.post('charge', '2026-12-07', 59_050);
+    const [page] = await loan.read(statement('2026-11-01', '2026-12-31'));
+
+    for (const line of [
+      '1 Nov 2026 to 31 Dec 2026',
+      'Opening balance ₹19,91,306',
+      '+ Money paid out ₹0',
+      '+ Interest fallen due ₹39,738',
+      '+ Charges ₹590.50',
+      '+ Bounced payments and other debits ₹28,694',
+      '− Payments and other credits ₹57,388',
+      '= Closing balance ₹20,02,940.50',
+      'Interest paid in this period ₹19,913',
+      '5 Nov 2026 Payment received · NACH · Ref. NOV ₹28,694 ₹19,82,525',
+      'Totals and closing balance ₹69,022.50 ₹57,388 ₹20,02,940.50',
+    ]) {
+      expect(page).toContain(line);
+    }
+    const [next] = await loan.read(statement('2027-01-01', '2027-01-04'));
+    expect(next).toContain('Opening balance ₹20,02,940.50 There were no entries in this period.');
+  });
+
+  test('keeps every word of long narrations, and repeats its header', async () => {
+    const loan = await drawnLoan();
+    const narration = `${'a long remark\n'.repeat(15)}${'W'.repeat(80)} end`;
+    for (let count = 0; count < 12; count += 1) await loan.post('charge', '2026-12-01', RUPEE, { narration });
+    const pages = await loan.read(statement('2026-12-01', '2026-12-31'));
+
+    expect(pages.length).toBeGreaterThan(1);
+    for (const page of pages) expect(page).toContain('Date Details Debit Credit Balance');
+    expect(pages.join('').replaceAll(' ', '').split(narration.replace(/\s/g, ''))).toHaveLength(13);
+  });
+
+  test('prints Devanagari and accented names, and an accent spoils no later document', async () => {
+    const [mixed] = await (
+      await drawnLoan({ name: 'रोहन राव/Zoe\u0308 Ýves/किरण' })
+    ).read(statement('2026-12-01', '2026-12-31'));
+    // Shaped text has the vowel sign ि before its consonant, even in a word that starts in Latin.
+    expect(mixed!.replaceAll(' ', '')).toContain('रोहनराव/ZoëÝves/िकरण');
+    const [plain] = await (await drawnLoan({ name: 'Yash' })).read(SCHEDULE);
+    expect(plain).toContain('Borrower Yash');
+  });
+
+  test.each([
+    ['2025-12-01', '2026-12-31', 'period_to', 'A statement can cover at most 12 months'],
+    ['2026-12-01', '2027-01-07', 'period_to', 'The end date cannot be in the future'],
+    ['2026-12-02', '2026-12-01', 'period_from', 'The start date must be on or before the end date'],
+    [null, '2026-12-01', 'period_from', 'Give the start date of the statement'],
+  ])('from %s to %s is refused', async (from, to, field, message) => {
+    const refused = await (await drawnLoan()).ask(statement(from!, to));
+    expect(refused).toMatchObject({ status: 422, body: { fields: { [field]: message } } });
+  });
+});
+
+describe('making documents', () => {
+  test('a loan with nothing disbursed is told why it has none', async () => {
+    const user = await app.newUser();
+    const id = await app.addLoan(user);
+    for (const body of [SCHEDULE, statement('2026-12-01', '2026-12-31')]) {
+      const refused = await user.post(`/loans/${id}/documents`, body);
+      expect(refused).toMatchObject({ status: 422, body: { code: 'no_schedule' } });
+    }
+  });
+
+  test('a repeat under one key makes one document, which only the parties and staff can reach', async () => {
+    const loan = await drawnLoan();
+    const ask = () => loan.ask(statement('2025-04-01', '2026-03-31'), { 'idempotency-key': 'once' });
+    const { body: document } = await ask();
+    expect((await ask()).body).toEqual(document);
+    expect((await loan.user.get(`/loans/${loan.id}/documents`)).body.items).toEqual([document]);
+
+    const file = `/documents/${document.id}/file`;
+    expect((await staff.get(file)).headers).toMatchObject({
+      'content-type': 'application/pdf',
+      'content-disposition': 'attachment; filename="Statement 1 Apr 2025 to 31 Mar 2026.pdf"',
+    });
+    const stranger = await app.newUser();
+    expect((await stranger.get(file)).status).toBe(404);
+    expect((await stranger.get(`/loans/${loan.id}/documents`)).status).toBe(404);
+    expect((await stranger.post(`/loans/${loan.id}/documents`, SCHEDULE)).status).toBe(404);
+  });
+
+  test('the printer outlives a crash, and refuses work past its queue', async () => {
+    const record = await reachLoan(app.db, OPERATOR, (await drawnLoan({ terms: { tenure_months: 2 } })).id);
+    const job = await printJobFor(app.services, record, null, app.clock.now());
+    const printer = openPrinter();
+    const jobs = [{ ...job, account: null as never }, ...Array(MAX_QUEUED_JOBS).fill(job)];
+    const [crashed, ...rest] = await Promise.allSettled(jobs.map(printer.print));
+
+    expect(crashed).toMatchObject({ status: 'rejected', reason: { name: 'TypeError' } });
+    expect(rest.pop()).toMatchObject({ status: 'rejected', reason: { status: 429 } });
+    expect(rest.filter(({ status }) => status === 'rejected')).toEqual([]);
+    expect((await pagesOf(await printer.print(job)))[0]).toContain('Amortisation schedule');
+    await printer.close();
+  });
+});
+
+describe('publishing a statement', () => {
+  const form = (loan_id: string, bytes: Buffer = PDF, fields = {}) =>
+    multipart(bytes, 'any.pdf', { loan_id, period_from: '2025-04-01', period_to: '2026-03-31', ...fields });
+
+  test('lists it apart from generated ones, serves its bytes and alerts the borrower once', async () => {
+    const { id, user, ask } = await drawnLoan();
+    await ask(SCHEDULE);
+    const before = (await user.get(`/loans/${id}`)).body.revision;
+    const publish = () => staff.post('/staff/documents', form(id), { 'idempotency-key': id });
+    const { status, body: document } = await publish();
+    await publish();
+
+    expect([status, document.kind, document.published]).toEqual([201, 'statement', true]);
+    expect((await user.get(`/loans/${id}/documents?published=true`)).body.items).toEqual([document]);
+    expect((await user.get(`/documents/${document.id}/file`)).bytes).toEqual(PDF);
+    expect((await user.get(`/loans/${id}`)).body.revision).toBe(before + 1);
+    const alerts = (await user.get('/alerts')).body.items.filter((alert) => alert.title === 'New statement');
+    expect(alerts).toMatchObject([{ kind: 'activity', loan_id: id, ref_id: document.id }]);
+  });
+
+  test('refuses borrowers, a party to the loan, other file types and bad fields', async () => {
+    const { id, user } = await drawnLoan();
+    const own = await app.addLoan(staff);
+    const jpeg = Buffer.from('ffd8ffe000104a46494600010100000100010000ffd9', 'hex');
+    const publish = (body: FormData) => staff.post('/staff/documents', body);
+
+    expect((await user.post('/staff/documents', form(id))).status).toBe(403);
+    expect((await publish(form(own))).status).toBe(403);
+    for (const bytes of [jpeg, Buffer.from('<html>')]) {
+      expect(await publish(form(id, bytes))).toMatchObject({
+        status: 415,
+        body: { message: 'A statement must be a PDF' },
+      });
+    }
+    expect((await publish(form('nope'))).body.fields).toHaveProperty('loan_id');
+    expect((await publish(form(id, PDF, { period_to: '2026-04-01' }))).body.fields).toHaveProperty(
+      'period_to',
+    );
+    expect((await user.get(`/loans/${id}/documents`)).body.items).toEqual([]);
+  });
+});
