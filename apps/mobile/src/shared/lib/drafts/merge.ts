@@ -9,11 +9,11 @@ const mayBe = (file: DraftFile, attachment: Attachment) =>
 
 /** What the server still holds of the files that were removed here. */
 export const leftovers = ({ files, removedFiles }: Draft, attachments: Attachment[]) =>
-  attachments.filter(
-    (attachment) =>
-      removedFiles.some((file) => mayBe(file, attachment)) &&
-      !files.some((file) => file.attachmentId === attachment.id),
-  );
+  attachments.filter((attachment) => {
+    const removed = removedFiles.filter((file) => mayBe(file, attachment));
+    const certain = removed.some((file) => file.attachmentId);
+    return certain || (removed.length > 0 && !files.some((file) => mayBe(file, attachment)));
+  });
 
 /** Takes in what was changed elsewhere. Where both sides changed a field, what was typed here stays. */
 export function mergeDraft(draft: Draft, latest: TrancheDetail): Draft {

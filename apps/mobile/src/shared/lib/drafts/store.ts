@@ -21,15 +21,21 @@ export function readDraft(id: string): Draft | undefined {
   return isReadable(draft) ? draft : undefined;
 }
 
-/** By its own id or the server's. */
-export const findStoredDraft = (id: string): Draft | undefined =>
+export const storedDrafts = (): Draft[] =>
   customerStore
     .names(DRAFT_PREFIX)
     .map((name) => customerStore.get<Draft>(name))
-    .filter(isReadable)
-    .find((draft) => draft.id === id || draft.server?.id === id);
+    .filter(isReadable);
+
+function dropUnusedFiles(before: Draft | undefined, after: Draft | undefined) {
+  for (const file of before?.files ?? []) {
+    const unused = file.onPhone && !after?.files.some(({ key }) => key === file.key);
+    if (unused) removeFile(file).catch(() => undefined);
+  }
+}
 
 export function writeDraft(draft: Draft): void {
+  dropUnusedFiles(readDraft(draft.id), draft);
   const stored = draft.editedAt !== null && customerStore.set(DRAFT_PREFIX + draft.id, draft);
   hold(draft.id, stored ? undefined : draft);
 }
@@ -44,15 +50,14 @@ export function updateDraft(id: string, change: (draft: Draft) => Partial<Draft>
 export const editDraft = (id: string, change: (draft: Draft) => Partial<Draft>) =>
   updateDraft(id, (draft) => ({ ...change(draft), editedAt: Date.now() }));
 
-export const failedToStore = (draft: Draft) =>
-  draft.editedAt !== null && unstored.get()[draft.id] !== undefined;
+export const failedToStore = (draft: Draft | undefined) =>
+  draft !== undefined && draft.editedAt !== null && unstored.get()[draft.id] !== undefined;
 
 /** Takes it off this phone, with its files. */
 export function forgetDraft(id: string): void {
-  const files = readDraft(id)?.files ?? [];
+  dropUnusedFiles(readDraft(id), undefined);
   customerStore.remove(DRAFT_PREFIX + id);
   hold(id, undefined);
-  for (const file of files) if (file.onPhone) removeFile(file).catch(() => undefined);
 }
 
 export function watchDrafts(listener: () => void): () => void {

@@ -82,7 +82,7 @@ const detach = ({ files }: Draft): Partial<Draft> => ({
 });
 
 /** Settles any write that went unanswered, then reads the server's copy into the draft. */
-export async function catchUp(id: string): Promise<TrancheDetail | null> {
+async function catchUp(id: string): Promise<TrancheDetail | null> {
   await finishPendingWrite(id).catch((error: unknown) => {
     if (!wasRefused(error)) throw error;
   });
@@ -98,7 +98,7 @@ export async function catchUp(id: string): Promise<TrancheDetail | null> {
     return null;
   }
   if (!isEditable(latest.status)) {
-    updateDraft(id, (draft) => ({ server: { ...(draft.server ?? server), status: latest.status } }));
+    updateDraft(id, () => ({ server: { ...server, status: latest.status }, unconfirmed: false }));
     return latest;
   }
 
@@ -111,13 +111,21 @@ export async function catchUp(id: string): Promise<TrancheDetail | null> {
   return latest;
 }
 
-export const hasUnsentChanges = (draft: Draft) => unsentFields(draft).length + unsentFiles(draft).length > 0;
+const hasUnsentChanges = (draft: Draft) => unsentFields(draft).length + unsentFiles(draft).length > 0;
 
-/** For a draft that is not open: drops it if it turns out to have been submitted just as it stands. */
-export const tidyDraft = (id: string) =>
-  inTurn(id, async () => {
-    const latest = await catchUp(id);
-    if (!latest || isEditable(latest.status) || hasUnsentChanges(currentDraft(id))) return;
-    forgetDraft(id);
-    void rememberTranche(latest);
-  });
+/** Ends the draft's life on this phone, now that the lender has the request. */
+export function finishDraft(id: string, request: TrancheDetail): void {
+  void rememberTranche(request);
+  forgetDraft(id);
+}
+
+/** Catches up, and drops the draft if it turns out to have been submitted just as it stands. */
+export async function settleDraft(id: string): Promise<void> {
+  const latest = await catchUp(id);
+  if (latest && !isEditable(latest.status) && !hasUnsentChanges(currentDraft(id))) finishDraft(id, latest);
+}
+
+/** The same in the background. A failure leaves the draft as it was, for the next try. */
+export function tidyDraft(id: string): void {
+  inTurn(id, () => settleDraft(id)).catch(() => undefined);
+}

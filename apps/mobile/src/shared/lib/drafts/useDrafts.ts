@@ -24,7 +24,7 @@ export function useDrafts(loanId: string, serverDrafts: Tranche[]): Draft[] {
   useEffect(() => {
     if (!looking) return;
     sendDeletions();
-    for (const id of inDoubt.split(',').filter(Boolean)) tidyDraft(id).catch(() => undefined);
+    for (const id of inDoubt.split(',').filter(Boolean)) tidyDraft(id);
   }, [looking, inDoubt]);
 
   const elsewhere = serverDrafts

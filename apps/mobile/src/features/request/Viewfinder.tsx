@@ -1,0 +1,67 @@
+import type { CameraView as CameraHandle } from 'expo-camera';
+import Camera from 'lucide-react-native/icons/camera';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+
+import type { CameraLibrary } from '@/shared/lib/services/camera';
+import { Button } from '@/shared/ui/components/Button';
+import { Notice } from '@/shared/ui/components/Notice';
+import { Sheet } from '@/shared/ui/components/Sheet';
+import { Text } from '@/shared/ui/components/Text';
+
+interface ViewfinderProps {
+  library: CameraLibrary;
+  onPhoto: (uri: string) => void;
+  /** The camera would not start. */
+  onFault: () => void;
+  onClose: () => void;
+}
+
+export function Viewfinder({ library: { CameraView }, onPhoto, onFault, onClose }: ViewfinderProps) {
+  const { t } = useTranslation('request');
+  const camera = useRef<CameraHandle>(null);
+  const [state, setState] = useState<'starting' | 'ready' | 'taking' | 'failed'>('starting');
+  const { height } = useWindowDimensions();
+
+  async function take() {
+    setState('taking');
+    const photo = await camera.current?.takePictureAsync().catch(() => undefined);
+    if (photo) onPhoto(photo.uri);
+    else setState('failed');
+  }
+
+  return (
+    <Sheet
+      visible
+      title={t('camera.title')}
+      onClose={onClose}
+      actions={
+        <Button
+          icon={Camera}
+          label={t('camera.take')}
+          disabled={state === 'starting'}
+          busy={state === 'taking'}
+          onPress={take}
+        />
+      }
+    >
+      {state === 'failed' && <Notice tone="error" message={t('camera.failed')} />}
+      <View
+        className="max-w-full self-center overflow-hidden rounded-card bg-ink"
+        style={{ height: height * 0.55, aspectRatio: 3 / 4 }}
+      >
+        <CameraView
+          ref={camera}
+          style={{ flex: 1 }}
+          facing="back"
+          onCameraReady={() => setState('ready')}
+          onMountError={onFault}
+        />
+      </View>
+      <Text variant="small" tone="muted" className="text-center">
+        {t('camera.hint')}
+      </Text>
+    </Sheet>
+  );
+}

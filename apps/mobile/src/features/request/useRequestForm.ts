@@ -1,0 +1,78 @@
+import { DECLARATION_NEEDED, type LoanRoom, requestProblems } from '@edloan/domain';
+import type { Loan } from '@edloan/domain/contract';
+import { useEffect, useState } from 'react';
+import { type FieldErrors, type Resolver, useForm, type UseFormReturn } from 'react-hook-form';
+
+import { localDay } from '@/shared/lib/display/time';
+import { editDraft, readDraft, watchDrafts } from '@/shared/lib/drafts/store';
+import { FIELD_NAMES, readTyped, type TypedFields } from '@/shared/lib/drafts/typedFields';
+
+/** The declaration is not part of the draft: it is made afresh for what is about to be sent. */
+export type RequestValues = TypedFields & { declaration: boolean };
+export type RequestFormState = UseFormReturn<RequestValues>;
+
+/** What each card of the form is given. */
+export interface SectionProps {
+  form: RequestFormState;
+  loan: Loan;
+  disabled: boolean;
+}
+
+const checkAgainst =
+  (loan: LoanRoom): Resolver<RequestValues> =>
+  (values) => {
+    const { fields, unreadable } = readTyped(values);
+    const problems = Object.entries({
+      ...requestProblems(fields, loan, localDay()),
+      ...unreadable,
+      ...(!values.declaration && { declaration: DECLARATION_NEEDED }),
+    });
+    if (problems.length === 0) return { values, errors: {} };
+    const errors = Object.fromEntries(problems.map(([name, message]) => [name, { type: 'rule', message }]));
+    return { values: {}, errors: errors as FieldErrors<RequestValues> };
+  };
+
+/** A form that is the draft: each key is saved at once, and a change from another device shows in its field. */
+export function useRequestForm(id: string, loan: LoanRoom, onChangedElsewhere: () => void): RequestFormState {
+  const [defaultValues] = useState(() => ({ ...readDraft(id)?.typed, declaration: false }));
+  const form = useForm<RequestValues>({ defaultValues, resolver: checkAgainst(loan) });
+
+  useEffect(() => {
+    let saved = readDraft(id)?.typed;
+    const stopSaving = form.subscribe({
+      formState: { values: true },
+      callback({ values }) {
+        const edits = FIELD_NAMES.filter((name) => saved && values[name] !== saved[name]);
+        if (!saved || edits.length === 0) return;
+        const typed = { ...saved, ...Object.fromEntries(edits.map((name) => [name, values[name]])) };
+        saved = typed;
+        editDraft(id, () => ({ typed }));
+      },
+    });
+
+    const showDraft = () => {
+      const draft = readDraft(id);
+      const changed = FIELD_NAMES.some((name) => draft && draft.typed[name] !== form.getValues(name));
+      if (!draft || !changed) return;
+      saved = draft.typed;
+      form.reset({ ...draft.typed, declaration: false });
+      if (draft.editedAt !== null) onChangedElsewhere();
+    };
+    showDraft();
+    const stopFollowing = watchDrafts(showDraft);
+    return () => {
+      stopSaving();
+      stopFollowing();
+    };
+  }, [id, form, onChangedElsewhere]);
+
+  return form;
+}
+
+/** Fills fields for the user, and clears any error that this mends. */
+export function fillIn(form: RequestFormState, values: Partial<TypedFields>): void {
+  for (const name of FIELD_NAMES) {
+    const value = values[name];
+    if (value !== undefined) form.setValue(name, value, { shouldValidate: form.getFieldState(name).invalid });
+  }
+}
