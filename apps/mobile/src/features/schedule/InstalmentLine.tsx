@@ -1,8 +1,8 @@
-import { spokenRupees } from '@edloan/domain';
 import type { Instalment } from '@edloan/domain/contract';
 import { memo } from 'react';
 import { View } from 'react-native';
 
+import { speakAmounts } from '@/shared/lib/display/speech';
 import { i18n } from '@/shared/lib/i18n';
 
 import { cellsOf } from './cells';
@@ -33,7 +33,7 @@ export const InstalmentLine = memo(function InstalmentLine({
     <View
       accessible
       role="group"
-      aria-label={i18n.t('schedule:spoken', cellsOf(row, spokenRupees))}
+      aria-label={speakAmounts(i18n.t('schedule:spoken', shown.cells))}
       className={`border-b border-b-line ${ROW_PADDING} ${groundOf(row, oldestUnpaid)}`}
       style={{ height }}
     >

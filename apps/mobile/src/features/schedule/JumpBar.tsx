@@ -1,4 +1,4 @@
-import { yearOf } from '@edloan/domain';
+import { inStudyPeriod, yearOf } from '@edloan/domain';
 import type { Instalment, Loan } from '@edloan/domain/contract';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { type ReactNode, useState } from 'react';
@@ -10,8 +10,6 @@ import { Choices } from '@/shared/ui/components/Choices';
 import { Icon } from '@/shared/ui/components/Icon';
 import { Sheet } from '@/shared/ui/components/Sheet';
 import { Text } from '@/shared/ui/components/Text';
-
-import { periodName } from './lines';
 
 interface JumpBarProps {
   loan: Loan;
@@ -50,7 +48,7 @@ export function JumpBar({ loan, rows, top, oldestUnpaid, tight, onJump, children
         <Icon icon={ChevronDown} size={18} />
       </Pressable>
       <Text variant="small" tone="muted" className="grow">
-        {tight ? '' : periodName(loan, top)}
+        {tight ? '' : t(`paying.${inStudyPeriod(loan, top.due_date) ? loan.repayment_mode : 'full_emi'}`)}
       </Text>
       {oldestUnpaid && (
         <Button

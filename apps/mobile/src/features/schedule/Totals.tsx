@@ -21,7 +21,7 @@ export function TotalsStrip({ totals }: { totals: ScheduleTotals }) {
         </View>
       )}
       <View className="grow">
-        <Fact label={t('totals.left')} paise={totals.left} tone="navy" />
+        <Fact label={t('totals.leftShort')} paise={totals.left} tone="navy" />
       </View>
     </View>
   );

@@ -15,15 +15,15 @@ export type Cells = Record<Field, string>;
 
 const t = i18n.getFixedT(null, 'schedule');
 
-export function cellsOf(row: Instalment, money = formatRupees): Cells {
+export function cellsOf(row: Instalment): Cells {
   return {
     seq: String(row.seq),
     date: formatDay(row.due_date),
     status: t(`status.${row.status}`),
-    amount: money(row.amount),
-    interest: money(row.interest),
-    principal: money(row.principal),
-    balance: money(row.closing_balance),
+    amount: formatRupees(row.amount),
+    interest: formatRupees(row.interest),
+    principal: formatRupees(row.principal),
+    balance: formatRupees(row.closing_balance),
   };
 }
 

@@ -5,10 +5,9 @@ import {
   inStudyPeriod,
   paidAhead,
   payoutsByRow,
-  type ScheduleTerms,
   sumOf,
 } from '@edloan/domain';
-import type { Instalment, Schedule } from '@edloan/domain/contract';
+import type { Instalment, Loan, Schedule } from '@edloan/domain/contract';
 
 import { i18n } from '@/shared/lib/i18n';
 
@@ -29,19 +28,14 @@ export interface Line {
 const t = i18n.getFixedT(null, 'schedule');
 const sentences = (...parts: (string | false)[]) => parts.filter(Boolean).join(' ');
 
-export const periodName = (terms: ScheduleTerms, row: Instalment): string =>
-  t(inStudyPeriod(terms, row.due_date) ? 'period.study' : 'period.repayment');
-
-function periodRemark(terms: ScheduleTerms, row: Instalment): Remark {
-  const { repayment_mode: mode, moratorium_end: end } = terms;
-  const text =
-    mode !== 'full_emi' && end && inStudyPeriod(terms, row.due_date)
-      ? t(`period.${mode}`, { date: formatDay(end) })
-      : sentences(
-          t('period.emis'),
-          row.joined > 0 && t('period.joined', { amount: formatRupees(row.joined) }),
-        );
-  return { kind: 'period', title: periodName(terms, row), text };
+function periodRemark(loan: Loan, row: Instalment): Remark {
+  const { repayment_mode: mode, moratorium_end: end, product } = loan;
+  if (mode !== 'full_emi' && end && inStudyPeriod(loan, row.due_date)) {
+    const title = t('period.study', { context: product === 'institution' ? product : undefined });
+    return { kind: 'period', title, text: t(`period.${mode}`, { date: formatDay(end) }) };
+  }
+  const joined = row.joined > 0 && t('period.joined', { amount: formatRupees(row.joined) });
+  return { kind: 'period', title: t('period.repayment'), text: sentences(t('period.emis'), joined) };
 }
 
 /** `settled` is the row after, where nothing else changes it: the first with a whole month of the new money. */
@@ -81,11 +75,11 @@ function advanceRemark(covered: Instalment[], { seq, left_to_pay }: Instalment):
 }
 
 /** The schedule as it is listed: each row, with what explains it above and what has been paid on it below. */
-export function linesOf(terms: ScheduleTerms, { items: rows, disbursements }: Schedule): Line[] {
+export function linesOf(loan: Loan, { items: rows, disbursements }: Schedule): Line[] {
   const payouts = payoutsByRow(rows, disbursements);
   const covered = rows.filter((row) => paidAhead(row) > 0);
   const samePeriod = (a: Instalment, b?: Instalment) =>
-    b !== undefined && inStudyPeriod(terms, a.due_date) === inStudyPeriod(terms, b.due_date);
+    b !== undefined && inStudyPeriod(loan, a.due_date) === inStudyPeriod(loan, b.due_date);
   const lines: Line[] = [];
 
   rows.forEach((row, index) => {
@@ -93,7 +87,7 @@ export function linesOf(terms: ScheduleTerms, { items: rows, disbursements }: Sc
     const add = (remark?: Remark) => lines.push({ key: `${row.seq} ${remark?.kind ?? 'row'}`, row, remark });
     const taken = payouts.get(row.seq);
 
-    if (!samePeriod(row, before)) add(periodRemark(terms, row));
+    if (!samePeriod(row, before)) add(periodRemark(loan, row));
     if (taken) {
       const settled = after && samePeriod(row, after) && !payouts.has(after.seq) ? after : undefined;
       add(payoutRemark(taken, effectOfPayout(row, before, settled)));

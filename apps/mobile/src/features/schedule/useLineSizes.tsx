@@ -55,10 +55,11 @@ export function useLineSizes(rows: readonly Instalment[], lines: readonly Line[]
     return (
       <View
         aria-hidden
+        testID="schedule-ruler"
         pointerEvents="none"
         className="absolute inset-0 overflow-hidden opacity-0 web:invisible"
       >
-        <View onLayout={record('width', 'width')}>
+        <View className="absolute inset-x-0 top-0" onLayout={record('width', 'width')}>
           <View className="w-[2000px] items-start">
             {COLUMNS.map((fields, index) => (
               <View key={index} onLayout={record(`column ${index}`, 'width')}>

@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { type Glyph, Icon } from '@/shared/ui/components/Icon';
-import { phoneLabel } from '@/shared/ui/components/phoneLabel';
 import { Text } from '@/shared/ui/components/Text';
 import { palette, stateColours } from '@/shared/ui/theme';
 
@@ -13,32 +12,16 @@ interface ConcernCardProps {
   title: string;
   detail: string;
   whose?: string;
-  /** The title and the detail, with amounts in words. */
-  spoken: string;
   onPress: () => void;
   /** Under the part that is pressed, so it may hold buttons. */
   children?: ReactNode;
 }
 
-export function ConcernCard({
-  tone,
-  icon,
-  title,
-  detail,
-  whose,
-  spoken,
-  onPress,
-  children,
-}: ConcernCardProps) {
+export function ConcernCard({ tone, icon, title, detail, whose, onPress, children }: ConcernCardProps) {
   const { strong, soft } = stateColours[tone];
   return (
     <View className="rounded-card" style={{ backgroundColor: palette[soft] }}>
-      <Pressable
-        role="button"
-        aria-label={phoneLabel(whose ? `${spoken} ${whose}` : spoken)}
-        onPress={() => onPress()}
-        className="gap-0.5 px-4 py-3 active:opacity-60"
-      >
+      <Pressable role="button" onPress={() => onPress()} className="gap-0.5 px-4 py-3 active:opacity-60">
         <View className="flex-row items-center gap-2">
           <Icon icon={icon} tone={strong} />
           <Text variant="lead" tone={strong} className="flex-1">

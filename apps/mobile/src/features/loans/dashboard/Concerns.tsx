@@ -1,4 +1,4 @@
-import { type Concern, formatDay, formatRupees, type Paise, spokenRupees } from '@edloan/domain';
+import { type Concern, formatDay, formatRupees } from '@edloan/domain';
 import type { Loan } from '@edloan/domain/contract';
 import { router } from 'expo-router';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
@@ -18,11 +18,12 @@ import { ReturnedRequest } from './ReturnedRequest';
 
 type Owed = Exclude<Concern<Loan>, { kind: 'returned' }>;
 
-function wordsFor({ kind, days, loan, ...owed }: Owed, money: (amount: Paise) => string) {
+function wordsFor({ kind, days, loan, ...owed }: Owed) {
   const t = i18n.getFixedT(null, 'loans', 'concern');
-  const values = { amount: money(owed.amount), date: formatDay(owed.date), count: Math.abs(days) };
+  const values = { amount: formatRupees(owed.amount), date: formatDay(owed.date), count: Math.abs(days) };
   if (kind === 'overdue') {
-    const charges = loan.unpaid_charges > 0 ? [t('plusCharges', { amount: money(loan.unpaid_charges) })] : [];
+    const charges =
+      loan.unpaid_charges > 0 ? [t('plusCharges', { amount: formatRupees(loan.unpaid_charges) })] : [];
     return { title: t('overdue', values), detail: [t('overdueDetail', values), ...charges].join(' ') };
   }
   if (days < 0) return { title: t('wasDue', values), detail: t('wasDueDetail') };
@@ -31,14 +32,12 @@ function wordsFor({ kind, days, loan, ...owed }: Owed, money: (amount: Paise) =>
 
 function MoneyOwed({ owed, whose }: { owed: Owed; whose?: string }) {
   const overdue = owed.kind === 'overdue';
-  const spoken = wordsFor(owed, spokenRupees);
   return (
     <ConcernCard
-      {...wordsFor(owed, formatRupees)}
+      {...wordsFor(owed)}
       tone={overdue ? 'error' : 'info'}
       icon={overdue ? CircleAlert : CalendarClock}
       whose={whose}
-      spoken={`${spoken.title}. ${spoken.detail}`}
       onPress={() => router.push(pathOf('loans', owed.loan.id, '?tab=schedule'))}
     />
   );

@@ -14,6 +14,7 @@ import { Icon } from '@/shared/ui/components/Icon';
 import { phoneLabel } from '@/shared/ui/components/phoneLabel';
 import { ProgressBar } from '@/shared/ui/components/ProgressBar';
 import { Text } from '@/shared/ui/components/Text';
+import { useRoomForText } from '@/shared/ui/components/useRoomForText';
 import { RequestTrancheButton } from '@/shared/ui/connected/RequestTrancheButton';
 
 import { dueFacts } from '../dueFacts';
@@ -56,10 +57,7 @@ export function LoanCard({ loan }: { loan: Loan }) {
           <Icon icon={ChevronRight} tone="muted" />
         </View>
         <View className="gap-2 rounded-field bg-tint p-3">
-          <View className="flex-row flex-wrap-reverse items-end justify-between gap-2">
-            <Fact {...outstanding} variant="display" tone="navy" />
-            <LoanStatusChip status={loan.status} />
-          </View>
+          <Fact {...outstanding} variant="display" tone="navy" />
           <Progress loan={loan} />
         </View>
         <FactGrid>
@@ -82,19 +80,28 @@ export function LoanCard({ loan }: { loan: Loan }) {
 
 function Progress({ loan }: { loan: Loan }) {
   const { t } = useTranslation('loans');
-  if (loan.status !== 'active') {
-    return <Text variant="small">{t(loan.status === 'closed' ? 'card.closed' : 'card.notDisbursed')}</Text>;
-  }
+  const textRoom = useRoomForText(140);
   const { measure, fraction, percent } = headwayOf(loan);
-  const line = t(`headway.${measure}Line`, { percent });
+  const line = {
+    sanctioned: t('card.notDisbursed'),
+    active: t(`headway.${measure}Line`, { percent }),
+    closed: t('card.closed'),
+  }[loan.status];
   return (
     <>
-      <View aria-hidden>
-        <ProgressBar label={line} fraction={fraction} tone={measure === 'drawn' ? 'gauge' : 'teal'} />
+      {loan.status === 'active' && (
+        <View aria-hidden>
+          <ProgressBar label={line} fraction={fraction} tone={measure === 'drawn' ? 'gauge' : 'teal'} />
+        </View>
+      )}
+      <View className="flex-row flex-wrap items-center gap-2">
+        <View style={textRoom}>
+          <Text variant="small" tone="muted">
+            {line}
+          </Text>
+        </View>
+        <LoanStatusChip status={loan.status} />
       </View>
-      <Text variant="small" tone="muted">
-        {line}
-      </Text>
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { formatRupees, type Paise, spokenRupees } from '@edloan/domain';
+import { formatRupees } from '@edloan/domain';
 import { doneReply, type RequestBrief } from '@edloan/domain/contract';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
@@ -29,17 +29,17 @@ export function ReturnedRequest({ loanId, request, whose }: ReturnedRequestProps
     mutationFn: () => api.post(pathOf('tranches', request.id, '/dismiss'), doneReply, {}),
     onSuccess: refreshServerData,
   });
-  const describe = (money: (amount: Paise) => string) =>
-    t('card.request', { purpose: purposeName(request.purpose), amount: money(request.amount) });
 
   return (
     <ConcernCard
       tone="warning"
       icon={Undo2}
       title={t('concern.returned')}
-      detail={describe(formatRupees)}
+      detail={t('card.request', {
+        purpose: purposeName(request.purpose),
+        amount: formatRupees(request.amount),
+      })}
       whose={whose}
-      spoken={`${t('concern.returned')}. ${describe(spokenRupees)}.`}
       onPress={() => router.push(pathOf('tranche', request.id))}
     >
       {request.remark ? (

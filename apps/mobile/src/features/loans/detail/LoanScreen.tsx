@@ -5,7 +5,7 @@ import type { ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { maskedLoanNumber } from '@/shared/lib/display/loan';
+import { lastDigits } from '@/shared/lib/display/loan';
 import { useLoan } from '@/shared/lib/queries';
 import { EmptyState } from '@/shared/ui/components/EmptyState';
 import { ErrorState } from '@/shared/ui/components/ErrorState';
@@ -57,7 +57,7 @@ export function LoanScreen({ tabs }: { tabs: LoanTabs }) {
   const Body = tabs[current];
   return (
     <Screen
-      title={t('detail.title', { number: maskedLoanNumber(loan.loan_number) })}
+      title={t('detail.title', { last: lastDigits(loan.loan_number) })}
       leave="back"
       refresh={refresh}
       pinned={

@@ -29,11 +29,11 @@ export function LoanTerms({ loan }: { loan: Loan }) {
         />
         <Fact label={t('facts.status')} value={loanStatusName(loan.status)} />
         <Fact label={t('terms.security')} value={securityName(loan.security)} />
+        {loan.collateral_note ? <Fact label={t('terms.collateral')} value={loan.collateral_note} /> : null}
         {loan.status !== 'sanctioned' && (
           <Fact label={t('terms.principalPaid')} paise={loan.principal_paid} />
         )}
         {loan.status !== 'sanctioned' && <Fact label={t('terms.interestPaid')} paise={loan.interest_paid} />}
-        {loan.collateral_note ? <Fact label={t('terms.collateral')} value={loan.collateral_note} /> : null}
       </FactGrid>
     </Section>
   );

@@ -70,7 +70,10 @@ export function RepaymentPlan({ loan }: { loan: Loan }) {
       <View>
         {lastStudyDay && (
           <Stage
-            title={t(studying ? 'plan.studyUntil' : 'plan.studyEnded', { date: formatDay(lastStudyDay) })}
+            title={t(studying ? 'plan.studyUntil' : 'plan.studyEnded', {
+              date: formatDay(lastStudyDay),
+              context: loan.product === 'institution' ? loan.product : undefined,
+            })}
             about={studying ? studyTerms : undefined}
             current={running && studying}
           >

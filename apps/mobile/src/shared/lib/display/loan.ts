@@ -2,7 +2,8 @@ import type { LoanStatus, Product, RepaymentMode, Security } from '@edloan/domai
 
 import { i18n } from '../i18n';
 
-const DIGITS_SHOWN = 4;
+/** All that a screen shows of a loan's number. */
+export const lastDigits = (loanNumber: string): string => loanNumber.slice(-4);
 
 export const productName = (product: Product): string => i18n.t(`loans:product.${product}`);
 export const securityName = (security: Security): string => i18n.t(`loans:security.${security}`);
@@ -11,8 +12,8 @@ export const loanStatusName = (status: LoanStatus): string => i18n.t(`loans:stat
 
 /** `•••• 4821` */
 export const maskedLoanNumber = (loanNumber: string): string =>
-  i18n.t('loans:number.masked', { last: loanNumber.slice(-DIGITS_SHOWN) });
+  i18n.t('loans:number.masked', { last: lastDigits(loanNumber) });
 
 /** `loan ending 4821`: for a sentence, or a screen reader. */
 export const loanEnding = (loanNumber: string): string =>
-  i18n.t('loans:number.ending', { last: loanNumber.slice(-DIGITS_SHOWN) });
+  i18n.t('loans:number.ending', { last: lastDigits(loanNumber) });

@@ -52,7 +52,7 @@ export function ChartFrame({ label, highest, marks, highlight, children }: Chart
   const top = ticks[0] ?? highest;
   return (
     <View accessible role="img" aria-label={label}>
-      <View aria-hidden pointerEvents="none" className="flex-row gap-2 pb-6 pr-2 pt-5">
+      <View aria-hidden pointerEvents="none" className="flex-row gap-2 pb-6 pr-2 pt-7">
         <View className="-my-2.5 items-end justify-between">
           {ticks.map((tick) => (
             <View key={tick} className="h-5 justify-center">
@@ -79,7 +79,7 @@ export function ChartFrame({ label, highest, marks, highlight, children }: Chart
             ))}
           </View>
           {highlight && (
-            <View className="absolute inset-x-0 -top-5 bottom-0">
+            <View className="absolute inset-x-0 -top-7 bottom-0">
               <Mark {...highlight} tone="teal-text" />
               <View
                 className="absolute bottom-0 top-5 w-px bg-teal"

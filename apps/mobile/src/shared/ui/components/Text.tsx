@@ -1,6 +1,9 @@
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
+import { speakAmounts } from '@/shared/lib/display/speech';
+
 import { palette, type PaletteColour, typeScale } from '../theme';
+import { phoneLabel } from './phoneLabel';
 
 const variants = {
   hero: { classes: 'font-heavy text-hero', scale: typeScale.hero },
@@ -30,8 +33,11 @@ export interface TextProps extends NativeTextProps {
 
 export function Text({ variant = 'body', tone = 'ink', className = '', style, ...rest }: TextProps) {
   const { classes, scale } = variants[variant];
+  const sentence =
+    typeof rest.children === 'string' && rest.children.includes('₹') ? rest.children : undefined;
   return (
     <NativeText
+      aria-label={phoneLabel(sentence && speakAmounts(sentence))}
       className={`${classes} ${className}`}
       style={[{ color: palette[tone] }, style]}
       maxFontSizeMultiplier={scale.largest / scale.size}
