@@ -227,4 +227,13 @@ describe('a statement', () => {
     });
     expect(instalmentsOf(closed, '2027-12-31', (_, { status }) => status)).toEqual(['paid', 'paid', 'paid']);
   });
+
+  test('of a closed loan is not changed by a later entry', () => {
+    const closed = amend(loan, '2027-04-30', { closed: true });
+    const later = amend(closed, '2027-06-10', { events: [event('credit', '2027-06-10', 10)] });
+    const april = { period_from: '2027-04-01', period_to: '2027-04-30' };
+    expect(buildStatement(later, april)).toEqual(buildStatement(closed, april));
+    const { opening, lines } = buildStatement(later, { period_from: '2027-05-01', period_to: '2027-06-30' });
+    expect([opening, ...lines.map((line) => line.balance)]).toEqual([0, -10_00, 0]);
+  });
 });

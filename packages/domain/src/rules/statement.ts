@@ -100,18 +100,28 @@ function interestLines(rows: readonly ScheduleRow[]): Movement[] {
 
 const signed = (line: Movement): Paise => (line.kind === 'credit' ? -line.amount : line.amount);
 
+/** A closed loan owes nothing. A later entry is settled on its own day, so that no earlier statement changes. */
+function settlements(lines: readonly Movement[], closedOn: Day): Movement[] {
+  const leftOn = new Map<Day, Paise>();
+  for (const line of lines) {
+    const day = laterDay(closedOn, line.date);
+    leftOn.set(day, (leftOn.get(day) ?? 0) + signed(line));
+  }
+  return [...leftOn].map(([day, left]) => {
+    const description = day === closedOn ? 'Settled when the loan closed' : 'Settled, as the loan is closed';
+    return ownLine(day, left > 0 ? 'credit' : 'debit', description, Math.abs(left));
+  });
+}
+
 function movementsOf(account: Account<NarratedPosting>, rows: readonly ScheduleRow[]): Movement[] {
   const posted = account.events.map((event): Movement => {
     const { date, kind, reference, amount, narration = '' } = event;
     return { date, kind, reference, amount, narration, description: describeEvent(event) };
   });
-  const lines = [...interestLines(rows), ...posted].sort((a, b) => compareDays(a.date, b.date));
-  if (account.closed_on !== null) {
-    const left = lines.reduce((sum, line) => sum + signed(line), 0);
-    const date = laterDay(account.closed_on, lines.at(-1)?.date ?? '');
-    lines.push(ownLine(date, left > 0 ? 'credit' : 'debit', 'Settled when the loan closed', Math.abs(left)));
-  }
-  return lines.filter((line) => line.amount > 0);
+  const byDate = (a: Movement, b: Movement) => compareDays(a.date, b.date);
+  const lines = [...interestLines(rows), ...posted].sort(byDate);
+  if (account.closed_on !== null) lines.push(...settlements(lines, account.closed_on));
+  return lines.filter((line) => line.amount > 0).sort(byDate);
 }
 
 /** closing = opening + disbursements + interest fallen due + charges + debits − credits */
