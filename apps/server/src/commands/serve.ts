@@ -12,7 +12,7 @@ import { listenUntilStopped, LOGGER } from './listen';
 export async function serve(): Promise<void> {
   const settings = readSettings(process.env);
   const files = await openFileStore(settings);
-  const database = await openPostgres(settings.databaseUrl);
+  const database = await openPostgres(settings.databaseUrl, 'server');
   const services: Services = {
     db: database.db,
     listen: database.listen,

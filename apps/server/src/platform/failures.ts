@@ -1,17 +1,20 @@
 import { DrizzleQueryError } from 'drizzle-orm/errors';
 
-function* causesOf(error: unknown): Generator<Error & { code?: unknown }> {
+function* causesOf(error: unknown): Generator<Error & { code?: unknown; syscall?: unknown }> {
   for (let cause = error; cause instanceof Error; cause = cause.cause) yield cause;
 }
 
-// SQLSTATE classes 08, 53 and 57 are connection, resource and shutdown faults; 40 is a deadlock worth retrying.
-const AWAY_CODE = /^(08|40|53|57)[0-9A-Z]{3}$|^E(CONN|PIPE|TIMEDOUT|HOSTUNREACH|NOTFOUND|AI_AGAIN)/;
+// SQLSTATE classes 08, 53 and 57 are connection, resource and shutdown faults; 40 is a deadlock worth retrying;
+// 25 has a transaction that stood still, and a standby that is not yet promoted.
+const AWAY_CODE =
+  /^(08|40|53|57)[0-9A-Z]{3}$|^25(P03|006)$|^E(CONN|PIPE|TIMEDOUT|HOSTUNREACH|NOTFOUND|AI_AGAIN)/;
 const AWAY_MESSAGE =
   /^(Connection terminated|timeout (exceeded|expired)|Client (has encountered|was closed))/;
 
 export function isDatabaseAway(error: unknown): boolean {
   return [...causesOf(error)].some(
-    ({ code, message }) => AWAY_CODE.test(String(code)) || AWAY_MESSAGE.test(message),
+    ({ code, message, syscall }) =>
+      syscall === 'connect' || AWAY_CODE.test(String(code)) || AWAY_MESSAGE.test(message),
   );
 }
 

@@ -4,8 +4,10 @@ import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 import { migrationsFolder } from '../paths';
 import type { Database } from './database';
+import { databaseOn, openPool, type Patience } from './pool';
 
 const MIGRATION_LOCK = 7_001;
+const CONNECT_MS = 5000;
 const RECONNECT_MS = 500;
 
 export interface Postgres extends Database {
@@ -15,20 +17,22 @@ export interface Postgres extends Database {
 const ignore = () => undefined;
 
 /** Connects and applies the migrations. Several processes may start at once. */
-export async function openPostgres(url: string): Promise<Postgres> {
-  const config = { connectionString: url, connectionTimeoutMillis: 5000, keepAlive: true };
+export async function openPostgres(url: string, patience: Patience = 'command'): Promise<Postgres> {
+  const config = {
+    connectionString: url,
+    connectionTimeoutMillis: CONNECT_MS,
+    // The system's own delay is hours, for which a listener would not know that its database had vanished.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
+  };
   await applyMigrations(config);
-
-  const pool = new pg.Pool({ ...config, max: 10, idle_in_transaction_session_timeout: 120_000 });
-  // A lost connection fails the query that was using it; unheard, it would also end the process.
-  pool.on('error', ignore);
-  pool.on('connect', (client) => client.on('error', ignore));
+  const pool = openPool(config, patience);
 
   const listeners = new Set<pg.Client>();
   let closed = false;
 
   async function listen(channel: string, hear: (payload: string | null) => void): Promise<void> {
-    const client = new pg.Client(config);
+    const client = new pg.Client({ ...config, query_timeout: CONNECT_MS });
     client.on('error', ignore);
     client.on('notification', ({ payload }) => hear(payload ?? null));
     listeners.add(client);
@@ -56,7 +60,7 @@ export async function openPostgres(url: string): Promise<Postgres> {
   }
 
   return {
-    db: drizzle(pool),
+    db: databaseOn(pool),
     pool,
     listen,
     async close() {
