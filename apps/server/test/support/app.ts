@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { LAKH, type Terms } from '@edloan/domain';
 import { eq } from 'drizzle-orm';
-import { buildApp } from '../../src/app';
+import { buildApp, type AppOptions } from '../../src/app';
 import { DEMO_CODE, openMemoryDatabase, standInServices } from '../../src/demo/stand-in';
 import { customers } from '../../src/modules/auth/tables';
 import { openLoan, type LoanDetails } from '../../src/modules/ledger/ledger';
@@ -50,13 +50,13 @@ export type TestApp = Awaited<ReturnType<typeof startApp>>;
 export type TestUser = Awaited<ReturnType<TestApp['newUser']>>;
 
 /** The real app on a fake clock (noon in India on 6 Jan 2027), on PostgreSQL where there is one. */
-export async function startApp(overrides: Partial<Services> = {}) {
+export async function startApp(overrides: Partial<Services> = {}, options: AppOptions = {}) {
   const postgres = hasPostgres ? await createTestDatabase() : null;
   const database = postgres ? await openPostgres(postgres.url) : await openMemoryDatabase();
   const clock = fakeClock('2027-01-06T06:30:00Z');
   const about = { lender_name: 'Test Lender', support_contact: null };
   const services = { ...standInServices(database, clock, about), ...overrides };
-  const api = await buildApp(services, { checkReplies: true, logger: { level: 'error' } });
+  const api = await buildApp(services, { checkReplies: true, logger: { level: 'error' }, ...options });
 
   function clientWith(token?: string) {
     const call =
