@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-import { act, cleanup, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { store } from 'expo-router/build/global-state/router-store';
 import { getMockContext } from 'expo-router/testing-library';
@@ -12,13 +12,22 @@ import type { Demo } from './demo';
 import { networkState } from './nativeModules';
 import { phone } from './phone';
 
+let app;
+
+export function closeApp() {
+  app?.unmount();
+  app = undefined;
+}
+
 /** Starts the real app, routes and all. A second call is a kill and a restart: only storage carries over. */
 export function openApp({ url }: { url?: string }, initialUrl = '/') {
-  cleanup();
+  closeApp();
   phone.apiUrl = url;
   // Not renderRouter: it turns fake timers on, and a real server cannot wait for them.
   process.env.EXPO_ROUTER_IMPORT_MODE = 'sync';
-  render(<ExpoRoot context={getMockContext(path.join(__dirname, '../../app'))} location={initialUrl} />);
+  app = render(
+    <ExpoRoot context={getMockContext(path.join(__dirname, '../../app'))} location={initialUrl} />,
+  );
 }
 
 export const currentPath = () => store.getRouteInfo().pathname;
@@ -26,7 +35,7 @@ export const currentPath = () => store.getRouteInfo().pathname;
 /** Starts the app as a customer who signed in earlier. */
 export async function openAppAs(demo: Demo, identifier: string, initialUrl = '/') {
   const session = await demo.session(identifier);
-  cleanup();
+  closeApp();
   beginSession(session);
   openApp(demo, initialUrl);
 }

@@ -12,9 +12,12 @@ export function withDemo({ forEachTest = false } = {}) {
 
   const demo = {
     url: '',
-    /** The server's reply to this customer's sign-in. It sends one code in 30 s, so each signs in once. */
+    /** The server's reply to this customer's sign-in. The app and `api` share it for as long as it lives. */
     async session(identifier: string) {
-      if (!sessions.has(identifier)) {
+      const alive = await apiClient(demo.url, sessions.get(identifier)?.token)
+        .get('/me')
+        .catch(() => false);
+      if (!alive) {
         const visitor = apiClient(demo.url);
         const { challenge_id } = await visitor.post('/auth/identify', { identifier });
         sessions.set(identifier, await visitor.post('/auth/verify', { challenge_id, code: DEMO_CODE }));

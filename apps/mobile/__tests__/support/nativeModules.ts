@@ -57,7 +57,10 @@ jest.mock('react-native-mmkv', () => ({
     const { values } = store;
     return {
       getString: (key: string) => values.get(key),
-      set: (key: string, text: string) => void values.set(key, text),
+      set(key: string, text: string) {
+        if ([...values.values(), text].join('').length > mockPhone.room) throw new Error('No space left');
+        values.set(key, text);
+      },
       remove: (key: string) => values.delete(key),
       getAllKeys: () => [...values.keys()],
       clearAll: () => values.clear(),

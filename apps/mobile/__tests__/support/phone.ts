@@ -5,6 +5,8 @@ const fresh = () => ({
   keychain: new Map<string, string>(),
   /** MMKV's files by id, each with the settings that it was created with. */
   stores: new Map<string, { encryptionKey?: string; encryptionType?: string; values: Map<string, string> }>(),
+  /** How many characters of values a store can hold. */
+  room: Infinity,
   hasLock: true,
   unlockSucceeds: true,
   allowsNotifications: true,

@@ -1,12 +1,13 @@
 import './nativeModules';
 import './network';
 
-import { cleanup, configure } from 'expo-router/testing-library';
+import { configure } from 'expo-router/testing-library';
 import { AppState } from 'react-native';
 
 import { queryClient } from '@/shared/lib/queries/client';
 import { eraseSession } from '@/shared/lib/session/state';
 
+import { closeApp } from './app';
 import { listen } from './nativeModules';
 import { phone, resetPhone } from './phone';
 
@@ -28,7 +29,7 @@ console.error = (...details) => {
 };
 
 afterEach(async () => {
-  cleanup();
+  closeApp();
   jest.restoreAllMocks();
   await eraseSession();
   queryClient.clear();
