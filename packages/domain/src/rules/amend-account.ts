@@ -79,7 +79,7 @@ export function amendAccount<Event extends Posting>(
   return { account: changed ? after : before, added, changed, nextDueDate };
 }
 
-function sameRows(a: readonly ScheduleRow[], b: readonly ScheduleRow[]): boolean {
+export function sameRows(a: readonly ScheduleRow[], b: readonly ScheduleRow[]): boolean {
   const columns = ['seq', 'due_date', 'amount', 'interest', 'principal', 'closing_balance', 'emi'] as const;
   return (
     a.length === b.length && a.every((row, index) => columns.every((name) => row[name] === b[index]?.[name]))

@@ -11,6 +11,9 @@ function refuse(row: RowFigures, field: keyof RowFigures, message: string): neve
 
 function checkRow(row: RowFigures, previous: RowFigures | undefined): void {
   if (row.principal > row.amount) refuse(row, 'principal', 'The principal is more than the instalment');
+  if (row.amount > row.interest + row.principal + RUPEE) {
+    refuse(row, 'amount', 'The instalment is more than its interest and principal together');
+  }
   if (!previous) return;
   if (row.seq === previous.seq) refuse(row, 'seq', `Instalment ${row.seq} is given twice`);
   if (row.due_date < previous.due_date) {
