@@ -55,3 +55,13 @@ export function checkReferences(added: readonly Posting[], known: readonly Posti
     if (twin) refuseEvent(event, 'reference', 'bad_import_row', lostZerosCause(twin.reference));
   }
 }
+
+/** A row that is missing from the study period moves no balance, so only its number shows that it is gone. */
+export function checkSequence(rows: readonly Row<'instalments'>[]): void {
+  const numbers = rows.map((row) => row.seq).sort((a, b) => a - b);
+  const first = Math.min(numbers[0] ?? 1, 1);
+  const gap = numbers.findIndex((seq, index) => seq !== first + index);
+  if (gap < 0) return;
+  const message = `Instalment ${first + gap} is missing, and a loan's instalments replace its whole schedule`;
+  throw new RuleError('bad_import_row', message, { seq: numbers[gap], field: 'seq' });
+}

@@ -21,7 +21,9 @@ async function readStored({ tx }: Batch, rows: Row<'customers'>[], lock: boolean
   const byId = new Map(
     (await (lock ? query.for('no key update') : query)).map((row) => [row.customer_id, row]),
   );
-  const newMobiles = rows.flatMap((row) => (byId.has(row.customer_id) ? [] : row.mobile));
+  const newMobiles = rows.flatMap((row) =>
+    byId.get(row.customer_id)?.mobile === row.mobile ? [] : row.mobile,
+  );
   const zeroLed = await tx
     .select({ customer_id: customers.customer_id, mobile: customers.mobile, name: customers.name })
     .from(customers)
@@ -57,20 +59,20 @@ export async function loadCustomers(run: Run, groups: Group<'customers'>[]): Pro
         continue;
       }
       const at = { file: group.file, line: row.line, column: 'customer_id' };
+      const twin = zeroLed.find(
+        (other) =>
+          other.mobile === row.mobile &&
+          other.name === row.name &&
+          lostZeros(row.customer_id, other.customer_id),
+      );
+      if (twin) {
+        refuse(group, [{ ...at, cause: lostZerosCause(twin.customer_id) }]);
+        continue;
+      }
       const stored = byId.get(row.customer_id);
       const values = valuesOf(row, stored);
       let outcome: Outcome = 'left';
       if (!stored) {
-        const twin = zeroLed.find(
-          (other) =>
-            other.mobile === row.mobile &&
-            other.name === row.name &&
-            lostZeros(row.customer_id, other.customer_id),
-        );
-        if (twin) {
-          refuse(group, [{ ...at, cause: lostZerosCause(twin.customer_id) }]);
-          continue;
-        }
         outcome = 'added';
         added.push({ customer_id: row.customer_id, ...values, created_at: now });
       } else if (stored.role === 'staff') {

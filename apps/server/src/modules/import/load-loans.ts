@@ -57,6 +57,9 @@ function findParties(
       `There is no customer ${number}. Import them with --customers; an ID's leading zeros count`,
     );
   }
+  if (stored && lostZeros(row.customer_id, stored.borrower_customer_id)) {
+    refuseColumn('customer_id', lostZerosCause(stored.borrower_customer_id));
+  }
   const customer_id = idOf('customer_id', row.customer_id);
   const kept = row.co_applicant_id === undefined ? (stored?.co_applicant_id ?? null) : null;
   const co_applicant_id = row.co_applicant_id ? idOf('co_applicant_id', row.co_applicant_id) : kept;

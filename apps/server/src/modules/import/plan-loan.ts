@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { compareDays, openAccount, type Account, type Terms } from '@edloan/domain';
+import { compareDays, openAccount, sameRows, type Account, type Terms } from '@edloan/domain';
 import { businessDay } from '../../platform/clock';
 import type { LoanWrite } from '../ledger/bulk';
 import { planAmendment, type LoanDetails, type NewEvent } from '../ledger/ledger';
 import { accountOf, type LoanRecord } from '../loans/records';
-import { checkBalance, checkReferences } from './checks';
+import { checkBalance, checkReferences, checkSequence } from './checks';
 import type { Row } from './files/layouts';
 import type { Outcome } from './report';
 import { differs, givenOr, type Group } from './rows';
@@ -86,6 +86,7 @@ export function planLoan(
 
   const amendment = { terms, events, closed, lenderRows: groups.instalments?.rows };
   const plan = planAmendment(id, openToHistory(before, events), amendment, now);
+  checkSequence(groups.instalments?.rows ?? []);
   checkReferences(plan.eventRows, before.events);
   if (row) checkBalance(row, plan.account, businessDay(now));
 
@@ -93,8 +94,7 @@ export function planLoan(
   const write: LoanWrite = { id, stored, details, plan, alerting: worthAlerting(plan.eventRows, stored) };
   const outcome = (changed: boolean, isNew: boolean): Outcome =>
     !changed ? 'left' : isNew ? 'added' : 'changed';
-  const newRows =
-    Boolean(groups.instalments) && JSON.stringify(plan.account.memory) !== JSON.stringify(before.memory);
+  const newRows = Boolean(groups.instalments) && !sameRows(plan.account.memory.rows, before.memory.rows);
   return {
     write: rowChanged || plan.changed ? write : null,
     loan: outcome(rowChanged, !stored),

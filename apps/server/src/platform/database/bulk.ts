@@ -23,15 +23,16 @@ export type InBatch = <Result>(work: (batch: Batch) => Promise<Result>) => Promi
 export const isAnyOf = (column: SQLWrapper, values: string[]): SQL =>
   sql`${column} = any(${sql.param(values)})`;
 
-const SPECIAL = /[\\\t\n\r]/g;
+const SPECIAL = /[\\\t\n\r]/;
 const ESCAPES: Record<string, string> = { '\\': '\\\\', '\t': '\\t', '\n': '\\n', '\r': '\\r' };
+const escape = (text: string) => text.replace(/[\\\t\n\r]/g, (special) => ESCAPES[special] ?? special);
 const CHUNK_LENGTH = 64 * 1024;
 
 /** Rows in COPY's text format, a piece at a time, so that PostgreSQL works while the next is written. */
 function* copyText(rows: Record<string, unknown>[], names: string[]): Generator<string> {
   const instants = new Map<Date, string>();
   function spell(value: unknown): string {
-    if (typeof value === 'string') return value.replace(SPECIAL, (special) => ESCAPES[special] ?? special);
+    if (typeof value === 'string') return SPECIAL.test(value) ? escape(value) : value;
     if (value === null || value === undefined) return '\\N';
     if (typeof value !== 'object') return String(value);
     if (!(value instanceof Date)) return spell(JSON.stringify(value));

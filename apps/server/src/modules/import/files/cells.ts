@@ -13,6 +13,8 @@ import { readDate, type DateOrder } from './dates';
 /** Reads a cell that is not empty, or throws a CellError. */
 export type CellReader<Value> = (text: string, order: DateOrder) => Value;
 
+const SCIENTIFIC = /^\d(?:[.,]\d+E\+?|E\+)\d+$/i;
+
 function refuse(cause: string): never {
   throw new CellError(cause);
 }
@@ -30,7 +32,7 @@ export function freeText(maxLength: number): CellReader<string> {
 
 /** Takes off what exports add to keep a spreadsheet from reading an ID as a number: '007 or ="007". */
 function identifier(text: string): string {
-  if (/^\d(?:[.,]\d+E\+?|E\+)\d+$/i.test(text)) {
+  if (SCIENTIFIC.test(text)) {
     refuse('has lost its digits to a spreadsheet. Export it again, with this column formatted as text');
   }
   return /^['=]/.test(text) ? text.replace(/^'|^="(.*)"$/, '$1') : text;
@@ -64,7 +66,9 @@ export const reference: CellReader<string> = (text, order) =>
   referenceText(identifier(text), order) || refuse('is not a reference');
 
 export const rupees: CellReader<number> = (text) => {
-  if (/(?:^|[^\d.,])[1-9]\d{0,2}\.\d{3}(?!\d)/.test(text)) {
+  if (SCIENTIFIC.test(text))
+    refuse('may have been rounded by a spreadsheet. Format the column as a plain number');
+  if (/(?<![\d,])[1-9]\d{0,2}\.\d{3}(?!\d)/.test(text)) {
     refuse('may use its point for thousands. Write rupees like 12,34,567.50, with at most two decimals');
   }
   return parseRupees(text) ?? refuse('is not an amount. Write rupees like 12,34,567.50, with no sign');

@@ -43,7 +43,8 @@ function* headerCandidates(head: Buffer) {
 
 export async function openCsv(file: string, kind: FileKind, size: number): Promise<Table> {
   const head = await buffer(createReadStream(file, { end: 2 * MAX_ROW_BYTES }));
-  if (head.includes(0)) throw new ImportError({ file, cause: NOT_UTF8 });
+  // UTF-16 gives itself away at once, and would otherwise be reported as having no header.
+  if (head.subarray(0, 16).includes(0) || head[0] === 0xff) throw new ImportError({ file, cause: NOT_UTF8 });
   const { header, headerLine, start, delimiter } = pickHeader(file, kind, headerCandidates(head));
   const lastByte = String(await buffer(createReadStream(file, { start: size - 1 })));
 

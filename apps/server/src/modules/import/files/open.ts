@@ -25,6 +25,7 @@ export async function findSource(file: string, kind: FileKind): Promise<Source> 
   const info = await stat(file);
   if (!info.isFile()) throw refuse('This is a folder or a pipe, not a file');
   const { size } = info;
+  if (size === 0) throw refuse('The file is empty');
 
   const format = (await fileTypeFromFile(file).catch(() => undefined))?.ext;
   if (format === 'cfb')

@@ -1,0 +1,212 @@
+import { describe, expect, test } from 'vitest';
+import { hasPostgres } from '../support/postgres';
+import { BOOK, customers, events, HISTORY, lines, loans, useBook, type Contents } from './book';
+import {
+  dateCell,
+  errorCell,
+  formulaCell,
+  percentCell,
+  twelveDigitCell,
+  workbook,
+  type Cell,
+} from './workbook';
+
+const cellsOf = (csv: string): Cell[][] =>
+  csv
+    .trim()
+    .split('\n')
+    .map((line) => line.split(','));
+const eachLine = (change: (line: string) => string) => BOOK.events.replace(/.+/g, change);
+const eventSheet = (...rows: Cell[][]) => workbook({ Sheet1: [...cellsOf(events()), ...rows] });
+
+describe.skipIf(!hasPostgres)('files as people save them', () => {
+  const book = useBook();
+
+  const RESPELT: Record<string, Contents> = {
+    semicolons: { events: BOOK.events.replaceAll(',', ';') },
+    tabs: { events: BOOK.events.replaceAll(',', '\t') },
+    bars: { events: BOOK.events.replaceAll(',', ' | ') },
+    'a BOM and CRLF': { events: `\ufeff${BOOK.events.replaceAll('\n', '\r\n')}` },
+    'no last line break': { events: BOOK.events.trim() },
+    "Excel's sep= line": { events: `sep=;\n${BOOK.events.replaceAll(',', ';')}` },
+    'a title and blank rows': {
+      events: `"Events, for 5" Jan\n,,,,,,\n\n${eachLine((line) => `${line}\n,,,\n`)}`,
+    },
+    'every cell quoted': { events: `\ufeff${eachLine((line) => `"${line.replaceAll(',', '","')}"`)}` },
+    'headings in words': {
+      events: lines('Loan Number, REFERENCE ,Kind,Date,"Amount\n(₹)",Narration,Reverses', ...HISTORY),
+    },
+    'columns reversed, and one more': {
+      events: eachLine((line) => `${line},Branch`.split(',').reverse().join()),
+    },
+    'rows reversed, and the header again': { events: events(...HISTORY.toReversed()) + events() },
+    'empty cells dropped or added': {
+      events: events(`${HISTORY[0]},`, 'L1,P1,credit,2026-11-05,28694', HISTORY[2]!),
+    },
+    'values as typed': {
+      customers: customers(
+        `'20000001,Asha Rao,+91 98000-00001,ASHA@Example.org,Student`,
+        '="20000002",Ravi Rao,09800000002,NULL,STUDENT',
+      ),
+      loans: loans({
+        annual_rate: '12.00 %',
+        repayment_mode: 'Full EMI',
+        product: 'Student - International',
+      }),
+      events: events(
+        'L1,UTR1,Disbursement,05-Oct-2026,"₹ 20,00,000.00",First year,-',
+        'L1,P1,CREDIT,"Nov 5, 2026","Rs. 28,694/-",,',
+        'L1,P2,credit,2026-12-04T18:30:00Z,28694.0,,',
+      ),
+    },
+    'one workbook with typed cells': (() => {
+      const file = workbook({
+        Notes: [['Exported for the app']],
+        People: [
+          ['Customers'],
+          [],
+          ...cellsOf(BOOK.customers).with(2, [20000002, 'Ravi Rao', 9800000002, null, 'student']),
+        ],
+        Loans: cellsOf(BOOK.loans).map((row) =>
+          row.map((cell) => (cell === '12' ? percentCell('0.11999999999999999') : cell)),
+        ),
+        Ledger: [
+          ...cellsOf(events()),
+          ['L1', 'UTR1', 'disbursement', dateCell('2026-10-05'), 2e6, 'First year'],
+          ['L1', 'P1', 'credit', dateCell('2026-11-05', -1e-8), 28693.999999999996],
+          ['L1', 'P2', 'credit', dateCell('2026-12-05', 0.9), formulaCell(28694)],
+        ],
+      });
+      return { customers: file, loans: file, events: file };
+    })(),
+  };
+
+  test.each(Object.keys(RESPELT))('%s: the same book', async (name) => {
+    await book.load(BOOK);
+    const clean = await book.contents();
+    await book.empty();
+    expect((await book.load({ ...BOOK, ...RESPELT[name] })).problems).toEqual([]);
+    expect(await book.contents()).toEqual(clean);
+  });
+
+  test('text is stored as it was written, and quoted line breaks count as lines', async () => {
+    const text = 'शुल्क\t\\N, "term 1"\n=1+1';
+    const good = `L1,UTR1,disbursement,2026-10-05,5000,"${text.replaceAll('"', '""')}",`;
+    const { problems } = await book.load({
+      ...BOOK,
+      events: events(good, 'L1,P1,credit,2026-11-05,5,A 5" file,', 'L9,X,credit,never,5,,'),
+    });
+    expect(problems).toEqual([expect.stringContaining('events, line 5, column date')]);
+    expect(await book.query('select narration from account_events order by position')).toEqual([
+      { narration: text },
+      { narration: 'A 5" file' },
+    ]);
+  });
+
+  test("a workbook's zero-padded ID keeps its zeros", async () => {
+    const row = [twelveDigitCell(200000001), 'A College', 9800000003, null, 'institution'];
+    await book.load({ customers: workbook({ Sheet1: [...cellsOf(customers()), row] }) });
+    expect((await book.contents()).customers).toMatchObject([{ customer_id: '000200000001' }]);
+  });
+
+  const PAYMENT = ['L1', 'P1', 'credit', dateCell('2026-11-05'), 5];
+  test.each([
+    [events('L1,P1,credit,2026-11-05,5,000,,'), 'line 2: The row has 8 cells and the header has 7'],
+    [events('L1,P1,credit,2026-11-05,5,Fees, books,,x'), 'line 2: The row has 9 cells'],
+    [
+      events(`L1,P1,credit,2026-11-05,\u001b[2J${'9'.repeat(500)},,`),
+      `"\\u001b[2J${'9'.repeat(36)}…" is not an amount`,
+    ],
+    [eventSheet([...PAYMENT, null, errorCell]), 'line 2, column reverses: "#N/A" is a spreadsheet\'s error'],
+    [eventSheet([...PAYMENT, formulaCell()]), 'line 2, column narration: "#UNCALCULATED!"'],
+    [
+      eventSheet(PAYMENT.with(1, 1234567890123456)),
+      'column reference: "1.234567890123456e+15" has lost its digits',
+    ],
+    [eventSheet(PAYMENT.with(4, 28694.1897)), 'column amount: "28694.1897" is not an amount'],
+  ])('a row that could be misread is refused (%#)', async (file, message) => {
+    expect((await book.load({ ...BOOK, events: file })).problems).toEqual([expect.stringContaining(message)]);
+  });
+
+  describe('the order of day and month', () => {
+    const dated = (...dates: string[]) => ({
+      ...BOOK,
+      events: events(...dates.map((date, nth) => `L1,C${nth},charge,${date},5,,`)),
+    });
+
+    test.each([
+      [['05/09/2026', '13/09/2026'], undefined, '2026-09-05'],
+      [['5/9/26', '9/13/26'], undefined, '2026-05-09'],
+      [['09.09.2026'], undefined, '2026-09-09'],
+      [['05-09-2026'], 'day-first', '2026-09-05'],
+      [['05-09-2026'], 'month-first', '2026-05-09'],
+    ] as const)('%j with %s starts on %s', async (dates, order, day) => {
+      expect((await book.load(dated(...dates), { dates: order })).problems).toEqual([]);
+      expect(await book.query("select date::text from account_events where reference = 'C0'")).toEqual([
+        { date: day },
+      ]);
+    });
+
+    test.each([
+      [
+        ['2026-09-13', '05/09/2026'],
+        undefined,
+        /line 3, column date: "05\/09\/2026" does not show.*--dates day-first/,
+      ],
+      [['25-08-20'], undefined, /line 2, column date: .*--dates/],
+      [
+        ['13/09/2026', '09/13/2026'],
+        undefined,
+        /line 3, .*has the month first, but "13\/09\/2026" on line 2/,
+      ],
+      [['05/09/2026', '13/09/2026'], 'month-first', /line 3, .*cannot be month-first/],
+    ] as const)('%j with %s stops the import', async (dates, order, message) => {
+      await expect(book.load(dated(...dates), { dates: order })).rejects.toThrow(message);
+      expect(await book.versions()).toEqual([]);
+    });
+  });
+
+  const eventRows = cellsOf(BOOK.events);
+  const FAULTS: Record<string, [() => string | Buffer, RegExp]> = {
+    'a missing column': [
+      () => BOOK.events.replace('amount', 'amount (paise)'),
+      /line 1: .*no column named amount/,
+    ],
+    'a column twice': [() => BOOK.events.replace('narration', 'Amount'), /column amount: Two columns/],
+    'no header': [() => lines(...HISTORY), /no header in the first 50 lines/],
+    'an empty file': [() => '', /The file is empty/],
+    'Windows-1252': [
+      () => Buffer.from(BOOK.events.replace('First year', 'École'), 'latin1'),
+      /line 2, column narration: .*CSV UTF-8/,
+    ],
+    'UTF-16': [() => Buffer.from(`\ufeff${BOOK.events}`, 'utf16le'), /CSV UTF-8/],
+    'a quote never closed': [
+      () => BOOK.events.replace('28694,,', '28694,"Oops,'),
+      /line 3: A quote opens here/,
+    ],
+    'a quote closed rows later': [
+      () => `${BOOK.events.replace('First', '"First')}L1,C,charge,2026-12-05,5,"Late",\n`,
+      /line 2: A quote opens here/,
+    ],
+    'a file cut short': [() => BOOK.events.slice(0, -5), /line 4: The file ends in the middle of a row/],
+    'an endless cell': [() => BOOK.events + 'x'.repeat(200_000), /line 5: The row is longer than 64 KB/],
+    'an endless row': [() => BOOK.events + ','.repeat(2_000_000), /line 5: The row is longer than 64 KB/],
+    'an endless first line': [() => 'x'.repeat(200_000), /no header/],
+    'a broken workbook': [() => eventSheet().subarray(0, 900), /cannot be read/],
+    'two likely sheets': [
+      () => workbook({ May: eventRows, June: eventRows }),
+      /"May" and "June" both hold events/,
+    ],
+    'a vast workbook': [() => workbook({ Sheet1: ' '.repeat(101 * 1024 * 1024) }), /at most 100 MB unzipped/],
+    'a cell in the far corner': [
+      () => workbook({ Sheet1: '<row r="1048576"><c r="XFD1048576"><v>1</v></c></row>' }),
+      /20 million cells/,
+    ],
+  };
+
+  test.each(Object.keys(FAULTS))('%s stops the import before anything is written', async (name) => {
+    const [file, message] = FAULTS[name]!;
+    await expect(book.load({ ...BOOK, events: file() })).rejects.toThrow(message);
+    expect(await book.versions()).toEqual([]);
+  });
+});
