@@ -1,9 +1,17 @@
-import { addDays, parseRupees, purposesFor, requestProblems, spokenRupees } from '@edloan/domain';
+import {
+  addDays,
+  formatDay,
+  isDay,
+  parseRupees,
+  purposesFor,
+  requestProblems,
+  spokenRupees,
+} from '@edloan/domain';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useLocalToday } from '@/shared/lib/display/time';
-import { purposeName } from '@/shared/lib/display/tranche';
+import { daysLeft, purposeName } from '@/shared/lib/display/tranche';
 import { readTyped } from '@/shared/lib/drafts/typedFields';
 import { Card } from '@/shared/ui/components/Card';
 import { Choices } from '@/shared/ui/components/Choices';
@@ -64,6 +72,11 @@ export function AmountSection({ form, loan, disabled }: SectionProps) {
               {...field}
               label={t('amount.neededBy')}
               min={today}
+              hint={
+                isDay(field.value)
+                  ? t('amount.dateEcho', { date: formatDay(field.value), left: daysLeft(field.value, today) })
+                  : t('amount.dateHint')
+              }
               error={problemWith('needed_by', field.value) ?? field.error}
               disabled={disabled}
             />

@@ -38,7 +38,7 @@ function Source({
     <Pressable
       role="button"
       {...press}
-      className={`min-w-20 grow items-center gap-1 rounded-field border border-tint-strong bg-tint p-3 active:bg-tint-strong ${press.disabled ? 'opacity-40' : ''}`}
+      className={`min-w-[30%] grow items-center gap-1 rounded-field border border-tint-strong bg-tint px-2 py-3 active:bg-tint-strong ${press.disabled ? 'opacity-40' : ''}`}
     >
       <Icon icon={icon} size={22} />
       <Text variant="label" tone="navy">

@@ -1,6 +1,6 @@
 import { isEditable, requestBlock } from '@edloan/domain';
 import type { Loan } from '@edloan/domain/contract';
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform, View } from 'react-native';
 
@@ -20,6 +20,7 @@ import { ReviewSection } from './ReviewSection';
 import { StepTabs } from './StepTabs';
 import { submitDraft } from './submit';
 import { useDraftSync } from './useDraftSync';
+import { usePinning } from './usePinning';
 import { useRequestForm } from './useRequestForm';
 import { type Step, useSteps } from './useSteps';
 
@@ -39,7 +40,13 @@ export function RequestForm({ id, loan }: { id: string; loan: Loan }) {
   const noteChange = useCallback(() => setSetback('changed'), []);
   const form = useRequestForm(id, loan, noteChange);
   const { current, scroller, measure, follow, goTo } = useSteps();
+  const { pinned, measureBar } = usePinning();
   useDraftSync(id, loan.revision);
+
+  // Unpinned, the reason is at the foot of the form.
+  useEffect(() => {
+    if (setback && !pinned) scroller.current?.scrollToEnd();
+  }, [setback, pinned, scroller]);
 
   async function send() {
     Keyboard.dismiss();
@@ -67,30 +74,37 @@ export function RequestForm({ id, loan }: { id: string; loan: Loan }) {
     form.handleSubmit(send, (errors) => Platform.OS !== 'web' && goTo(firstStepWith(errors)))();
   const closed = !isEditable(status);
   const section = { form, loan, disabled: sending || closed };
+  const actions = (
+    <View className="gap-2" onLayout={measureBar('actions')}>
+      <OutcomeNotice id={id} setback={setback} sending={sending} />
+      {!closed && (
+        <RequestActions
+          id={id}
+          again={status === 'returned'}
+          blockedBy={requestBlock(loan, loan.as_of)?.message}
+          preparing={preparing}
+          sending={sending}
+          onSubmit={submit}
+        />
+      )}
+    </View>
+  );
 
   return (
     <FormScreen
       title={t(status === 'draft' ? 'title' : 'editTitle')}
-      subtitle={maskedLoanNumber(loan.loan_number)}
+      subtitle={t('subtitle', { number: maskedLoanNumber(loan.loan_number) })}
       leave="close"
       scrollRef={scroller}
       onScroll={follow}
-      pinned={<StepTabs current={current} onChoose={goTo} />}
-      actions={
-        <>
-          <OutcomeNotice id={id} setback={setback} sending={sending} />
-          {!closed && (
-            <RequestActions
-              id={id}
-              again={status === 'returned'}
-              blockedBy={requestBlock(loan, loan.as_of)?.message}
-              preparing={preparing}
-              sending={sending}
-              onSubmit={submit}
-            />
-          )}
-        </>
+      pinned={
+        pinned && (
+          <View onLayout={measureBar('tabs')}>
+            <StepTabs current={current} onChoose={goTo} />
+          </View>
+        )
       }
+      actions={pinned && actions}
     >
       <View className="gap-4" onLayout={measure('amount')}>
         <OpeningNotices id={id} />
@@ -104,6 +118,7 @@ export function RequestForm({ id, loan }: { id: string; loan: Loan }) {
       </View>
       <View className="gap-4" onLayout={measure('review')}>
         <ReviewSection {...section} />
+        {!pinned && actions}
       </View>
     </FormScreen>
   );

@@ -32,29 +32,30 @@ const checkAgainst =
     return { values: {}, errors: errors as FieldErrors<RequestValues> };
   };
 
+const isSame = (a: TypedFields, b: TypedFields) => FIELD_NAMES.every((name) => a[name] === b[name]);
+
 /** A form that is the draft: each key is saved at once, and a change from another device shows in its field. */
 export function useRequestForm(id: string, loan: LoanRoom, onChangedElsewhere: () => void): RequestFormState {
   const [defaultValues] = useState(() => ({ ...readDraft(id)?.typed, declaration: false }));
   const form = useForm<RequestValues>({ defaultValues, resolver: checkAgainst(loan) });
 
   useEffect(() => {
-    let saved = readDraft(id)?.typed;
+    // What the form and the draft last agreed on. Whichever has moved from it has the news.
+    let agreed: TypedFields = form.getValues();
     const stopSaving = form.subscribe({
       formState: { values: true },
-      callback({ values }) {
-        const edits = FIELD_NAMES.filter((name) => saved && values[name] !== saved[name]);
-        if (!saved || edits.length === 0) return;
-        const typed = { ...saved, ...Object.fromEntries(edits.map((name) => [name, values[name]])) };
-        saved = typed;
+      callback() {
+        const { declaration: _, ...typed } = form.getValues();
+        if (isSame(typed, agreed)) return;
+        agreed = typed;
         editDraft(id, () => ({ typed }));
       },
     });
 
     const showDraft = () => {
       const draft = readDraft(id);
-      const changed = FIELD_NAMES.some((name) => draft && draft.typed[name] !== form.getValues(name));
-      if (!draft || !changed) return;
-      saved = draft.typed;
+      if (!draft || isSame(draft.typed, agreed)) return;
+      agreed = draft.typed;
       form.reset({ ...draft.typed, declaration: false });
       if (draft.editedAt !== null) onChangedElsewhere();
     };
