@@ -1,10 +1,9 @@
-import { TRANCHE_STATUS_NAMES, TRANCHE_STATUSES } from '@edloan/domain';
+import { TRANCHE_STATUS_NAMES, TRANCHE_STATUSES, type TrancheStatus } from '@edloan/domain';
 import { queueReply } from '@edloan/domain/contract';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
-import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
-import Search from 'lucide-react-native/icons/search';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { purposeName } from '@/shared/lib/display/tranche';
 import { pagedQuery } from '@/shared/lib/queries';
@@ -16,11 +15,37 @@ import { EmptyState } from '@/shared/ui/components/EmptyState';
 import { Screen } from '@/shared/ui/components/Screen';
 import { PagedList } from '@/shared/ui/connected/PagedList';
 import { RequestCard } from '@/shared/ui/connected/RequestCard';
+import { columnWidth } from '@/shared/ui/theme';
 
 /** The live feed carries a customer's own loans only. */
 const POLL_MS = 30_000;
 const ALL_OPEN = 'open';
 const STATUSES = TRANCHE_STATUSES.filter((status) => status !== 'draft');
+
+function StatusFilter({ status }: { status: TrancheStatus | undefined }) {
+  const { t } = useTranslation('staff');
+  const wide = useWindowDimensions().width >= columnWidth;
+  const choices = (
+    <Choices
+      hideLabel
+      label={t('queue.filter')}
+      options={[
+        { value: ALL_OPEN, label: t('queue.open') },
+        ...STATUSES.map((value) => ({ value, label: TRANCHE_STATUS_NAMES[value] })),
+      ]}
+      value={status ?? ALL_OPEN}
+      onChange={(chosen) => router.setParams({ status: chosen })}
+    />
+  );
+
+  // A thumb scrolls sideways easily, and a mouse does not.
+  if (wide) return <View className="px-4 pb-2">{choices}</View>;
+  return (
+    <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerClassName="px-4 pb-2">
+      {choices}
+    </ScrollView>
+  );
+}
 
 export function QueueScreen() {
   const { t } = useTranslation('staff');
@@ -31,40 +56,26 @@ export function QueueScreen() {
     staleTime: 0,
     refetchInterval: POLL_MS,
   });
-  const filters = [
-    { value: ALL_OPEN, label: t('queue.open') },
-    ...STATUSES.map((value) => ({ value, label: TRANCHE_STATUS_NAMES[value] })),
-  ];
 
   return (
-    <Screen title={t('queue.title')} refresh={useRefresh()}>
+    <Screen title={t('queue.title')} refresh={useRefresh()} pinned={<StatusFilter status={status} />}>
       <PagedList
         query={query}
         header={
-          <>
-            <ButtonRow>
-              <Button
-                compact
-                variant="secondary"
-                icon={Search}
-                label={t('find.title')}
-                onPress={() => router.push('/queue/find')}
-              />
-              <Button
-                compact
-                variant="secondary"
-                icon={ArrowLeftRight}
-                label={t('rates.title')}
-                onPress={() => router.push('/queue/rates')}
-              />
-            </ButtonRow>
-            <Choices
-              label={t('queue.filter')}
-              options={filters}
-              value={status ?? ALL_OPEN}
-              onChange={(chosen) => router.setParams({ status: chosen })}
+          <ButtonRow>
+            <Button
+              compact
+              variant="secondary"
+              label={t('find.title')}
+              onPress={() => router.push('/queue/find')}
             />
-          </>
+            <Button
+              compact
+              variant="secondary"
+              label={t('rates.title')}
+              onPress={() => router.push('/queue/rates')}
+            />
+          </ButtonRow>
         }
         renderItem={(request) => (
           <RequestCard

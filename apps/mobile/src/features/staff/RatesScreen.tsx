@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { api } from '@/shared/lib/api';
 import { formatTimestamp } from '@/shared/lib/display/time';
+import { decimalFigure } from '@/shared/lib/display/tranche';
 import { refreshServerData, useKeyedWrite } from '@/shared/lib/queries';
 import { Card } from '@/shared/ui/components/Card';
 import { FormField } from '@/shared/ui/components/FormField';
@@ -24,7 +25,8 @@ function RateRow({ currency, onPress }: { currency: string; onPress: () => void 
     queryKey: ['staff-rate', currency],
     queryFn: () => api.get('/fx-rate', fxReply, { params: { currency } }),
   });
-  const known = data && t('rates.value', { rate: data.rate, when: formatTimestamp(data.as_of) });
+  const known =
+    data && t('rates.value', { rate: decimalFigure(data.rate), when: formatTimestamp(data.as_of) });
   const detail = error?.status === 404 ? t('rates.none') : (error?.message ?? known ?? t('common:loading'));
   return <ListRow title={currency} detail={detail} onPress={onPress} />;
 }
@@ -58,7 +60,9 @@ export function RatesScreen() {
       busy={write.isPending}
       unsent={form.formState.isDirty}
       failure={failure}
-      done={write.data && t('rates.done', { currency: write.data.currency, rate: write.data.rate })}
+      done={
+        write.data && t('rates.done', { currency: write.data.currency, rate: decimalFigure(write.data.rate) })
+      }
     >
       <Card className="gap-4">
         <FormField control={form.control} name="currency">

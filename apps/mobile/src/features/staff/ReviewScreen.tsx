@@ -1,4 +1,4 @@
-import { movesFrom, whoActsNext } from '@edloan/domain';
+import { canMove, movesFrom, whoActsNext } from '@edloan/domain';
 import type { Loan, TrancheDetail } from '@edloan/domain/contract';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
@@ -101,8 +101,13 @@ function Review({ request, query, loan }: ReviewProps & { loan: Loan }) {
         <RequestTimeline request={request} loan={loan}>
           {request.utr ? <CopyableFact label={t('decide.utr')} value={request.utr} /> : null}
         </RequestTimeline>
-        <Card>
+        <Card className="gap-2">
           <CopyableFact label={t('request.id')} value={request.id} />
+          {canMove(request.status, 'rejected', 'operator') && (
+            <Text variant="small" tone="muted">
+              {t('request.voidHint')}
+            </Text>
+          )}
         </Card>
       </ScrollBody>
       <DecisionSheet decision={decision} today={loan.as_of} />

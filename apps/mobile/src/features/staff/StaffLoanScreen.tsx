@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import FileUp from 'lucide-react-native/icons/file-up';
 import ReceiptIndianRupee from 'lucide-react-native/icons/receipt-indian-rupee';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { useAccountEvents } from '@/shared/lib/queries';
 import { useRefresh } from '@/shared/lib/queries/useRefresh';
@@ -34,7 +35,9 @@ function LoanTools({ loan }: { loan: Loan }) {
               <ListRow icon={ReceiptIndianRupee} title={t('post.title')} onPress={open('post')} />
               <ListRow icon={FileUp} title={t('publish.title')} onPress={open('publish')} />
             </RowGroup>
-            <SectionLabel>{t('loan.activity')}</SectionLabel>
+            <View className="pb-1">
+              <SectionLabel>{t('loan.activity')}</SectionLabel>
+            </View>
           </>
         }
         renderItem={(entry) => (

@@ -1,23 +1,16 @@
-import { formatDay, referenceKey, rowTakingIn } from '@edloan/domain';
+import { formatDay, rowTakingIn } from '@edloan/domain';
 import type { Loan } from '@edloan/domain/contract';
 import { useTranslation } from 'react-i18next';
 
-import { useAccountEvents, useSchedule } from '@/shared/lib/queries';
+import { useSchedule } from '@/shared/lib/queries';
 import { Divider } from '@/shared/ui/components/Divider';
 import { Fact } from '@/shared/ui/components/Fact';
-import { Notice } from '@/shared/ui/components/Notice';
 
 /** What a payout did to the schedule. */
 export function PayoutFacts({ loan, utr }: { loan: Loan; utr: string }) {
   const { t } = useTranslation('tranches');
   const schedule = useSchedule(loan.id).data;
-  const isThisPayout = (reference: string | null) => referenceKey(reference ?? '') === referenceKey(utr);
-  const cancellation = useAccountEvents(loan.id).data?.find(({ reverses }) => isThisPayout(reverses));
-  if (cancellation) {
-    return <Notice tone="warning" message={t('payout.cameBack', { date: formatDay(cancellation.date) })} />;
-  }
-
-  const payout = schedule?.disbursements.find(({ reference }) => isThisPayout(reference));
+  const payout = schedule?.disbursements.find(({ reference }) => reference === utr);
   const first = schedule && payout && rowTakingIn(schedule.items, payout);
   if (!first) return null;
   // The first row has interest for part of a month only.

@@ -1,11 +1,11 @@
-import { formatDay, whoActsNext } from '@edloan/domain';
+import { formatDay, referenceKey, whoActsNext } from '@edloan/domain';
 import type { Tranche } from '@edloan/domain/contract';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useLocalToday } from '@/shared/lib/display/time';
 import { daysLeft } from '@/shared/lib/display/tranche';
-import { useAbout } from '@/shared/lib/queries';
+import { useAbout, useAccountEvents } from '@/shared/lib/queries';
 import { Text } from '@/shared/ui/components/Text';
 import { useAnnouncement } from '@/shared/ui/components/useAnnouncement';
 
@@ -14,16 +14,23 @@ export function StandingPanel({ request }: { request: Tranche }) {
   const { t } = useTranslation('tranches');
   const today = useLocalToday();
   const contact = useAbout().data?.support_contact;
-  const { status, needed_by: neededBy, disbursed_on: paidOn } = request;
+  const { status, needed_by: neededBy, utr } = request;
+  const activity = useAccountEvents(request.loan_id).data;
+  // A wire can come back after it was marked Disbursed.
+  const reversal =
+    utr && activity?.find(({ reverses }) => reverses && referenceKey(reverses) === referenceKey(utr));
+  const standing = reversal ? 'cameBack' : status;
+  const day = reversal ? reversal.date : request.disbursed_on;
   const turn = whoActsNext(status);
-  const headline = t(`standing.${status}.headline`, { date: paidOn && formatDay(paidOn) });
-  const explanation = t(`standing.${status}.explanation`);
+  const headline = t(`standing.${standing}.headline`, { date: day && formatDay(day) });
+  const explanation = t(`standing.${standing}.explanation`);
+  const needsHer = turn === 'borrower' || Boolean(reversal);
   useAnnouncement(`${headline}. ${explanation}`);
 
   return (
-    <View className={`gap-2 rounded-field p-3 ${turn === 'borrower' ? 'bg-warning-soft' : 'bg-tint'}`}>
+    <View className={`gap-2 rounded-field p-3 ${needsHer ? 'bg-warning-soft' : 'bg-tint'}`}>
       <View accessible role="status" className="gap-0.5">
-        <Text variant="lead" tone={turn === 'borrower' ? 'warning' : 'navy'}>
+        <Text variant="lead" tone={needsHer ? 'warning' : 'navy'}>
           {headline}
         </Text>
         <Text variant="small">{explanation}</Text>
@@ -31,7 +38,7 @@ export function StandingPanel({ request }: { request: Tranche }) {
       {turn && neededBy ? (
         <View accessible className="flex-row flex-wrap justify-between gap-x-4 border-t border-line pt-2">
           <Text variant="small" tone="muted" className="max-w-full">
-            {t('standing.neededBy', { date: formatDay(neededBy) })}
+            {t('card.neededBy', { date: formatDay(neededBy) })}
           </Text>
           <Text variant="label" tone={neededBy <= today ? 'error' : 'ink'}>
             {daysLeft(neededBy, today)}

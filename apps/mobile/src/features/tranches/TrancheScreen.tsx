@@ -5,7 +5,7 @@ import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
 
-import { maskedLoanNumber, productName } from '@/shared/lib/display/loan';
+import { maskedLoanNumber } from '@/shared/lib/display/loan';
 import { useLoan, useTranche } from '@/shared/lib/queries';
 import { useRefresh } from '@/shared/lib/queries/useRefresh';
 import { useOnline } from '@/shared/lib/session';
@@ -46,7 +46,7 @@ function TrackedRequest({
   return (
     <Screen
       title={t('detail.title')}
-      subtitle={loan && `${productName(loan.product)} ${maskedLoanNumber(loan.loan_number)}`}
+      subtitle={loan && t('detail.loan', { number: maskedLoanNumber(loan.loan_number) })}
       leave="back"
       refresh={refresh}
       pinned={cancellation.overtaken && <OvertakenNotice status={status} />}

@@ -43,6 +43,7 @@ export function TranchesTab({ loan }: { loan: Loan }) {
 
   return (
     <PagedList
+      nested
       query={query}
       items={[...inProgress, ...waitingFor(null)]}
       renderItem={renderRequest}

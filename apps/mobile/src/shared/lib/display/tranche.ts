@@ -19,10 +19,10 @@ export function daysLeft(day: Day, today: Day): string {
 export const neededByLine = (day: Day, today: Day): string =>
   i18n.t('tranches:days.neededBy', { date: formatDay(day), left: daysLeft(day, today) });
 
-/** `CAD 12,500.50`: in thousands, as the foreign invoice has it. */
-export function foreignFee(currency: string, amount: string): string {
-  const [whole = '', fraction] = amount.split('.');
-  return `${currency} ${whole.replace(/\B(?=(?:\d{3})+$)/g, ',')}${fraction ? `.${fraction.padEnd(2, '0')}` : ''}`;
+/** `12,500.50`: grouped in thousands, as a foreign invoice has it. For a fee or an exchange rate. */
+export function decimalFigure(decimal: string): string {
+  const [whole = '', fraction] = decimal.split('.');
+  return whole.replace(/\B(?=(?:\d{3})+$)/g, ',') + (fraction ? `.${fraction.padEnd(2, '0')}` : '');
 }
 
 const KILOBYTE = 1024;

@@ -27,6 +27,8 @@ interface PagedListProps<Item> {
   /** Where the items shown are not just those of the query, in its order. */
   items?: Item[];
   renderItem: (item: Item, index: number) => ReactElement;
+  /** The screen around it already says when its data is stale. */
+  nested?: boolean;
   header?: ReactNode;
   footer?: ReactNode;
   empty: ReactElement | null;
@@ -34,7 +36,7 @@ interface PagedListProps<Item> {
 
 /** A screen's body for a list that comes in pages, with its loading, failed and offline states. */
 export function PagedList<Item extends { id: string }>(props: PagedListProps<Item>) {
-  const { query, items = query.data, renderItem, header, footer, empty } = props;
+  const { query, items = query.data, renderItem, nested, header, footer, empty } = props;
   const waiting = query.error ? (
     <ErrorState message={query.error.message} onRetry={query.refetch} />
   ) : (
@@ -52,7 +54,7 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
       }}
       ListHeaderComponent={
         <View className="gap-4">
-          {query.data && <StaleDataNotice query={query} />}
+          {query.data && !nested && <StaleDataNotice query={query} />}
           {header}
         </View>
       }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { localDay, useLocalToday } from '@/shared/lib/display/time';
-import { neededByLine } from '@/shared/lib/display/tranche';
+import { daysLeft } from '@/shared/lib/display/tranche';
 
 import { Amount } from '../components/Amount';
 import { Card } from '../components/Card';
@@ -32,18 +32,21 @@ export function RequestCard({ request, title, detail, onPress }: RequestCardProp
   const ended = paidOn
     ? t('card.paidOut', { date: formatDay(paidOn) })
     : formatDay(localDay(request.updated_at));
-  const when = deadline ? neededByLine(deadline, today) : ended;
+  const when = deadline ? daysLeft(deadline, today) : ended;
+  const lines = deadline ? [detail, t('card.neededBy', { date: formatDay(deadline) })] : [detail];
   const ask = status === 'returned' ? remark : null;
-  const spoken = [title, detail, spokenRupees(amount), TRANCHE_STATUS_NAMES[status], ask, when];
+  const spoken = [title, spokenRupees(amount), TRANCHE_STATUS_NAMES[status], ask, ...lines, when];
 
   return (
     <Card onPress={onPress} aria-label={spoken.filter(Boolean).join(', ')} className="gap-3">
       <View className="flex-row flex-wrap gap-x-3 gap-y-1">
         <View className="gap-0.5" style={textRoom}>
           <Text variant="lead">{title}</Text>
-          <Text variant="small" tone="muted">
-            {detail}
-          </Text>
+          {lines.map((line) => (
+            <Text key={line} variant="small" tone="muted">
+              {line}
+            </Text>
+          ))}
         </View>
         <Amount paise={amount} variant="lead" tone="navy" />
       </View>
@@ -55,7 +58,11 @@ export function RequestCard({ request, title, detail, onPress }: RequestCardProp
       <Divider />
       <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-2">
         <TrancheStatusChip status={status} />
-        <Text variant="small" tone={deadline && deadline <= today ? 'error' : 'muted'} className="max-w-full">
+        <Text
+          variant={deadline ? 'label' : 'small'}
+          tone={deadline ? (deadline <= today ? 'error' : 'ink') : 'muted'}
+          className="max-w-full"
+        >
           {when}
         </Text>
       </View>

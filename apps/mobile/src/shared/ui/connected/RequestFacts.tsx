@@ -2,7 +2,7 @@ import { formatDay } from '@edloan/domain';
 import type { Tranche } from '@edloan/domain/contract';
 import { useTranslation } from 'react-i18next';
 
-import { foreignFee, payeeTypeName, purposeName } from '@/shared/lib/display/tranche';
+import { decimalFigure, payeeTypeName, purposeName } from '@/shared/lib/display/tranche';
 
 import { Card } from '../components/Card';
 import { FactRow } from '../components/FactRow';
@@ -16,8 +16,8 @@ export function RequestFacts({ request }: { request: Tranche }) {
     [t('facts.payeeType'), request.payee_type && payeeTypeName(request.payee_type)],
     [t('facts.payee'), request.payee_name],
     [t('facts.account'), request.payee_account_ref],
-    [t('facts.fee'), currency && fee && foreignFee(currency, fee)],
-    [t('facts.rate'), fee && rate && t('facts.rateValue', { rate, currency })],
+    [t('facts.fee'), currency && fee && `${currency} ${decimalFigure(fee)}`],
+    [t('facts.rate'), fee && rate && t('facts.rateValue', { rate: decimalFigure(rate), currency })],
     [t('facts.neededBy'), request.needed_by && formatDay(request.needed_by)],
   ] as const;
 

@@ -1,4 +1,4 @@
-import { stepsToCome, TRANCHE_STATUS_NAMES, type TrancheStatus } from '@edloan/domain';
+import { type OPEN_STATUSES, stepsToCome, TRANCHE_STATUS_NAMES, type TrancheStatus } from '@edloan/domain';
 import type { Customer, Loan, TrancheDetail, TrancheEvent } from '@edloan/domain/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,6 +12,8 @@ import { Text } from '../components/Text';
 import { palette, stateColours } from '../theme';
 import { TimelineStep } from './TimelineStep';
 import { statusLooks } from './TrancheStatusChip';
+
+type StepAhead = (typeof OPEN_STATUSES)[number] | 'disbursed';
 
 function moverName(event: TrancheEvent, reader: Customer | undefined, loan: Loan | undefined): string {
   if (event.actor === reader?.id) return i18n.t('tranches:timeline.you');
@@ -48,7 +50,7 @@ interface RequestTimelineProps {
 export function RequestTimeline({ request: { events, status }, loan, children }: RequestTimelineProps) {
   const { t } = useTranslation('tranches');
   const reader = useSession().customer ?? undefined;
-  const ahead = stepsToCome(status);
+  const ahead = stepsToCome(status) as StepAhead[];
   const stepName = (from: TrancheStatus, to: TrancheStatus) =>
     from === 'returned' && to === 'submitted' ? t('timeline.resubmitted') : TRANCHE_STATUS_NAMES[to];
 
@@ -78,12 +80,12 @@ export function RequestTimeline({ request: { events, status }, loan, children }:
       })}
       {ahead.map((step, index) => (
         <TimelineStep key={step} status={step} when="ahead" last={index === ahead.length - 1}>
-          <View accessible className="flex-row flex-wrap items-baseline gap-x-2">
-            <Text variant="strong" tone="muted" className="max-w-full">
+          <View accessible className="gap-0.5">
+            <Text variant="strong" tone="muted">
               {stepName(status, step)}
             </Text>
             <Text variant="small" tone="muted">
-              {t(index === 0 ? 'timeline.next' : 'timeline.later')}
+              {t(index === 0 ? 'timeline.next' : 'timeline.later', { what: t(`timeline.ahead.${step}`) })}
             </Text>
           </View>
         </TimelineStep>
