@@ -2,7 +2,7 @@ import { inStudyPeriod, totalsOf, yearOf } from '@edloan/domain';
 import type { Instalment, Loan } from '@edloan/domain/contract';
 import { useCallback, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { Platform, useWindowDimensions, View } from 'react-native';
 
 import { ListBody } from '@/shared/ui/components/ListBody';
 import type { FlatList } from '@/shared/ui/components/scrollers';
@@ -46,7 +46,7 @@ export function ScheduleTable({
       lines.findIndex((line) => line.row === row),
       0,
     );
-  const [opensAt] = useState(() => firstLineOf(oldestUnpaid));
+  const [opensAt, setOpensAt] = useState(() => firstLineOf(oldestUnpaid));
   const [topLine, setTopLine] = useState(opensAt);
   const [listHeight, setListHeight] = useState(0);
   const rowsInView = Math.ceil((useWindowDimensions().height * LIST_SHARE) / rowHeight);
@@ -79,6 +79,8 @@ export function ScheduleTable({
 
   const top = (lines[topLine] ?? lines.at(-1))?.row;
   const followScroll = (scrolled: number) => {
+    // At the very top, react-native-web draws no rows for as long as it has an opening row to wait for.
+    if (Platform.OS === 'web' && scrolled <= 0) setOpensAt(0);
     const below = offsets.findIndex((offset) => offset > scrolled + 1);
     const index = below < 0 ? lines.length - 1 : Math.max(below - 1, 0);
     const [seen, shown] = [lines[index]?.row, top].map((row) => row && placeOf(loan, row));
