@@ -36,6 +36,7 @@ it('every command has --help, which needs no settings', async () => {
     expect.arrayContaining([
       'edloan demo',
       'edloan serve',
+      'edloan import',
       'edloan staff add',
       'edloan tranche void',
       'edloan unlock',
@@ -65,7 +66,7 @@ describe('edloan demo', () => {
   });
 });
 
-describe.skipIf(!hasPostgres)('edloan serve', () => {
+describe.skipIf(!hasPostgres)('edloan serve', 'edloan import', () => {
   async function settings() {
     const [database, gateway] = await Promise.all([createTestDatabase(), startSmsGateway()]);
     onTestFinished(async () => void (await Promise.all([database.drop(), gateway.stop()])));
