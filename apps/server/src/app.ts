@@ -19,6 +19,7 @@ import { attachmentRoutes } from './modules/tranches/attachment-routes';
 import { queueRoutes } from './modules/tranches/queue-routes';
 import { trancheRoutes } from './modules/tranches/routes';
 import type { Api } from './platform/http/api';
+import { limitUploadsAtOnce, mayNeverEnd } from './platform/http/body-limits';
 import { answerError } from './platform/http/error-handler';
 import { describeApi } from './platform/http/openapi';
 import { notFound } from './platform/http/refusal';
@@ -57,12 +58,14 @@ export async function buildApp(services: Services, options: AppOptions = {}): Pr
   api.setNotFoundHandler(() => Promise.reject(notFound()));
   acceptEmptyJson(api);
   const encrypted = Boolean(options.tls || options.trustProxy);
-  api.addHook('onRequest', (_, reply, next) => {
+  api.addHook('onRequest', (request, reply, next) => {
     reply.header('cache-control', 'no-store').header('x-content-type-options', 'nosniff');
     if (encrypted) reply.header('strict-transport-security', 'max-age=31536000');
+    if (mayNeverEnd(request)) reply.header('connection', 'close');
     next();
   });
   await api.register(multipart, { limits: UPLOAD_LIMITS });
+  limitUploadsAtOnce(api);
 
   const activity = trackActivity(services.db);
   api.addHook('onClose', activity.stop);

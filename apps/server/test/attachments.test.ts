@@ -1,13 +1,12 @@
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
 import { multipart, PDF, startApp } from './support/app';
 import { draft, submit } from './support/requests';
+import { MB, pdfOf } from './support/uploads';
 
-const MB = 1024 * 1024;
 const PNG = Buffer.from(
   'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNk+M9QDwADhgGAWjR9awAAAABJRU5ErkJggg==',
   'base64',
 );
-const pdfOf = (size) => Buffer.concat([PDF, Buffer.alloc(size - PDF.length, ' ')]);
 
 let app, user, request;
 beforeAll(async () => void (app = await startApp()));

@@ -56,7 +56,10 @@ describe.skipIf(!canStartPostgres)('a server whose database', () => {
   test('hangs in mid-move answers all the same, and never commits the half that was written', async () => {
     const { user, request } = await site.newBorrower();
     let hung = false;
-    const hang = (sent) => ((hung ||= sent.includes('insert into alerts')) ? 'lose' : 'pass');
+    function hang(sent) {
+      hung ||= sent.includes('insert into alerts');
+      return hung ? 'lose' : 'pass';
+    }
     await relay.during(hang, async () => {
       const move = submit(user, request, KEY);
       await eventually(() => hung).toBe(true);

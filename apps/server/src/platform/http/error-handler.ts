@@ -1,10 +1,9 @@
-import { finished } from 'node:stream/promises';
 import { RuleError } from '@edloan/domain';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { describeFault, isDatabaseAway } from '../failures';
 import { FileStoreError } from '../files/file-store';
+import { letSenderFinish, mayNeverEnd } from './body-limits';
 import { notFound, Refusal } from './refusal';
-import { MAX_UPLOAD_BODY_BYTES } from './upload';
 
 function fromValidation({ validation = [], validationContext }: FastifyError): Refusal {
   if (validationContext === 'params') return notFound();
@@ -49,24 +48,14 @@ function asOutage(error: unknown): Refusal {
   return new Refusal(500, 'server_error', 'Something went wrong on our side. Try again');
 }
 
-/** A phone reports an answer that comes before it has finished sending as a network fault, and never reads it. */
-async function letSenderFinish(request: FastifyRequest, reply: FastifyReply): Promise<void> {
-  const { raw, headers } = request;
-  if (raw.complete !== false || (!headers['content-length'] && !headers['transfer-encoding'])) return;
-  if (Number(headers['content-length']) <= MAX_UPLOAD_BODY_BYTES) {
-    await finished(raw.unpipe().resume()).catch(() => undefined);
-  } else {
-    reply.header('connection', 'close');
-  }
-}
-
 export async function answerError(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
   let refusal = asRefusal(error);
   if (!refusal) {
     request.log.error(`${request.method} ${request.routeOptions.url} failed: ${describeFault(error)}`);
     refusal = asOutage(error);
   }
-  await letSenderFinish(request, reply);
+  await letSenderFinish(request);
+  if (mayNeverEnd(request)) reply.header('connection', 'close');
   const wait = refusal.reply.retry_after_seconds;
   if (wait !== undefined) reply.header('retry-after', wait);
   reply.removeHeader('content-disposition').removeHeader('content-length');

@@ -8,10 +8,9 @@ import {
 import type { FastifyRequest } from 'fastify';
 import { fileTypeFromBuffer } from 'file-type';
 import { sha256 } from '../digest';
+import { whenBodyOverflows } from './body-limits';
 import { Refusal } from './refusal';
 
-/** Room for a file that is somewhat too large to be sent whole, so that its sender hears why it is refused. */
-export const MAX_UPLOAD_BODY_BYTES = 3 * MAX_FILE_BYTES;
 export const UPLOAD_LIMITS = {
   fileSize: MAX_FILE_BYTES + 1,
   files: 1,
@@ -63,8 +62,9 @@ async function readParts(request: FastifyRequest) {
 export async function readUpload(request: FastifyRequest): Promise<Upload> {
   if (!request.isMultipart())
     throw new Refusal(415, 'wrong_content_type', 'Send the file as multipart/form-data');
-  if (Number(request.headers['content-length']) > MAX_UPLOAD_BODY_BYTES) throw refuseFile('file_too_large');
-  const { bytes, name, fields } = await readParts(request);
+  const parts = await Promise.race([readParts(request), whenBodyOverflows(request)]);
+  if (!parts) throw refuseFile('file_too_large');
+  const { bytes, name, fields } = parts;
   const type = await fileTypeFromBuffer(bytes).catch(() => undefined);
   const problem = fileProblem({ size: bytes.length, mime: type?.mime ?? '' }, 0);
   if (problem || !type) throw refuseFile(problem ?? 'wrong_file_type');
