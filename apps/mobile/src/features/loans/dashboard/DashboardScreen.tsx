@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useIndiaToday } from '@/shared/lib/display/time';
 import { useAbout, useLoans } from '@/shared/lib/queries';
+import { useRefresh } from '@/shared/lib/queries/useRefresh';
 import { usePlots } from '@/shared/ui/charts/usePlots';
 import { EmptyState } from '@/shared/ui/components/EmptyState';
 import { ErrorState } from '@/shared/ui/components/ErrorState';
@@ -13,7 +14,6 @@ import { Screen } from '@/shared/ui/components/Screen';
 import { ScrollBody } from '@/shared/ui/components/ScrollBody';
 import { StaleDataNotice } from '@/shared/ui/connected/StaleDataNotice';
 
-import { useRefresh } from '../useRefresh';
 import { Concerns } from './Concerns';
 import { LoanCard } from './LoanCard';
 

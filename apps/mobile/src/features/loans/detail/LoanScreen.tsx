@@ -7,6 +7,7 @@ import { View } from 'react-native';
 
 import { lastDigits } from '@/shared/lib/display/loan';
 import { useLoan } from '@/shared/lib/queries';
+import { useRefresh } from '@/shared/lib/queries/useRefresh';
 import { EmptyState } from '@/shared/ui/components/EmptyState';
 import { ErrorState } from '@/shared/ui/components/ErrorState';
 import { LoadingState } from '@/shared/ui/components/LoadingState';
@@ -15,7 +16,6 @@ import { ScrollBody } from '@/shared/ui/components/ScrollBody';
 import { TabStrip } from '@/shared/ui/components/TabStrip';
 import { StaleDataNotice } from '@/shared/ui/connected/StaleDataNotice';
 
-import { useRefresh } from '../useRefresh';
 import { SwipeArea } from './SwipeArea';
 
 const TABS = ['summary', 'schedule', 'tranches', 'documents'] as const;
