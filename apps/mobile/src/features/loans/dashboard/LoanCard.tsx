@@ -5,7 +5,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
-import { loanEnding, loanStatusName, productName, repaymentModeName } from '@/shared/lib/display/loan';
+import { loanEnding, loanStatusName, productName } from '@/shared/lib/display/loan';
 import { pathOf } from '@/shared/lib/queries';
 import { Card } from '@/shared/ui/components/Card';
 import { Fact, type NotedFactProps } from '@/shared/ui/components/Fact';
@@ -17,7 +17,7 @@ import { Text } from '@/shared/ui/components/Text';
 import { useRoomForText } from '@/shared/ui/components/useRoomForText';
 import { RequestTrancheButton } from '@/shared/ui/connected/RequestTrancheButton';
 
-import { dueFacts } from '../dueFacts';
+import { dueFacts, modeFact } from '../facts';
 import { LoanIdentity } from '../LoanIdentity';
 import { LoanStatusChip } from '../LoanStatusChip';
 import { OpenRequest } from './OpenRequest';
@@ -35,7 +35,7 @@ export function LoanCard({ loan }: { loan: Loan }) {
     ...dueFacts(loan),
     ...(loan.unpaid_charges > 0 ? [{ label: t('facts.charges'), paise: loan.unpaid_charges }] : []),
     ...(loan.advance > 0 ? [{ label: t('facts.advance'), paise: loan.advance }] : []),
-    { label: t('facts.mode'), value: repaymentModeName(loan.repayment_mode) },
+    modeFact(loan),
   ];
   const spoken = [
     name,
@@ -80,7 +80,7 @@ export function LoanCard({ loan }: { loan: Loan }) {
 
 function Progress({ loan }: { loan: Loan }) {
   const { t } = useTranslation('loans');
-  const textRoom = useRoomForText(140);
+  const textRoom = useRoomForText(loan.status === 'active' ? 140 : 300);
   const { measure, fraction, percent } = headwayOf(loan);
   const line = {
     sanctioned: t('card.notDisbursed'),

@@ -1,10 +1,11 @@
 import type { Loan } from '@edloan/domain/contract';
 import { useTranslation } from 'react-i18next';
 
-import { loanStatusName, repaymentModeName, securityName } from '@/shared/lib/display/loan';
+import { loanStatusName, securityName } from '@/shared/lib/display/loan';
 import { Fact } from '@/shared/ui/components/Fact';
 import { FactGrid } from '@/shared/ui/components/FactGrid';
 
+import { modeFact } from '../facts';
 import { Section } from './Section';
 
 const SHORTEST_MONTH = 28;
@@ -21,7 +22,7 @@ export function LoanTerms({ loan }: { loan: Loan }) {
           value={t('terms.months', { count: months })}
           note={months % 12 === 0 ? t('terms.years', { count: months / 12 }) : undefined}
         />
-        <Fact label={t('facts.mode')} value={repaymentModeName(loan.repayment_mode)} />
+        <Fact {...modeFact(loan)} />
         <Fact
           label={t('terms.dueDay')}
           value={t('terms.dueDayValue', { day })}

@@ -10,7 +10,7 @@ import { Fact } from '@/shared/ui/components/Fact';
 import { FactGrid } from '@/shared/ui/components/FactGrid';
 import { Text } from '@/shared/ui/components/Text';
 
-import { dueFacts } from '../dueFacts';
+import { dueFacts } from '../facts';
 import { LoanIdentity } from '../LoanIdentity';
 
 /** Where the loan stands today. */
