@@ -1,8 +1,8 @@
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { ImportError } from '../report';
 
-/** A workbook is read whole. Past this much XML, about 300,000 events, it must come as CSV. */
-export const MAX_WORKBOOK_BYTES = 100 * 1024 * 1024;
+/** A workbook is read whole. Past this much XML, about 150,000 events, it must come as CSV. */
+export const MAX_WORKBOOK_BYTES = 50 * 1024 * 1024;
 /** The reader fills in every cell up to the furthest one used. */
 const MAX_SHEET_CELLS = 20_000_000;
 export const TOO_LARGE = `A workbook can hold at most ${MAX_WORKBOOK_BYTES / 1024 / 1024} MB unzipped and 20 million cells. Save it as CSV`;
@@ -10,7 +10,11 @@ export const TOO_LARGE = `A workbook can hold at most ${MAX_WORKBOOK_BYTES / 102
 const BUILT_IN_FORMATS: Record<string, string> = { 9: '0%', 10: '0.00%' };
 const CELL = /<(\w+:|)c\b([^<>]*[^<>/])>(<\1f\b[^<>]*(?:\/>|>[^<]*<\/\1f>))?(?:<\1v>([^<]+)<\/\1v>)?/g;
 
-const attribute = (tag: string, name: string) => tag.split(` ${name}="`, 2)[1]?.split('"', 1)[0];
+function attribute(tag: string, name: string): string | undefined {
+  const opening = ` ${name}="`;
+  const at = tag.indexOf(opening);
+  return at < 0 ? undefined : tag.slice(at + opening.length, tag.indexOf('"', at + opening.length));
+}
 
 /** A stored float as the decimal that was typed. One too long to have kept its digits shows as 1.2e+17. */
 export function numberText(stored: string | number): string {
@@ -41,26 +45,34 @@ function shownAs(stored: string, format: string): string | undefined {
 
 function spellOutSheet(file: string, sheet: string, formats: string[]): string {
   let width = 0;
-  return sheet.replace(
-    CELL,
-    (cell, prefix: string, attributes: string, formula?: string, stored?: string) => {
-      const address = attribute(attributes, 'r') ?? '';
-      const [, column = '', line = ''] = /^([A-Z]*)(\d*)/.exec(address) ?? [];
-      width = Math.max(
-        width,
-        [...column].reduce((count, letter) => count * 26 + letter.charCodeAt(0) - 64, 0),
-      );
-      if (width * Number(line) > MAX_SHEET_CELLS) throw new ImportError({ file, cause: TOO_LARGE });
+  function spellOut(
+    cell: string,
+    prefix: string,
+    attributes: string,
+    formula?: string,
+    stored?: string,
+  ): string {
+    const address = attribute(attributes, 'r') ?? '';
+    const [, column = '', line = ''] = /^([A-Z]*)(\d*)/.exec(address) ?? [];
+    width = Math.max(
+      width,
+      [...column].reduce((count, letter) => count * 26 + letter.charCodeAt(0) - 64, 0),
+    );
+    if (width * Number(line) > MAX_SHEET_CELLS) throw new ImportError({ file, cause: TOO_LARGE });
 
-      const type = attribute(attributes, 't') ?? 'n';
-      let text: string | undefined;
-      if (stored === undefined) text = formula && type !== 'str' ? '#UNCALCULATED!' : undefined;
-      else if (type === 'e') text = stored;
-      else if (type === 'n') text = shownAs(stored, formats[Number(attribute(attributes, 's'))] ?? '');
-      if (text === undefined) return cell;
-      return `<${prefix}c r="${address}" t="inlineStr"><${prefix}is><${prefix}t>${text}</${prefix}t></${prefix}is>`;
-    },
-  );
+    const type = attribute(attributes, 't') ?? 'n';
+    let text: string | undefined;
+    if (stored === undefined) text = formula && type !== 'str' ? '#UNCALCULATED!' : undefined;
+    else if (type === 'e') text = stored;
+    else if (type === 'n') text = shownAs(stored, formats[Number(attribute(attributes, 's'))] ?? '');
+    if (text === undefined) return cell;
+    return `<${prefix}c r="${address}" t="inlineStr"><${prefix}is><${prefix}t>${text}</${prefix}t></${prefix}is>`;
+  }
+  // A row at a time, because `replace` holds all its matches at once.
+  return sheet
+    .split(/(?=<(?:\w+:)?row\b)/)
+    .map((row) => row.replace(CELL, spellOut))
+    .join('');
 }
 
 /**
