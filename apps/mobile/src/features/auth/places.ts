@@ -10,7 +10,7 @@ export interface Place {
 const PLACE = 'session/place';
 const TABS = '(tabs)';
 const SIGNED_OUT_ONLY = ['welcome', 'sign-in', 'code'];
-const WRITES = /^(request\/|camera$)/;
+const WRITES = /^request\//;
 
 /** A route needs a session unless it is named here, so a new one is guarded from the start. */
 export function mayOpen(route: string, session: Session): boolean {
@@ -40,7 +40,7 @@ export function takeNextPlace(session: Session): Place {
 
   const saved = customerStore.get<Place>(PLACE)?.routes ?? [];
   customerStore.remove(PLACE);
-  const routes = saved.filter(({ name }) => name !== 'camera' && mayOpen(name, session));
+  const routes = saved.filter(({ name }) => mayOpen(name, session));
   if (routes[0]?.name !== TABS) {
     const home = session.customer.role === 'staff' ? 'queue' : 'loans';
     routes.unshift({ name: TABS, state: { routes: [{ name: home }] } });

@@ -37,6 +37,8 @@ export function AmountSection({ form, loan, disabled }: SectionProps) {
 
   // An amount over the limit or a date gone by is said at once. What is merely unfinished waits for Submit.
   function problemWith(name: 'amount' | 'needed_by', text: string) {
+    // While it is being sent, the limit may already count this very request.
+    if (disabled) return undefined;
     const { fields } = readTyped({ ...form.getValues(), [name]: text });
     return fields[name] === null ? undefined : requestProblems(fields, loan, today)[name];
   }

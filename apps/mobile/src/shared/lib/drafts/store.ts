@@ -36,6 +36,8 @@ function dropUnusedFiles(before: Draft | undefined, after: Draft | undefined) {
 
 export function writeDraft(draft: Draft): void {
   dropUnusedFiles(readDraft(draft.id), draft);
+  // First, or those who hear of the write below would still read the old one from memory.
+  if (unstored.get()[draft.id]) hold(draft.id, draft);
   const stored = draft.editedAt !== null && customerStore.set(DRAFT_PREFIX + draft.id, draft);
   hold(draft.id, stored ? undefined : draft);
 }

@@ -3,7 +3,7 @@ import { doneReply, type TrancheDetail, trancheDetailReply } from '@edloan/domai
 
 import { api, ApiError, newKey } from '../api';
 import { pathOf, rememberTranche } from '../queries';
-import { sessionSignal } from '../session/state';
+import { session, sessionSignal } from '../session/state';
 import { copyOf, type Draft, type PendingWrite, type ServerCopy, unsentFields, unsentFiles } from './draft';
 import { leftovers, mergeDraft } from './merge';
 import { forgetDraft, readDraft, updateDraft } from './store';
@@ -13,9 +13,9 @@ const queues = new Map<string, Promise<unknown>>();
 
 /** A draft's calls run one at a time, so that no reply can overtake another. */
 export function inTurn<Result>(id: string, work: () => Promise<Result>): Promise<Result> {
-  const session = sessionSignal();
+  const lifetime = sessionSignal();
   const result = (queues.get(id) ?? Promise.resolve()).then(() => {
-    if (session.aborted) throw new ApiError('cancelled');
+    if (lifetime.aborted || session.get().state !== 'active') throw new ApiError('cancelled');
     return work();
   });
   queues.set(
