@@ -2,6 +2,7 @@ import { readdirSync } from 'node:fs';
 import { LAKH } from '@edloan/domain';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { LIVE_CHANNEL } from '../../src/modules/alerts/raise';
+import { changeReminderSettings } from '../../src/modules/alerts/reminder-settings';
 import { createTestDatabase, hasPostgres } from '../support/postgres';
 import { launchCli, runCli } from '../support/process';
 import { APPROVED, decide, postEvent, requestAt } from '../support/requests';
@@ -61,6 +62,25 @@ describe.skipIf(!hasPostgres)('an import beside other work', () => {
     release();
     expect([(await posted).status, (await imported).refused]).toEqual([201, 0]);
     expect(await book.loan()).toMatchObject({ overdue_amount: 0, advance: 0, unpaid_charges: 590_00 });
+  });
+
+  test("the server takes a customer's loans in the import's order, so they cannot deadlock", async () => {
+    await book.load({
+      customers: customers(ASHA),
+      loans: loans({}, { loan_number: 'L2' }),
+      events: events('L1,U,disbursement,2026-10-05,5000,,', 'L2,U,disbursement,2026-10-05,5000,,'),
+    });
+    const [first, second] = await book.query('select id from loans order by id');
+    // Rewriting the first puts it last on disk, which is the order that an unsorted update would take.
+    await book.query(`update loans set remind_at = remind_at + '1 hour' where id = '${first.id}'`);
+    const release = await hold(`select from loans where id = '${first.id}' for no key update`);
+    const { db, clock } = book.app();
+    const saved = changeReminderSettings(db, (await book.user()).id, { remind_days: [1] }, clock.now());
+    await eventually(async () => expect(await waitingForLocks()).toBe(1));
+    const free = await book.query('select id from loans for no key update skip locked');
+    release();
+    await saved;
+    expect(free).toEqual([second]);
   });
 
   test('open apps hear of a change, also those of someone taken off the loan', async () => {

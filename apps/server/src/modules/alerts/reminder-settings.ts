@@ -1,4 +1,4 @@
-import { and, eq, gt } from 'drizzle-orm';
+import { and, eq, gt, inArray } from 'drizzle-orm';
 import type { Db } from '../../platform/database/database';
 import { customers, type CustomerRow } from '../auth/tables';
 import { hasParty } from '../loans/records';
@@ -17,9 +17,13 @@ export function changeReminderSettings(
 ): Promise<void> {
   return db.transaction(async (tx) => {
     await tx.update(customers).set(settings).where(eq(customers.id, customerId));
-    await tx
-      .update(loans)
-      .set({ remind_at: now })
-      .where(and(hasParty(customerId), gt(loans.remind_at, now)));
+    // In id order, as an import locks them.
+    const theirs = tx
+      .select({ id: loans.id })
+      .from(loans)
+      .where(and(hasParty(customerId), gt(loans.remind_at, now)))
+      .orderBy(loans.id)
+      .for('no key update');
+    await tx.update(loans).set({ remind_at: now }).where(inArray(loans.id, theirs));
   });
 }
