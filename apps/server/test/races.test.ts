@@ -79,6 +79,30 @@ describe.skipIf(!hasPostgres)('on PostgreSQL', () => {
     expect(statuses(replies)).toEqual([201, 201, 201, 422, 422, 422]);
   });
 
+  test('new alert settings wait their turn for each loan, and have the job look at it again', async () => {
+    const [first, second] = [loanId, await app.addLoan(user)].sort();
+    const [pool, now] = [app.db.$client, app.clock.now()];
+    const remindAt = 'update loans set remind_at = $2 where id = $1';
+    await pool.query(remindAt, [second, '2027-02-01']);
+    await pool.query(remindAt, [first, now]);
+
+    const job = await pool.connect();
+    await job.query('begin');
+    await job.query(remindAt, [first, '2027-02-01']);
+    let answer;
+    const saved = user
+      .put('/alert-prefs', { due_days: [7], activity: true, tranche: true })
+      .then((reply) => (answer = reply));
+    const blocked = 'select from pg_stat_activity where $1 = any(pg_blocking_pids(pid))';
+    while (!answer && (await pool.query(blocked, [job.processID])).rowCount === 0);
+    await job.query(remindAt, [second, '2027-02-02']);
+    await job.query('commit').finally(() => job.release());
+
+    expect((await saved).status).toBe(200);
+    const { rows } = await pool.query('select remind_at from loans where customer_id = $1', [user.id]);
+    expect(rows).toEqual([{ remind_at: now }, { remind_at: now }]);
+  });
+
   test('servers that start at once on an empty database apply the migrations once', async () => {
     const { url, drop } = await createTestDatabase();
     const servers = await times(3, () => openPostgres(url));

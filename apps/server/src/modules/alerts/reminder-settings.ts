@@ -1,4 +1,4 @@
-import { and, eq, gt, inArray } from 'drizzle-orm';
+import { and, eq, gt } from 'drizzle-orm';
 import type { Db } from '../../platform/database/database';
 import { customers, type CustomerRow } from '../auth/tables';
 import { hasParty } from '../loans/records';
@@ -17,13 +17,16 @@ export function changeReminderSettings(
 ): Promise<void> {
   return db.transaction(async (tx) => {
     await tx.update(customers).set(settings).where(eq(customers.id, customerId));
-    // In id order, as an import locks them.
-    const theirs = tx
+    // In id order, as the import takes them; and all, since the job may be planning one by the old settings.
+    await tx
       .select({ id: loans.id })
       .from(loans)
-      .where(and(hasParty(customerId), gt(loans.remind_at, now)))
+      .where(hasParty(customerId))
       .orderBy(loans.id)
       .for('no key update');
-    await tx.update(loans).set({ remind_at: now }).where(inArray(loans.id, theirs));
+    await tx
+      .update(loans)
+      .set({ remind_at: now })
+      .where(and(hasParty(customerId), gt(loans.remind_at, now)));
   });
 }
