@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@edloan/domain';
-import { sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { onlyRow, type Db } from './database/database';
 import { sha256 } from './digest';
 import { retryLater } from './http/refusal';
@@ -13,6 +13,8 @@ const LIMITS = {
   documents: { most: 60, perMs: 10 * MINUTE_MS, what: 'documents made' },
 };
 
+const keyOf = (name: keyof typeof LIMITS, who: string) => `${name}:${sha256(who)}`;
+
 /** Counts one use and refuses past the limit. The count is in the database, so that all servers share it. */
 export async function spendAllowance(
   db: Db,
@@ -25,7 +27,7 @@ export async function spendAllowance(
   const { count, resets_at } = onlyRow(
     await db
       .insert(rateLimits)
-      .values({ key: `${name}:${sha256(who)}`, count: 1, resets_at: new Date(now.getTime() + perMs) })
+      .values({ key: keyOf(name, who), count: 1, resets_at: new Date(now.getTime() + perMs) })
       .onConflictDoUpdate({
         target: rateLimits.key,
         set: {
@@ -37,4 +39,18 @@ export async function spendAllowance(
   );
   if (count > most)
     throw retryLater(429, 'rate_limited', `Too many ${what}`, resets_at.getTime() - now.getTime());
+}
+
+/** Takes back that many uses, or all of them. */
+export async function restoreAllowance(
+  db: Db,
+  name: keyof typeof LIMITS,
+  who: string,
+  uses: number | 'all',
+): Promise<void> {
+  const count = uses === 'all' ? 0 : sql`greatest(${rateLimits.count} - ${uses}, 0)`;
+  await db
+    .update(rateLimits)
+    .set({ count })
+    .where(eq(rateLimits.key, keyOf(name, who)));
 }

@@ -1,7 +1,8 @@
 import { once } from 'node:events';
 import http from 'node:http';
 import { json } from 'node:stream/consumers';
-import { PDF } from './app';
+import { expect } from 'vitest';
+import { multipart, PDF } from './app';
 
 export const MB = 1024 * 1024;
 export const FORM_TYPE = 'multipart/form-data; boundary=edge';
@@ -44,4 +45,25 @@ export function openUpload(server: { url: string }, { token }, request: { id: st
     },
     abort: () => void call.destroy(),
   };
+}
+
+export const NO_FILES = {
+  status: 503,
+  body: { message: 'Files cannot be saved or opened just now. Try again shortly' },
+};
+
+/** `outage` breaks the store, calls `fail` and mends it. The same upload must then succeed, once and whole. */
+export async function expectUploadToRecover(
+  { user, request },
+  outage: (fail: () => Promise<void>) => Promise<unknown>,
+) {
+  const file = pdfOf(MB);
+  const attach = () =>
+    user.post(`/tranches/${request.id}/attachments`, multipart(file), { 'idempotency-key': 'upload' });
+  const attached = async () => (await user.get(`/tranches/${request.id}`)).body.attachments;
+  await outage(async () => expect(await attach()).toMatchObject(NO_FILES));
+  expect(await attached()).toEqual([]);
+  const { body } = await attach();
+  expect(await attached()).toEqual([body]);
+  expect((await user.get(`/attachments/${body.id}/file`)).bytes.equals(file)).toBe(true);
 }

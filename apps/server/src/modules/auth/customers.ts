@@ -3,6 +3,7 @@ import type { Customer } from '@edloan/domain/contract';
 import { eq, inArray } from 'drizzle-orm';
 import type { Db } from '../../platform/database/database';
 import { Refusal } from '../../platform/http/refusal';
+import { restoreAllowance } from '../../platform/rate-limit';
 import { customers, sessions, signIns, type CustomerRow } from './tables';
 
 export function presentCustomer(row: CustomerRow): Customer {
@@ -75,4 +76,5 @@ export async function liftLock(db: Db, customerId: string): Promise<void> {
     .update(signIns)
     .set({ locked_until: null, wrong_tries: 0, wrong_tries_that_day: 0, sent_at: null, code_hash: null })
     .where(eq(signIns.customer_id, id));
+  await restoreAllowance(db, 'codes', id, 'all');
 }

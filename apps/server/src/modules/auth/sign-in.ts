@@ -18,7 +18,7 @@ import { businessDay } from '../../platform/clock';
 import { onlyRow, type Db } from '../../platform/database/database';
 import { sha256 } from '../../platform/digest';
 import { Refusal, retryLater } from '../../platform/http/refusal';
-import { spendAllowance } from '../../platform/rate-limit';
+import { restoreAllowance, spendAllowance } from '../../platform/rate-limit';
 import type { Services } from '../../platform/services';
 import { presentCustomer } from './customers';
 import { customers, sessions, signIns, type CustomerRow } from './tables';
@@ -91,6 +91,7 @@ export async function sendCode(
       .where(
         and(eq(signIns.challenge_hash, challenge_hash), eq(signIns.code_hash, hashCode(challengeId, code))),
       );
+    await restoreAllowance(db, 'codes', customer.id, 1);
     throw new Refusal(
       503,
       'code_not_sent',
