@@ -2,7 +2,17 @@ import assert from 'node:assert/strict';
 import { buildStatement } from '@edloan/domain';
 import { OPERATOR, reachLoan } from '../../src/modules/loans/access';
 import { accountOf } from '../../src/modules/loans/records';
-import { balanceOn, disbursed, limitOf, openRequests, plusDays, spend, standing, total } from './model';
+import {
+  balanceOn,
+  disbursed,
+  limitOf,
+  monthInterest,
+  openRequests,
+  plusDays,
+  spend,
+  standing,
+  total,
+} from './model';
 
 const STORED = `
   with told as (select kind, ref_id from alerts where customer_id = any($2) and loan_id = $1)
@@ -63,13 +73,12 @@ function checkSchedule(loan, rows, today) {
     );
     assert.equal(row.closing_balance, opening + taken - row.principal, `row ${row.seq}'s balance`);
     if (row.due_date > today && !taken) {
-      const rupees = Math.round((opening * Math.round(loan.terms.annual_rate * 100)) / 12_000_000);
-      assert.equal(row.interest, rupees * 100, `row ${row.seq}'s interest`);
+      assert.equal(row.interest, monthInterest(loan, opening), `row ${row.seq}'s interest`);
     }
     before = row;
   }
   if (loan.closedOn) return assert.ok(before.due_date <= today, 'a closed loan has a row to come');
-  assert.ok(rows.length <= loan.terms.tenure_months, 'the schedule outruns the tenure');
+  assert.ok(rows.length <= loan.terms.tenure_months + loan.prepayments, 'the schedule outruns the tenure');
   assert.equal(
     total(rows),
     disbursed(loan) + total(rows, (row) => row.interest),

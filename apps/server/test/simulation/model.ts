@@ -18,6 +18,7 @@ export function newModel({ id, number, terms, parties, openedAt }) {
   return {
     ...{ id, number, terms, parties, openedAt },
     closedOn: null,
+    prepayments: 0,
     requests: [],
     events: [],
     reminders: new Set(),
@@ -40,6 +41,9 @@ export function standing(loan, ...kinds) {
     (event) => kinds.includes(event.kind) && !event.reverses && !cancelled.has(event.reference),
   );
 }
+
+export const monthInterest = (loan, balance) =>
+  Math.round((balance * Math.round(loan.terms.annual_rate * 100)) / 12_000_000) * 100;
 
 export const disbursed = (loan) => total(standing(loan, 'disbursement'));
 export const openRequests = (loan) => loan.requests.filter((request) => OPEN.includes(request.status));

@@ -3,6 +3,7 @@ import { writeDueReminders } from '../../src/modules/alerts/reminders';
 import { sessions } from '../../src/modules/auth/tables';
 import * as accountSteps from './account-steps';
 import { checker } from './checks';
+import * as importSteps from './import-steps';
 import { noteReminders, plusDays } from './model';
 import * as requestSteps from './request-steps';
 import { openWorld } from './world';
@@ -22,11 +23,18 @@ async function wait({ app, chance, today }, _loan, book) {
   return null;
 }
 
-const STEPS = { ...requestSteps, ...accountSteps, wait };
-export const WEIGHTS = {
-  ...{ draft: 20, edit: 10, submit: 34, cancel: 4, decide: 70, voidPayment: 4, retry: 10 },
+const STEPS = { ...requestSteps, ...accountSteps, ...importSteps, wait };
+const WEIGHTS = {
+  ...{ draft: 20, edit: 10, submit: 34, cancel: 4, decide: 70, voidPayment: 10, retry: 10 },
   ...{ pay: 20, charge: 4, payOut: 4, reverse: 10, wait: 28 },
-  ...{ importAgain: 1, importTerms: 4, importEvents: 2, importClosing: 3 },
+  ...{
+    importAgain: 1,
+    importTerms: 4,
+    importRestructuring: 3,
+    importEvents: 2,
+    importPrepayment: 6,
+    importClosing: 3,
+  },
 };
 const DECK = Object.entries(WEIGHTS).flatMap(([name, weight]) => Array(weight).fill(name));
 

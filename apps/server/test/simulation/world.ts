@@ -6,6 +6,7 @@ import { startApp } from '../support/app';
 import { seededChance } from './chance';
 import { dayAt, newModel, plusDays } from './model';
 
+export const MODES = ['full_emi', 'simple_interest', 'partial_interest'] as const;
 export const RATES = ['10', '10.75', '11.5', '12', '13.35', '18', '25'];
 
 /** The real app on PostgreSQL and a fake clock, with a member of staff and a seeded source of choices. */
@@ -20,7 +21,7 @@ export async function openWorld(seed: number) {
   async function openLoan() {
     const parties = [await app.newUser(), ...(chance.oneIn(2) ? [await app.newUser()] : [])];
     const tenure_months = chance.pick([8, 12, 18, 24, 36, 204]);
-    const repayment_mode = chance.pick(['full_emi', 'simple_interest', 'partial_interest'] as const);
+    const repayment_mode = chance.pick(MODES);
     const studyDays = chance.between(10, Math.min(tenure_months, 36) * 14);
     const terms = {
       sanctioned_amount: chance.pick([20_000, 10_00_000, 1_25_00_000, 10_00_00_000]) * 100,
