@@ -1,5 +1,4 @@
 import type { Loan } from '@edloan/domain/contract';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 
 import { useOnline } from '@/shared/lib/session';
@@ -21,9 +20,9 @@ export function DocumentsTab({ loan }: { loan: Loan }) {
   const online = useOnline();
   return (
     <ScrollBody>
-      {!online && <Notice tone="warning" icon={WifiOff} message={t('offline')} />}
       {/* Offline, what still opens comes first. */}
       {!online && <Downloaded loanId={loan.id} />}
+      {!online && <Notice message={t('offline')} />}
       <StatementCard loan={loan} />
       {loan.disbursed_amount > 0 ? <AmortisationCard loanId={loan.id} /> : <Notice message={t('notYet')} />}
       <PublishedStatements loanId={loan.id} />

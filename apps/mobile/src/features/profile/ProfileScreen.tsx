@@ -1,4 +1,3 @@
-import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,8 +8,6 @@ import { Button } from '@/shared/ui/components/Button';
 import { Card } from '@/shared/ui/components/Card';
 import { FactRow } from '@/shared/ui/components/FactRow';
 import { Heading } from '@/shared/ui/components/Heading';
-import { ListRow } from '@/shared/ui/components/ListRow';
-import { RowGroup } from '@/shared/ui/components/RowGroup';
 import { Screen } from '@/shared/ui/components/Screen';
 import { ScrollBody } from '@/shared/ui/components/ScrollBody';
 import { SectionLabel } from '@/shared/ui/components/SectionLabel';
@@ -43,13 +40,15 @@ export function ProfileScreen() {
         {about && (
           <>
             <SectionLabel>{t('support.title')}</SectionLabel>
-            <RowGroup>
-              <ListRow icon={LifeBuoy} title={about.lender_name} detail={t('support.hint')}>
-                <Text selectable dataDetectorType="all" tone="navy">
-                  {about.support_contact ?? t('support.noContact')}
-                </Text>
-              </ListRow>
-            </RowGroup>
+            <Card className="gap-2">
+              <Heading level={3}>{about.lender_name}</Heading>
+              <Text selectable dataDetectorType="all">
+                {about.support_contact ?? t('support.noContact')}
+              </Text>
+              <Text variant="small" tone="muted">
+                {t('support.hint')}
+              </Text>
+            </Card>
           </>
         )}
 

@@ -20,11 +20,11 @@ export function PdfPages({ file, onUnreadable }: PagesProps) {
     let task: PDFDocumentLoadingTask | undefined;
     let left = false;
     async function read() {
-      const engine = await import('./pdfjs').catch(() => undefined);
-      if (!engine) return setEngineMissing(true);
+      const readPdf = await import('./pdfjs').then(({ pdfReader }) => pdfReader()).catch(() => undefined);
+      if (!readPdf) return setEngineMissing(true);
       const bytes = await (await fetch(file.uri)).arrayBuffer();
       if (left) return;
-      task = engine.readPdf(bytes);
+      task = readPdf(bytes);
       setPdf(await task.promise);
     }
     read().catch(() => left || onUnreadable());

@@ -15,6 +15,9 @@ import { Picture } from './Picture';
 import { saveOrShare } from './share';
 import { type LocalFile, useLocalCopy } from './useLocalCopy';
 
+/** In large text, a very long name would leave no room for the file. */
+const shortened = (name: string) => name.replace(/^(.{30}).{2,}(.{15})$/u, '$1…$2');
+
 export function ViewerScreen() {
   const { t } = useTranslation('viewer');
   const [source] = useState(chosenFile);
@@ -32,7 +35,7 @@ function FileScreen({ source }: { source: Viewable }) {
   return (
     <Screen
       title={t('title')}
-      subtitle={source.name}
+      subtitle={shortened(source.name)}
       leave="close"
       actions={file && <ShareButton file={file} />}
     >
