@@ -26,9 +26,7 @@ async function signInAgain(page: Page, identifier: string) {
 async function signOut(page: Page) {
   await page.getByRole('tab', { name: 'Profile' }).click();
   await button(page, 'Sign out').click();
-  const confirm = page.getByRole('dialog').getByRole('button', { name: /^Sign out/ });
-  await expect(confirm.or(button(page, 'Sign in'))).toBeVisible();
-  if (await confirm.isVisible()) await confirm.click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
   await expect(page).toHaveURL('/app/welcome');
 }
 
@@ -36,6 +34,15 @@ async function expectNothingStored(page: Page) {
   const names = JSON.parse(await storedText(page)).flatMap(Object.keys);
   expect(names).toEqual(['edloan/device-id']);
 }
+
+const startsOfStoredFiles = (page: Page) =>
+  page.evaluate(async () => {
+    const result = <Value>(request: IDBRequest<Value>) =>
+      new Promise<Value>((resolve) => (request.onsuccess = () => resolve(request.result)));
+    const database = await result(indexedDB.open('keyval-store'));
+    const files = await result(database.transaction('keyval').objectStore('keyval').getAll());
+    return files.map((bytes) => String.fromCharCode(...new Uint8Array(bytes, 0, 5)));
+  });
 
 test.beforeEach(async ({ page }) => {
   await page.clock.install();
@@ -153,10 +160,23 @@ test('sign-out ends the session, and a reply that arrives after it leaves no tra
   await expectNothingStored(page);
 });
 
-test('sign-out erases everything offline too', async ({ page, context }) => {
+test('a downloaded PDF is stored encrypted, and sign-out erases it with the rest, offline too', async ({
+  page,
+  context,
+}) => {
+  await card(page).click();
+  await page.getByRole('tab', { name: 'Documents' }).click();
+  await button(page, 'Get schedule').click();
+  await expect(page).toHaveURL(/\/app\/viewer/);
+  const [start, ...others] = await startsOfStoredFiles(page);
+  expect([start?.length, others]).toEqual([5, []]);
+  expect(start).not.toBe('%PDF-');
+
+  await page.goBack();
   await context.setOffline(true);
   await signOut(page);
   await expectNothingStored(page);
+  await expect.poll(() => startsOfStoredFiles(page)).toEqual([]);
 });
 
 test('a locked app can be signed out of without a code', async ({ page }) => {

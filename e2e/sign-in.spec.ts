@@ -123,7 +123,7 @@ test('five wrong codes lock sign-in for 15 minutes', async ({ page }) => {
   }
   await code(page).fill('000000');
   await expect(page.getByText('Too many wrong codes. Try again in 15 minutes')).toBeVisible();
-  await expect(code(page)).not.toBeEditable();
+  await expect(code(page)).toBeHidden();
   await expectAccessible(page);
 
   await askForCode(page, 'ananya@example.org');

@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { signOut } from '@/shared/lib/session';
 import { lockSession } from '@/shared/lib/session/state';
@@ -9,6 +10,7 @@ import {
   openAppAs,
   phone,
   setAppState,
+  setOnline,
   signIn,
   STAFF,
   tapNotification,
@@ -111,4 +113,14 @@ test('the live feed stops in the background, and catches up on return', async ()
 
   setAppState('active');
   expect((await screen.findAllByText(/Send the lease/))[0]).toBeOnTheScreen();
+});
+
+test('a device that starts offline registers once it is back', async () => {
+  phone.online = false;
+  await openAppAs(demo, '10000004');
+  await screen.findAllByText('You are offline');
+  await waitFor(() => expect(phone.calls).toContain('POST /devices'));
+  setOnline(true);
+  const api = await demo.api('10000004');
+  await waitFor(async () => expect((await api.get('/devices')).items[0].platform).toBe(Platform.OS));
 });

@@ -162,3 +162,13 @@ test('when the phone is full, the cache gives way to a draft and never the rever
   await card();
   expect(customerStore.get(`${DRAFT_PREFIX}1`)).toEqual({ payee: 'Lakeshore' });
 });
+
+test('a backup restored to a new phone, without its keychain, starts afresh', async () => {
+  await openDashboard();
+  const backup = [...phone.stores].map(([id, store]) => [id, { ...store, values: new Map(store.values) }]);
+  await signOut();
+  phone.stores = new Map(backup);
+
+  await openAppAs(demo, BORROWER);
+  expect(await card()).toBeOnTheScreen();
+});

@@ -4,6 +4,7 @@ import path from 'node:path';
 
 import { apiClient } from '../../../../e2e/support/api';
 import { DEMO_CODE } from '../../../../e2e/support/sessions';
+import { untilLogoutEnds } from './network';
 
 /** Runs `edloan demo` as a child process for the tests of one file, or for each of them. */
 export function withDemo({ forEachTest = false } = {}) {
@@ -14,6 +15,7 @@ export function withDemo({ forEachTest = false } = {}) {
     url: '',
     /** The server's reply to this customer's sign-in. The app and `api` share it for as long as it lives. */
     async session(identifier: string) {
+      await untilLogoutEnds();
       const alive = await apiClient(demo.url, sessions.get(identifier)?.token)
         .get('/me')
         .catch(() => false);

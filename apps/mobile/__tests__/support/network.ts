@@ -12,6 +12,11 @@ globalThis.FormData = class extends NodeFormData {
   }
 };
 
+let logout;
+
+/** The app signs out without waiting for the server, so a test that reuses the session has to. */
+export const untilLogoutEnds = () => new Promise(setImmediate).then(() => logout);
+
 // Real HTTP to the demo, behind the phone's airplane switch.
 const overHttp = axios.getAdapter('http');
 axios.defaults.proxy = false;
@@ -21,5 +26,7 @@ axios.defaults.adapter = async (request) => {
   };
   phone.calls.push(`${request.method.toUpperCase()} ${request.url}`);
   failIfOffline();
-  return overHttp(request).finally(failIfOffline);
+  const reply = overHttp(request).finally(failIfOffline);
+  if (request.url === '/auth/logout') logout = reply.catch(() => undefined);
+  return reply;
 };

@@ -26,21 +26,23 @@ function CodeForm({ sent }: { sent: SentCode }) {
   const { lock, resendIn } = entry;
   const minutes = Math.round(sent.expires_in_seconds / 60);
 
-  return (
-    <FormScreen
-      title={t('code.title')}
-      leave="back"
-      actions={
-        <Button label={t('code.verify')} busy={entry.verifying} disabled={!!lock} onPress={entry.verify} />
-      }
-    >
-      {lock && (
+  if (lock) {
+    return (
+      <FormScreen title={t('code.title')} leave="back">
         <Notice
           tone="error"
           title={lock.message}
           message={t('code.lockedUntil', { when: formatTimestamp(lock.until) })}
         />
-      )}
+      </FormScreen>
+    );
+  }
+  return (
+    <FormScreen
+      title={t('code.title')}
+      leave="back"
+      actions={<Button label={t('code.verify')} busy={entry.verifying} onPress={entry.verify} />}
+    >
       <Card className="gap-4">
         <View className="gap-2">
           <Text tone="muted">{t('code.sentTo')}</Text>
@@ -55,7 +57,7 @@ function CodeForm({ sent }: { sent: SentCode }) {
           hint={t(sent.sent_to.some(isEmail) ? 'code.hint' : 'code.hintMobileOnly', { minutes })}
           value={entry.code}
           error={entry.error}
-          disabled={!!lock}
+
           onChange={entry.type}
           onSubmitEditing={() => entry.verify()}
           autoFocus
@@ -67,7 +69,7 @@ function CodeForm({ sent }: { sent: SentCode }) {
           variant="secondary"
           compact
           label={resendIn > 0 ? t('code.resendIn', { seconds: resendIn }) : t('code.resend')}
-          disabled={resendIn > 0 || !!lock}
+          disabled={resendIn > 0}
           busy={entry.resending}
           onPress={entry.resend}
         />

@@ -57,7 +57,7 @@ export function useCodeEntry(sent: SentCode) {
     verifying: verifying.isPending,
     resend: () => resending.mutate(),
     resending: resending.isPending,
-    resent: resending.isSuccess && !error && !locked,
+    resent: resending.isSuccess && !error,
     resendIn,
   };
 }

@@ -1,6 +1,7 @@
-import { deleteItemAsync, getItem, setItem, WHEN_UNLOCKED_THIS_DEVICE_ONLY } from 'expo-secure-store';
+import { deleteItemAsync, getItem, setItem, AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY } from 'expo-secure-store';
 
-const options = { keychainAccessible: WHEN_UNLOCKED_THIS_DEVICE_ONLY };
+// The idle lock must be able to erase the token while the screen is off. No value moves to another phone.
+const options = { keychainAccessible: AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 /** Small values in the phone's keychain or keystore. */
 export const secrets = {

@@ -17,9 +17,14 @@ const newEncryptionKey = () => btoa(String.fromCharCode(...getRandomBytes(24)));
 /** One customer's encrypted file, with a key of its own in the keychain. */
 export function openVault(customerId: string): Vault {
   const keyName = `vault-key.${customerId}`;
-  const encryptionKey = secrets.get(keyName) ?? newEncryptionKey();
-  secrets.set(keyName, encryptionKey);
   const id = `customer.${customerId}`;
+  let encryptionKey = secrets.get(keyName);
+  if (!encryptionKey) {
+    // A backup restored to a new phone brings the file, but not the key that reads it.
+    deleteMMKV(id);
+    encryptionKey = newEncryptionKey();
+    secrets.set(keyName, encryptionKey);
+  }
   const file = createMMKV({ id, encryptionKey, encryptionType: 'AES-256' });
 
   return {

@@ -23,7 +23,11 @@ async function registerDevice() {
 
 /** As a query, it is done once a session, and tried again when the connection returns. */
 export const useRegistration = () =>
-  useQuery({ queryKey: ['registration'], queryFn: registerDevice, staleTime: 'static' });
+  useQuery({
+    queryKey: ['registration'],
+    queryFn: registerDevice,
+    staleTime: ({ state }) => (state.data ? 'static' : 0),
+  });
 
 /** What runs behind every screen of a live session. */
 export function useLiveSession(): void {
