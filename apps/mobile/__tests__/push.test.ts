@@ -118,7 +118,7 @@ test('the live feed stops in the background, and catches up on return', async ()
 test('a device that starts offline registers once it is back', async () => {
   phone.online = false;
   await openAppAs(demo, '10000004');
-  await screen.findAllByText('You are offline');
+  await screen.findByText(/We couldn't reach the server/);
   await waitFor(() => expect(phone.calls).toContain('POST /devices'));
   setOnline(true);
   const api = await demo.api('10000004');
