@@ -1,9 +1,10 @@
+import compress from '@fastify/compress';
 import multipart from '@fastify/multipart';
 import { MINUTE_MS } from '@edloan/domain';
 import { aboutReply, healthReply } from '@edloan/domain/contract';
 import { sql } from 'drizzle-orm';
 import Fastify, { type FastifyServerOptions } from 'fastify';
-import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import { liveRoute } from './modules/alerts/live';
 import { alertRoutes } from './modules/alerts/routes';
 import { trackActivity } from './modules/auth/activity';
@@ -23,6 +24,7 @@ import { limitUploadsAtOnce, mayNeverEnd } from './platform/http/body-limits';
 import { answerError } from './platform/http/error-handler';
 import { describeApi } from './platform/http/openapi';
 import { notFound } from './platform/http/refusal';
+import { replySerializer } from './platform/http/serializer';
 import { UPLOAD_LIMITS } from './platform/http/upload';
 import { serveWebApp } from './platform/http/web-app';
 import type { Services } from './platform/services';
@@ -51,9 +53,7 @@ export async function buildApp(services: Services, options: AppOptions = {}): Pr
   }).withTypeProvider<ZodTypeProvider>();
 
   api.setValidatorCompiler(validatorCompiler);
-  api.setSerializerCompiler(
-    options.checkReplies ? serializerCompiler : () => (reply) => JSON.stringify(reply),
-  );
+  api.setSerializerCompiler(replySerializer(options.checkReplies ?? false));
   api.setErrorHandler(answerError);
   api.setNotFoundHandler(() => Promise.reject(notFound()));
   acceptEmptyJson(api);
@@ -66,6 +66,13 @@ export async function buildApp(services: Services, options: AppOptions = {}): Pr
   });
   await api.register(multipart, { limits: UPLOAD_LIMITS });
   limitUploadsAtOnce(api);
+  // A schedule shrinks to about an eighth at the lightest setting, which matters on a weak connection.
+  await api.register(compress, {
+    encodings: ['gzip'],
+    threshold: 4096,
+    zlibOptions: { level: 1 },
+    globalDecompression: false,
+  });
 
   const activity = trackActivity(services.db);
   api.addHook('onClose', activity.stop);

@@ -1,8 +1,9 @@
 import { INDIA_ZONE, SESSION_IDLE_MS } from '@edloan/domain';
 import { HEADERS } from '@edloan/domain/contract';
-import { eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 import { isTimeZone } from '../../platform/clock';
+import { anyOfKeys, batchLookups } from '../../platform/database/batch';
 import { sha256 } from '../../platform/digest';
 import type { Api } from '../../platform/http/api';
 import { forbidden, signInAgain } from '../../platform/http/refusal';
@@ -19,8 +20,9 @@ function idleMsOf(request: FastifyRequest): number {
 
 /** Makes every route need a session unless it says that it is public, and every /staff/ route the staff role. */
 export function guardRoutes(api: Api, { db, clock }: Services, activity: Activity): void {
-  const findSession = db
+  const byToken = db
     .select({
+      token_hash: sessions.token_hash,
       sessionId: sessions.id,
       last_seen: sessions.last_seen,
       id: customers.id,
@@ -29,15 +31,16 @@ export function guardRoutes(api: Api, { db, clock }: Services, activity: Activit
     })
     .from(sessions)
     .innerJoin(customers, eq(customers.id, sessions.customer_id))
-    .where(eq(sessions.token_hash, sql.placeholder('hash')))
-    .prepare('find_session');
+    .where(eq(sessions.token_hash, anyOfKeys('text')))
+    .prepare('sessions_by_token');
+  const findSession = batchLookups(byToken, (session, hash) => session.token_hash === hash);
 
   api.decorateRequest('caller');
   api.addHook('onRequest', async (request) => {
     const { config, url } = request.routeOptions;
     if (config.public || url === undefined) return;
     const token = /^bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
-    const [session] = token ? await findSession.execute({ hash: sha256(token) }) : [];
+    const [session] = token ? await findSession(sha256(token)) : [];
     if (!session) throw signInAgain();
 
     const { id, role, sessionId } = session;

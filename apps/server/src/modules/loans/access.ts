@@ -1,4 +1,5 @@
-import { eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
+import { anyOfKeys, batchLookups } from '../../platform/database/batch';
 import type { Db } from '../../platform/database/database';
 import type { Caller } from '../../platform/http/api';
 import { forbidden, notFound } from '../../platform/http/refusal';
@@ -27,16 +28,19 @@ export function checkAccess<Loan extends LoanParties>(
   return loan;
 }
 
-const statements = new WeakMap<Db, ReturnType<typeof prepare>>();
-const prepare = (db: Db) =>
-  selectLoans(db)
-    .where(eq(loans.id, sql.placeholder('id')))
-    .prepare('loan_by_id');
+const lookups = new WeakMap<Db, (id: string) => Promise<LoanRecord[]>>();
+
+function lookupOn(db: Db) {
+  const statement = selectLoans(db)
+    .where(eq(loans.id, anyOfKeys('uuid')))
+    .prepare('loans_by_id');
+  return batchLookups(statement, (loan, id) => loan.id === id);
+}
 
 export async function reachLoan(db: Db, actor: Actor, id: string, need: Need = 'see'): Promise<LoanRecord> {
-  const byId = statements.get(db) ?? prepare(db);
-  statements.set(db, byId);
-  const [loan] = await byId.execute({ id });
+  const lookUp = lookups.get(db) ?? lookupOn(db);
+  lookups.set(db, lookUp);
+  const [loan] = await lookUp(id.toLowerCase());
   return checkAccess(loan, actor, need);
 }
 

@@ -4,8 +4,7 @@ import { accountOf, requestsOf, type LoanRecord } from './records';
 
 export function presentLoan(loan: LoanRecord, viewerId: string, today: Day): Loan {
   const account = accountOf(loan);
-  const figures = { ...account.terms, ...standingOf(account, today), ...requestsOf(loan, viewerId) };
-  return {
+  const details = {
     id: loan.id,
     customer_id: loan.customer_id,
     loan_number: loan.loan_number,
@@ -14,12 +13,15 @@ export function presentLoan(loan: LoanRecord, viewerId: string, today: Day): Loa
     product: loan.product,
     security: loan.security,
     collateral_note: loan.collateral_note,
-    ...figures,
-    available_limit: availableLimit(figures),
+    available_limit: 0,
     as_of: today,
     revision: loan.revision,
     updated_at: loan.updated_at.toISOString(),
   };
+  // Spreading these takes as long as working them out.
+  const shown = Object.assign(details, account.terms, standingOf(account, today), requestsOf(loan, viewerId));
+  shown.available_limit = availableLimit(shown);
+  return shown;
 }
 
 export function presentSchedule(loan: LoanRecord, today: Day): Schedule {

@@ -1,6 +1,6 @@
 import { isOpen, OPEN_STATUSES, type Account, type Posting } from '@edloan/domain';
 import type { RequestBrief } from '@edloan/domain/contract';
-import { eq, getTableColumns, or, sql, type Placeholder } from 'drizzle-orm';
+import { eq, getTableColumns, or, sql, type SQL } from 'drizzle-orm';
 import type { Db } from '../../platform/database/database';
 import { customers } from '../auth/tables';
 import { readMemory } from '../ledger/stored-memory';
@@ -35,7 +35,7 @@ export function selectLoans(db: Db) {
 export type LoanRecord = Awaited<ReturnType<typeof selectLoans>>[number];
 export type LoanParties = Pick<LoanRecord, 'id' | 'loan_number' | 'customer_id' | 'co_applicant_id'>;
 
-export const hasParty = (customerId: string | Placeholder) =>
+export const hasParty = (customerId: string | SQL) =>
   or(eq(loans.customer_id, customerId), eq(loans.co_applicant_id, customerId));
 
 export function partiesOf(loan: Pick<LoanParties, 'customer_id' | 'co_applicant_id'>): string[] {

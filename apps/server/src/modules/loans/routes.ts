@@ -8,23 +8,27 @@ import {
   scheduleReply,
   textInput,
 } from '@edloan/domain/contract';
-import { and, eq, gt, like, or, sql } from 'drizzle-orm';
+import { and, eq, gt, like, or } from 'drizzle-orm';
 import { businessDay } from '../../platform/clock';
+import { anyOfKeys, batchLookups } from '../../platform/database/batch';
 import type { Api } from '../../platform/http/api';
 import { PAGE_SIZE, pageOf, readCursor, wholeList } from '../../platform/http/paging';
 import type { Services } from '../../platform/services';
 import { customers } from '../auth/tables';
 import { reachLoan } from './access';
 import { presentLoan, presentSchedule } from './present';
-import { hasParty, selectLoans } from './records';
+import { hasParty, partiesOf, selectLoans } from './records';
 import { loanNumberKey, loans } from './tables';
 
 export function loanRoutes(api: Api, { db, clock }: Services): void {
   const today = () => businessDay(clock.now());
-  const loansOfParty = selectLoans(db)
-    .where(hasParty(sql.placeholder('party')))
-    .orderBy(loans.loan_number)
-    .prepare('loans_of_party');
+  const loansOfParty = batchLookups(
+    selectLoans(db)
+      .where(hasParty(anyOfKeys('uuid')))
+      .orderBy(loans.loan_number)
+      .prepare('loans_of_parties'),
+    (loan, party) => partiesOf(loan).includes(party),
+  );
 
   api.get(
     '/loans',
@@ -35,7 +39,7 @@ export function loanRoutes(api: Api, { db, clock }: Services): void {
       },
     },
     async ({ caller }) => {
-      const rows = await loansOfParty.execute({ party: caller.id });
+      const rows = await loansOfParty(caller.id);
       return wholeList(rows.map((loan) => presentLoan(loan, caller.id, today())));
     },
   );

@@ -1,3 +1,5 @@
+import { createHash } from 'node:crypto';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import {
   FILE_PROBLEMS,
   fileProblem,
@@ -7,7 +9,6 @@ import {
 } from '@edloan/domain';
 import type { FastifyRequest } from 'fastify';
 import { fileTypeFromBuffer } from 'file-type';
-import { sha256 } from '../digest';
 import { whenBodyOverflows } from './body-limits';
 import { Refusal } from './refusal';
 
@@ -42,13 +43,27 @@ export const refuseFile = (problem: FileProblem) =>
 
 const noFile = () => new Refusal(422, 'no_file', 'Send one file, in the multipart field "file"');
 
+/** Copies and hashes a piece at a time, since doing either to 10 MB at once would hold up every other call. */
+async function receive(file: AsyncIterable<Buffer>, declaredBytes: number) {
+  const room = Buffer.allocUnsafe(Math.min(declaredBytes || Infinity, UPLOAD_LIMITS.fileSize));
+  const hash = createHash('sha256');
+  let size = 0;
+  for await (const piece of file) {
+    size += piece.copy(room, size);
+    hash.update(piece);
+    await nextTurn();
+  }
+  return { bytes: room.subarray(0, size), digest: hash.digest('base64url') };
+}
+
 async function readParts(request: FastifyRequest) {
   const fields: Record<string, unknown> = {};
-  let file: { bytes: Buffer; name: string } | undefined;
+  const declaredBytes = Number(request.headers['content-length']);
+  let file: Pick<Upload, 'bytes' | 'digest' | 'name'> | undefined;
   try {
     for await (const part of request.parts()) {
       if (part.type === 'field') fields[part.fieldname] = part.value;
-      else file = { bytes: await part.toBuffer(), name: part.filename };
+      else file = { ...(await receive(part.file, declaredBytes)), name: part.filename };
     }
   } catch (error) {
     if ((error as { code?: string }).code === 'FST_REQ_FILE_TOO_LARGE') throw refuseFile('file_too_large');
@@ -64,7 +79,7 @@ export async function readUpload(request: FastifyRequest): Promise<Upload> {
     throw new Refusal(415, 'wrong_content_type', 'Send the file as multipart/form-data');
   const parts = await Promise.race([readParts(request), whenBodyOverflows(request)]);
   if (!parts) throw refuseFile('file_too_large');
-  const { bytes, name, fields } = parts;
+  const { bytes, digest, name, fields } = parts;
   const type = await fileTypeFromBuffer(bytes).catch(() => undefined);
   const problem = fileProblem({ size: bytes.length, mime: type?.mime ?? '' }, 0);
   if (problem || !type) throw refuseFile(problem ?? 'wrong_file_type');
@@ -77,7 +92,7 @@ export async function readUpload(request: FastifyRequest): Promise<Upload> {
     name: safeName,
     mime: type.mime as AttachmentType,
     extension: type.ext,
-    digest: sha256(bytes),
+    digest,
     fields,
   };
 }
