@@ -88,9 +88,8 @@ export async function startPostgres(settings: Record<string, string | number> = 
   };
 }
 
-/** An empty database on the run's shared cluster. */
-export async function createTestDatabase() {
-  const cluster = process.env.TEST_DATABASE_URL;
+/** An empty database, on the run's shared cluster unless another is given. */
+export async function createTestDatabase(cluster = process.env.TEST_DATABASE_URL) {
   if (!cluster) throw new Error(`There is no PostgreSQL for this test. ${POSTGRES_CURE}`);
   const name = `edloan_test_${randomUUID().replaceAll('-', '')}`;
   await execute(cluster, `create database ${name}`);
