@@ -104,8 +104,9 @@ test('on a real server: sign in, read the schedule, request a tranche and follow
       /^Resubmitted.*by you/,
       /^Under review/,
       /^Approved/,
-      /^Disbursed.*SBINR52027010600042/,
+      /^Disbursed/,
     ]);
+    await expect(page.getByText('SBINR52027010600042', { exact: true })).toBeInViewport();
     await keepPicture(page, '6-disbursed');
 
     await button(page, 'Back').click();

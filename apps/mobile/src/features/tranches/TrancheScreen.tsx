@@ -55,6 +55,7 @@ function TrackedRequest({
         <StaleDataNotice query={query} />
         <RequestSummary request={request}>
           <StandingPanel request={request} />
+          {utr ? <CopyableFact label={t('payout.utr')} value={utr} /> : null}
         </RequestSummary>
         <SectionLabel>{t('detail.progress')}</SectionLabel>
         <RequestTimeline request={request} loan={loan}>
@@ -70,7 +71,6 @@ function TrackedRequest({
               onPress={cancellation.ask}
             />
           )}
-          {utr ? <CopyableFact label={t('payout.utr')} value={utr} /> : null}
           {utr && loan ? <PayoutFacts loan={loan} utr={utr} /> : null}
         </RequestTimeline>
         <RequestFacts request={request} />

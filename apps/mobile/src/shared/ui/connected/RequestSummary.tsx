@@ -14,7 +14,7 @@ import { TrancheStatusChip } from './TrancheStatusChip';
 export function RequestSummary({ request, children }: { request: Tranche; children?: ReactNode }) {
   const { t } = useTranslation('tranches');
   return (
-    <Card variant="raised" className="gap-3" testID="request-summary">
+    <Card variant="raised" className="gap-3">
       <View className="gap-1">
         <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
           <Text variant="caps" tone="muted">
