@@ -114,6 +114,21 @@ describe('new terms', () => {
     expect(amendAccount(closed, { closed: true }, '2030-02-01').changed).toBe(false);
   });
 
+  test('a closed loan gains no row from a later entry or a new due day', () => {
+    const closedOn = (today, account) => amend(account, today, { closed: true });
+    const young = loanWith(SIMPLE, '2027-01-05', [LAKH_OUT]);
+    const backDated = amend(young, '2027-01-10', { events: [event('disbursement', '2026-11-20', 5000)] });
+    const credit = { events: [event('credit', '2027-02-01', 1)] };
+    expect(scheduleOf(amend(closedOn('2027-01-20', backDated), '2027-02-01', credit))).toEqual([]);
+    expect(scheduleOf(amend(closedOn('2027-01-20', backDated), '2027-02-01', { closed: false }))).toEqual(
+      scheduleOf(backDated),
+    );
+
+    const newDueDay = { terms: termsWith({ ...SIMPLE, due_day: 1 }) };
+    const older = amend(closedOn('2027-03-04', young), '2027-04-01', newDueDay);
+    expect(column(older, 'due_date', 9)).toEqual(['2027-02-05']);
+  });
+
   test('the study period must leave an EMI, and the sanction must cover what is out', () => {
     expect(() => withTerms('2027-02-01', { moratorium_end: '2029-01-05' })).toThrow(
       'must end before the last due date',

@@ -77,7 +77,7 @@ function checkSchedule(loan, rows, today) {
     }
     before = row;
   }
-  if (loan.closedOn) return assert.ok(before.due_date <= today, 'a closed loan has a row to come');
+  if (loan.closedOn) return assert.equal(rows.length, fallen.length, 'a closed loan has another row');
   assert.ok(rows.length <= loan.terms.tenure_months + loan.prepayments, 'the schedule outruns the tenure');
   assert.equal(
     total(rows),

@@ -54,7 +54,8 @@ export function amendAccount<Event extends Posting>(
     const rows = adoptLenderRows(lenderRows, disbursementsOf(after));
     const prepayments = rows.filter((row) => row.interest === 0 && row.principal > 0).map((row) => row.seq);
     after.memory = { ...BLANK_MEMORY, rows, prepayments };
-  } else if (rowsBefore.length > 0) {
+  } else if (rowsBefore.length > 0 || disbursementsOf(before).length > 0) {
+    // A loan that closed before its first due date has payouts to remember, though no rows.
     after.memory = carryMemory(before, after, added, rowsBefore, today);
   }
   checkPayouts(before, after, added, closed, !lenderRows);
@@ -64,7 +65,8 @@ export function amendAccount<Event extends Posting>(
   if (closed) {
     after.closed_on =
       before.closed_on ?? (rowsBefore.length > 0 ? today : endOfHistory(after, fallenDue, today));
-    fallenDue = rowsDueBy(rows, after.closed_on);
+    const staysAsItClosed = before.closed_on !== null && !lenderRows;
+    fallenDue = rowsDueBy(staysAsItClosed ? after.memory.rows : rows, after.closed_on);
   }
   if (closed || fallenDue.length > after.memory.rows.length)
     after.memory = { ...after.memory, rows: fallenDue };
