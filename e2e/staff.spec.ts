@@ -210,6 +210,11 @@ test('each kind of account event is posted in plain words, after a question', as
   await expect(page.getByRole('alert')).toHaveText('Enter the amount in rupees, such as 5,000');
   await expectAccessible(page);
 
+  const today = await page.getByLabel('Date', { exact: true }).inputValue();
+  await page.getByLabel('Date', { exact: true }).fill(addDays(today, -365));
+  await expect(screen(page)).toContainText('That is 365 days ago. Check the month and the year');
+  await page.getByLabel('Date', { exact: true }).fill(today);
+
   await field(page, 'Amount').fill('₹ 1,234.50');
   await field(page, 'Reference (optional)').fill('UPI-9');
   await postEvent(page, 'Payment received: ₹1,234.50');

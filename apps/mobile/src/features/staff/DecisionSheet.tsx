@@ -2,13 +2,13 @@ import { type Day, formatRupees } from '@edloan/domain';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/shared/ui/components/Button';
-import { DateField } from '@/shared/ui/components/DateField';
 import { FormField } from '@/shared/ui/components/FormField';
 import { Notice } from '@/shared/ui/components/Notice';
 import { Sheet } from '@/shared/ui/components/Sheet';
 import { Text } from '@/shared/ui/components/Text';
 import { TextField } from '@/shared/ui/components/TextField';
 
+import { PastDateField } from './PastDateField';
 import type { useDecision } from './useDecision';
 
 export function DecisionSheet({ decision, today }: { decision: ReturnType<typeof useDecision>; today: Day }) {
@@ -56,7 +56,7 @@ export function DecisionSheet({ decision, today }: { decision: ReturnType<typeof
             )}
           </FormField>
           <FormField control={control} name="disbursed_on">
-            {(field) => <DateField label={t('decide.date')} max={today} {...field} />}
+            {(field) => <PastDateField label={t('decide.date')} today={today} {...field} />}
           </FormField>
         </>
       )}

@@ -9,13 +9,13 @@ import { refreshServerData, useKeyedWrite } from '@/shared/lib/queries';
 import { Card } from '@/shared/ui/components/Card';
 import { Choices } from '@/shared/ui/components/Choices';
 import { ConfirmDialog } from '@/shared/ui/components/ConfirmDialog';
-import { DateField } from '@/shared/ui/components/DateField';
 import { FormField } from '@/shared/ui/components/FormField';
 import { RupeeField } from '@/shared/ui/components/RupeeField';
 import { TextField } from '@/shared/ui/components/TextField';
 
 import { EntryPicker } from './EntryPicker';
 import { LoanGate } from './LoanGate';
+import { PastDateField } from './PastDateField';
 import { type Happening, KIND_OF, postingOf, postingProblems, type PostingValues, undoes } from './posting';
 import { ToolForm } from './ToolForm';
 import { useCheckedForm } from './useCheckedForm';
@@ -100,7 +100,7 @@ function PostEventForm({ loan }: { loan: Loan }) {
           </FormField>
         )}
         <FormField control={control} name="date">
-          {(field) => <DateField label={t('post.date')} max={loan.as_of} {...field} />}
+          {(field) => <PastDateField label={t('post.date')} today={loan.as_of} {...field} />}
         </FormField>
         <FormField control={control} name="reference">
           {(field) => (
