@@ -3,6 +3,7 @@ import { sql } from 'drizzle-orm';
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import { addStaff, liftLock, removeStaff } from '../src/modules/auth/customers';
 import { randomCode } from '../src/modules/auth/sign-in';
+import { networkOf } from '../src/platform/rate-limit';
 import { startApp } from './support/app';
 
 let app, customer, sent, channels;
@@ -101,6 +102,19 @@ describe('the code', () => {
       app.clock.advance(30_000);
     }
   });
+});
+
+test('the limit by address takes an IPv6 /64 as one, and an IPv4 address however it is written', () => {
+  const addresses = [
+    '2001:db8:1:2::1',
+    '2001:db8:1:2:a::',
+    '2001:db8:1:3::1',
+    '192.0.2.1',
+    '::ffff:192.0.2.1',
+    '192.0.2.2',
+  ];
+  const networks = addresses.map(networkOf);
+  expect(networks.map((network) => networks.indexOf(network))).toEqual([0, 0, 2, 3, 3, 5]);
 });
 
 describe('wrong tries', () => {

@@ -1,5 +1,6 @@
 import { MINUTE_MS } from '@edloan/domain';
 import { eq, sql } from 'drizzle-orm';
+import ipaddr from 'ipaddr.js';
 import { onlyRow, type Db } from './database/database';
 import { sha256 } from './digest';
 import { retryLater } from './http/refusal';
@@ -12,6 +13,12 @@ const LIMITS = {
   uploads: { most: 120, perMs: 10 * MINUTE_MS, what: 'uploads' },
   documents: { most: 60, perMs: 10 * MINUTE_MS, what: 'documents made' },
 };
+
+/** One IPv6 subscriber has a whole /64 of addresses, so they count as one. */
+export function networkOf(address: string): string {
+  const parsed = ipaddr.isValid(address) ? ipaddr.process(address) : address;
+  return parsed instanceof ipaddr.IPv6 ? parsed.parts.slice(0, 4).join(':') : parsed.toString();
+}
 
 const keyOf = (name: keyof typeof LIMITS, who: string) => `${name}:${sha256(who)}`;
 

@@ -10,7 +10,7 @@ import { eq } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 import { onlyRow } from '../../platform/database/database';
 import { DONE, type Api } from '../../platform/http/api';
-import { spendAllowance } from '../../platform/rate-limit';
+import { networkOf, spendAllowance } from '../../platform/rate-limit';
 import type { Services } from '../../platform/services';
 import { presentCustomer } from './customers';
 import { sendCode, verifyCode } from './sign-in';
@@ -20,7 +20,7 @@ export function authRoutes(api: Api, services: Services): void {
   const { db, clock } = services;
   const limited = {
     config: { public: true },
-    preHandler: (request: FastifyRequest) => spendAllowance(db, 'signIn', request.ip, clock.now()),
+    preHandler: (request: FastifyRequest) => spendAllowance(db, 'signIn', networkOf(request.ip), clock.now()),
   };
 
   api.post(
