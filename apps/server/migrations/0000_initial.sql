@@ -198,4 +198,5 @@ CREATE INDEX "attachments_tranche_id_index" ON "attachments" USING btree ("tranc
 CREATE INDEX "tranche_events_tranche_id_index" ON "tranche_events" USING btree ("tranche_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "tranches_loan_id_utr_index" ON "tranches" USING btree ("loan_id","utr");--> statement-breakpoint
 CREATE INDEX "tranches_status_needed_by_serial_index" ON "tranches" USING btree ("status","needed_by","serial");--> statement-breakpoint
+CREATE INDEX "tranches_open_queue_index" ON "tranches" USING btree ("needed_by","serial") WHERE "tranches"."status" in ('submitted', 'under_review', 'approved');--> statement-breakpoint
 CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING btree ("created_at");

@@ -1,4 +1,5 @@
-import { ATTACHMENT_TYPES, PAYEE_TYPES, PURPOSES, TRANCHE_STATUSES } from '@edloan/domain';
+import { ATTACHMENT_TYPES, OPEN_STATUSES, PAYEE_TYPES, PURPOSES, TRANCHE_STATUSES } from '@edloan/domain';
+import { inArray } from 'drizzle-orm';
 import { date, index, integer, numeric, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { instant, paise, primaryId, serial } from '../../platform/database/columns';
 import { customers } from '../auth/tables';
@@ -39,6 +40,9 @@ export const tranches = pgTable(
   (table) => [
     uniqueIndex().on(table.loan_id, table.utr),
     index().on(table.status, table.needed_by, table.serial),
+    index('tranches_open_queue_index')
+      .on(table.needed_by, table.serial)
+      .where(inArray(table.status, OPEN_STATUSES).inlineParams()),
   ],
 );
 export type TrancheRow = typeof tranches.$inferSelect;
