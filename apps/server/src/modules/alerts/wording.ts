@@ -3,7 +3,7 @@ import {
   formatDay,
   formatPeriod,
   formatRupees,
-  maskLoanNumber,
+  lastDigits,
   TRANCHE_STATUS_NAMES,
   type Day,
   type Paise,
@@ -16,7 +16,7 @@ import { partiesOf, type LoanParties } from '../loans/records';
 import type { NewAlert } from './raise';
 
 export function activityAlert(loan: LoanParties, event: Posting & { narration: string }): NewAlert {
-  const what = `${formatRupees(event.amount)} on ${formatDay(event.date)}, loan ${maskLoanNumber(loan.loan_number)}.`;
+  const what = `${formatRupees(event.amount)} on ${formatDay(event.date)}, loan ending ${lastDigits(loan.loan_number)}.`;
   return {
     to: partiesOf(loan),
     loan_id: loan.id,
@@ -31,7 +31,7 @@ export function trancheAlert(
   loan: LoanParties,
   request: Pick<Tranche, 'id' | 'status' | 'amount' | 'payee_name' | 'remark' | 'utr'>,
 ): NewAlert {
-  const what = `${formatRupees(request.amount ?? 0)} to ${request.payee_name}, loan ${maskLoanNumber(loan.loan_number)}.`;
+  const what = `${formatRupees(request.amount ?? 0)} to ${request.payee_name}, loan ending ${lastDigits(loan.loan_number)}.`;
   return {
     to: partiesOf(loan),
     loan_id: loan.id,
@@ -54,7 +54,7 @@ export function reminderAlert(
     ref_id: loan.id,
     kind: 'due_reminder',
     title: `Instalment due on ${formatDay(due_date)}`,
-    body: `${formatRupees(left_to_pay)} is to be paid on loan ${maskLoanNumber(loan.loan_number)}.`,
+    body: `${formatRupees(left_to_pay)} is to be paid on loan ending ${lastDigits(loan.loan_number)}.`,
     once_key: `${loan.id} ${due_date} ${reminder.daysBefore}`,
   };
 }
@@ -66,6 +66,6 @@ export function statementAlert(loan: LoanParties, documentId: string, period: St
     ref_id: documentId,
     kind: 'activity',
     title: 'New statement',
-    body: `${formatPeriod(period)}, loan ${maskLoanNumber(loan.loan_number)}.`,
+    body: `${formatPeriod(period)}, loan ending ${lastDigits(loan.loan_number)}.`,
   };
 }

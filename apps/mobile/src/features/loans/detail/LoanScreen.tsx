@@ -1,3 +1,4 @@
+import { lastDigits } from '@edloan/domain';
 import type { Loan } from '@edloan/domain/contract';
 import { router, useLocalSearchParams } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
@@ -5,7 +6,6 @@ import type { ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { lastDigits } from '@/shared/lib/display/loan';
 import { useLoan } from '@/shared/lib/queries';
 import { useRefresh } from '@/shared/lib/queries/useRefresh';
 import { EmptyState } from '@/shared/ui/components/EmptyState';

@@ -1,9 +1,6 @@
-import type { LoanStatus, Product, RepaymentMode, Security } from '@edloan/domain';
+import { lastDigits, type LoanStatus, type Product, type RepaymentMode, type Security } from '@edloan/domain';
 
 import { i18n } from '../i18n';
-
-/** All that a screen shows of a loan's number. */
-export const lastDigits = (loanNumber: string): string => loanNumber.slice(-4);
 
 export const productName = (product: Product): string => i18n.t(`loans:product.${product}`);
 export const securityName = (security: Security): string => i18n.t(`loans:security.${security}`);

@@ -1,4 +1,4 @@
-import { formatDay, formatPeriod, formatRupees, maskLoanNumber } from '@edloan/domain';
+import { formatDay, formatPeriod, formatRupees, lastDigits } from '@edloan/domain';
 import type { PrintJob } from '../print-job';
 import { writeAmortisation } from './amortisation';
 import { facts, INK, paragraph, printPages } from './paper';
@@ -8,7 +8,7 @@ export function print(job: PrintJob): Promise<Buffer> {
   const { about, loan, period, at } = job;
   const title = period ? 'Account statement' : 'Amortisation schedule';
   const madeOn = formatDay(loan.as_of);
-  const footer = `${title} · loan ${maskLoanNumber(loan.loan_number)} · made on ${madeOn}${about.demo ? ' · sample data' : ''}`;
+  const footer = `${title} · loan ending ${lastDigits(loan.loan_number)} · made on ${madeOn}${about.demo ? ' · sample data' : ''}`;
 
   return printPages({ title, author: about.lender_name, footer, at }, (paper) => {
     paragraph(paper, about.lender_name, { size: 11, bold: true, colour: INK.muted }, 0);
