@@ -1,5 +1,13 @@
 import { describe, expect, test } from 'vitest';
-import { amendAccount, buildStatement, instalmentsOf, scheduleOf, standingOf } from '../src';
+import {
+  amendAccount,
+  buildStatement,
+  disbursementsOf,
+  instalmentsOf,
+  previewTranche,
+  scheduleOf,
+  standingOf,
+} from '../src';
 import { amend, event, loanWith, termsWith } from './support';
 
 const SIMPLE = { repayment_mode: 'simple_interest', moratorium_end: '2027-06-30', tenure_months: 24 };
@@ -200,6 +208,39 @@ describe("the lender's own rows", () => {
     expect(buildStatement(partial, { period_from: '2027-01-01', period_to: '2027-04-05' }).closing).toBe(
       103_012_00,
     );
+  });
+
+  // Four study months. The first defers ₹600; the others ₹600 each, or ₹700 once ₹10,000 more is out.
+  describe.each([
+    ['in full', 1000, 0],
+    ['only where it joins', 400, 0],
+    ['as a balance that rises', 400, 600],
+  ])('that print deferred interest %s', (_, interest, rise) => {
+    const terms = { ...PARTIAL, moratorium_end: '2027-05-31' };
+    const lenderRows = rowsOf([
+      ...[1, 2, 3, 4].map((seq) => [`2027-0${seq + 1}-05`, 400, interest, 0, 100_000 + rise * seq]),
+      ['2027-06-05', 103_424, 1024, 102_400, 0],
+    ]);
+    const before = loanWith(terms, '2027-02-05', [LAKH_OUT], { lenderRows });
+    const after = amend(before, '2027-02-05', { events: [event('disbursement', '2027-02-05', 10_000)] });
+    const repaid = (rows) => rows.reduce((sum, row) => sum + row.principal, 0) / 100;
+    // Interest that has joined earns ₹6 a month.
+    const owed = 110_000 + 600 + 3 * (rise ? 706 : 700);
+
+    test('keep it through a later payout, as its preview said', () => {
+      const schedule = {
+        ...before.memory,
+        items: scheduleOf(before),
+        disbursements: disbursementsOf(before),
+      };
+      expect(repaid(scheduleOf(after))).toBe(owed);
+      expect(repaid(previewTranche(before.terms, schedule, 10_000_00, '2027-02-05').rows)).toBe(owed);
+    });
+
+    test('keep it as more rows fall due', () => {
+      const later = amend(after, '2027-04-10', { events: [event('credit', '2027-04-10', 1200)] });
+      expect(repaid(scheduleOf(later))).toBe(owed);
+    });
   });
 
   test('that do not repay the loan are refused', () => {

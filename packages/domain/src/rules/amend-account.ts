@@ -8,7 +8,7 @@ import {
 } from './account';
 import { admitEvents, referenceKey, refuseEvent, standingEvents, type Posting } from './account-events';
 import { formatDay, laterDay, type Day } from './days';
-import { adoptLenderRows } from './lender-rows';
+import { adoptLenderRows, unprintedInterest } from './lender-rows';
 import { formatRupees, sumOf } from './money';
 import { rowsDueBy, type RowFigures, type ScheduleRow } from './schedule';
 import { checkTerms, refuseTerm, sameSchedule, studyEnd, type Terms } from './terms';
@@ -128,7 +128,8 @@ function carryMemory(
     ...backDated.map((each) => [each.reference, today] as const),
   ];
   const prepayments = before.memory.prepayments.filter((seq) => seq <= (last?.seq ?? 0));
-  const memory = { ...before.memory, rows, recorded_late, prepayments };
+  const unprinted = unprintedInterest(before.terms, payouts, before.memory, rows.length);
+  const memory = { ...before.memory, rows, recorded_late, prepayments, ...(unprinted && { unprinted }) };
 
   const nextBefore = rowsBefore[rows.length];
   const nextAfter = scheduleOf({ ...after, memory })[rows.length];

@@ -1,7 +1,15 @@
 import { formatDay } from './days';
 import { formatRupees, RUPEE, sumOf } from './money';
 import { RuleError } from './rule-error';
-import type { Disbursement, RowFigures, ScheduleRow } from './schedule';
+import {
+  buildSchedule,
+  deferredBy,
+  type Disbursement,
+  type FixedRows,
+  type RowFigures,
+  type ScheduleRow,
+} from './schedule';
+import type { ScheduleTerms } from './terms';
 
 export const MAX_LENDER_ROWS = 1200;
 
@@ -72,4 +80,32 @@ export function adoptLenderRows(
     const joined_on = joined > 0 ? day : null;
     return { seq, due_date, amount, interest, principal, closing_balance, joined, joined_on, emi: null };
   });
+}
+
+/**
+ * Some lenders print only the interest that a study row asks for, and the rest first shows where it joins.
+ * Before that row is reworked away, this finds the part of it that the first `keptCount` rows have run up.
+ */
+export function unprintedInterest(
+  terms: ScheduleTerms,
+  disbursements: readonly Disbursement[],
+  fixed: FixedRows,
+  keptCount: number,
+): FixedRows['unprinted'] {
+  const kept = fixed.rows.slice(0, keptCount);
+  const last = kept.at(-1);
+  const ahead = fixed.rows.slice(keptCount);
+  const joining = ahead.find((row) => row.joined > 0);
+  if (!last || !joining || kept.some((row) => deferredBy(row) > RUPEE)) return fixed.unprinted;
+
+  const ours = buildSchedule(terms, disbursements, { ...fixed, rows: kept }).slice(keptCount);
+  const stillToDefer = ahead
+    .filter((row) => row.seq <= joining.seq && row.principal === 0)
+    .map((row, index) => Math.max((ours[index]?.interest ?? 0) - row.amount, 0));
+  const printed = Math.max(
+    sumOf(kept, (row) => deferredBy(row) - row.joined),
+    0,
+  );
+  const amount = joining.joined - printed - sumOf(stillToDefer, (each) => each);
+  return amount > 0 ? { seq: last.seq, amount } : undefined;
 }

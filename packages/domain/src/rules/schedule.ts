@@ -36,6 +36,8 @@ export interface FixedRows {
   held_due_date: Day | null;
   /** The numbers of the lender's prepayment rows, which sit between the monthly ones and use up no tenure. */
   prepayments: readonly number[];
+  /** Interest deferred up to row `seq` that the lender's rows did not print. */
+  unprinted?: { seq: number; amount: Paise };
 }
 
 export const NOTHING_FIXED: FixedRows = { rows: [], held_due_date: null, prepayments: [] };
@@ -82,7 +84,7 @@ export function maturityDate(
 }
 
 /** What the fixed rows leave for the rest of the schedule. */
-function carriedOver(disbursements: readonly Disbursement[], rows: readonly ScheduleRow[]) {
+function carriedOver(disbursements: readonly Disbursement[], { rows, unprinted }: FixedRows) {
   const lastFixed = rows.at(-1)?.due_date ?? '';
   const waiting: Disbursement[] = [];
   let balance = 0;
@@ -93,10 +95,12 @@ function carriedOver(disbursements: readonly Disbursement[], rows: readonly Sche
   }
   for (const row of rows) {
     balance += row.joined - row.principal;
-    deferred += deferredBy(row) - row.joined;
+    // A lender's row can join interest that no row printed, which must not cancel what is deferred later.
+    deferred = Math.max(deferred + deferredBy(row) - row.joined, 0);
+    if (row.seq === unprinted?.seq) deferred += unprinted.amount;
   }
   waiting.sort((a, b) => compareDays(b.counts_from, a.counts_from));
-  return { balance: Math.max(balance, 0), deferred: Math.max(deferred, 0), waiting };
+  return { balance: Math.max(balance, 0), deferred, waiting };
 }
 
 /** Takes a period's disbursements off `waiting`, which has the earliest last. */
@@ -124,7 +128,7 @@ export function buildSchedule(
   const rate = rateMillionths(terms.annual_rate);
   const lastStudyDay = studyEnd(terms) ?? '';
   const studyCap = terms.repayment_mode === 'partial_interest' ? (terms.partial_amount ?? 0) : Infinity;
-  const { waiting, ...carried } = carriedOver(disbursements, fixed.rows);
+  const { waiting, ...carried } = carriedOver(disbursements, fixed);
   let { balance, deferred } = carried;
   let emi = rows.at(-1)?.emi ?? null;
   let seq = rows.at(-1)?.seq ?? 0;

@@ -1,4 +1,5 @@
 import type { Day } from './days';
+import { unprintedInterest } from './lender-rows';
 import type { Paise } from './money';
 import { buildSchedule, rowsDueBy, type Disbursement, type FixedRows, type RowFigures } from './schedule';
 import { firstEmiOf, type DueAmount } from './standing';
@@ -32,9 +33,11 @@ export function previewTranche(
   amount: Paise,
   paidOutOn: Day,
 ): TranchePreview | null {
-  const fixed = rowsDueBy(schedule.items, paidOutOn).map((row) => ({ ...row, joined_on: null, emi: null }));
+  const known = { ...schedule, rows: schedule.items.map((row) => ({ ...row, joined_on: null, emi: null })) };
+  const fixed = rowsDueBy(known.rows, paidOutOn);
+  const unprinted = unprintedInterest(terms, schedule.disbursements, known, fixed.length);
   const payouts = [...schedule.disbursements, { date: paidOutOn, counts_from: paidOutOn, amount }];
-  const rows = buildSchedule(terms, payouts, { ...schedule, rows: fixed });
+  const rows = buildSchedule(terms, payouts, { ...schedule, rows: fixed, unprinted });
 
   const change = ({ due_date, amount }: DueAmount): InstalmentChange => {
     const without = schedule.items.find((row) => row.due_date === due_date)?.amount ?? 0;

@@ -74,6 +74,13 @@ export const rupees: CellReader<number> = (text) => {
   return parseRupees(text) ?? refuse('is not an amount. Write rupees like 12,34,567.50, with no sign');
 };
 
+/** A negative principal is a lender's way to print deferred interest. It repays nothing, and the balance shows the rise. */
+export const principal: CellReader<number> = (text, order) => {
+  const unsigned = text.replace(/^[-−](.+)$|^\((.+)\)$/, '$1$2');
+  const amount = rupees(unsigned, order);
+  return unsigned === text ? amount : 0;
+};
+
 export const rate: CellReader<string> = (text) => {
   const percent =
     parseRate(text.replace(/\s?p\.?a\.?$/i, '')) ??

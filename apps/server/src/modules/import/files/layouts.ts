@@ -77,7 +77,7 @@ export const LAYOUTS = {
     due_date: required(cell.date),
     amount: required(cell.rupees),
     interest: required(cell.rupees),
-    principal: required(cell.rupees),
+    principal: required(cell.principal),
     closing_balance: required(cell.rupees),
   },
 } satisfies Record<FileKind, Record<string, Column>>;
