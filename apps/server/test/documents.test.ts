@@ -1,8 +1,10 @@
-import { CRORE, LAKH, RUPEE } from '@edloan/domain';
+import { CRORE, DAY_MS, LAKH, RUPEE } from '@edloan/domain';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { removeOldDocuments } from '../src/modules/documents/expiry';
 import { printJobFor } from '../src/modules/documents/print-job';
 import { MAX_QUEUED_JOBS, openPrinter } from '../src/modules/documents/printer';
-import { OPERATOR, reachLoan } from '../src/modules/loans/access';
+import { amendLoan } from '../src/modules/ledger/ledger';
+import { lockLoan, OPERATOR, reachLoan } from '../src/modules/loans/access';
 import { multipart, PDF, startApp, type TestApp, type TestUser } from './support/app';
 import { pagesOf } from './support/pdf-text';
 
@@ -128,6 +130,27 @@ describe('a statement', () => {
     expect(plain).toContain('Borrower Yash');
   });
 
+  test('lists at most 1,000 entries, and says to shorten the period', async () => {
+    const loan = await drawnLoan();
+    const events = Array.from({ length: 1001 }, (_, index) => ({
+      reference: `FEE${index}`,
+      kind: 'charge' as const,
+      date: index ? '2026-12-02' : '2026-12-01',
+      amount: RUPEE,
+      narration: '',
+      reverses: null,
+    }));
+    await app.db.transaction(async (tx) =>
+      amendLoan(tx, await lockLoan(tx, OPERATOR, loan.id, 'decide'), { events }, app.clock.now()),
+    );
+
+    expect(await loan.ask(statement('2026-12-01', '2026-12-31'))).toMatchObject({
+      status: 422,
+      body: { fields: { period_to: expect.stringContaining('these dates have 1001') } },
+    });
+    expect((await loan.ask(statement('2026-12-02', '2026-12-31'))).status).toBe(201);
+  });
+
   test.each([
     ['2025-12-01', '2026-12-31', 'period_to', 'A statement can cover at most 12 months'],
     ['2026-12-01', '2027-01-07', 'period_to', 'The end date cannot be in the future'],
@@ -200,6 +223,22 @@ describe('publishing a statement', () => {
     expect((await user.get(`/loans/${id}`)).body.revision).toBe(before + 1);
     const alerts = (await user.get('/alerts')).body.items.filter((alert) => alert.title === 'New statement');
     expect(alerts).toMatchObject([{ kind: 'activity', loan_id: id, ref_id: document.id }]);
+  });
+
+  test('keeps it when generated documents are removed, after 30 days', async () => {
+    const { id, user, ask } = await drawnLoan();
+    const made = (await ask(SCHEDULE)).body;
+    const published = (await staff.post('/staff/documents', form(id))).body;
+    async function leftAfter(ms: number) {
+      const clock = { now: () => new Date(app.clock.now().getTime() + ms) };
+      await removeOldDocuments({ ...app.services, clock });
+      return (await user.get(`/loans/${id}/documents`)).body.items;
+    }
+
+    expect(await leftAfter(30 * DAY_MS)).toEqual([published, made]);
+    expect(await leftAfter(30 * DAY_MS + 1)).toEqual([published]);
+    await expect(app.services.files.read(made.file_key)).rejects.toThrow();
+    expect((await user.get(`/documents/${published.id}/file`)).bytes).toEqual(PDF);
   });
 
   test('refuses borrowers, a party to the loan, other file types and bad fields', async () => {

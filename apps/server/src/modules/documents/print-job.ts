@@ -3,10 +3,14 @@ import type { About, FoundLoan } from '@edloan/domain/contract';
 import { and, between, eq } from 'drizzle-orm';
 import { businessDay } from '../../platform/clock';
 import type { Db } from '../../platform/database/database';
+import { refuseIfProblems } from '../../platform/http/refusal';
 import type { Services } from '../../platform/services';
 import { accountEvents } from '../ledger/tables';
 import { presentLoan } from '../loans/present';
 import { accountOf, type LoanRecord } from '../loans/records';
+
+/** PDFs are made one at a time, so a longer statement would keep everyone else waiting. */
+export const MAX_STATEMENT_EVENTS = 1000;
 
 /** All that goes on a PDF, as plain data for the worker thread. */
 export interface PrintJob {
@@ -40,6 +44,11 @@ export async function printJobFor(
     throw new RuleError('no_schedule', `Nothing has been disbursed on this loan, so it has no ${what} yet`);
   }
   const narrations = period && (await narrationsIn(db, record.id, period));
+  if (narrations && narrations.size > MAX_STATEMENT_EVENTS) {
+    refuseIfProblems({
+      period_to: `A statement can list ${MAX_STATEMENT_EVENTS} entries, and these dates have ${narrations.size}. Choose a shorter period`,
+    });
+  }
   const events = account.events.map((event) => ({ ...event, narration: narrations?.get(event.reference) }));
   const loan = {
     ...presentLoan(record, record.customer_id, businessDay(at)),
