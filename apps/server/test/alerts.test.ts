@@ -25,7 +25,7 @@ describe('the inbox', () => {
     ]);
     expect((await staff.post('/alerts/read', { ids: [body.items[1].id] })).body.unread_count).toBe(0);
     expect((await user.post('/alerts/read', { ids: [body.items[0].id] })).body.unread_count).toBe(2);
-    expect((await user.post('/alerts/read', {})).body.unread_count).toBe(0);
+    expect((await user.post('/alerts/read')).body.unread_count).toBe(0);
   });
 
   test('pages without repeating or dropping an alert', async () => {

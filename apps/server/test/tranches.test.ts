@@ -213,6 +213,9 @@ describe('moves', () => {
     ];
     const { items } = (await staff.get('/staff/tranches?status=submitted')).body;
     expect(items.map((item) => item.id).filter((id) => ids.includes(id))).toEqual([ids[1], ids[0]]);
+    expect((await staff.get('/staff/tranches?status=')).body).toEqual(
+      (await staff.get('/staff/tranches')).body,
+    );
   });
 });
 

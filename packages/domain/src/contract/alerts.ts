@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { ALERT_KINDS, REMINDER_DAYS } from '../rules/reminders';
-import { id, listOf, timestamp } from './fields';
+import { id, listOf, pageQuery, timestamp } from './fields';
 
 export const alertReply = z.object({
   id,
@@ -21,13 +21,17 @@ export const unreadReply = z.object({ unread_count: z.int() });
 export const alertListReply = listOf(alertReply).extend(unreadReply.shape);
 
 export const markReadBody = z.object({
-  ids: z.array(id).max(500).optional().describe('Left out: all of them'),
+  ids: z
+    .array(id, 'Give the ids as a list')
+    .max(500, 'Give at most 500 ids')
+    .optional()
+    .describe('Left out: all of them'),
 });
 
 export const alertPrefs = z.object({
   due_days: z
     .array(z.literal(REMINDER_DAYS, 'Reminders can be 1, 3 or 7 days before'), 'Give the days as a list')
-    .max(10)
+    .max(10, 'Give each day once')
     .overwrite((days) => REMINDER_DAYS.filter((each) => days.includes(each))),
   activity: z.boolean('Say true or false'),
   tranche: z.boolean('Say true or false'),
@@ -37,7 +41,7 @@ export const alertPrefsReply = alertPrefs.extend({ customer_id: id });
 
 /** The longest that the server holds a live call before it answers with the same cursor. */
 export const LIVE_WAIT_MS = 25_000;
-export const liveQuery = z.object({ cursor: z.string().max(100).optional() });
+export const liveQuery = pageQuery;
 export const liveReply = unreadReply.extend({
   cursor: z
     .string()

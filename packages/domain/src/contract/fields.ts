@@ -49,7 +49,8 @@ export function choice<const Options extends readonly [string, ...string[]]>(opt
 }
 
 export const idParams = z.object({ id });
-export const pageQuery = z.object({ cursor: z.string().max(200).optional() });
+export const BAD_CURSOR = 'This cursor is not one that the list gave';
+export const pageQuery = z.object({ cursor: z.string(BAD_CURSOR).max(200, BAD_CURSOR).optional() });
 
 export function listOf<Item extends z.ZodType>(item: Item) {
   return z.object({ items: z.array(item), next_cursor: z.string().nullable() });

@@ -122,7 +122,9 @@ export const trancheDetailReply = trancheReply.extend({
 export type TrancheDetail = z.infer<typeof trancheDetailReply>;
 
 export const queueQuery = pageQuery.extend({
-  status: choice(TRANCHE_STATUSES).optional().describe('Left out: every open request'),
+  status: z
+    .preprocess((text) => text || undefined, choice(TRANCHE_STATUSES).optional())
+    .describe('Blank or left out: every open request'),
 });
 export const queueReply = listOf(
   trancheReply.extend({

@@ -47,7 +47,13 @@ export function alertRoutes(api: Api, services: Services): void {
 
   api.post(
     '/alerts/read',
-    { schema: { summary: 'Mark alerts as read', body: markReadBody, response: { 200: unreadReply } } },
+    {
+      schema: { summary: 'Mark alerts as read', body: markReadBody, response: { 200: unreadReply } },
+      // Every field is optional, so the body is too.
+      preValidation: async (request) => {
+        if (request.body === undefined) request.body = {};
+      },
+    },
     (request) =>
       writeOnce(services, request, async (tx) => {
         const { caller, body } = request;

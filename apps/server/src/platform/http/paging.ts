@@ -1,4 +1,4 @@
-import type { Page } from '@edloan/domain/contract';
+import { BAD_CURSOR, type Page } from '@edloan/domain/contract';
 import { z } from 'zod';
 import { Refusal } from './refusal';
 
@@ -10,7 +10,7 @@ export function readCursor<Key>(cursor: string | undefined, shape: z.ZodType<Key
   try {
     return shape.parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
   } catch {
-    throw new Refusal(422, 'bad_cursor', 'This cursor is not one that the list gave');
+    throw new Refusal(422, 'bad_cursor', BAD_CURSOR);
   }
 }
 
