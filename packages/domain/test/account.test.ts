@@ -243,6 +243,18 @@ describe("the lender's own rows", () => {
     });
   });
 
+  test('that are older than a payout are refused, though their deferred interest would cover it', () => {
+    const lenderRows = rowsOf([
+      ['2027-02-05', 400, 1000, 0, 100_000],
+      ['2027-03-05', 400, 1000, 0, 100_000],
+      ['2027-04-05', 102_212, 1012, 101_200, 0],
+    ]);
+    const events = [LAKH_OUT, event('disbursement', '2027-01-10', 1000)];
+    expect(() => loanWith(PARTIAL, '2027-01-10', events, { lenderRows })).toThrow(
+      'leaves out ₹1,000 of the ₹1,01,000',
+    );
+  });
+
   test('that do not repay the loan are refused', () => {
     expect(() => loanWith({}, '2027-03-03', events, { lenderRows: WITH_PREPAYMENT.slice(0, 4) })).toThrow(
       'repay only ₹90,000 of the ₹1,00,000',

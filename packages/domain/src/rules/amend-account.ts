@@ -51,7 +51,7 @@ export function amendAccount<Event extends Posting>(
     closed_on: null,
   };
   if (lenderRows) {
-    const rows = adoptLenderRows(lenderRows, disbursementsOf(after));
+    const rows = adoptLenderRows(lenderRows, disbursementsOf(after), today);
     const prepayments = rows.filter((row) => row.interest === 0 && row.principal > 0).map((row) => row.seq);
     after.memory = { ...BLANK_MEMORY, rows, prepayments };
   } else if (rowsBefore.length > 0 || disbursementsOf(before).length > 0) {

@@ -1,5 +1,5 @@
-import { formatDay } from './days';
-import { formatRupees, RUPEE, sumOf } from './money';
+import { addDays, formatDay, type Day } from './days';
+import { formatRupees, RUPEE, sumOf, type Paise } from './money';
 import { RuleError } from './rule-error';
 import {
   buildSchedule,
@@ -38,10 +38,32 @@ function checkRow(row: RowFigures, previous: RowFigures | undefined): void {
   }
 }
 
+/** A lender may bill a new payout a row late, but no later. */
+const PAYOUT_LAG_DAYS = 45;
+
+/** Rows printed before a payout can still repay more than was disbursed, by their deferred interest. */
+function checkPayoutsShown(rows: readonly RowFigures[], disbursed: Paise, today: Day): void {
+  const shownBy = addDays(today, PAYOUT_LAG_DAYS);
+  let repaid = 0;
+  for (const [index, row] of rows.entries()) {
+    repaid += row.principal;
+    const missing = disbursed - repaid - row.closing_balance;
+    if (row.due_date > shownBy && missing > (index + 1) * RUPEE) {
+      const shortfall = `${formatRupees(missing)} of the ${formatRupees(disbursed)} disbursed`;
+      refuse(
+        row,
+        'closing_balance',
+        `The balance leaves out ${shortfall}. Are these rows older than a payout?`,
+      );
+    }
+  }
+}
+
 /** Checks the lender's own schedule, and finds where deferred interest joined the principal in it. */
 export function adoptLenderRows(
   given: readonly RowFigures[],
   disbursements: readonly Disbursement[],
+  today: Day,
 ): ScheduleRow[] {
   const rows = [...given].sort((a, b) => a.seq - b.seq);
   const last = rows.at(-1);
@@ -62,6 +84,7 @@ export function adoptLenderRows(
   if (disbursements.some((each) => each.date >= last.due_date)) {
     refuse(last, 'due_date', 'The instalments end before the last disbursement');
   }
+  checkPayoutsShown(rows, disbursed, today);
 
   // Walking back from the end keeps the running total from ever falling, whatever day the lender counts a payout from.
   const joinedBy: number[] = [];
