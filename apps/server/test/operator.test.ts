@@ -30,6 +30,20 @@ describe.skipIf(!hasPostgres)("the operator's command line, beside a running app
     expect((await identify('09000001')).status).toBe(404);
   });
 
+  test("staff add takes a customer's ID only with their own mobile, and keeps their details", async () => {
+    const customer = await app.addCustomer({ name: 'Asha Rao', email: 'asha@example.org' });
+    const add = (mobile) =>
+      edloan('staff', 'add', '--id', customer.customer_id, '--name', 'Priya', '--mobile', mobile);
+
+    expect(await add('9000000009')).toMatchObject({
+      status: 1,
+      stderr: expect.stringContaining('is the customer Asha Rao'),
+    });
+    expect(await app.customerRow(customer.id)).toEqual(customer);
+    expect((await add(customer.mobile)).status).toBe(0);
+    expect(await app.customerRow(customer.id)).toEqual({ ...customer, role: 'staff' });
+  });
+
   test('tranche void rejects an approved request once, with its event and alert, and frees the limit', async () => {
     const [user, staff] = [await app.newUser(), await app.newUser({ role: 'staff' })];
     const loanId = await app.addLoan(user);

@@ -47,10 +47,22 @@ export function addStaff(
   now: Date,
 ) {
   return db.transaction(async (tx) => {
-    const set = { ...staff, role: 'staff' as const };
+    const [known] = await tx
+      .select()
+      .from(customers)
+      .where(eq(customers.customer_id, staff.customer_id))
+      .for('update');
+    const isCustomer = known?.on_book && known.role !== 'staff';
+    // A mistyped ID must not hand a borrower's account to the new officer.
+    if (isCustomer && known.mobile !== staff.mobile) {
+      const message = `${known.customer_id} is the customer ${known.name}, whose mobile is ${maskMobile(known.mobile)}. Give that mobile to make them staff, or choose another ID`;
+      throw new Refusal(409, 'is_customer', message);
+    }
+    const role = 'staff' as const;
+    const set = isCustomer ? { role } : { ...staff, role };
     const rows = await tx
       .insert(customers)
-      .values({ ...set, type: 'institution', on_book: false, created_at: now })
+      .values({ ...staff, role, type: 'institution', on_book: false, created_at: now })
       .onConflictDoUpdate({ target: customers.customer_id, set })
       .returning({ id: customers.id, on_book: customers.on_book });
     await signOutEverywhere(
