@@ -3,12 +3,16 @@ import { File } from 'expo-file-system';
 
 import { phone } from './phone';
 
-// React Native takes a file part as { uri, name, type } and reads it from disk. Node's FormData needs bytes.
+// React Native takes a file part as { uri, name, type }, reads it from disk and percent-encodes its name.
 const NodeFormData = FormData;
 globalThis.FormData = class extends NodeFormData {
   append(field, part, ...rest) {
     if (!part?.uri) return super.append(field, part, ...rest);
-    super.append(field, new Blob([new File(part.uri).bytesSync()], { type: part.type }), part.name);
+    super.append(
+      field,
+      new Blob([new File(part.uri).bytesSync()], { type: part.type }),
+      encodeURIComponent(part.name),
+    );
   }
 };
 

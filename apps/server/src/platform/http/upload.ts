@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto';
+import { unescape } from 'node:querystring';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import {
   FILE_PROBLEMS,
@@ -63,7 +64,8 @@ async function readParts(request: FastifyRequest) {
   try {
     for await (const part of request.parts()) {
       if (part.type === 'field') fields[part.fieldname] = part.value;
-      else file = { ...(await receive(part.file, declaredBytes)), name: part.filename };
+      // React Native percent-encodes a file's name, as RFC 7578 allows.
+      else file = { ...(await receive(part.file, declaredBytes)), name: unescape(part.filename) };
     }
   } catch (error) {
     if ((error as { code?: string }).code === 'FST_REQ_FILE_TOO_LARGE') throw refuseFile('file_too_large');
@@ -85,7 +87,9 @@ export async function readUpload(request: FastifyRequest): Promise<Upload> {
   if (problem || !type) throw refuseFile(problem ?? 'wrong_file_type');
 
   // The saved name always ends as the content says, so that a download cannot pose as a program or a page.
-  const stem = [...name.replace(/[\p{Cc}\p{Cs}\u202a-\u202e\u2066-\u2069]|\.(pdf|jpe?g|png)$/giu, '').trim()];
+  const stem = [
+    ...name.replace(/[/\\\p{Cc}\p{Cs}\u202a-\u202e\u2066-\u2069]|\.(pdf|jpe?g|png)$/giu, '').trim(),
+  ];
   const safeName = `${stem.slice(0, MAX_NAME_LENGTH).join('') || 'file'}.${type.ext}`;
   return {
     bytes,
