@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 import { BORROWER, openApp, openAppAs, phone, press, setOnline, withDemo } from './support';
 
@@ -19,6 +20,8 @@ test('the viewer and the share sheet get a local file, which opens offline after
   expect(source.uri).toMatch(/^file:.*\/Amortisation_schedule_\w+\.pdf$/);
   expect(String.fromCharCode(...new File(source.uri).bytesSync().slice(0, 5))).toBe('%PDF-');
   expect([trustAllCerts, onPressLink]).toEqual([false, undefined]);
+  const leftOutOfBackups = [...phone.notBackedUp].some((folder) => source.uri.startsWith(folder));
+  expect(leftOutOfBackups).toBe(Platform.OS === 'ios');
   await press('Save or share');
   expect(shareAsync).toHaveBeenCalledWith(
     source.uri,

@@ -16,6 +16,9 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('react-native-pdf', () => ({ __esModule: true, default: 'Pdf' }));
+jest.mock('react-native-blob-util', () => ({
+  ios: { excludeFromBackupKey: async (path: string) => void mockPhone.notBackedUp.add(`file://${path}`) },
+}));
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
   default: 'DateTimePicker',

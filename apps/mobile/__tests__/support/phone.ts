@@ -7,6 +7,8 @@ const fresh = () => ({
   stores: new Map<string, { encryptionKey?: string; encryptionType?: string; values: Map<string, string> }>(),
   /** How many characters of values a store can hold. */
   room: Infinity,
+  /** The folders that an iPhone's backup leaves out. */
+  notBackedUp: new Set<string>(),
   hasLock: true,
   unlockSucceeds: true,
   allowsNotifications: true,

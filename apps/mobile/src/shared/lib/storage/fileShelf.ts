@@ -1,4 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
+import BlobUtil from 'react-native-blob-util';
 
 /** A file in the customer's app storage. Plain JSON, to be kept in a draft or a list. */
 export interface StoredFile {
@@ -23,10 +25,17 @@ function discard(folder: Directory) {
   if (folder.exists) folder.delete();
 }
 
+/** Android's backup is off for the whole app. iOS marks a folder, and with it all that is put inside. */
+async function keepOutOfBackups(folder: Directory) {
+  // The library puts the scheme back.
+  if (Platform.OS === 'ios') await BlobUtil.ios.excludeFromBackupKey(folder.uri.replace('file://', ''));
+}
+
 export const fileShelf = {
   /** Resolves to the size in bytes. */
   async put(owner: string, label: FileLabel, source: FileSource): Promise<number> {
     folderOf(owner, label).create({ intermediates: true });
+    await keepOutOfBackups(shelfOf(owner));
     const file = fileOf(owner, label);
     if (typeof source === 'string') await new File(source).copy(file);
     else file.write('arrayBuffer' in source ? new Uint8Array(await source.arrayBuffer()) : source);
