@@ -1,11 +1,13 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import * as Localization from 'expo-localization';
 import { Platform, RefreshControl } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
 import { EmiScreen } from '@/features/calculator/EmiScreen';
 import '@/shared/lib/i18n';
 import { DateField } from '@/shared/ui/components/DateField';
+import { RupeeField } from '@/shared/ui/components/RupeeField';
 import { Screen } from '@/shared/ui/components/Screen';
 import { ScrollBody } from '@/shared/ui/components/ScrollBody';
 import { SwitchRow } from '@/shared/ui/components/SwitchRow';
@@ -47,6 +49,18 @@ test('a screen refreshes by a pull, and its body clears the home bar', () => {
   expect(screen.queryByRole('button', { name: 'Refresh' })).toBeNull();
   expect(screen.getByTestId('body').props.contentContainerStyle.paddingBottom).toBe(16 + 34);
 });
+
+test.each(['.', ','])(
+  'an amount has a keypad with a point where the region writes 1%s5',
+  (decimalSeparator) => {
+    jest.spyOn(Localization, 'getLocales').mockReturnValue([{ decimalSeparator }] as never);
+    draw(<RupeeField label="Amount" value="" onChange={jest.fn()} />);
+
+    const { inputMode, keyboardType } = screen.getByLabelText('Amount').props;
+    const padLacksPoint = Platform.OS === 'ios' && decimalSeparator === ',';
+    expect(inputMode ?? keyboardType).toBe(padLacksPoint ? 'numbers-and-punctuation' : 'decimal');
+  },
+);
 
 test('a switch row is one control', () => {
   const onChange = jest.fn();

@@ -1,5 +1,6 @@
+import { getLocales } from 'expo-localization';
 import { type Ref, useId, useState } from 'react';
-import { TextInput, type TextInputProps, View } from 'react-native';
+import { Platform, TextInput, type TextInputProps, View } from 'react-native';
 
 import { palette, typeScale } from '../theme';
 import { fieldBoxClasses, FieldFrame, type FieldProps } from './FieldFrame';
@@ -12,6 +13,13 @@ export interface TextFieldProps
   ref?: Ref<TextInput>;
 }
 
+/** An iPhone's decimal pad has only its region's separator: in Germany a comma, and no point. */
+function keypadWithPoint(inputMode: TextInputProps['inputMode']): TextInputProps {
+  const lacksPoint =
+    inputMode === 'decimal' && Platform.OS === 'ios' && getLocales()[0].decimalSeparator !== '.';
+  return lacksPoint ? { keyboardType: 'numbers-and-punctuation' } : { inputMode };
+}
+
 export function TextField({
   label,
   hint,
@@ -21,6 +29,7 @@ export function TextField({
   disabled,
   onChange,
   onBlur,
+  inputMode,
   ...input
 }: TextFieldProps) {
   const noteId = useId();
@@ -48,6 +57,7 @@ export function TextField({
           textAlignVertical={input.multiline ? 'top' : 'center'}
           // No line height on phones: iOS would push a single line off centre.
           className={`native:text-[16px] min-w-0 flex-1 px-0 py-2.5 font-regular text-ink web:text-lead web:outline-none ${input.multiline ? 'min-h-24' : 'min-h-11'}`}
+          {...keypadWithPoint(inputMode)}
           {...input}
         />
         {suffix ? <Unit>{suffix}</Unit> : null}
