@@ -274,6 +274,11 @@ test('an event whose reply is lost is posted once, even if it is edited after a 
   await expect(page.getByRole('alert')).toContainText('It is safe to try again');
   await button(page, 'Back').click();
   await expect(page.getByRole('dialog')).toContainText('Leave without sending?');
+  await button(page, 'Stay').click();
+  await page.getByRole('tab', { name: 'Queue' }).click();
+  await button(page, 'Stay').click();
+  await expect(field(page, 'Amount')).toHaveValue('590');
+  await expect(page).toHaveURL(/\/post$/);
   await mend();
 
   await page.reload();
@@ -282,6 +287,11 @@ test('an event whose reply is lost is posted once, even if it is edited after a 
   await postEvent(page, '₹600');
   await expect(page.getByRole('alert')).toContainText('Your earlier try went through');
   expect((await (await demo.api(MEERA)).get('/loans')).items[0].unpaid_charges).toBe(590_00);
+
+  await field(page, 'Amount').fill('1');
+  await button(page, 'Back').click();
+  await button(page, 'Leave').click();
+  await expect(page).not.toHaveURL(/\/post$/);
 });
 
 test('a published statement reaches the borrower', async ({ demo, page }) => {

@@ -1,3 +1,5 @@
+import { useNavigation } from 'expo-router';
+import { type NavigationAction, usePreventRemove } from 'expo-router/react-navigation';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,7 +8,6 @@ import { Button, type ButtonAction } from '@/shared/ui/components/Button';
 import { ConfirmDialog } from '@/shared/ui/components/ConfirmDialog';
 import { FormScreen } from '@/shared/ui/components/FormScreen';
 import { Notice } from '@/shared/ui/components/Notice';
-import { leaveScreen } from '@/shared/ui/components/TitleBar';
 
 interface ToolFormProps {
   title: string;
@@ -25,13 +26,15 @@ interface ToolFormProps {
 export function ToolForm({ action, busy, unsent, failure, done, children, ...titles }: ToolFormProps) {
   const { t } = useTranslation(['staff', 'tranches']);
   const online = useOnline();
-  const [leaving, setLeaving] = useState(false);
+  const navigation = useNavigation();
+  const [leaving, setLeaving] = useState<NavigationAction>();
+  // Holds the title bar's Back, Android's Back, the swipe on iOS and a second tap on the tab.
+  usePreventRemove(unsent, ({ data }) => setLeaving(data.action));
 
   return (
     <FormScreen
       {...titles}
       leave="back"
-      onLeave={() => (unsent ? setLeaving(true) : leaveScreen())}
       actions={
         <>
           {failure ? <Notice tone="error" message={failure} /> : null}
@@ -43,16 +46,16 @@ export function ToolForm({ action, busy, unsent, failure, done, children, ...tit
     >
       {children}
       <ConfirmDialog
-        visible={leaving}
+        visible={leaving !== undefined}
         destructive
         title={t('leave.title')}
         message={t('leave.message')}
         confirmLabel={t('leave.confirm')}
         cancelLabel={t('leave.stay')}
-        onCancel={() => setLeaving(false)}
+        onCancel={() => setLeaving(undefined)}
         onConfirm={() => {
-          setLeaving(false);
-          leaveScreen();
+          setLeaving(undefined);
+          if (leaving) navigation.dispatch(leaving);
         }}
       />
     </FormScreen>

@@ -14,8 +14,6 @@ export interface TitleBarProps {
   subtitle?: string;
   /** Absent on a tab's root screen. */
   leave?: 'back' | 'close';
-  /** Replaces going back, e.g. to ask about unsaved text first. */
-  onLeave?: () => void;
   /** Icon buttons at the right. */
   tools?: ReactNode;
 }
@@ -26,12 +24,14 @@ export function leaveScreen() {
   else router.replace('/');
 }
 
-export function TitleBar({ title, subtitle, leave, onLeave = leaveScreen, tools }: TitleBarProps) {
+export function TitleBar({ title, subtitle, leave, tools }: TitleBarProps) {
   const { t } = useTranslation();
   const align = leave ? 'text-center' : '';
   return (
     <View className="min-h-14 w-full max-w-column flex-row items-center gap-1 self-center px-2 py-1.5">
-      {leave && <IconButton icon={leave === 'back' ? ChevronLeft : X} label={t(leave)} onPress={onLeave} />}
+      {leave && (
+        <IconButton icon={leave === 'back' ? ChevronLeft : X} label={t(leave)} onPress={leaveScreen} />
+      )}
       <View className={`flex-1 ${leave ? '' : 'pl-2'}`}>
         <Heading level={1} variant={leave ? 'figure' : 'title'} className={align}>
           {title}
