@@ -20,6 +20,11 @@ test('the profile shows the customer ID and masked contacts, and signs out after
 
   const session = await demo.api(BORROWER);
   await button(page, 'Sign out').click();
+  // A question does not outlive its screen.
+  await page.goBack();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await page.goForward();
+  await button(page, 'Sign out').click();
   await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
   await expect(page).toHaveURL('/app/welcome');
   await expect(() => expect(session.get('/me')).rejects.toThrow('401')).toPass();

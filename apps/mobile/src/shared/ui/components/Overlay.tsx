@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { NavigationContext } from 'expo-router/react-navigation';
+import { type ReactNode, useContext, useEffect } from 'react';
 import { Modal, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -16,6 +17,13 @@ interface OverlayProps {
 /** The dimmed layer under a sheet or dialog. A tap on it, Escape and Android's back button all close it. */
 export function Overlay({ visible, label, onClose, place, children }: OverlayProps) {
   const insets = useSafeAreaInsets();
+  const screen = useContext(NavigationContext);
+  // A browser's Back or a tapped reminder changes the screen beneath, which would leave this over the wrong one.
+  useEffect(
+    () => (visible ? screen?.addListener('blur', () => onClose()) : undefined),
+    [visible, screen, onClose],
+  );
+
   return (
     <Modal
       visible={visible}
