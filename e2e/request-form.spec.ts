@@ -58,7 +58,9 @@ test.describe('before anything is sent', () => {
       'Enter the amount in rupees, such as 5,00,000',
     );
     await expect(form.field('Foreign amount')).toHaveAccessibleDescription(/^Enter the fee as a number/);
-    await expect(form.date).toHaveAccessibleDescription('Needed-by date must be today or later');
+    await expect(form.date).toHaveAccessibleDescription(
+      `${formatDay(inDays(-1))} Needed-by date must be today or later`,
+    );
     await expect(form.field('Payee name')).toHaveAccessibleDescription('Use at most 200 characters');
 
     await form.button('Remove foreign fee').click();
@@ -174,7 +176,7 @@ test('a foreign fee shows its estimate and fills the amount; with no rate the re
   await form.field('Foreign amount').fill('3,900.50');
   // 3,900.50 × 61.5
   await expect(form.text('₹2,39,880.75')).toBeVisible();
-  await expect(form.text(`At ₹61.5 for 1 CAD, the rate on ${formatDay(inDays(0))}`)).toBeVisible();
+  await expect(form.text(`At ₹61.50 for 1 CAD, the rate on ${formatDay(inDays(0))}`)).toBeVisible();
   await form.button('Use as amount').click();
   await expect(form.field('Amount')).toHaveValue('2,39,880.75');
 

@@ -1,12 +1,4 @@
-import {
-  addDays,
-  formatDay,
-  isDay,
-  parseRupees,
-  purposesFor,
-  requestProblems,
-  spokenRupees,
-} from '@edloan/domain';
+import { addDays, isDay, parseRupees, purposesFor, requestProblems, spokenRupees } from '@edloan/domain';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -74,11 +66,7 @@ export function AmountSection({ form, loan, disabled }: SectionProps) {
               {...field}
               label={t('amount.neededBy')}
               min={today}
-              hint={
-                isDay(field.value)
-                  ? t('amount.dateEcho', { date: formatDay(field.value), left: daysLeft(field.value, today) })
-                  : t('amount.dateHint')
-              }
+              hint={isDay(field.value) ? daysLeft(field.value, today) : t('amount.dateHint')}
               error={problemWith('needed_by', field.value) ?? field.error}
               disabled={disabled}
             />

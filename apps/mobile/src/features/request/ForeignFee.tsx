@@ -16,6 +16,7 @@ import { View } from 'react-native';
 
 import { api } from '@/shared/lib/api';
 import { localDay } from '@/shared/lib/display/time';
+import { decimalFigure } from '@/shared/lib/display/tranche';
 import { Button } from '@/shared/ui/components/Button';
 import { Choices } from '@/shared/ui/components/Choices';
 import { Fact } from '@/shared/ui/components/Fact';
@@ -47,7 +48,11 @@ function RupeeEstimate({ form, disabled }: ForeignFeeProps) {
       <Fact
         label={t('foreign.estimate')}
         paise={estimate}
-        note={t('foreign.rate', { rate: fx.rate, currency, date: formatDay(localDay(fx.as_of)) })}
+        note={t('foreign.rate', {
+          rate: decimalFigure(fx.rate),
+          currency,
+          date: formatDay(localDay(fx.as_of)),
+        })}
       />
       <Button
         compact
