@@ -7,15 +7,18 @@ interface AmountProps extends Omit<TextProps, 'children' | 'numberOfLines' | 'ad
   paise: number;
 }
 
-export function Amount({ paise, style, ...rest }: AmountProps) {
+const LONGEST_DISPLAY = '₹9,99,99,999'.length;
+
+export function Amount({ paise, variant = 'strong', style, ...rest }: AmountProps) {
+  const text = formatRupees(paise);
   return (
     <Text
-      variant="strong"
+      variant={variant === 'display' && text.length > LONGEST_DISPLAY ? 'long' : variant}
       aria-label={phoneLabel(spokenRupees(paise))}
       style={[{ fontVariant: ['tabular-nums'] }, style]}
       {...rest}
     >
-      {formatRupees(paise)}
+      {text}
     </Text>
   );
 }

@@ -8,6 +8,7 @@ import { phoneLabel } from './phoneLabel';
 const variants = {
   hero: { classes: 'font-heavy text-hero', scale: typeScale.hero },
   display: { classes: 'font-heavy text-display', scale: typeScale.display },
+  long: { classes: 'font-heavy text-long', scale: typeScale.long },
   title: { classes: 'font-heavy text-title', scale: typeScale.title },
   figure: { classes: 'font-heavy text-figure', scale: typeScale.figure },
   lead: { classes: 'font-heavy text-lead', scale: typeScale.lead },

@@ -18,6 +18,8 @@ export const typeface = {
 export const typeScale = {
   hero: { size: 38, line: 46, largest: 40 },
   display: { size: 30, line: 36, largest: 33 },
+  /** For a display amount with paise or in crores: sixteen characters fit a card on a 320-wide phone. */
+  long: { size: 26, line: 34, largest: 26 },
   title: { size: 24, line: 32, largest: 32 },
   figure: { size: 20, line: 25, largest: 30 },
   lead: { size: 16, line: 22, largest: 30 },
