@@ -124,6 +124,10 @@ export default defineConfig(
           selector: `Literal[value=${HEX_COLOUR}], TemplateElement[value.raw=${HEX_COLOUR}]`,
           message: 'Colours come from the theme.',
         },
+        {
+          selector: 'MemberExpression[object.name="router"][property.name="push"]',
+          message: 'Use router.navigate: with push, a double tap opens the screen twice.',
+        },
       ],
     },
   },

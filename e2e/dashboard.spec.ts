@@ -46,10 +46,13 @@ test.describe('the sample book', () => {
     await expect(button(page, 'Request tranche')).toBeEnabled();
     await expectAccessible(page);
 
+    // Two taps that land before the next screen is drawn open it once.
     await loanCard(page)
       .getByRole('button', { name: /Under review/ })
-      .click();
+      .evaluate((row: HTMLElement) => [row.click(), row.click()]);
     await expect(page).toHaveURL(/\/tranche\//);
+    await button(page, 'Back').click();
+    await expect(page).toHaveURL(/\/loans$/);
   });
 
   test('an overdue amount comes first, then a returned request with its remark, then what is due this week', async ({

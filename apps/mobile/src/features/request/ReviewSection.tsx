@@ -26,7 +26,7 @@ function RepeatWarning({ form, loan }: Omit<SectionProps, 'disabled'>) {
       tone="warning"
       title={t('review.repeatTitle')}
       message={t('review.repeat', { amount: formatRupees(repeat.amount), payee: repeat.payee_name })}
-      action={{ label: t('review.viewRepeat'), onPress: () => router.push(`/tranche/${repeat.id}`) }}
+      action={{ label: t('review.viewRepeat'), onPress: () => router.navigate(`/tranche/${repeat.id}`) }}
     />
   );
 }

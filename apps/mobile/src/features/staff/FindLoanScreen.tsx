@@ -52,7 +52,7 @@ export function FindLoanScreen() {
             <ListRow
               title={loan.borrower_name}
               detail={t('find.found', { loan: loan.loan_number, customer: loan.borrower_customer_id })}
-              onPress={() => router.push(`/queue/loan/${loan.id}`)}
+              onPress={() => router.navigate(`/queue/loan/${loan.id}`)}
             />
           </Card>
         )}

@@ -67,13 +67,13 @@ export function QueueScreen() {
               compact
               variant="secondary"
               label={t('find.title')}
-              onPress={() => router.push('/queue/find')}
+              onPress={() => router.navigate('/queue/find')}
             />
             <Button
               compact
               variant="secondary"
               label={t('rates.title')}
-              onPress={() => router.push('/queue/rates')}
+              onPress={() => router.navigate('/queue/rates')}
             />
           </ButtonRow>
         }
@@ -82,7 +82,7 @@ export function QueueScreen() {
             request={request}
             title={request.borrower_name}
             detail={t('queue.borrower', { loan: request.loan_number, purpose: purposeName(request.purpose) })}
-            onPress={() => router.push(`/queue/request/${request.id}`)}
+            onPress={() => router.navigate(`/queue/request/${request.id}`)}
           />
         )}
         empty={<EmptyState title={t('queue.emptyTitle')} message={t('queue.emptyMessage')} />}

@@ -94,7 +94,7 @@ function Review({ request, query, loan }: ReviewProps & { loan: Loan }) {
             compact
             variant="secondary"
             label={t('request.openLoan')}
-            onPress={() => router.push(`/queue/loan/${loan.id}`)}
+            onPress={() => router.navigate(`/queue/loan/${loan.id}`)}
           />
         </LoanFigures>
         <SectionLabel>{t('request.history')}</SectionLabel>

@@ -22,7 +22,7 @@ import { LoanGate } from './LoanGate';
 function LoanTools({ loan }: { loan: Loan }) {
   const { t } = useTranslation('staff');
   const activity = useAccountEvents(loan.id);
-  const open = (tool: string) => () => router.push(`/queue/loan/${loan.id}/${tool}`);
+  const open = (tool: string) => () => router.navigate(`/queue/loan/${loan.id}/${tool}`);
 
   return (
     <Screen title={t('loan.title')} subtitle={loan.loan_number} leave="back" refresh={useRefresh()}>

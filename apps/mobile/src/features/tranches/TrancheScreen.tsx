@@ -60,7 +60,7 @@ function TrackedRequest({
         <SectionLabel>{t('detail.progress')}</SectionLabel>
         <RequestTimeline request={request} loan={loan}>
           {isEditable(status) && (
-            <Button icon={Pencil} label={t('detail.edit')} onPress={() => router.push(formOf(request))} />
+            <Button icon={Pencil} label={t('detail.edit')} onPress={() => router.navigate(formOf(request))} />
           )}
           {canMove(status, 'cancelled', 'borrower') && (
             <Button

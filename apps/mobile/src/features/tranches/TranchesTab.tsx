@@ -36,7 +36,7 @@ export function TranchesTab({ loan }: { loan: Loan }) {
         request={request}
         title={purposeName(request.purpose)}
         detail={t('card.to', { payee: request.payee_name })}
-        onPress={() => router.push(`/tranche/${request.id}`)}
+        onPress={() => router.navigate(`/tranche/${request.id}`)}
       />
     </View>
   );

@@ -38,7 +38,7 @@ function MoneyOwed({ owed, whose }: { owed: Owed; whose?: string }) {
       tone={overdue ? 'error' : 'info'}
       icon={overdue ? CircleAlert : CalendarClock}
       whose={whose}
-      onPress={() => router.push(pathOf('loans', owed.loan.id, '?tab=schedule'))}
+      onPress={() => router.navigate(pathOf('loans', owed.loan.id, '?tab=schedule'))}
     />
   );
 }

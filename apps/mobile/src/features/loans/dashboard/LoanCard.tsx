@@ -49,7 +49,7 @@ export function LoanCard({ loan }: { loan: Loan }) {
       <Pressable
         role="button"
         aria-label={phoneLabel(spoken.join('. '))}
-        onPress={() => router.push(pathOf('loans', loan.id))}
+        onPress={() => router.navigate(pathOf('loans', loan.id))}
         className="gap-3 p-4 active:opacity-70"
       >
         <View className="flex-row items-center gap-1">

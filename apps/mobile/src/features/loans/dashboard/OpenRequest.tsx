@@ -16,7 +16,7 @@ export function OpenRequest({ request }: { request: RequestBrief }) {
   return (
     <Pressable
       role="button"
-      onPress={() => router.push(pathOf('tranche', request.id))}
+      onPress={() => router.navigate(pathOf('tranche', request.id))}
       className="gap-0.5 border-t border-line px-4 py-3 active:bg-tint"
     >
       <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">

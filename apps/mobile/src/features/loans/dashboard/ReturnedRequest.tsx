@@ -40,7 +40,7 @@ export function ReturnedRequest({ loanId, request, whose }: ReturnedRequestProps
         amount: formatRupees(request.amount),
       })}
       whose={whose}
-      onPress={() => router.push(pathOf('tranche', request.id))}
+      onPress={() => router.navigate(pathOf('tranche', request.id))}
     >
       {request.remark ? (
         <Text variant="strong" className="-mt-1">
@@ -61,7 +61,7 @@ export function ReturnedRequest({ loanId, request, whose }: ReturnedRequestProps
           compact
           variant="secondary"
           label={t('concern.edit')}
-          onPress={() => router.push(pathOf('request', request.id, `?loan=${loanId}`))}
+          onPress={() => router.navigate(pathOf('request', request.id, `?loan=${loanId}`))}
         />
       </ButtonRow>
     </ConcernCard>

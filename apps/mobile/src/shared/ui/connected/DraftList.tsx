@@ -37,7 +37,7 @@ function DraftRow({ draft, onDelete }: { draft: Draft; onDelete: () => void }) {
       <Pressable
         role="button"
         disabled={locked}
-        onPress={() => router.push(`/request/${draft.id}?loan=${draft.loanId}`)}
+        onPress={() => router.navigate(`/request/${draft.id}?loan=${draft.loanId}`)}
         className="flex-1 flex-row flex-wrap items-center gap-3 py-3 pl-4 active:opacity-60"
       >
         <IconTile icon={FilePen} tone={kind === 'unconfirmed' ? 'warning' : 'info'} />

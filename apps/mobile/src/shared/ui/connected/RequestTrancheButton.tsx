@@ -23,7 +23,7 @@ export function RequestTrancheButton({ loan }: { loan: Loan }) {
         icon={Plus}
         disabled={reason !== undefined}
         accessibilityHint={reason}
-        onPress={() => router.push(`/request/new?loan=${loan.id}`)}
+        onPress={() => router.navigate(`/request/new?loan=${loan.id}`)}
       />
       {reason ? (
         <Text variant="small" tone="muted" className="text-center">
