@@ -117,8 +117,13 @@ test.describe('the sample book', () => {
 
   test('the ₹10 crore card fits 320 wide, with text at 200% too', async ({ page }) => {
     await page.setViewportSize({ width: 320, height: 568 });
+    await page.route(/:\d+\/loans$/, async (call) => {
+      const json = await (await call.fetch()).json();
+      json.items[0].outstanding_principal = 10_09_87_786_39;
+      await call.fulfill({ json });
+    });
     await signIn(page, INSTITUTION);
-    await expect(loanCard(page)).toContainText('Sanctioned₹10,00,00,000');
+    await expect(loanCard(page)).toContainText(/₹10,09,87,786\.39.*Sanctioned₹10,00,00,000/);
     await expectNothingCutOff(page);
     await setTextSize(page, 200);
     await expectNothingCutOff(page);
