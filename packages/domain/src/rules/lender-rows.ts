@@ -53,7 +53,7 @@ function checkPayoutsShown(rows: readonly RowFigures[], disbursed: Paise, today:
       refuse(
         row,
         'closing_balance',
-        `The balance leaves out ${shortfall}. Are these rows older than a payout?`,
+        `The balance leaves out ${shortfall}. Export the rows again if they are older than a payout`,
       );
     }
   }
