@@ -19,10 +19,10 @@ const PAGE_POLICY = [
 const HASHED_NAME = /[.-][0-9a-f]{32}[.@]/;
 
 /** Serves the web build under /app/, where its routes cannot collide with the API's. */
-export async function serveWebApp(api: Api): Promise<void> {
+export async function serveWebApp(api: Api, folder = webFolder): Promise<void> {
   const open = { config: { public: true }, schema: { hide: true } };
   await api.register(fastifyStatic, {
-    root: webFolder,
+    root: folder,
     serve: false,
     preCompressed: true,
     cacheControl: false,
@@ -33,7 +33,7 @@ export async function serveWebApp(api: Api): Promise<void> {
     const wanted = request.params['*'];
     const file = path.extname(wanted) ? wanted : 'index.html';
     if (wanted.includes('\0')) throw notFound();
-    if (file === 'index.html' && !existsSync(path.join(webFolder, file))) {
+    if (file === 'index.html' && !existsSync(path.join(folder, file))) {
       throw new Refusal(404, 'not_built', 'The web app has not been built. Run: npm run build');
     }
     return reply
