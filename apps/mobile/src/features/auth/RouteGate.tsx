@@ -4,6 +4,7 @@ import { type ReactElement, useEffect, useLayoutEffect } from 'react';
 import { useObserved } from '@/shared/lib/observable';
 import { session } from '@/shared/lib/session/state';
 
+import { useReportDrawn } from './firstScreen';
 import { mayOpen, type Place, rememberPlace, takeNextPlace } from './places';
 
 interface RouteGateProps {
@@ -18,6 +19,7 @@ export function RouteGate({ route, navigation, children }: RouteGateProps) {
   const allowed = mayOpen(route.name, current);
   const mustLeave = useIsFocused() && !allowed;
   const lockedOut = mustLeave && current.state === 'locked' && route.name !== 'index';
+  useReportDrawn(allowed);
 
   // Before the navigators inside unmount, and take their state with them.
   useLayoutEffect(() => {

@@ -1,6 +1,7 @@
 import '@/shared/lib/queries/savedCache';
+import '@/shared/lib/services/push/notifier';
 
-import { focusManager, onlineManager, QueryClientProvider } from '@tanstack/react-query';
+import { focusManager, IsRestoringProvider, onlineManager, QueryClientProvider } from '@tanstack/react-query';
 import { type PropsWithChildren, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -18,6 +19,8 @@ import { restoreSession, session, showsLoans } from '@/shared/lib/session/state'
 import { ErrorState } from '@/shared/ui/components/ErrorState';
 import { Screen } from '@/shared/ui/components/Screen';
 import { ScrollBody } from '@/shared/ui/components/ScrollBody';
+
+import { firstScreenDrawn } from './firstScreen';
 
 // react-query refetches when the app returns to the front or to the network.
 focusManager.setEventListener((setFocused) => inForeground.subscribe((inFront) => setFocused(inFront)));
@@ -42,14 +45,17 @@ function LiveSession() {
 function Running({ children }: PropsWithChildren) {
   useState(restoreSession);
   const current = useObserved(session);
+  const drawn = useObserved(firstScreenDrawn);
   const sensitive = showsLoans(current);
   useEffect(() => watchDevice(), []);
   useEffect(() => (sensitive ? hideFromAppSwitcher() : undefined), [sensitive]);
 
   return (
     <QueryClientProvider client={queryClient}>
-      {current.state === 'active' && <LiveSession key={current.token} />}
-      <ActivitySurface onActivity={noteActivity}>{children}</ActivitySurface>
+      {drawn && current.state === 'active' && <LiveSession key={current.token} />}
+      <IsRestoringProvider value={!drawn}>
+        <ActivitySurface onActivity={noteActivity}>{children}</ActivitySurface>
+      </IsRestoringProvider>
     </QueryClientProvider>
   );
 }

@@ -1,7 +1,7 @@
-import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
+import { deviceLanguage } from './deviceLanguage';
 import { english } from './locales/en';
 
 declare module 'i18next' {
@@ -16,7 +16,7 @@ export const i18n = createInstance();
 
 void i18n.use(initReactI18next).init({
   resources: { en: english },
-  lng: getLocales()[0].languageCode ?? 'en',
+  lng: deviceLanguage() ?? 'en',
   fallbackLng: 'en',
   defaultNS: 'common',
   initAsync: false,

@@ -1,0 +1,14 @@
+import { useEffect } from 'react';
+
+import { observable } from '@/shared/lib/observable';
+
+/** Calls to the server wait for this, so that loading the API client and the contract cannot delay saved figures. */
+export const firstScreenDrawn = observable(false);
+
+export function useReportDrawn(shown: boolean): void {
+  useEffect(() => {
+    // A frame's callback runs before its paint, and a timer set from there runs after it.
+    if (shown && !firstScreenDrawn.get())
+      requestAnimationFrame(() => setTimeout(() => firstScreenDrawn.set(true)));
+  }, [shown]);
+}
