@@ -1,6 +1,6 @@
 import { isEditable, requestBlock } from '@edloan/domain';
 import type { Loan } from '@edloan/domain/contract';
-import { useCallback, useEffect, useState } from 'react';
+import { memo, useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform, View } from 'react-native';
 
@@ -31,7 +31,7 @@ function firstStepWith(problems: object): Step {
 }
 
 /** Each card follows only the values that it shows, so a key press never draws the whole form. */
-export function RequestForm({ id, loan }: { id: string; loan: Loan }) {
+export const RequestForm = memo(function RequestForm({ id, loan }: { id: string; loan: Loan }) {
   const { t } = useTranslation('request');
   const status = useDraftPart(id, ({ server }) => server?.status ?? 'draft') ?? 'draft';
   const [setback, setSetback] = useState<Setback>();
@@ -122,4 +122,4 @@ export function RequestForm({ id, loan }: { id: string; loan: Loan }) {
       </View>
     </FormScreen>
   );
-}
+});
