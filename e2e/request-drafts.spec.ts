@@ -102,8 +102,11 @@ test('a submit that cannot be confirmed says so, and is settled after a reload w
   await form.fill();
   await form.submit();
   await expect(form.text('We could not confirm that it arrived')).toBeVisible();
+  // The app is left first, or it might settle the submit just before the reload.
+  const address = page.url();
+  await page.goto('/health');
   await page.unrouteAll({ behavior: 'ignoreErrors' });
-  await page.reload();
+  await page.goto(address);
   expect(await requests()).toMatchObject([{ id: await form.sentId(), status: 'submitted' }]);
 });
 
