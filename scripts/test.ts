@@ -4,7 +4,11 @@ import { hasSeaweed } from '../apps/server/test/support/seaweed';
 import { findChromium, installDebianPackage, onPath, succeeds } from './programs';
 
 function provideBrowser(): boolean {
-  if (findChromium() || installDebianPackage('chromium') || succeeds('playwright install chromium'))
+  if (
+    findChromium() ||
+    installDebianPackage('chromium-headless-shell') ||
+    succeeds('playwright install chromium')
+  )
     return true;
   console.error(
     'No browser could be found or installed. Put Chromium on the PATH, or name it in CHROMIUM_PATH.',

@@ -1,34 +1,10 @@
-import { existsSync } from 'node:fs';
-import path from 'node:path';
 import { test as base, expect, type BrowserContext, type Page } from '@playwright/test';
-import { webFolder } from '../../apps/server/src/platform/paths';
-import { fromSource, startServer } from '../../apps/server/test/support/process';
-import { demoApi } from './api';
-import { sessionsOn } from './sessions';
-
-async function startDemo() {
-  if (!existsSync(path.join(webFolder, 'index.html'))) {
-    throw new Error('The web app has not been built. Run: npm run export:web -w apps/mobile');
-  }
-  // Optimising the database's WebAssembly takes a quarter of the CPU of a demo that lives for seconds.
-  const nodeArgs = ['--liftoff-only', ...fromSource.nodeArgs];
-  const server = await startServer('demo', {}, { ...fromSource, nodeArgs });
-  // An earlier demo may have had this port.
-  sessionsOn(server.url).clear();
-  return {
-    url: server.url,
-    /** An API client signed in as this customer. */
-    api: (identifier: string) => demoApi(server.url, identifier),
-    stop: server.kill,
-  };
-}
-
-export type Demo = Awaited<ReturnType<typeof startDemo>>;
+import { openDemos, type Demo } from './demos';
 
 interface TestFixtures {
   /** `test.use({ readOnly: true })` lets tests that change nothing share a demo, which saves its start-up. */
   readOnly: boolean;
-  /** A running `edloan demo` that no other test has changed. */
+  /** A running demo that no other test has changed. */
   demo: Demo;
   /** Opens another phone, with storage of its own. */
   newPage: () => Promise<Page>;
@@ -38,24 +14,20 @@ interface TestFixtures {
 
 const CHANGES_DEMO = /^(POST|PUT|DELETE) \/(loans|tranches|attachments|staff|alert|auth\/logout)/;
 
-export const test = base.extend<TestFixtures, { sharedDemo: () => Promise<Demo> }>({
+export const test = base.extend<TestFixtures, { demos: ReturnType<typeof openDemos> }>({
   readOnly: [false, { option: true }],
 
-  sharedDemo: [
+  demos: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
     async ({}, use) => {
-      let demo: Demo | undefined;
-      await use(async () => (demo ??= await startDemo()));
-      await demo?.stop();
+      const demos = openDemos();
+      await use(demos);
+      await demos.stop();
     },
     { scope: 'worker' },
   ],
 
-  async demo({ readOnly, sharedDemo }, use) {
-    const demo = await (readOnly ? sharedDemo() : startDemo());
-    await use(demo);
-    if (!readOnly) await demo.stop();
-  },
+  demo: async ({ readOnly, demos }, use) => use(await (readOnly ? demos.shared() : demos.fresh())),
 
   baseURL: ({ demo }, use) => use(demo.url),
 

@@ -1,7 +1,8 @@
 export { expect } from '@playwright/test';
 export { expectAccessible } from './accessibility';
 export { apiClient, type Api } from './api';
-export { test, type Demo } from './fixtures';
+export type { Demo } from './demos';
+export { test } from './fixtures';
 export { makePdf, pdfFile } from './pdf';
 export { BORROWER, DEMO_CODE, STAFF } from './sessions';
 export { signIn } from './sign-in';

@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 import { addDays } from '@edloan/domain';
-import type { Demo } from './fixtures';
+import type { Demo } from './demos';
 import { STAFF } from './sessions';
 import { signIn } from './sign-in';
 

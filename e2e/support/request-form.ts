@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 import { addDays, indiaDay } from '@edloan/domain';
-import type { Demo } from './fixtures';
+import type { Demo } from './demos';
 import { signIn } from './sign-in';
 
 /** ₹6,00,000 drawn of ₹10,00,000, on simple interest, with no requests. */
