@@ -53,6 +53,17 @@ test("a download carries the server's refusal, and a portal's page is not kept a
   await expect(download('/file', { name: 'a.pdf' })).rejects.toMatchObject({ kind: 'offline' });
 });
 
+test('a call that the phone cuts off when its 10 s are up has timed out', async () => {
+  jest.useFakeTimers({
+    doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask', 'setTimeout', 'clearTimeout'],
+  });
+  answer = (request) => {
+    jest.setSystemTime(Date.now() + 10_000);
+    request.socket.destroy();
+  };
+  await expect(api.post('/write', doneReply)).rejects.toMatchObject({ kind: 'timeout' });
+});
+
 describe('a slow download', () => {
   async function start() {
     jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] });

@@ -47,8 +47,10 @@ function refusalIn({ status, data }: AxiosResponse<unknown>): ApiError | undefin
   }
 }
 
-function explain(error: unknown): ApiError {
-  if (isAxiosError(error) && timedOut(error)) return new ApiError('timeout');
+function explain(error: unknown, outOfTime: boolean): ApiError {
+  // Android reports a call that runs out of time as a plain network error.
+  if (isAxiosError(error) && (timedOut(error) || (outOfTime && !error.response)))
+    return new ApiError('timeout');
   return (isAxiosError(error) && error.response && refusalIn(error.response)) || new ApiError('offline');
 }
 
@@ -68,6 +70,7 @@ export async function exchange<Reply>(
   if (signal?.aborted) abort();
 
   const touch = lastTouchAt();
+  const deadline = Date.now() + ((request.timeout ?? CALL_TIMEOUT_MS) || Infinity);
   const headers = {
     ...request.headers,
     ...(token && { authorization: `Bearer ${token}` }),
@@ -84,7 +87,7 @@ export async function exchange<Reply>(
     return reply;
   } catch (error) {
     if (call.signal.aborted) throw new ApiError('cancelled');
-    const failure = explain(error);
+    const failure = explain(error, Date.now() >= deadline);
     if (failure.status === 401) lockSession();
     if (failure.kind === 'offline' && reachable.get()) recheckConnection();
     throw failure;
