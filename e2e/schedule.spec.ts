@@ -47,6 +47,16 @@ async function jumpTo(page, year) {
 test.describe('the sample book', () => {
   test.use({ readOnly: true });
 
+  test("a row that the lender's schedule has as a prepayment says so", async ({ page, demo }) => {
+    const { unpaid } = await scheduleOf(demo, SIMPLE_INTEREST);
+    await page.route('**/instalments', async (call) => {
+      const schedule = await (await call.fetch()).json();
+      await call.fulfill({ json: { ...schedule, prepayments: [unpaid.seq] } });
+    });
+    await openLoan(page, SIMPLE_INTEREST, 'Schedule');
+    await expect(list(page)).toContainText(`No. ${unpaid.seq} is a prepayment, not an EMI`);
+  });
+
   test('a row has number, date, EMI, interest, principal, balance and status, and is spoken in words', async ({
     page,
     demo,

@@ -7,6 +7,7 @@ import type { Remark } from './lines';
 const looks = {
   period: { classes: 'border-transparent bg-tint-strong', tone: 'navy' },
   payout: { classes: 'border-teal bg-success-soft', tone: 'teal-text' },
+  prepayment: { classes: 'border-teal bg-success-soft', tone: 'teal-text' },
   partPaid: { classes: 'border-warning bg-warning-soft', tone: 'warning' },
   advance: { classes: 'border-teal bg-success-soft', tone: 'success' },
 } as const;

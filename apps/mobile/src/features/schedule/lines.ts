@@ -13,7 +13,7 @@ import { i18n } from '@/shared/lib/i18n';
 
 /** Words between the rows: a period's band, a tranche, or how far a row is paid. */
 export interface Remark {
-  kind: 'period' | 'payout' | 'partPaid' | 'advance';
+  kind: 'period' | 'payout' | 'prepayment' | 'partPaid' | 'advance';
   title?: string;
   text: string;
 }
@@ -75,7 +75,7 @@ function advanceRemark(covered: Instalment[], { seq, left_to_pay }: Instalment):
 }
 
 /** The schedule as it is listed: each row, with what explains it above and what has been paid on it below. */
-export function linesOf(loan: Loan, { items: rows, disbursements }: Schedule): Line[] {
+export function linesOf(loan: Loan, { items: rows, disbursements, prepayments }: Schedule): Line[] {
   const payouts = payoutsByRow(rows, disbursements);
   const covered = rows.filter((row) => paidAhead(row) > 0);
   const samePeriod = (a: Instalment, b?: Instalment) =>
@@ -93,6 +93,7 @@ export function linesOf(loan: Loan, { items: rows, disbursements }: Schedule): L
       add(payoutRemark(taken, effectOfPayout(row, before, settled)));
     }
     add();
+    if (prepayments.includes(row.seq)) add({ kind: 'prepayment', text: t('prepayment', { seq: row.seq }) });
     if (row.status !== 'paid' && row.paid_amount > 0) add(partPaidRemark(row));
     if (row === covered.at(-1)) add(advanceRemark(covered, row));
   });
