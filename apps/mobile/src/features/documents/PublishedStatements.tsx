@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import { pagedQuery, pathOf, savedKey } from '@/shared/lib/queries';
 import { useOnline } from '@/shared/lib/session';
-import { Button } from '@/shared/ui/components/Button';
 import { Notice } from '@/shared/ui/components/Notice';
 import { RowGroup } from '@/shared/ui/components/RowGroup';
 import { SectionLabel } from '@/shared/ui/components/SectionLabel';
+import { ShowMoreButton } from '@/shared/ui/connected/PagedList';
 
 import { DocumentRow } from './DocumentRow';
 import { useDownloads } from './downloads';
@@ -51,15 +51,7 @@ export function PublishedStatements({ loanId }: { loanId: string }) {
           ))}
         </RowGroup>
       ) : null}
-      {list.hasNextPage && (
-        <Button
-          variant="quiet"
-          label={t('older')}
-          disabled={!online}
-          busy={list.isFetchingNextPage}
-          onPress={list.fetchNextPage}
-        />
-      )}
+      <ShowMoreButton query={list} />
     </>
   );
 }

@@ -3,6 +3,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useOnline } from '@/shared/lib/session';
+
 import { Button } from '../components/Button';
 import { ErrorState } from '../components/ErrorState';
 import { ListBody } from '../components/ListBody';
@@ -10,12 +12,14 @@ import { LoadingState } from '../components/LoadingState';
 import { StaleDataNotice } from './StaleDataNotice';
 
 export function ShowMoreButton({ query }: { query: UseInfiniteQueryResult<unknown> }) {
-  const { t } = useTranslation('tranches');
+  const { t } = useTranslation();
+  const online = useOnline();
   if (!query.hasNextPage) return null;
   return (
     <Button
       variant="quiet"
       label={t('showMore')}
+      disabled={!online}
       busy={query.isFetchingNextPage}
       onPress={query.fetchNextPage}
     />

@@ -11,7 +11,10 @@ export function WaitingScreen({ title, query }: { title: string; query: UseQuery
     <Screen title={title} leave="back">
       <ScrollBody>
         {query.error ? (
-          <ErrorState message={query.error.message} onRetry={query.refetch} />
+          <ErrorState
+            message={query.error.message}
+            onRetry={query.error.status === 404 ? undefined : query.refetch}
+          />
         ) : (
           <LoadingState />
         )}
