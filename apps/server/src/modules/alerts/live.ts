@@ -1,6 +1,7 @@
 import { liveQuery, liveReply } from '@edloan/domain/contract';
 import { and, desc, eq, gt, sql } from 'drizzle-orm';
 import { businessDay } from '../../platform/clock';
+import { anyOfKeys, batchLookups } from '../../platform/database/batch';
 import type { Api, Caller } from '../../platform/http/api';
 import { PAGE_SIZE } from '../../platform/http/paging';
 import { signInAgain } from '../../platform/http/refusal';
@@ -20,8 +21,9 @@ export async function liveRoute(api: Api, { db, clock, listen }: Services): Prom
   await listen(LIVE_CHANNEL, room.wake);
   api.addHook('preClose', async () => room.wake(null));
 
-  const stateOfSession = db
+  const bySession = db
     .select({
+      id: sessions.id,
       lastAlert:
         sql`(select coalesce(max(serial), 0) from alerts where customer_id = sessions.customer_id)`.mapWith(
           Number,
@@ -35,11 +37,13 @@ export async function liveRoute(api: Api, { db, clock, listen }: Services): Prom
         where sessions.customer_id in (customer_id, co_applicant_id))`,
     })
     .from(sessions)
-    .where(eq(sessions.id, sql.placeholder('id')))
+    .where(eq(sessions.id, anyOfKeys('uuid')))
     .prepare('live_state');
+  // An import, or a restart of the database, wakes a great many at once.
+  const stateOfSession = batchLookups(bySession, (state, id) => state.id === id);
 
   async function readState(caller: Caller) {
-    const [state] = await stateOfSession.execute({ id: caller.sessionId });
+    const [state] = await stateOfSession(caller.sessionId);
     // The device may have been signed out while it waited.
     if (!state) throw signInAgain();
     return {
@@ -63,7 +67,10 @@ export async function liveRoute(api: Api, { db, clock, listen }: Services): Prom
       const { woken, leave } = room.enter(caller.id);
       reply.raw.once('close', leave);
       let state = await readState(caller);
-      if (state.cursor === query.cursor) state = await woken.then(() => readState(caller));
+      if (state.cursor === query.cursor) {
+        await woken;
+        if (!reply.raw.closed) state = await readState(caller);
+      }
       leave();
 
       const seen = Number(/^\d{1,15}(?=\.)/.exec(query.cursor ?? '')?.[0] ?? state.lastAlert);
