@@ -120,7 +120,8 @@ export function ScheduleTable({
         getItemLayout={getItemLayout}
         initialScrollIndex={Math.min(opensAt, lines.length - 1)}
         initialNumToRender={rowsInView}
-        maxToRenderPerBatch={6}
+        maxToRenderPerBatch={3}
+        updateCellsBatchingPeriod={20}
         windowSize={5}
         ListFooterComponent={footer}
         onLayout={({ nativeEvent }) => setListHeight(nativeEvent.layout.height)}
