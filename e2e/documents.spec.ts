@@ -28,10 +28,7 @@ async function expectDrawn(page: Page, text: string | RegExp, number = 1) {
   expect(hasInk).toBe(true);
 }
 
-test('acceptance 9: a statement for 13 months is refused, and one for 3 months opens as a PDF', async ({
-  page,
-  demo,
-}) => {
+test('a statement for 13 months is refused, and one for 3 months opens as a PDF', async ({ page, demo }) => {
   const { as_of: today } = await openDocuments(page, demo);
   await page.getByLabel('From', { exact: true }).fill(addDays(addMonths(today, -13), 1));
   await button(page, 'Get statement').click();

@@ -31,7 +31,7 @@ async function withRequest(demo: Demo, attachment?: string) {
 
 const alertsTab = (page: Page) => page.getByRole('navigation', { name: 'Main' }).getByLabel(/^Alerts/);
 
-test('check 7: a return needs a remark, alerts the borrower, and she edits and resubmits', async ({
+test('a return needs a remark, alerts the borrower, and she edits and resubmits', async ({
   demo,
   page,
   newPage,
@@ -69,7 +69,7 @@ test('check 7: a return needs a remark, alerts the borrower, and she edits and r
   });
 });
 
-test('check 8: Disbursed with a UTR raises the disbursed amount, and the timeline shows all steps', async ({
+test('Disbursed with a UTR raises the disbursed amount, and the timeline shows all steps', async ({
   demo,
   page,
   newPage,
@@ -104,10 +104,7 @@ test('check 8: Disbursed with a UTR raises the disbursed amount, and the timelin
   expect(await page.evaluate(() => navigator.clipboard.readText())).toBe('HDFCR52027010600417');
 });
 
-test('check 12: cancelling a Submitted request asks first, and restores the limit', async ({
-  demo,
-  page,
-}) => {
+test('cancelling a Submitted request asks first, and restores the limit', async ({ demo, page }) => {
   const { borrower, request } = await withRequest(demo);
   await signIn(page, MEERA);
   await page.goto(`/app/loans/${request.loan_id}?tab=tranches`);
