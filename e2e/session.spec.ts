@@ -58,15 +58,24 @@ test.describe(() => {
     context,
   }) => {
     await context.setOffline(true);
-    for (const act of [
-      () => page.mouse.wheel(0, 40),
-      () => page.keyboard.press('Shift'),
-      () => page.touchscreen.tap(4, 4),
-    ]) {
+    for (const [event, act] of Object.entries({
+      wheel: () => page.mouse.wheel(0, 40),
+      keydown: () => page.keyboard.press('Shift'),
+      pointerdown: () => page.touchscreen.tap(4, 4),
+    })) {
       await page.clock.fastForward(13 * MINUTE);
       await expect(card(page)).toBeVisible();
+      // A wheel turn reaches the page after its call has returned, and the clock must not jump before then.
+      const arrival = await page.evaluateHandle(
+        (name) => ({
+          done: new Promise((resolve) =>
+            addEventListener(name, () => resolve(true), { capture: true, passive: true }),
+          ),
+        }),
+        event,
+      );
       await act();
-      await page.evaluate(() => new Promise(requestAnimationFrame));
+      await arrival.evaluate(({ done }) => done);
     }
     await page.clock.fastForward(14 * MINUTE);
     await expect(card(page)).toBeVisible();
