@@ -1,7 +1,7 @@
 // Runs every suite, also after one has failed, and ends by saying what passed, failed or could not run.
 import { canStartPostgres } from '../apps/server/test/support/postgres';
 import { hasSeaweed } from '../apps/server/test/support/seaweed';
-import { findChromium, installDebianPackage, onPath, succeeds } from './programs';
+import { findChromium, installDebianPackage, succeeds } from './programs';
 
 function provideBrowser(): boolean {
   if (
@@ -14,10 +14,6 @@ function provideBrowser(): boolean {
     'No browser could be found or installed. Put Chromium on the PATH, or name it in CHROMIUM_PATH.',
   );
   return false;
-}
-
-if (!onPath('pdftotext') && !installDebianPackage('poppler-utils')) {
-  console.error('pdftotext was not found, so the tests that read PDFs will fail. Install Poppler.');
 }
 
 const suites = {
