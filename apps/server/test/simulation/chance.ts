@@ -1,7 +1,5 @@
 import { createHash } from 'node:crypto';
 
-export type Chance = ReturnType<typeof seededChance>;
-
 /** The same seed always gives the same choices. */
 export function seededChance(seed: number) {
   let draws = 0;

@@ -48,4 +48,3 @@ export const liveReply = unreadReply.extend({
     .describe("Differs from the one sent when any of the caller's loans, requests or alerts has changed"),
   alerts: z.array(alertReply).describe('New since the cursor sent, oldest first; none without a cursor'),
 });
-export type LiveUpdate = z.infer<typeof liveReply>;

@@ -133,4 +133,3 @@ export const queueReply = listOf(
     borrower_customer_id: z.string(),
   }),
 );
-export type QueuedTranche = z.infer<typeof queueReply>['items'][number];

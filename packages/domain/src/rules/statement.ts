@@ -7,7 +7,6 @@ import type { FieldProblems } from './rule-error';
 import { deferredBy, type ScheduleRow } from './schedule';
 
 export const DOCUMENT_KINDS = ['statement', 'amortisation'] as const;
-export type DocumentKind = (typeof DOCUMENT_KINDS)[number];
 
 export interface StatementPeriod {
   period_from: Day;
