@@ -7,13 +7,13 @@ import tseslint from 'typescript-eslint';
 
 const within = (file, folder) => `${file}/`.startsWith(`${folder}/`);
 const featureOf = (file) => /^apps\/mobile\/src\/features\/([^/]+)/.exec(file)?.[1];
+const isRule = (file) => within(file, 'packages/domain/src') && !within(file, 'packages/domain/src/contract');
 const isTest = (file) => /(^|\/)(test|__tests__|e2e|bench)\//.test(file);
 
 /** Both ends are paths from the repository's root, except that a package keeps its name. */
 const boundaries = [
   {
-    crossed: (from, to) =>
-      within(from, 'packages/domain/src/rules') && !within(to, 'packages/domain/src/rules'),
+    crossed: (from, to) => isRule(from) && !isRule(to),
     message: 'The rules import nothing outside themselves.',
   },
   {
@@ -93,7 +93,7 @@ export default defineConfig(
     },
   },
   {
-    files: ['packages/domain/src/rules/**'],
+    files: ['packages/domain/src/**'],
     rules: {
       'no-restricted-globals': [
         'error',

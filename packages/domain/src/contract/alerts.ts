@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { ALERT_KINDS, REMINDER_DAYS } from '../rules/reminders';
+import { ALERT_KINDS, REMINDER_DAYS } from '../loan/reminders';
 import { id, listOf, pageQuery, timestamp } from './fields';
 
 export const alertReply = z.object({

@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { IDENTIFIER_HELP, readIdentifier } from '../rules/identifiers';
-import { CUSTOMER_TYPES } from '../rules/products';
-import { CODE_LENGTH, ROLES } from '../rules/sign-in';
+import { IDENTIFIER_HELP, readIdentifier } from '../people/identifiers';
+import { CUSTOMER_TYPES } from '../loan/products';
+import { CODE_LENGTH, ROLES } from '../people/sign-in';
 import { id, listOf, textInput, timestamp } from './fields';
 
 export const identifyBody = z.object({

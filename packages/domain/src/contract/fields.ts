@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { isDay } from '../rules/days';
-import { MAX_AMOUNT } from '../rules/money';
+import { isDay } from '../money/days';
+import { MAX_AMOUNT } from '../money/money';
 
 /** The headers that the API reads besides Authorization. */
 export const HEADERS = {

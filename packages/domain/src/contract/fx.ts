@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { parseFxRate } from '../rules/fx';
+import { parseFxRate } from '../money/fx';
 import { parsedText, timestamp } from './fields';
 
 const CURRENCY_HELP = 'Give the currency as three letters, such as USD';

@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import { EVENT_KINDS, MAX_NARRATION_LENGTH, MAX_REFERENCE_LENGTH } from '../rules/account-events';
-import { PRODUCTS, SECURITIES } from '../rules/products';
-import { INSTALMENT_STATUSES } from '../rules/standing';
-import { LOAN_STATUSES, REPAYMENT_MODES } from '../rules/terms';
+import { EVENT_KINDS, MAX_NARRATION_LENGTH, MAX_REFERENCE_LENGTH } from '../loan/account-events';
+import { PRODUCTS, SECURITIES } from '../loan/products';
+import { INSTALMENT_STATUSES } from '../loan/standing';
+import { LOAN_STATUSES, REPAYMENT_MODES } from '../loan/terms';
 import { amountInput, choice, day, id, listOf, pageQuery, paise, textInput, timestamp } from './fields';
 import { requestBrief } from './tranches';
 

@@ -1,15 +1,15 @@
 import { z } from 'zod';
-import { MAX_REFERENCE_LENGTH } from '../rules/account-events';
-import { ATTACHMENT_TYPES } from '../rules/attachments';
-import { parseForeignAmount } from '../rules/fx';
-import { TRANCHE_STATUSES } from '../rules/tranche-moves';
+import { MAX_REFERENCE_LENGTH } from '../loan/account-events';
+import { ATTACHMENT_TYPES } from '../tranche/attachments';
+import { parseForeignAmount } from '../money/fx';
+import { TRANCHE_STATUSES } from '../tranche/tranche-moves';
 import {
   DECLARATION_NEEDED,
   MAX_PAYEE_LENGTH,
   MAX_REMARK_LENGTH,
   PAYEE_TYPES,
   PURPOSES,
-} from '../rules/tranche-rules';
+} from '../tranche/tranche-rules';
 import {
   amountInput,
   choice,

@@ -1,5 +1,5 @@
 import { standingEvents, type Posting } from './account-events';
-import type { Day } from './days';
+import type { Day } from '../money/days';
 import {
   buildSchedule,
   NOTHING_FIXED,

@@ -1,4 +1,4 @@
-import { MINUTE_MS } from './days';
+import { MINUTE_MS } from '../money/days';
 
 export const ROLES = ['borrower', 'staff'] as const;
 export type Role = (typeof ROLES)[number];

@@ -1,6 +1,6 @@
-import { addDays, formatDay, type Day } from './days';
-import { formatRupees, RUPEE, sumOf, type Paise } from './money';
-import { RuleError } from './rule-error';
+import { addDays, formatDay, type Day } from '../money/days';
+import { formatRupees, RUPEE, sumOf, type Paise } from '../money/money';
+import { RuleError } from '../rule-error';
 import {
   buildSchedule,
   deferredBy,

@@ -2,7 +2,7 @@ import { parseScaled } from './decimal';
 import { exactEmi } from './emi';
 import { CRORE, formatRupees, LAKH, parseRupees, RUPEE, type Paise } from './money';
 import { parseRate, rateMillionths } from './rate';
-import type { FieldProblems } from './rule-error';
+import type { FieldProblems } from '../rule-error';
 
 export const CALCULATOR_LIMITS = {
   principal: { min: 10_000 * RUPEE, max: 10 * CRORE },

@@ -1,6 +1,6 @@
 import { standingEvents, type Posting } from './account-events';
-import { compareDays, type Day } from './days';
-import type { Paise } from './money';
+import { compareDays, type Day } from '../money/days';
+import type { Paise } from '../money/money';
 import type { RowFigures } from './schedule';
 
 /** Where the money received up to a day has gone. */

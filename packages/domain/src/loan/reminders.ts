@@ -1,5 +1,5 @@
-import { addDays, compareDays, type Day } from './days';
-import type { Paise } from './money';
+import { addDays, compareDays, type Day } from '../money/days';
+import type { Paise } from '../money/money';
 
 export const ALERT_KINDS = ['due_reminder', 'activity', 'tranche_status'] as const;
 export type AlertKind = (typeof ALERT_KINDS)[number];

@@ -1,6 +1,6 @@
 import { disbursementsOf, maturityOf, scheduleOf, type Account } from './account';
-import type { Day } from './days';
-import { sumOf, type Paise } from './money';
+import type { Day } from '../money/days';
+import { sumOf, type Paise } from '../money/money';
 import { settle, type Settlement } from './payments';
 import { deferredBy, type RowFigures, type ScheduleRow } from './schedule';
 import { inStudyPeriod, studyEnd, type LoanStatus, type ScheduleTerms } from './terms';

@@ -1,7 +1,7 @@
-import { compareDays, dayInMonth, daysBetween, monthOf, type Day, type Month } from './days';
-import { exactEmi, mixedInterest, monthInterest } from './emi';
-import { RUPEE, type Paise } from './money';
-import { rateMillionths } from './rate';
+import { compareDays, dayInMonth, daysBetween, monthOf, type Day, type Month } from '../money/days';
+import { exactEmi, mixedInterest, monthInterest } from '../money/emi';
+import { RUPEE, type Paise } from '../money/money';
+import { rateMillionths } from '../money/rate';
 import { studyEnd, type ScheduleTerms } from './terms';
 
 /** The columns of a printed schedule. */

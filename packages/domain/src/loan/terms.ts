@@ -1,6 +1,6 @@
-import type { Day } from './days';
-import type { Paise } from './money';
-import { RuleError } from './rule-error';
+import type { Day } from '../money/days';
+import type { Paise } from '../money/money';
+import { RuleError } from '../rule-error';
 
 export const REPAYMENT_MODES = ['full_emi', 'simple_interest', 'partial_interest'] as const;
 export type RepaymentMode = (typeof REPAYMENT_MODES)[number];

@@ -7,9 +7,9 @@ import {
   type ScheduleMemory,
 } from './account';
 import { admitEvents, referenceKey, refuseEvent, standingEvents, type Posting } from './account-events';
-import { formatDay, laterDay, type Day } from './days';
+import { formatDay, laterDay, type Day } from '../money/days';
 import { adoptLenderRows, unprintedInterest } from './lender-rows';
-import { formatRupees, sumOf } from './money';
+import { formatRupees, sumOf } from '../money/money';
 import { rowsDueBy, type RowFigures, type ScheduleRow } from './schedule';
 import { checkTerms, refuseTerm, sameSchedule, studyEnd, type Terms } from './terms';
 

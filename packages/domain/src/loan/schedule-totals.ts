@@ -1,5 +1,5 @@
-import { yearOf, type Day } from './days';
-import { sumOf, type Paise } from './money';
+import { yearOf, type Day } from '../money/days';
+import { sumOf, type Paise } from '../money/money';
 import { rowTakingIn, type Disbursement, type RowFigures } from './schedule';
 import type { RowProgress } from './standing';
 

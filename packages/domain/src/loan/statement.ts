@@ -1,9 +1,18 @@
 import { scheduleOf, type Account } from './account';
 import { describeEvent, type EventKind, type Posting } from './account-events';
-import { addDays, addMonths, compareDays, formatDay, indiaDay, laterDay, yearOf, type Day } from './days';
-import type { Paise } from './money';
+import {
+  addDays,
+  addMonths,
+  compareDays,
+  formatDay,
+  indiaDay,
+  laterDay,
+  yearOf,
+  type Day,
+} from '../money/days';
+import type { Paise } from '../money/money';
 import { settle } from './payments';
-import type { FieldProblems } from './rule-error';
+import type { FieldProblems } from '../rule-error';
 import { deferredBy, type ScheduleRow } from './schedule';
 
 export const DOCUMENT_KINDS = ['statement', 'amortisation'] as const;

@@ -1,8 +1,8 @@
-import { compareDays, daysBetween, laterDay, type Day } from './days';
-import { sumOf, type Paise } from './money';
+import { compareDays, daysBetween, laterDay, type Day } from '../money/days';
+import { sumOf, type Paise } from '../money/money';
 import type { Standing } from './standing';
 import { inStudyPeriod, type Terms } from './terms';
-import { availableLimit, type LoanRoom } from './tranche-rules';
+import { availableLimit, type LoanRoom } from '../tranche/tranche-rules';
 
 export const DUE_SOON_DAYS = 7;
 

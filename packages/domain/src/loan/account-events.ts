@@ -1,6 +1,6 @@
-import { formatDay, type Day } from './days';
-import { formatRupees, type Paise } from './money';
-import { RuleError } from './rule-error';
+import { formatDay, type Day } from '../money/days';
+import { formatRupees, type Paise } from '../money/money';
+import { RuleError } from '../rule-error';
 
 export const EVENT_KINDS = ['credit', 'debit', 'charge', 'disbursement'] as const;
 export type EventKind = (typeof EVENT_KINDS)[number];

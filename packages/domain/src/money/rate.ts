@@ -1,5 +1,5 @@
 import { formatScaled, parseScaled } from './decimal';
-import { RuleError } from './rule-error';
+import { RuleError } from '../rule-error';
 
 const RATE_PLACES = 4;
 /** Rates are worked with in millionths: 11.5% is 115,000. */

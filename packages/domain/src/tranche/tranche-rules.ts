@@ -1,8 +1,8 @@
-import { formatDay, type Day } from './days';
-import { formatRupees, sumOf, type Paise } from './money';
-import type { Product } from './products';
-import type { FieldProblems } from './rule-error';
-import type { LoanStatus } from './terms';
+import { formatDay, type Day } from '../money/days';
+import { formatRupees, sumOf, type Paise } from '../money/money';
+import type { Product } from '../loan/products';
+import type { FieldProblems } from '../rule-error';
+import type { LoanStatus } from '../loan/terms';
 import type { TrancheStatus } from './tranche-moves';
 
 export const PURPOSES = [

@@ -1,4 +1,4 @@
-import { CRORE, type Paise } from './money';
+import { CRORE, type Paise } from '../money/money';
 
 export const PRODUCTS = ['student_international', 'student_domestic', 'institution'] as const;
 export type Product = (typeof PRODUCTS)[number];

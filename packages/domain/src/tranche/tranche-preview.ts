@@ -1,9 +1,15 @@
-import type { Day } from './days';
-import { unprintedInterest } from './lender-rows';
-import type { Paise } from './money';
-import { buildSchedule, rowsDueBy, type Disbursement, type FixedRows, type RowFigures } from './schedule';
-import { firstEmiOf, type DueAmount } from './standing';
-import { inStudyPeriod, type ScheduleTerms } from './terms';
+import type { Day } from '../money/days';
+import { unprintedInterest } from '../loan/lender-rows';
+import type { Paise } from '../money/money';
+import {
+  buildSchedule,
+  rowsDueBy,
+  type Disbursement,
+  type FixedRows,
+  type RowFigures,
+} from '../loan/schedule';
+import { firstEmiOf, type DueAmount } from '../loan/standing';
+import { inStudyPeriod, type ScheduleTerms } from '../loan/terms';
 
 /** A schedule as the API gives it. */
 export interface KnownSchedule extends Omit<FixedRows, 'rows'> {
