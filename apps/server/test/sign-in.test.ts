@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@edloan/domain';
 import { sql } from 'drizzle-orm';
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
-import { addStaff, liftLock, removeStaff } from '../src/modules/auth/customers';
+import { addStaff, liftLock, removeStaff } from '../src/modules/auth/operator';
 import { randomCode } from '../src/modules/auth/sign-in';
 import { networkOf } from '../src/platform/rate-limit';
 import { startApp } from './support/app';

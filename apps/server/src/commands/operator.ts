@@ -7,7 +7,7 @@ import {
   parseMobile,
 } from '@edloan/domain';
 import { id as requestId, textInput } from '@edloan/domain/contract';
-import { addStaff, liftLock, removeStaff } from '../modules/auth/customers';
+import { addStaff, liftLock, removeStaff } from '../modules/auth/operator';
 import { voidRequest } from '../modules/tranches/moves';
 import type { Db } from '../platform/database/database';
 import { openPostgres } from '../platform/database/postgres';

@@ -3,7 +3,7 @@ import { LAKH, type Terms } from '@edloan/domain';
 import { eq } from 'drizzle-orm';
 import { buildApp, type AppOptions } from '../../src/app';
 import { DEMO_CODE, openMemoryDatabase, standInServices } from '../../src/demo/stand-in';
-import { customers } from '../../src/modules/auth/tables';
+import { customers } from '../../src/modules/customers/tables';
 import { openLoan, type LoanDetails } from '../../src/modules/ledger/ledger';
 import { openPostgres } from '../../src/platform/database/postgres';
 import type { Services } from '../../src/platform/services';

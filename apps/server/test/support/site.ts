@@ -2,7 +2,7 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { expect } from 'vitest';
-import { customers } from '../../src/modules/auth/tables';
+import { customers } from '../../src/modules/customers/tables';
 import { openLoan } from '../../src/modules/ledger/ledger';
 import { openPostgres } from '../../src/platform/database/postgres';
 import { FIELDS, TERMS } from './app';

@@ -1,6 +1,6 @@
 import { and, eq, gt } from 'drizzle-orm';
 import type { Db } from '../../platform/database/database';
-import { customers, type CustomerRow } from '../auth/tables';
+import { customers, type CustomerRow } from '../customers/tables';
 import { hasParty } from '../loans/records';
 import { loans } from '../loans/tables';
 

@@ -9,7 +9,7 @@ import {
 import { inArray, lte, sql } from 'drizzle-orm';
 import { businessDay, dayIn, hourIn } from '../../platform/clock';
 import type { Db } from '../../platform/database/database';
-import { customers, type CustomerRow } from '../auth/tables';
+import { customers, type CustomerRow } from '../customers/tables';
 import { accountOf, partiesOf, selectLoans, type LoanRecord } from '../loans/records';
 import { loans } from '../loans/tables';
 import { announceChange, raiseAlerts, type NewAlert } from './raise';

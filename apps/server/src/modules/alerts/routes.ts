@@ -12,7 +12,7 @@ import type { Api } from '../../platform/http/api';
 import { writeOnce } from '../../platform/http/idempotency';
 import { PAGE_SIZE, pageOf, readSerialCursor } from '../../platform/http/paging';
 import type { Services } from '../../platform/services';
-import { customers } from '../auth/tables';
+import { customers } from '../customers/tables';
 import { presentAlert, unreadOf } from './inbox';
 import { announceChange } from './raise';
 import { changeReminderSettings } from './reminder-settings';

@@ -2,7 +2,7 @@ import { ALERT_KINDS } from '@edloan/domain';
 import { sql } from 'drizzle-orm';
 import { boolean, index, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { instant, primaryId, serial } from '../../platform/database/columns';
-import { customers } from '../auth/tables';
+import { customers } from '../customers/tables';
 import { loans } from '../loans/tables';
 
 export const alerts = pgTable(

@@ -9,8 +9,9 @@ import type { Api } from '../../platform/http/api';
 import { forbidden, signInAgain } from '../../platform/http/refusal';
 import type { Services } from '../../platform/services';
 import { changeReminderSettings } from '../alerts/reminder-settings';
+import { customers } from '../customers/tables';
 import type { Activity } from './activity';
-import { customers, sessions } from './tables';
+import { sessions } from './tables';
 
 function idleMsOf(request: FastifyRequest): number {
   const given = Number(request.headers[HEADERS.idle] ?? NaN);

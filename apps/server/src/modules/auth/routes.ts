@@ -12,9 +12,10 @@ import { onlyRow } from '../../platform/database/database';
 import { DONE, type Api } from '../../platform/http/api';
 import { networkOf, spendAllowance } from '../../platform/rate-limit';
 import type { Services } from '../../platform/services';
-import { presentCustomer } from './customers';
+import { presentCustomer } from '../customers/present';
+import { customers } from '../customers/tables';
 import { sendCode, verifyCode } from './sign-in';
-import { customers, sessions } from './tables';
+import { sessions } from './tables';
 
 export function authRoutes(api: Api, services: Services): void {
   const { db, clock } = services;

@@ -7,21 +7,22 @@ import {
   LOCK_MS,
   maskEmail,
   maskMobile,
-  readIdentifier,
   RESEND_WAIT_MS,
   WRONG_TRIES_BEFORE_LOCK,
   WRONG_TRIES_PER_DAY,
 } from '@edloan/domain';
 import type { Challenge, SignedIn } from '@edloan/domain/contract';
-import { and, eq, or } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { businessDay } from '../../platform/clock';
 import { onlyRow, type Db } from '../../platform/database/database';
 import { sha256 } from '../../platform/digest';
 import { Refusal, retryLater } from '../../platform/http/refusal';
 import { restoreAllowance, spendAllowance } from '../../platform/rate-limit';
 import type { Services } from '../../platform/services';
-import { presentCustomer } from './customers';
-import { customers, sessions, signIns, type CustomerRow } from './tables';
+import { customerIdentifiedBy } from '../customers/look-up';
+import { presentCustomer } from '../customers/present';
+import { customers } from '../customers/tables';
+import { sessions, signIns } from './tables';
 
 type SignInRow = typeof signIns.$inferSelect;
 
@@ -37,30 +38,11 @@ function lockRefusal({ locked_until }: Pick<SignInRow, 'locked_until'>, now: Dat
 
 const ageOfCode = ({ sent_at }: SignInRow, now: Date) => now.getTime() - (sent_at?.getTime() ?? -Infinity);
 
-async function findCustomer(db: Db, identifier: string): Promise<CustomerRow> {
-  const { customerId, mobile, email } = readIdentifier(identifier) ?? {};
-  const anyReading = or(
-    customerId ? eq(customers.customer_id, customerId) : undefined,
-    mobile ? eq(customers.mobile, mobile) : undefined,
-    email ? eq(customers.email, email) : undefined,
-  );
-  const active = or(customers.on_book.getSQL(), eq(customers.role, 'staff'));
-  const [customer, another] = anyReading
-    ? await db.select().from(customers).where(and(anyReading, active)).limit(2)
-    : [];
-  if (!customer) throw new Refusal(404, 'no_customer', 'No customer record found; contact support.');
-  if (another) {
-    const message = 'This matches more than one customer. Try another: your customer ID, mobile or e-mail';
-    throw new Refusal(409, 'several_matches', message);
-  }
-  return customer;
-}
-
 export async function sendCode(
   { db, clock, sender, newCode }: Services,
   identifier: string,
 ): Promise<Challenge> {
-  const customer = await findCustomer(db, identifier);
+  const customer = await customerIdentifiedBy(db, identifier);
   const challengeId = randomUUID();
   const code = newCode();
   const challenge_hash = sha256(challengeId);

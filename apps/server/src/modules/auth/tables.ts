@@ -1,32 +1,6 @@
-import { CUSTOMER_TYPES, INDIA_ZONE, REMINDER_DAYS, ROLES } from '@edloan/domain';
-import { boolean, date, index, integer, pgTable, smallint, text, uuid } from 'drizzle-orm/pg-core';
+import { date, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant, primaryId } from '../../platform/database/columns';
-
-export const customers = pgTable(
-  'customers',
-  {
-    id: primaryId(),
-    customer_id: text().notNull().unique(),
-    name: text().notNull(),
-    mobile: text().notNull(),
-    email: text(),
-    type: text({ enum: CUSTOMER_TYPES }).notNull(),
-    role: text({ enum: ROLES }).notNull().default('borrower'),
-    /** False for someone known only as staff. Once removed they cannot sign in, but their decisions keep a name. */
-    on_book: boolean().notNull().default(true),
-    time_zone: text().notNull().default(INDIA_ZONE),
-    remind_days: smallint()
-      .array()
-      .$type<(typeof REMINDER_DAYS)[number][]>()
-      .notNull()
-      .default([...REMINDER_DAYS]),
-    alert_on_activity: boolean().notNull().default(true),
-    alert_on_tranche: boolean().notNull().default(true),
-    created_at: instant().notNull(),
-  },
-  (table) => [index().on(table.mobile), index().on(table.email)],
-);
-export type CustomerRow = typeof customers.$inferSelect;
+import { customers } from '../customers/tables';
 
 /** A customer's one live code, and their wrong tries across all codes. */
 export const signIns = pgTable('sign_ins', {

@@ -1,7 +1,7 @@
 import { and, like } from 'drizzle-orm';
 import { isAnyOf, type Batch } from '../../platform/database/bulk';
-import { signOutEverywhere } from '../auth/customers';
-import { customers, type CustomerRow } from '../auth/tables';
+import { signOutEverywhere } from '../auth/sign-out';
+import { customers, type CustomerRow } from '../customers/tables';
 import type { Row } from './files/layouts';
 import type { Outcome, Problem } from './report';
 import { differs, givenOr, lostZeros, lostZerosCause, type Group } from './rows';

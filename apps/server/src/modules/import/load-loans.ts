@@ -2,7 +2,7 @@ import { referenceKey, RuleError } from '@edloan/domain';
 import { and, like } from 'drizzle-orm';
 import { isAnyOf } from '../../platform/database/bulk';
 import type { Db } from '../../platform/database/database';
-import { customers } from '../auth/tables';
+import { customers } from '../customers/tables';
 import { lockLoans, readLoans, writeLoans, type LoanWrite } from '../ledger/bulk';
 import type { LoanRecord } from '../loans/records';
 import { loans } from '../loans/tables';

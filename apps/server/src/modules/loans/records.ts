@@ -2,7 +2,7 @@ import { isOpen, OPEN_STATUSES, type Account, type Posting } from '@edloan/domai
 import type { RequestBrief } from '@edloan/domain/contract';
 import { eq, getTableColumns, or, sql, type SQL } from 'drizzle-orm';
 import type { Db } from '../../platform/database/database';
-import { customers } from '../auth/tables';
+import { customers } from '../customers/tables';
 import { readMemory } from '../ledger/stored-memory';
 import { loans } from './tables';
 

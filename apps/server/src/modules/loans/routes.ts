@@ -14,7 +14,7 @@ import { anyOfKeys, batchLookups } from '../../platform/database/batch';
 import type { Api } from '../../platform/http/api';
 import { PAGE_SIZE, pageOf, readCursor, wholeList } from '../../platform/http/paging';
 import type { Services } from '../../platform/services';
-import { customers } from '../auth/tables';
+import { customers } from '../customers/tables';
 import { reachLoan } from './access';
 import { presentLoan, presentSchedule } from './present';
 import { hasParty, partiesOf, selectLoans } from './records';

@@ -13,7 +13,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { instant, paise, primaryId } from '../../platform/database/columns';
-import { customers } from '../auth/tables';
+import { customers } from '../customers/tables';
 import type { StoredMemory } from '../ledger/stored-memory';
 
 /** Balances are not stored: they are replayed from the terms and the account events. */

@@ -13,7 +13,7 @@ import type { Api } from '../../platform/http/api';
 import { writeOnce } from '../../platform/http/idempotency';
 import { PAGE_SIZE, pageOf, readCursor } from '../../platform/http/paging';
 import type { Services } from '../../platform/services';
-import { customers } from '../auth/tables';
+import { customers } from '../customers/tables';
 import { loans } from '../loans/tables';
 import { decideRequest } from './moves';
 import { detailOf, presentRequest } from './present';

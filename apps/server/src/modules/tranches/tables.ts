@@ -2,7 +2,7 @@ import { ATTACHMENT_TYPES, OPEN_STATUSES, PAYEE_TYPES, PURPOSES, TRANCHE_STATUSE
 import { inArray } from 'drizzle-orm';
 import { date, index, integer, numeric, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { instant, paise, primaryId, serial } from '../../platform/database/columns';
-import { customers } from '../auth/tables';
+import { customers } from '../customers/tables';
 import { loans } from '../loans/tables';
 
 const status = () => text({ enum: TRANCHE_STATUSES }).notNull();
