@@ -23,7 +23,7 @@ import type { Api } from './platform/http/api';
 import { limitUploadsAtOnce, mayNeverEnd } from './platform/http/body-limits';
 import { answerError } from './platform/http/error-handler';
 import { describeApi } from './platform/http/openapi';
-import { notFound } from './platform/http/refusal';
+import { notFound } from './platform/refusal';
 import { replySerializer } from './platform/http/serializer';
 import { UPLOAD_LIMITS } from './platform/http/upload';
 import { serveWebApp } from './platform/http/web-app';

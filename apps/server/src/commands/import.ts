@@ -3,7 +3,7 @@ import { importBook, type ImportOptions, type ImportResult } from '../modules/im
 import { describeProblem, FILE_KINDS, OUTCOMES } from '../modules/import/report';
 import { systemClock } from '../platform/clock';
 import { openPostgres } from '../platform/database/postgres';
-import { Refusal } from '../platform/http/refusal';
+import { Refusal } from '../platform/refusal';
 import { readDatabaseUrl } from '../platform/settings';
 
 const STEP_NAMES = { reading: 'Reading files', customers: 'Customers', loans: 'Loans' };
@@ -41,7 +41,6 @@ function printCounts({ counts, refused }: ImportResult, dryRun: boolean): void {
 export async function runImport(options: ImportOptions): Promise<void> {
   if (!FILE_KINDS.some((kind) => options[kind] !== undefined)) {
     throw new Refusal(
-      422,
       'invalid',
       `Give at least one file: ${FILE_KINDS.map((kind) => `--${kind}`).join(', ')}`,
     );

@@ -11,7 +11,7 @@ import { addStaff, liftLock, removeStaff } from '../modules/auth/operator';
 import { voidRequest } from '../modules/tranches/moves';
 import type { Db } from '../platform/database/database';
 import { openPostgres } from '../platform/database/postgres';
-import { Refusal } from '../platform/http/refusal';
+import { Refusal } from '../platform/refusal';
 import { readDatabaseUrl } from '../platform/settings';
 
 async function withDatabase<Result>(work: (db: Db) => Promise<Result>): Promise<Result> {
@@ -20,7 +20,7 @@ async function withDatabase<Result>(work: (db: Db) => Promise<Result>): Promise<
 }
 
 function required(value: string | null | undefined, message: string): string {
-  if (!value) throw new Refusal(422, 'invalid', message);
+  if (!value) throw new Refusal('invalid', message);
   return value;
 }
 

@@ -3,7 +3,7 @@ import { eq, sql } from 'drizzle-orm';
 import ipaddr from 'ipaddr.js';
 import { onlyRow, type Db } from './database/database';
 import { sha256 } from './digest';
-import { retryLater } from './http/refusal';
+import { retryLater } from './refusal';
 import { rateLimits } from './tables';
 
 const LIMITS = {
@@ -44,8 +44,7 @@ export async function spendAllowance(
       })
       .returning(),
   );
-  if (count > most)
-    throw retryLater(429, 'rate_limited', `Too many ${what}`, resets_at.getTime() - now.getTime());
+  if (count > most) throw retryLater('rate_limited', `Too many ${what}`, resets_at.getTime() - now.getTime());
 }
 
 /** Takes back that many uses, or all of them. */

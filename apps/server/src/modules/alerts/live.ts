@@ -4,7 +4,7 @@ import { businessDay } from '../../platform/clock';
 import { anyOfKeys, batchLookups } from '../../platform/database/batch';
 import type { Api, Caller } from '../../platform/http/api';
 import { PAGE_SIZE } from '../../platform/http/paging';
-import { signInAgain } from '../../platform/http/refusal';
+import { signInAgain } from '../../platform/refusal';
 import type { Services } from '../../platform/services';
 import { sessions } from '../auth/tables';
 import { presentAlert } from './inbox';

@@ -1,5 +1,5 @@
 import { LIVE_WAIT_MS } from '@edloan/domain/contract';
-import { retryLater } from '../../platform/http/refusal';
+import { retryLater } from '../../platform/refusal';
 
 const MOST_FOR_A_CUSTOMER = 20;
 const MOST_FOR_A_SERVER = 20_000;
@@ -14,7 +14,7 @@ export function openWaitingRoom() {
     enter(customerId: string): { woken: Promise<void>; leave: () => void } {
       const waiting = byCustomer.get(customerId) ?? new Set();
       if (waiting.size >= MOST_FOR_A_CUSTOMER || size >= MOST_FOR_A_SERVER) {
-        throw retryLater(429, 'rate_limited', 'Too many live connections', LIVE_WAIT_MS);
+        throw retryLater('rate_limited', 'Too many live connections', LIVE_WAIT_MS);
       }
       let wake: () => void;
       const woken = new Promise<void>((resolve) => (wake = resolve));

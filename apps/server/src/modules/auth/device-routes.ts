@@ -11,7 +11,7 @@ import { and, desc, eq, ne } from 'drizzle-orm';
 import { DONE, type Api, type Caller } from '../../platform/http/api';
 import { writeOnce } from '../../platform/http/idempotency';
 import { wholeList } from '../../platform/http/paging';
-import { notFound } from '../../platform/http/refusal';
+import { notFound } from '../../platform/refusal';
 import type { Services } from '../../platform/services';
 import type { Activity } from './activity';
 import { sessions } from './tables';

@@ -6,7 +6,7 @@ import { isTimeZone } from '../../platform/clock';
 import { anyOfKeys, batchLookups } from '../../platform/database/batch';
 import { sha256 } from '../../platform/digest';
 import type { Api } from '../../platform/http/api';
-import { forbidden, signInAgain } from '../../platform/http/refusal';
+import { forbidden, signInAgain } from '../../platform/refusal';
 import type { Services } from '../../platform/services';
 import { changeReminderSettings } from '../alerts/reminder-settings';
 import { customers } from '../customers/tables';

@@ -16,7 +16,7 @@ import { and, eq } from 'drizzle-orm';
 import { businessDay } from '../../platform/clock';
 import { onlyRow, type Db } from '../../platform/database/database';
 import { sha256 } from '../../platform/digest';
-import { Refusal, retryLater } from '../../platform/http/refusal';
+import { Refusal, retryLater } from '../../platform/refusal';
 import { restoreAllowance, spendAllowance } from '../../platform/rate-limit';
 import type { Services } from '../../platform/services';
 import { customerIdentifiedBy } from '../customers/look-up';
@@ -33,7 +33,7 @@ const hashCode = (challengeId: string, code: string) => sha256(`${challengeId}:$
 
 function lockRefusal({ locked_until }: Pick<SignInRow, 'locked_until'>, now: Date): Refusal | null {
   const waitMs = (locked_until?.getTime() ?? 0) - now.getTime();
-  return waitMs > 0 ? retryLater(423, 'locked', 'Too many wrong codes', waitMs) : null;
+  return waitMs > 0 ? retryLater('locked', 'Too many wrong codes', waitMs) : null;
 }
 
 const ageOfCode = ({ sent_at }: SignInRow, now: Date) => now.getTime() - (sent_at?.getTime() ?? -Infinity);
@@ -55,7 +55,7 @@ export async function sendCode(
     const locked = lockRefusal(state, now);
     if (locked) throw locked;
     const waitMs = RESEND_WAIT_MS - ageOfCode(state, now);
-    if (waitMs > 0) throw retryLater(429, 'resend_too_soon', 'A code has just been sent', waitMs);
+    if (waitMs > 0) throw retryLater('resend_too_soon', 'A code has just been sent', waitMs);
     await spendAllowance(tx, 'codes', customer.id, now);
     await tx
       .update(signIns)
@@ -75,7 +75,6 @@ export async function sendCode(
       );
     await restoreAllowance(db, 'codes', customer.id, 1);
     throw new Refusal(
-      503,
       'code_not_sent',
       'We could not send you a code just now. Try again, or contact support',
     );
@@ -91,7 +90,7 @@ export async function sendCode(
 }
 
 const codeRefusal = (code: string, message: string) =>
-  new Refusal(422, code, message, { fields: { code: message } });
+  new Refusal(code, message, { fields: { code: message } });
 
 async function countWrongTry(tx: Db, state: SignInRow, now: Date): Promise<Refusal> {
   const today = businessDay(now);

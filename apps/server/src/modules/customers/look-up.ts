@@ -1,7 +1,7 @@
 import { readIdentifier } from '@edloan/domain';
 import { and, eq, or } from 'drizzle-orm';
 import type { Db } from '../../platform/database/database';
-import { Refusal } from '../../platform/http/refusal';
+import { Refusal } from '../../platform/refusal';
 import { customers, type CustomerRow } from './tables';
 
 /** The one customer whom a typed customer ID, mobile or e-mail can mean. */
@@ -16,16 +16,16 @@ export async function customerIdentifiedBy(db: Db, identifier: string): Promise<
   const [customer, another] = anyReading
     ? await db.select().from(customers).where(and(anyReading, active)).limit(2)
     : [];
-  if (!customer) throw new Refusal(404, 'no_customer', 'No customer record found; contact support.');
+  if (!customer) throw new Refusal('no_customer', 'No customer record found; contact support.');
   if (another) {
     const message = 'This matches more than one customer. Try another: your customer ID, mobile or e-mail';
-    throw new Refusal(409, 'several_matches', message);
+    throw new Refusal('several_matches', message);
   }
   return customer;
 }
 
 export async function customerNumbered(db: Db, customerId: string): Promise<CustomerRow> {
   const [row] = await db.select().from(customers).where(eq(customers.customer_id, customerId));
-  if (!row) throw new Refusal(404, 'not_found', `There is nobody with the ID ${customerId}`);
+  if (!row) throw new Refusal('not_found', `There is nobody with the ID ${customerId}`);
   return row;
 }

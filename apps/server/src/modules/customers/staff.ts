@@ -1,7 +1,7 @@
 import { maskMobile } from '@edloan/domain';
 import { eq } from 'drizzle-orm';
 import { onlyRow, type Db } from '../../platform/database/database';
-import { Refusal } from '../../platform/http/refusal';
+import { Refusal } from '../../platform/refusal';
 import { customerNumbered } from './look-up';
 import { customers, type CustomerRow } from './tables';
 
@@ -18,7 +18,7 @@ export async function grantStaffRole(tx: Db, staff: StaffDetails, now: Date): Pr
   // A mistyped ID must not hand a borrower's account to the new officer.
   if (isCustomer && known.mobile !== staff.mobile) {
     const message = `${known.customer_id} is the customer ${known.name}, whose mobile is ${maskMobile(known.mobile)}. Give that mobile to make them staff, or choose another ID`;
-    throw new Refusal(409, 'is_customer', message);
+    throw new Refusal('is_customer', message);
   }
   const role = 'staff' as const;
   const set = isCustomer ? { role } : { ...staff, role };
@@ -33,7 +33,7 @@ export async function grantStaffRole(tx: Db, staff: StaffDetails, now: Date): Pr
 
 export async function revokeStaffRole(tx: Db, customerId: string): Promise<CustomerRow> {
   const { id, role } = await customerNumbered(tx, customerId);
-  if (role !== 'staff') throw new Refusal(409, 'not_staff', `${customerId} is not a staff account`);
+  if (role !== 'staff') throw new Refusal('not_staff', `${customerId} is not a staff account`);
   return onlyRow(
     await tx.update(customers).set({ role: 'borrower' }).where(eq(customers.id, id)).returning(),
   );

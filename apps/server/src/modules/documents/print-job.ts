@@ -3,7 +3,7 @@ import type { About, FoundLoan } from '@edloan/domain/contract';
 import { and, between, eq } from 'drizzle-orm';
 import { businessDay } from '../../platform/clock';
 import type { Db } from '../../platform/database/database';
-import { refuseIfProblems } from '../../platform/http/refusal';
+import { refuseIfProblems } from '../../platform/refusal';
 import type { Services } from '../../platform/services';
 import { accountEvents } from '../ledger/tables';
 import { presentLoan } from '../loans/present';

@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import type { Worker } from 'node:worker_threads';
 import { MINUTE_MS } from '@edloan/domain';
-import { retryLater } from '../../platform/http/refusal';
+import { retryLater } from '../../platform/refusal';
 import { startWorker } from '../../platform/paths';
 import type { PrintJob } from './print-job';
 
@@ -42,7 +42,7 @@ export function openPrinter() {
   return {
     async print(job: PrintJob): Promise<Buffer> {
       if (queued >= MAX_QUEUED_JOBS)
-        throw retryLater(429, 'busy', 'Many documents are being made just now', RETRY_AFTER_MS);
+        throw retryLater('rate_limited', 'Many documents are being made just now', RETRY_AFTER_MS);
       queued += 1;
       const printed = last.then(() => run(job)).finally(() => (queued -= 1));
       last = printed.catch(() => undefined);

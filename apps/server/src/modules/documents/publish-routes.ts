@@ -4,7 +4,7 @@ import { businessDay } from '../../platform/clock';
 import type { Db } from '../../platform/database/database';
 import type { Api } from '../../platform/http/api';
 import { writeOnce } from '../../platform/http/idempotency';
-import { Refusal, refuseIfProblems } from '../../platform/http/refusal';
+import { Refusal, refuseIfProblems } from '../../platform/refusal';
 import { storeThenRecord } from '../../platform/http/stored-file';
 import { readUpload } from '../../platform/http/upload';
 import { spendAllowance } from '../../platform/rate-limit';
@@ -15,7 +15,7 @@ import { lockLoan } from '../loans/access';
 import { markChanged } from '../loans/revision';
 import { pdfToStore, recordDocument } from './records';
 
-const notPdf = () => new Refusal(415, 'wrong_file_type', 'A statement must be a PDF');
+const notPdf = () => new Refusal('wrong_file_type', 'A statement must be a PDF');
 
 function readFields(fields: unknown, now: Date) {
   const { data, error } = publishFields.safeParse(fields);

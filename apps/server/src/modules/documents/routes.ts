@@ -13,7 +13,7 @@ import type { Db } from '../../platform/database/database';
 import type { Api } from '../../platform/http/api';
 import { writeOnce } from '../../platform/http/idempotency';
 import { PAGE_SIZE, pageOf, readSerialCursor } from '../../platform/http/paging';
-import { notFound, refuseIfProblems } from '../../platform/http/refusal';
+import { notFound, refuseIfProblems } from '../../platform/refusal';
 import { sendStoredFile, storeThenRecord } from '../../platform/http/stored-file';
 import { spendAllowance } from '../../platform/rate-limit';
 import type { Services } from '../../platform/services';

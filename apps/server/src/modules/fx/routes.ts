@@ -1,7 +1,7 @@
 import { fxBody, fxQuery, fxReply } from '@edloan/domain/contract';
 import type { Api } from '../../platform/http/api';
 import { writeOnce } from '../../platform/http/idempotency';
-import { Refusal } from '../../platform/http/refusal';
+import { Refusal } from '../../platform/refusal';
 import type { Services } from '../../platform/services';
 import { freshRate, setRate } from './rates';
 
@@ -17,7 +17,7 @@ export function fxRoutes(api: Api, services: Services): void {
     },
     async ({ query }) => {
       const rate = await freshRate(services.db, query.currency, services.clock.now());
-      if (!rate) throw new Refusal(404, 'no_rate', `There is no recent exchange rate for ${query.currency}`);
+      if (!rate) throw new Refusal('no_rate', `There is no recent exchange rate for ${query.currency}`);
       return rate;
     },
   );

@@ -2,7 +2,7 @@ import { eq } from 'drizzle-orm';
 import { anyOfKeys, batchLookups } from '../../platform/database/batch';
 import type { Db } from '../../platform/database/database';
 import type { Caller } from '../../platform/http/api';
-import { forbidden, notFound } from '../../platform/http/refusal';
+import { forbidden, notFound } from '../../platform/refusal';
 import { partiesOf, selectLoans, type LoanParties, type LoanRecord } from './records';
 import { loans } from './tables';
 

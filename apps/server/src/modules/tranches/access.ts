@@ -1,7 +1,7 @@
 import { isEditable, TRANCHE_STATUS_NAMES } from '@edloan/domain';
 import { eq, ne, or, sql } from 'drizzle-orm';
 import type { Db } from '../../platform/database/database';
-import { notFound, Refusal } from '../../platform/http/refusal';
+import { notFound, Refusal } from '../../platform/refusal';
 import { checkAccess, lockLoan, type Actor, type Need } from '../loans/access';
 import type { LoanRecord } from '../loans/records';
 import { loans } from '../loans/tables';
@@ -42,19 +42,11 @@ export async function lockRequest(tx: Db, actor: Actor, id: string, need: Need):
 
 export function checkVersion(request: TrancheRow, version: number): void {
   if (request.version === version) return;
-  throw new Refusal(
-    409,
-    'stale_version',
-    'This request has changed since you opened it. Check it and try again',
-  );
+  throw new Refusal('stale_version', 'This request has changed since you opened it. Check it and try again');
 }
 
 export const wrongState = (request: TrancheRow, consequence: string) =>
-  new Refusal(
-    409,
-    'wrong_state',
-    `This request is ${TRANCHE_STATUS_NAMES[request.status]}, so ${consequence}`,
-  );
+  new Refusal('wrong_state', `This request is ${TRANCHE_STATUS_NAMES[request.status]}, so ${consequence}`);
 
 export function checkEditable(request: TrancheRow): void {
   if (!isEditable(request.status)) throw wrongState(request, 'it cannot be changed');

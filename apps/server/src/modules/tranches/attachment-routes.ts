@@ -4,7 +4,7 @@ import { eq } from 'drizzle-orm';
 import { onlyRow, type Db } from '../../platform/database/database';
 import { DONE, type Api } from '../../platform/http/api';
 import { writeOnce } from '../../platform/http/idempotency';
-import { notFound } from '../../platform/http/refusal';
+import { notFound } from '../../platform/refusal';
 import { discardFiles, sendStoredFile, storeThenRecord } from '../../platform/http/stored-file';
 import { readUpload, refuseFile } from '../../platform/http/upload';
 import { spendAllowance } from '../../platform/rate-limit';

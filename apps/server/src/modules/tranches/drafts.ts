@@ -3,7 +3,7 @@ import type { RequestFieldsBody } from '@edloan/domain/contract';
 import { and, eq, sql } from 'drizzle-orm';
 import { onlyRow, type Db } from '../../platform/database/database';
 import type { Caller } from '../../platform/http/api';
-import { Refusal, refuseIfProblems } from '../../platform/http/refusal';
+import { Refusal, refuseIfProblems } from '../../platform/refusal';
 import { lockLoan } from '../loans/access';
 import { markChanged } from '../loans/revision';
 import type { LoanRecord } from '../loans/records';
@@ -33,7 +33,6 @@ export async function createDraft(
   );
   if ((await tx.$count(tranches, theirDrafts)) >= MAX_DRAFTS_PER_LOAN) {
     throw new Refusal(
-      422,
       'too_many_drafts',
       `You can keep at most ${MAX_DRAFTS_PER_LOAN} drafts on a loan. Delete one first`,
     );

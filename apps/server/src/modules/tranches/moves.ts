@@ -16,7 +16,7 @@ import { and, eq } from 'drizzle-orm';
 import { businessDay, dayIn } from '../../platform/clock';
 import { onlyRow, type Db } from '../../platform/database/database';
 import type { Caller } from '../../platform/http/api';
-import { Refusal, refuseIfProblems } from '../../platform/http/refusal';
+import { Refusal, refuseIfProblems } from '../../platform/refusal';
 import { raiseAlerts } from '../alerts/raise';
 import { trancheAlert } from '../alerts/wording';
 import { freshRate } from '../fx/rates';
@@ -81,7 +81,7 @@ export function submitRequest(
       const room = presentLoan(loan, caller.id, businessDay(now));
       const block = requestBlock(room, room.as_of);
       // With no limit left, the amount's own message says more.
-      if (block && block.code !== 'limit_used') throw new Refusal(422, block.code, block.message);
+      if (block && block.code !== 'limit_used') throw new Refusal(block.code, block.message);
       refuseIfProblems(requestProblems(request, room, dayIn(caller.zone, now)));
       const rate = request.fee_currency === null ? null : await freshRate(tx, request.fee_currency, now);
       return { fx_rate: rate?.rate ?? null };

@@ -3,7 +3,7 @@ import { finished } from 'node:stream/promises';
 import { MAX_FILE_BYTES } from '@edloan/domain';
 import type { FastifyRequest } from 'fastify';
 import type { Api } from './api';
-import { Refusal } from './refusal';
+import { Refusal } from '../refusal';
 
 /** Room for a file that is somewhat too large to be sent whole, so that its sender hears why it is refused. */
 const MAX_BODY_BYTES = 3 * MAX_FILE_BYTES;
@@ -58,11 +58,9 @@ export function limitUploadsAtOnce(api: Api): void {
     const { id } = request.caller;
     const bytes = Math.min(statedLength(request) ?? Infinity, MAX_FILE_BYTES);
     if ((heldByUser.get(id) ?? 0) + bytes > HELD_FOR_A_USER)
-      return next(
-        new Refusal(429, 'rate_limited', 'Too many uploads at once. Try again when one has finished'),
-      );
+      return next(new Refusal('rate_limited', 'Too many uploads at once. Try again when one has finished'));
     if (held + bytes > HELD_FOR_A_SERVER)
-      return next(new Refusal(503, 'busy', 'Too many files are arriving just now. Try again shortly'));
+      return next(new Refusal('busy', 'Too many files are arriving just now. Try again shortly'));
     hold(id, bytes);
     const giveBack = () => hold(id, -bytes);
     finished(reply.raw).then(giveBack, giveBack);

@@ -2,8 +2,9 @@ import { RuleError } from '@edloan/domain';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { describeFault, isDatabaseAway } from '../failures';
 import { FileStoreError } from '../files/file-store';
+import { notFound, Refusal } from '../refusal';
 import { letSenderFinish, mayNeverEnd } from './body-limits';
-import { notFound, Refusal } from './refusal';
+import { statusOf } from './statuses';
 
 function fromValidation({ validation = [], validationContext }: FastifyError): Refusal {
   if (validationContext === 'params') return notFound();
@@ -14,38 +15,34 @@ function fromValidation({ validation = [], validationContext }: FastifyError): R
   }
   const [first] = Object.values(fields);
   return first
-    ? new Refusal(422, 'invalid', first, { fields })
-    : new Refusal(422, 'invalid', 'Send the fields as a JSON object');
+    ? new Refusal('invalid', first, { fields })
+    : new Refusal('invalid', 'Send the fields as a JSON object');
 }
 
 function asRefusal(error: FastifyError): Refusal | null {
   if (error instanceof Refusal) return error;
   if (error instanceof RuleError) {
     const { field } = error.subject;
-    return new Refusal(422, error.code, error.message, field ? { fields: { [field]: error.message } } : {});
+    return new Refusal(error.code, error.message, field ? { fields: { [field]: error.message } } : {});
   }
   if (error.validation) return fromValidation(error);
-  if (error.statusCode === 413) return new Refusal(413, 'too_large', 'This request is too large');
+  if (error.statusCode === 413) return new Refusal('too_large', 'This request is too large');
   if (error.statusCode === 415)
-    return new Refusal(415, 'wrong_content_type', 'Send JSON, or multipart for a file');
+    return new Refusal('wrong_content_type', 'Send JSON, or multipart for a file');
   if (error.statusCode === 403 || error.statusCode === 404) return notFound();
   if (error.statusCode && error.statusCode < 500) {
-    return new Refusal(422, 'unreadable', 'The request could not be read. Check that it is valid JSON');
+    return new Refusal('unreadable', 'The request could not be read. Check that it is valid JSON');
   }
   return null;
 }
 
 function asOutage(error: unknown): Refusal {
   if (error instanceof FileStoreError) {
-    return new Refusal(
-      503,
-      'files_unavailable',
-      'Files cannot be saved or opened just now. Try again shortly',
-    );
+    return new Refusal('files_unavailable', 'Files cannot be saved or opened just now. Try again shortly');
   }
   if (isDatabaseAway(error))
-    return new Refusal(503, 'unavailable', 'The service is away just now. Try again shortly');
-  return new Refusal(500, 'server_error', 'Something went wrong on our side. Try again');
+    return new Refusal('unavailable', 'The service is away just now. Try again shortly');
+  return new Refusal('server_error', 'Something went wrong on our side. Try again');
 }
 
 export async function answerError(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
@@ -59,5 +56,8 @@ export async function answerError(error: FastifyError, request: FastifyRequest, 
   const wait = refusal.reply.retry_after_seconds;
   if (wait !== undefined) reply.header('retry-after', wait);
   reply.removeHeader('content-disposition').removeHeader('content-length');
-  return reply.code(refusal.status).type('application/json').send(JSON.stringify(refusal.reply));
+  return reply
+    .code(statusOf(refusal.reply.code))
+    .type('application/json')
+    .send(JSON.stringify(refusal.reply));
 }

@@ -5,7 +5,7 @@ import { onlyRow, type Db } from '../database/database';
 import { sha256 } from '../digest';
 import type { Services } from '../services';
 import { idempotencyKeys } from '../tables';
-import { Refusal } from './refusal';
+import { Refusal } from '../refusal';
 
 const MAX_KEY_LENGTH = 200;
 
@@ -22,7 +22,7 @@ export async function writeOnce<Reply>(
   const key = request.headers[HEADERS.idempotencyKey];
   if (typeof key !== 'string' || key === '') return db.transaction((tx) => work(tx, clock.now()));
   if (key.length > MAX_KEY_LENGTH) {
-    throw new Refusal(422, 'bad_key', `An Idempotency-Key can have at most ${MAX_KEY_LENGTH} characters`);
+    throw new Refusal('bad_key', `An Idempotency-Key can have at most ${MAX_KEY_LENGTH} characters`);
   }
 
   const customer_id = request.caller.id;
@@ -38,7 +38,7 @@ export async function writeOnce<Reply>(
     if (claimed.length === 0) {
       const first = onlyRow(await tx.select().from(idempotencyKeys).where(thisKey));
       if (first.fingerprint === fingerprint) return first.reply as Reply;
-      throw new Refusal(409, 'key_reused', 'This Idempotency-Key was already used for a different request');
+      throw new Refusal('key_reused', 'This Idempotency-Key was already used for a different request');
     }
     const reply = await work(tx, clock.now());
     await tx.update(idempotencyKeys).set({ reply }).where(thisKey);

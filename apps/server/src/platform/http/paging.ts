@@ -1,6 +1,6 @@
 import { BAD_CURSOR, type Page } from '@edloan/domain/contract';
 import { z } from 'zod';
-import { Refusal } from './refusal';
+import { Refusal } from '../refusal';
 
 export const PAGE_SIZE = 50;
 
@@ -10,7 +10,7 @@ export function readCursor<Key>(cursor: string | undefined, shape: z.ZodType<Key
   try {
     return shape.parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
   } catch {
-    throw new Refusal(422, 'bad_cursor', BAD_CURSOR);
+    throw new Refusal('bad_cursor', BAD_CURSOR);
   }
 }
 

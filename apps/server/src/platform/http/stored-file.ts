@@ -3,7 +3,7 @@ import { RuleError } from '@edloan/domain';
 import contentDisposition from 'content-disposition';
 import type { FastifyReply } from 'fastify';
 import type { FileStore } from '../files/file-store';
-import { Refusal } from './refusal';
+import { Refusal } from '../refusal';
 
 /** Best effort: a file that no row names is unreachable and costs only space. */
 export async function discardFiles(files: FileStore, keys: string[]): Promise<void> {

@@ -11,7 +11,7 @@ import {
 import type { FastifyRequest } from 'fastify';
 import { fileTypeFromBuffer } from 'file-type';
 import { whenBodyOverflows } from './body-limits';
-import { Refusal } from './refusal';
+import { Refusal } from '../refusal';
 
 export const UPLOAD_LIMITS = {
   fileSize: MAX_FILE_BYTES + 1,
@@ -32,17 +32,9 @@ export interface Upload {
   fields: Record<string, unknown>;
 }
 
-const STATUS: Record<FileProblem, number> = {
-  too_many_files: 422,
-  empty_file: 422,
-  file_too_large: 413,
-  wrong_file_type: 415,
-};
+export const refuseFile = (problem: FileProblem) => new Refusal(problem, FILE_PROBLEMS[problem]);
 
-export const refuseFile = (problem: FileProblem) =>
-  new Refusal(STATUS[problem], problem, FILE_PROBLEMS[problem]);
-
-const noFile = () => new Refusal(422, 'no_file', 'Send one file, in the multipart field "file"');
+const noFile = () => new Refusal('no_file', 'Send one file, in the multipart field "file"');
 
 /** Copies and hashes a piece at a time, since doing either to 10 MB at once would hold up every other call. */
 async function receive(file: AsyncIterable<Buffer>, declaredBytes: number) {
@@ -77,8 +69,7 @@ async function readParts(request: FastifyRequest) {
 
 /** Reads a multipart body that holds one PDF, JPEG or PNG. */
 export async function readUpload(request: FastifyRequest): Promise<Upload> {
-  if (!request.isMultipart())
-    throw new Refusal(415, 'wrong_content_type', 'Send the file as multipart/form-data');
+  if (!request.isMultipart()) throw new Refusal('wrong_content_type', 'Send the file as multipart/form-data');
   const parts = await Promise.race([readParts(request), whenBodyOverflows(request)]);
   if (!parts) throw refuseFile('file_too_large');
   const { bytes, digest, name, fields } = parts;

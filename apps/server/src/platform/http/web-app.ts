@@ -3,7 +3,7 @@ import path from 'node:path';
 import fastifyStatic from '@fastify/static';
 import { webFolder } from '../paths';
 import type { Api } from './api';
-import { notFound, Refusal } from './refusal';
+import { notFound, Refusal } from '../refusal';
 
 const PAGE_POLICY = [
   "default-src 'self'",
@@ -34,7 +34,7 @@ export async function serveWebApp(api: Api, folder = webFolder): Promise<void> {
     const file = path.extname(wanted) ? wanted : 'index.html';
     if (wanted.includes('\0')) throw notFound();
     if (file === 'index.html' && !existsSync(path.join(folder, file))) {
-      throw new Refusal(404, 'not_built', 'The web app has not been built. Run: npm run build');
+      throw new Refusal('not_built', 'The web app has not been built. Run: npm run build');
     }
     return reply
       .header('cache-control', HASHED_NAME.test(file) ? 'public, max-age=31536000, immutable' : 'no-cache')
