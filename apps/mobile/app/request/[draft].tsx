@@ -1,1 +1,1 @@
-export { RequestScreen as default } from '@/features/request/RequestScreen';
+export { RequestScreen as default } from '@/features/tranches/form/RequestScreen';

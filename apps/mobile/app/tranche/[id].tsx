@@ -1,1 +1,1 @@
-export { TrancheScreen as default } from '@/features/tranches/TrancheScreen';
+export { TrancheScreen as default } from '@/features/tranches/tracking/TrancheScreen';

@@ -1,1 +1,1 @@
-export { QueueScreen as default } from '@/features/staff/QueueScreen';
+export { QueueScreen as default } from '@/features/tranches/review/QueueScreen';

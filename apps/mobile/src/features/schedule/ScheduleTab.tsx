@@ -1,6 +1,6 @@
 import type { Loan, Schedule } from '@edloan/domain/contract';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import { useMemo } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -10,14 +10,13 @@ import { EmptyState } from '@/shared/ui/components/EmptyState';
 import { ErrorState } from '@/shared/ui/components/ErrorState';
 import { LoadingState } from '@/shared/ui/components/LoadingState';
 import { ScrollBody } from '@/shared/ui/components/ScrollBody';
-import { RequestTrancheButton } from '@/shared/ui/connected/RequestTrancheButton';
 import { StaleDataNotice } from '@/shared/ui/connected/StaleDataNotice';
 
 import { linesOf } from './lines';
 import { ScheduleTable } from './ScheduleTable';
 import { useLineSizes } from './useLineSizes';
 
-export function ScheduleTab({ loan }: { loan: Loan }) {
+export function ScheduleTab({ loan, requestButton }: { loan: Loan; requestButton: ReactNode }) {
   const { t } = useTranslation('schedule');
   const schedule = useSchedule(loan.id);
   const listed = useLoan(loan.id);
@@ -40,7 +39,7 @@ export function ScheduleTab({ loan }: { loan: Loan }) {
         <>
           {stale}
           <EmptyState icon={CalendarDays} title={t(empty)} message={t(`${empty}Help`)} />
-          {loan.status !== 'closed' && <RequestTrancheButton loan={loan} />}
+          {loan.status !== 'closed' && requestButton}
         </>
       ) : error ? (
         <ErrorState title={t('failed')} message={error.message} onRetry={schedule.refetch} />

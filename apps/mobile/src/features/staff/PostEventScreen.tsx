@@ -5,20 +5,20 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { api } from '@/shared/lib/api';
+import { useCheckedForm } from '@/shared/lib/forms/useCheckedForm';
 import { refreshServerData, useKeyedWrite } from '@/shared/lib/queries';
 import { Card } from '@/shared/ui/components/Card';
 import { Choices } from '@/shared/ui/components/Choices';
 import { ConfirmDialog } from '@/shared/ui/components/ConfirmDialog';
 import { FormField } from '@/shared/ui/components/FormField';
+import { PastDateField } from '@/shared/ui/components/PastDateField';
 import { RupeeField } from '@/shared/ui/components/RupeeField';
 import { TextField } from '@/shared/ui/components/TextField';
 
 import { EntryPicker } from './EntryPicker';
 import { LoanGate } from './LoanGate';
-import { PastDateField } from './PastDateField';
 import { type Happening, KIND_OF, postingOf, postingProblems, type PostingValues, undoes } from './posting';
 import { ToolForm } from './ToolForm';
-import { useCheckedForm } from './useCheckedForm';
 
 const inWords = ({ kind, reverses, amount, date }: AccountEventBody) => ({
   what: describeEvent({ kind, reverses: reverses ?? null }),

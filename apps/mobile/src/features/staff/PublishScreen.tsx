@@ -13,6 +13,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { upload } from '@/shared/lib/api';
+import { useCheckedForm } from '@/shared/lib/forms/useCheckedForm';
 import { i18n } from '@/shared/lib/i18n';
 import { useKeyedWrite } from '@/shared/lib/queries';
 import { type PickedFile, pickFiles } from '@/shared/lib/services/picker';
@@ -26,7 +27,6 @@ import { ProgressBar } from '@/shared/ui/components/ProgressBar';
 
 import { LoanGate } from './LoanGate';
 import { ToolForm } from './ToolForm';
-import { useCheckedForm } from './useCheckedForm';
 
 const PDF = 'application/pdf';
 type Statement = StatementPeriod & { file: PickedFile | null };

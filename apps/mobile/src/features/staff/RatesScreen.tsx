@@ -4,8 +4,9 @@ import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { api } from '@/shared/lib/api';
+import { decimalFigure } from '@/shared/lib/display/decimal';
 import { formatTimestamp } from '@/shared/lib/display/time';
-import { decimalFigure } from '@/shared/lib/display/tranche';
+import { problemsIn, useCheckedForm } from '@/shared/lib/forms/useCheckedForm';
 import { refreshServerData, useKeyedWrite } from '@/shared/lib/queries';
 import { Card } from '@/shared/ui/components/Card';
 import { FormField } from '@/shared/ui/components/FormField';
@@ -15,7 +16,6 @@ import { SectionLabel } from '@/shared/ui/components/SectionLabel';
 import { TextField } from '@/shared/ui/components/TextField';
 
 import { ToolForm } from './ToolForm';
-import { problemsIn, useCheckedForm } from './useCheckedForm';
 
 type RateValues = Record<'currency' | 'rate', string>;
 

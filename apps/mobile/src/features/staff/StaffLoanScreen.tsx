@@ -13,10 +13,10 @@ import { ListRow } from '@/shared/ui/components/ListRow';
 import { RowGroup } from '@/shared/ui/components/RowGroup';
 import { Screen } from '@/shared/ui/components/Screen';
 import { SectionLabel } from '@/shared/ui/components/SectionLabel';
+import { LoanFigures } from '@/shared/ui/connected/LoanFigures';
 import { PagedList } from '@/shared/ui/connected/PagedList';
 
 import { EntryRow } from './EntryRow';
-import { LoanFigures } from './LoanFigures';
 import { LoanGate } from './LoanGate';
 
 function LoanTools({ loan }: { loan: Loan }) {

@@ -1,9 +1,8 @@
 import { type EventKind, type FieldProblems, parseRupees } from '@edloan/domain';
 import { type AccountEvent, type AccountEventBody, accountEventBody } from '@edloan/domain/contract';
 
+import { problemsIn } from '@/shared/lib/forms/useCheckedForm';
 import { i18n } from '@/shared/lib/i18n';
-
-import { problemsIn } from './useCheckedForm';
 
 /** What staff say happened, and the kind of event that records it. */
 export const KIND_OF = {

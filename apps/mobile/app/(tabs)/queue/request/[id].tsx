@@ -1,1 +1,1 @@
-export { ReviewScreen as default } from '@/features/staff/ReviewScreen';
+export { ReviewScreen as default } from '@/features/tranches/review/ReviewScreen';

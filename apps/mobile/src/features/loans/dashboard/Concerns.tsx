@@ -10,11 +10,11 @@ import { View } from 'react-native';
 import { maskedLoanNumber } from '@/shared/lib/display/loan';
 import { i18n } from '@/shared/lib/i18n';
 import { pathOf } from '@/shared/lib/queries';
+import { ConcernCard } from '@/shared/ui/components/ConcernCard';
 import { Icon } from '@/shared/ui/components/Icon';
 import { Text } from '@/shared/ui/components/Text';
 
-import { ConcernCard } from './ConcernCard';
-import { ReturnedRequest } from './ReturnedRequest';
+import type { DashboardSlots } from './slots';
 
 type Owed = Exclude<Concern<Loan>, { kind: 'returned' }>;
 
@@ -47,9 +47,10 @@ interface ConcernsProps {
   concerns: Concern<Loan>[];
   /** With several loans, each concern says which it is about. */
   nameLoans: boolean;
+  slots: DashboardSlots;
 }
 
-export function Concerns({ concerns, nameLoans }: ConcernsProps) {
+export function Concerns({ concerns, nameLoans, slots }: ConcernsProps) {
   const { t } = useTranslation('loans');
   if (concerns.length === 0) {
     return (
@@ -69,7 +70,12 @@ export function Concerns({ concerns, nameLoans }: ConcernsProps) {
           ? t('card.identity', { name, number: maskedLoanNumber(loan_number) })
           : undefined;
         return concern.kind === 'returned' ? (
-          <ReturnedRequest key={concern.request.id} loanId={id} request={concern.request} whose={whose} />
+          <slots.ReturnedRequest
+            key={concern.request.id}
+            loanId={id}
+            request={concern.request}
+            whose={whose}
+          />
         ) : (
           <MoneyOwed key={concern.kind + id} owed={concern} whose={whose} />
         );

@@ -16,11 +16,12 @@ import { StaleDataNotice } from '@/shared/ui/connected/StaleDataNotice';
 
 import { Concerns } from './Concerns';
 import { LoanCard } from './LoanCard';
+import type { DashboardSlots } from './slots';
 
 /** The Summary's charts are fetched ahead, once the dashboard and its data have had the line. */
 const CHARTS_AHEAD_MS = 1500;
 
-export function DashboardScreen() {
+export function DashboardScreen({ slots }: { slots: DashboardSlots }) {
   const { t } = useTranslation('loans');
   const loans = useLoans();
   return (
@@ -29,7 +30,7 @@ export function DashboardScreen() {
         {loans.data ? (
           <>
             <StaleDataNotice query={loans} />
-            {loans.data.length > 0 ? <Loans loans={loans.data} /> : <NoLoans />}
+            {loans.data.length > 0 ? <Loans loans={loans.data} slots={slots} /> : <NoLoans />}
           </>
         ) : loans.error ? (
           <ErrorState title={t('dashboard.failed')} message={loans.error.message} onRetry={loans.refetch} />
@@ -41,14 +42,14 @@ export function DashboardScreen() {
   );
 }
 
-function Loans({ loans }: { loans: Loan[] }) {
+function Loans({ loans, slots }: { loans: Loan[]; slots: DashboardSlots }) {
   const today = useIndiaToday();
   usePlots(CHARTS_AHEAD_MS);
   return (
     <>
-      <Concerns concerns={concernsOf(loans, today)} nameLoans={loans.length > 1} />
+      <Concerns concerns={concernsOf(loans, today)} nameLoans={loans.length > 1} slots={slots} />
       {mostPressingFirst(loans, today).map((loan) => (
-        <LoanCard key={loan.id} loan={loan} />
+        <LoanCard key={loan.id} loan={loan} slots={slots} />
       ))}
     </>
   );

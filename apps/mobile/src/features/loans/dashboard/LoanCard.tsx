@@ -15,17 +15,16 @@ import { phoneLabel } from '@/shared/ui/components/phoneLabel';
 import { ProgressBar } from '@/shared/ui/components/ProgressBar';
 import { Text } from '@/shared/ui/components/Text';
 import { useRoomForText } from '@/shared/ui/components/useRoomForText';
-import { RequestTrancheButton } from '@/shared/ui/connected/RequestTrancheButton';
 
 import { dueFacts, modeFact } from '../facts';
 import { LoanIdentity } from '../LoanIdentity';
 import { LoanStatusChip } from '../LoanStatusChip';
-import { OpenRequest } from './OpenRequest';
+import type { DashboardSlots } from './slots';
 
 const speak = ({ label, paise, value, note }: NotedFactProps) =>
   [label, paise === undefined ? value : spokenRupees(paise), note].filter(Boolean).join(' ');
 
-export function LoanCard({ loan }: { loan: Loan }) {
+export function LoanCard({ loan, slots }: { loan: Loan; slots: DashboardSlots }) {
   const { t } = useTranslation('loans');
   const name = `${productName(loan.product)}, ${loanEnding(loan.loan_number)}`;
   const outstanding = { label: t('facts.outstanding'), paise: loan.outstanding_principal };
@@ -67,11 +66,11 @@ export function LoanCard({ loan }: { loan: Loan }) {
         </FactGrid>
       </Pressable>
       {loan.open_requests.map((request) => (
-        <OpenRequest key={request.id} request={request} />
+        <slots.OpenRequest key={request.id} request={request} />
       ))}
       {loan.status !== 'closed' && (
         <View className="border-t border-line p-4">
-          <RequestTrancheButton loan={loan} />
+          <slots.RequestButton loan={loan} />
         </View>
       )}
     </Card>

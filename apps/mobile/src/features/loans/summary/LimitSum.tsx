@@ -1,15 +1,15 @@
 import { formatRupees, limitSumOf } from '@edloan/domain';
 import type { Loan } from '@edloan/domain/contract';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Divider } from '@/shared/ui/components/Divider';
 import { FactRow } from '@/shared/ui/components/FactRow';
 import { Text } from '@/shared/ui/components/Text';
-import { RequestTrancheButton } from '@/shared/ui/connected/RequestTrancheButton';
 
 import { Section } from './Section';
 
-export function LimitSum({ loan }: { loan: Loan }) {
+export function LimitSum({ loan, requestButton }: { loan: Loan; requestButton: ReactNode }) {
   const { t } = useTranslation('loans');
   const { requested, available, excess } = limitSumOf(loan);
   return (
@@ -22,7 +22,7 @@ export function LimitSum({ loan }: { loan: Loan }) {
       <Text variant="small" tone="muted">
         {excess > 0 ? t('limit.excess', { amount: formatRupees(excess) }) : t('limit.note')}
       </Text>
-      <RequestTrancheButton loan={loan} />
+      {requestButton}
     </Section>
   );
 }

@@ -1,5 +1,5 @@
 import type { Loan } from '@edloan/domain/contract';
-import { useDeferredValue } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 
 import { useSchedule } from '@/shared/lib/queries';
 import { ScrollBody } from '@/shared/ui/components/ScrollBody';
@@ -12,7 +12,7 @@ import { RepaymentPlan } from './RepaymentPlan';
 import { StandingPanel } from './StandingPanel';
 import { YearlyChart } from './YearlyChart';
 
-export function SummaryTab({ loan }: { loan: Loan }) {
+export function SummaryTab({ loan, requestButton }: { loan: Loan; requestButton: ReactNode }) {
   const schedule = useSchedule(loan.id).data;
   // The cards far below the fold wait for the first paint.
   const painted = useDeferredValue(true, false);
@@ -21,7 +21,7 @@ export function SummaryTab({ loan }: { loan: Loan }) {
       <StandingPanel loan={loan} />
       {loan.status !== 'closed' && (
         <>
-          <LimitSum loan={loan} />
+          <LimitSum loan={loan} requestButton={requestButton} />
           <RepaymentPlan loan={loan} />
         </>
       )}

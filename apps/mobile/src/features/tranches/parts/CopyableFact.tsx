@@ -1,0 +1,42 @@
+import { setStringAsync } from 'expo-clipboard';
+import Check from 'lucide-react-native/icons/check';
+import Copy from 'lucide-react-native/icons/copy';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/shared/ui/components/Button';
+import { FieldFrame } from '@/shared/ui/components/FieldFrame';
+import { Text } from '@/shared/ui/components/Text';
+import { useAnnouncement } from '@/shared/ui/components/useAnnouncement';
+import { useRoomForText } from '@/shared/ui/components/useRoomForText';
+
+/** A reference that someone will paste elsewhere. */
+export function CopyableFact({ label, value }: { label: string; value: string }) {
+  const { t } = useTranslation('tranches');
+  const [copied, setCopied] = useState<boolean>();
+  const textRoom = useRoomForText(170);
+  useAnnouncement(copied ? t('copy.done') : undefined);
+
+  return (
+    <FieldFrame error={copied === false ? t('copy.failed') : undefined}>
+      <View className="flex-row flex-wrap items-center gap-x-3 gap-y-2">
+        <View className="min-w-0 gap-0.5" style={textRoom}>
+          <Text variant="small" tone="muted">
+            {label}
+          </Text>
+          <Text variant="lead" selectable>
+            {value}
+          </Text>
+        </View>
+        <Button
+          compact
+          variant="secondary"
+          icon={copied ? Check : Copy}
+          label={copied ? t('copy.done') : t('copy.action', { label })}
+          onPress={() => setStringAsync(value).then(setCopied, () => setCopied(false))}
+        />
+      </View>
+    </FieldFrame>
+  );
+}

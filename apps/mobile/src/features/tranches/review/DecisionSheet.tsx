@@ -1,0 +1,75 @@
+import { type Day, formatRupees } from '@edloan/domain';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/shared/ui/components/Button';
+import { FormField } from '@/shared/ui/components/FormField';
+import { Notice } from '@/shared/ui/components/Notice';
+import { PastDateField } from '@/shared/ui/components/PastDateField';
+import { Sheet } from '@/shared/ui/components/Sheet';
+import { Text } from '@/shared/ui/components/Text';
+import { TextField } from '@/shared/ui/components/TextField';
+
+import type { useDecision } from './useDecision';
+
+export function DecisionSheet({ decision, today }: { decision: ReturnType<typeof useDecision>; today: Day }) {
+  const { t } = useTranslation('staff');
+  const { pending, control, failure, busy } = decision;
+  if (!pending) return null;
+  const { status, seen } = pending;
+  const title = t(`decide.titles.${status}`);
+
+  return (
+    <Sheet
+      visible
+      title={title}
+      onClose={() => busy || decision.close()}
+      actions={
+        <>
+          {failure ? <Notice tone="error" message={failure} /> : null}
+          <Button
+            variant={status === 'rejected' ? 'danger' : 'primary'}
+            label={title}
+            busy={busy}
+            onPress={decision.confirm}
+          />
+        </>
+      }
+    >
+      <Text>
+        {t('decide.summary', {
+          amount: formatRupees(seen.amount ?? 0),
+          payee: seen.payee_name,
+          account: seen.payee_account_ref,
+        })}
+      </Text>
+      {status === 'disbursed' && (
+        <>
+          <FormField control={control} name="utr">
+            {(field) => (
+              <TextField
+                label={t('decide.utr')}
+                autoCapitalize="characters"
+                autoCorrect={false}
+                autoComplete="off"
+                {...field}
+              />
+            )}
+          </FormField>
+          <FormField control={control} name="disbursed_on">
+            {(field) => <PastDateField label={t('decide.date')} today={today} {...field} />}
+          </FormField>
+        </>
+      )}
+      <FormField control={control} name="remark">
+        {(field) => (
+          <TextField
+            label={t(`decide.remarks.${status}`)}
+            hint={t('decide.remarkHint')}
+            multiline
+            {...field}
+          />
+        )}
+      </FormField>
+    </Sheet>
+  );
+}

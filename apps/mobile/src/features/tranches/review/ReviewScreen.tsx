@@ -1,0 +1,133 @@
+import { canMove, movesFrom, whoActsNext } from '@edloan/domain';
+import type { Loan, TrancheDetail } from '@edloan/domain/contract';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { useLocalToday } from '@/shared/lib/display/time';
+import { useLoan, useTranche } from '@/shared/lib/queries';
+import { useRefresh } from '@/shared/lib/queries/useRefresh';
+import { useOnline } from '@/shared/lib/session';
+import { Button } from '@/shared/ui/components/Button';
+import { ButtonRow } from '@/shared/ui/components/ButtonRow';
+import { Card } from '@/shared/ui/components/Card';
+import { Notice } from '@/shared/ui/components/Notice';
+import { Screen } from '@/shared/ui/components/Screen';
+import { ScrollBody } from '@/shared/ui/components/ScrollBody';
+import { SectionLabel } from '@/shared/ui/components/SectionLabel';
+import { Text } from '@/shared/ui/components/Text';
+import { LoanFigures } from '@/shared/ui/connected/LoanFigures';
+import { StaleDataNotice } from '@/shared/ui/connected/StaleDataNotice';
+import { WaitingScreen } from '@/shared/ui/connected/WaitingScreen';
+
+import { neededByLine } from '../display';
+import { CopyableFact } from '../parts/CopyableFact';
+import { OvertakenNotice } from '../parts/OvertakenNotice';
+import { RequestAttachments } from '../parts/RequestAttachments';
+import { RequestFacts } from '../parts/RequestFacts';
+import { RequestSummary } from '../parts/RequestSummary';
+import { RequestTimeline } from '../parts/RequestTimeline';
+import { DecisionSheet } from './DecisionSheet';
+import { type StaffMove, useDecision } from './useDecision';
+
+const VARIANTS = {
+  under_review: 'primary',
+  approved: 'primary',
+  disbursed: 'primary',
+  returned: 'secondary',
+  rejected: 'danger',
+} as const;
+
+interface ReviewProps {
+  request: TrancheDetail;
+  query: UseQueryResult<TrancheDetail>;
+}
+
+function Review({ request, query, loan }: ReviewProps & { loan: Loan }) {
+  const { t } = useTranslation('staff');
+  const today = useLocalToday();
+  const online = useOnline();
+  const refresh = useRefresh();
+  const decision = useDecision(request, loan.as_of);
+  const moves = movesFrom(request.status, 'staff').reverse() as StaffMove[];
+
+  const actions = (
+    <>
+      {decision.failure && !decision.pending ? <Notice tone="error" message={decision.failure} /> : null}
+      <ButtonRow>
+        {moves.map((move) => (
+          <Button
+            key={move}
+            compact={moves.length > 1}
+            variant={VARIANTS[move]}
+            label={t(`decide.${move}`)}
+            disabled={!online}
+            busy={decision.busy && !decision.pending}
+            onPress={() => decision.begin(move)}
+          />
+        ))}
+      </ButtonRow>
+    </>
+  );
+
+  return (
+    <Screen
+      title={t('request.title')}
+      subtitle={loan.borrower_name}
+      leave="back"
+      refresh={refresh}
+      pinned={decision.overtaken && <OvertakenNotice status={request.status} />}
+      actions={moves.length > 0 && actions}
+    >
+      <ScrollBody>
+        <StaleDataNotice query={query} />
+        <RequestSummary request={request}>
+          {whoActsNext(request.status) && request.needed_by ? (
+            <Text variant="label">{neededByLine(request.needed_by, today)}</Text>
+          ) : null}
+        </RequestSummary>
+        <RequestFacts request={request} />
+        <RequestAttachments attachments={request.attachments} />
+        <SectionLabel>{t('request.loan')}</SectionLabel>
+        <LoanFigures loan={loan}>
+          <Button
+            compact
+            variant="secondary"
+            label={t('request.openLoan')}
+            onPress={() => router.navigate(`/queue/loan/${loan.id}`)}
+          />
+        </LoanFigures>
+        <SectionLabel>{t('request.history')}</SectionLabel>
+        <RequestTimeline request={request} loan={loan}>
+          {request.utr ? <CopyableFact label={t('decide.utr')} value={request.utr} /> : null}
+        </RequestTimeline>
+        <Card className="gap-2">
+          <CopyableFact label={t('request.id')} value={request.id} />
+          {canMove(request.status, 'rejected', 'operator') && (
+            <Text variant="small" tone="muted">
+              {t('request.voidHint')}
+            </Text>
+          )}
+        </Card>
+      </ScrollBody>
+      <DecisionSheet decision={decision} today={loan.as_of} />
+    </Screen>
+  );
+}
+
+function ReviewOnLoan(props: ReviewProps) {
+  const { t } = useTranslation('staff');
+  const loan = useLoan(props.request.loan_id);
+  return loan.data ? (
+    <Review {...props} loan={loan.data} />
+  ) : (
+    <WaitingScreen title={t('request.title')} query={loan} />
+  );
+}
+
+export function ReviewScreen() {
+  const { t } = useTranslation('staff');
+  const query = useTranche(useLocalSearchParams<{ id: string }>().id);
+  if (!query.data) return <WaitingScreen title={t('request.title')} query={query} />;
+  return <ReviewOnLoan key={query.data.id} request={query.data} query={query} />;
+}

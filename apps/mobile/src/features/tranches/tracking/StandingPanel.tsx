@@ -1,0 +1,56 @@
+import { formatDay, referenceKey, whoActsNext } from '@edloan/domain';
+import type { Tranche } from '@edloan/domain/contract';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useLocalToday } from '@/shared/lib/display/time';
+import { useAbout, useAccountEvents } from '@/shared/lib/queries';
+import { Text } from '@/shared/ui/components/Text';
+import { useAnnouncement } from '@/shared/ui/components/useAnnouncement';
+
+import { daysLeft } from '../display';
+
+/** In plain words: whose turn it is, what happens now, and how long is left. */
+export function StandingPanel({ request }: { request: Tranche }) {
+  const { t } = useTranslation('tranches');
+  const today = useLocalToday();
+  const contact = useAbout().data?.support_contact;
+  const { status, needed_by: neededBy, utr } = request;
+  const activity = useAccountEvents(request.loan_id).data;
+  // A wire can come back after it was marked Disbursed.
+  const reversal =
+    utr && activity?.find(({ reverses }) => reverses && referenceKey(reverses) === referenceKey(utr));
+  const standing = reversal ? 'cameBack' : status;
+  const day = reversal ? reversal.date : request.disbursed_on;
+  const turn = whoActsNext(status);
+  const headline = t(`standing.${standing}.headline`, { date: day && formatDay(day) });
+  const explanation = t(`standing.${standing}.explanation`);
+  const needsHer = turn === 'borrower' || Boolean(reversal);
+  useAnnouncement(`${headline}. ${explanation}`);
+
+  return (
+    <View className={`gap-2 rounded-field p-3 ${needsHer ? 'bg-warning-soft' : 'bg-tint'}`}>
+      <View accessible role="status" className="gap-0.5">
+        <Text variant="lead" tone={needsHer ? 'warning' : 'navy'}>
+          {headline}
+        </Text>
+        <Text variant="small">{explanation}</Text>
+      </View>
+      {turn && neededBy ? (
+        <View accessible className="flex-row flex-wrap justify-between gap-x-4 border-t border-line pt-2">
+          <Text variant="small" tone="muted" className="max-w-full">
+            {t('card.neededBy', { date: formatDay(neededBy) })}
+          </Text>
+          <Text variant="label" tone={neededBy <= today ? 'error' : 'ink'}>
+            {daysLeft(neededBy, today)}
+          </Text>
+        </View>
+      ) : null}
+      {turn === 'staff' && neededBy && neededBy <= today && contact ? (
+        <Text variant="small" selectable>
+          {t('standing.late', { contact })}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
