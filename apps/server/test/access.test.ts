@@ -11,6 +11,7 @@ const BY_ID = {
   'GET /loans/{id}': ['loan'],
   'GET /loans/{id}/instalments': ['loan'],
   'GET /loans/{id}/account-events': ['loan'],
+  'GET /loans/{id}/payees': ['loan'],
   'GET /loans/{id}/tranches': ['loan'],
   'POST /loans/{id}/tranches': ['loan', () => FIELDS],
   'GET /loans/{id}/documents': ['loan'],

@@ -170,6 +170,8 @@ test('no accepted submit takes disbursed plus open past sanctioned, or makes a f
     payee_type: 'borrower',
     payee_name: 'A',
     payee_account_ref: '1',
+    payee_bank_code: null,
+    payee_reference: null,
     needed_by: START,
   };
   const share = fc.integer({ min: -1, max: 60 });

@@ -4,12 +4,14 @@ import { ATTACHMENT_TYPES } from '../tranche/attachments';
 import { parseForeignAmount } from '../money/fx';
 import { TRANCHE_STATUSES } from '../tranche/tranche-moves';
 import {
-  DECLARATION_NEEDED,
+  compactCode,
+  MAX_BANK_CODE_LENGTH,
   MAX_PAYEE_LENGTH,
-  MAX_REMARK_LENGTH,
+  MAX_PAYEE_REFERENCE_LENGTH,
   PAYEE_TYPES,
-  PURPOSES,
-} from '../tranche/tranche-rules';
+  withoutInvisibles,
+} from '../tranche/payee';
+import { DECLARATION_NEEDED, MAX_REMARK_LENGTH, PURPOSES } from '../tranche/tranche-rules';
 import {
   amountInput,
   choice,
@@ -33,7 +35,12 @@ export const requestFieldsBody = z.object({
   purpose: choice(PURPOSES).nullish(),
   payee_type: choice(PAYEE_TYPES).nullish(),
   payee_name: textInput(MAX_PAYEE_LENGTH).nullish(),
-  payee_account_ref: textInput(MAX_PAYEE_LENGTH).nullish(),
+  payee_account_ref: textInput(MAX_PAYEE_LENGTH).overwrite(withoutInvisibles).nullish(),
+  payee_bank_code: textInput(MAX_BANK_CODE_LENGTH).overwrite(compactCode).nullish().describe('IFSC or SWIFT'),
+  payee_reference: textInput(MAX_PAYEE_REFERENCE_LENGTH)
+    .overwrite(withoutInvisibles)
+    .nullish()
+    .describe('What the payment must quote, such as a student number'),
   fee_currency: currency.nullish(),
   fee_foreign_amount: parsedText(parseForeignAmount, 'Enter the fee as a number, such as 12500.50').nullish(),
   needed_by: day.nullish(),
@@ -42,7 +49,12 @@ export type RequestFieldsBody = z.infer<typeof requestFieldsBody>;
 
 export const editRequestBody = requestFieldsBody.extend({ version });
 export const versionBody = z.object({ version });
-export const submitBody = z.object({ declaration: z.literal(true, DECLARATION_NEEDED), version });
+export const submitBody = z.object({
+  declaration: z.literal(true, DECLARATION_NEEDED),
+  version,
+  note: textInput(MAX_REMARK_LENGTH).nullish().describe('A word to the lender, shown in the timeline'),
+});
+export type SubmitBody = z.infer<typeof submitBody>;
 
 export const decisionBody = z.object({
   status: choice(TRANCHE_STATUSES),
@@ -56,11 +68,14 @@ export type DecisionBody = z.infer<typeof decisionBody>;
 export const trancheReply = z.object({
   id,
   loan_id: id,
+  number: z.string().nullable().describe('Such as TR-1042, from its first submit'),
   amount: paise.nullable(),
   purpose: z.enum(PURPOSES).nullable(),
   payee_type: z.enum(PAYEE_TYPES).nullable(),
   payee_name: z.string().nullable(),
   payee_account_ref: z.string().nullable(),
+  payee_bank_code: z.string().nullable(),
+  payee_reference: z.string().nullable(),
   fee_currency: z.string().nullable(),
   fee_foreign_amount: z.string().nullable(),
   fx_rate: z.string().nullable(),
@@ -80,6 +95,7 @@ export const trancheListReply = listOf(trancheReply);
 export const requestBrief = trancheReply
   .pick({
     id: true,
+    number: true,
     status: true,
     purpose: true,
     payee_name: true,
@@ -90,6 +106,21 @@ export const requestBrief = trancheReply
   })
   .extend({ amount: paise });
 export type RequestBrief = z.infer<typeof requestBrief>;
+
+/** Someone that an earlier request named, as the latest such request had them. */
+export const payeeReply = trancheReply
+  .pick({
+    payee_type: true,
+    payee_name: true,
+    payee_account_ref: true,
+    payee_bank_code: true,
+    payee_reference: true,
+    purpose: true,
+    fee_currency: true,
+  })
+  .extend({ last_status: status });
+export type Payee = z.infer<typeof payeeReply>;
+export const payeeListReply = listOf(payeeReply);
 
 export const attachmentReply = z.object({
   id,

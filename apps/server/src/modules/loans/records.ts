@@ -24,7 +24,7 @@ export function selectLoans(db: Db) {
         ) event)`,
       requests: sql<LiveRequest[] | null>`(
         select json_agg(request) from (
-          select id, status, amount, purpose, payee_name, payee_account_ref, needed_by, remark, version, dismissed_by
+          select id, number, status, amount, purpose, payee_name, payee_account_ref, needed_by, remark, version, dismissed_by
           from tranches where loan_id = ${loans.id} and status in (${LIVE_STATUSES}) order by needed_by, serial
         ) request)`,
     })

@@ -1,6 +1,9 @@
 import {
   canMove,
   decisionProblems,
+  formatRequestNumber,
+  isLegible,
+  submissionOf,
   referenceKey,
   requestBlock,
   requestProblems,
@@ -11,8 +14,8 @@ import {
   type Mover,
   type TrancheStatus,
 } from '@edloan/domain';
-import type { DecisionBody } from '@edloan/domain/contract';
-import { and, eq } from 'drizzle-orm';
+import type { DecisionBody, SubmitBody } from '@edloan/domain/contract';
+import { and, eq, sql } from 'drizzle-orm';
 import { businessDay, dayIn } from '../../platform/clock';
 import { onlyRow, type Db } from '../../platform/database/database';
 import type { Caller } from '../../platform/http/api';
@@ -25,7 +28,8 @@ import { OPERATOR, type Actor } from '../loans/access';
 import { presentLoan } from '../loans/present';
 import { markChanged } from '../loans/revision';
 import { checkVersion, lockRequest, wrongState, type LockedRequest } from './access';
-import { trancheEvents, tranches, type TrancheRow } from './tables';
+import { attachmentsOf } from './present';
+import { requestNumbers, trancheEvents, tranches, type TrancheRow } from './tables';
 
 interface Move {
   actor: Actor;
@@ -34,6 +38,8 @@ interface Move {
   to: TrancheStatus;
   /** The operator's command names no version. */
   version: number | null;
+  /** The borrower's word with a submit. It goes in the timeline, while `remark` stays the lender's. */
+  note?: string | null;
   now: Date;
 }
 
@@ -59,7 +65,8 @@ async function makeMove(
     to_status: to,
     actor: actor.id,
     actor_role: move.as === 'borrower' ? party : 'lender',
-    note: moved.remark,
+    note: move.note ?? moved.remark,
+    sent: to === 'submitted' ? submissionOf(moved, await attachmentsOf(tx, id)) : null,
     at: now,
   });
   await raiseAlerts(tx, [trancheAlert(loan, moved)], now);
@@ -67,16 +74,21 @@ async function makeMove(
   return moved;
 }
 
+async function nextNumber(tx: Db): Promise<string> {
+  const next = tx.select({ count: sql<string>`nextval` }).from(sql`nextval(${requestNumbers.seqName})`);
+  return formatRequestNumber(onlyRow(await next).count);
+}
+
 export function submitRequest(
   tx: Db,
   caller: Omit<Caller, 'sessionId'>,
   id: string,
-  version: number,
+  { version, note }: Pick<SubmitBody, 'version' | 'note'>,
   now: Date,
 ) {
   return makeMove(
     tx,
-    { actor: caller, as: 'borrower', id, to: 'submitted', version, now },
+    { actor: caller, as: 'borrower', id, to: 'submitted', version, note: isLegible(note) ? note : null, now },
     async ({ loan, request }) => {
       const room = presentLoan(loan, caller.id, businessDay(now));
       const block = requestBlock(room, room.as_of);
@@ -84,7 +96,7 @@ export function submitRequest(
       if (block && block.code !== 'limit_used') throw new Refusal(block.code, block.message);
       refuseIfProblems(requestProblems(request, room, dayIn(caller.zone, now)));
       const rate = request.fee_currency === null ? null : await freshRate(tx, request.fee_currency, now);
-      return { fx_rate: rate?.rate ?? null };
+      return { fx_rate: rate?.rate ?? null, number: request.number ?? (await nextNumber(tx)) };
     },
   );
 }

@@ -1,5 +1,5 @@
 import type { Attachment, Tranche, TrancheDetail, TrancheEvent } from '@edloan/domain/contract';
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { Db } from '../../platform/database/database';
 import { attachments, trancheEvents, type TrancheRow } from './tables';
 
@@ -7,7 +7,7 @@ export function presentRequest({ serial, author_id, dismissed_by, ...row }: Tran
   return { ...row, created_at: row.created_at.toISOString(), updated_at: row.updated_at.toISOString() };
 }
 
-export function presentAttachment({ serial, ...row }: typeof attachments.$inferSelect): Attachment {
+export function presentAttachment({ serial, kind, ...row }: typeof attachments.$inferSelect): Attachment {
   return { ...row, uploaded_at: row.uploaded_at.toISOString() };
 }
 
@@ -17,14 +17,14 @@ export async function timelineOf(db: Db, requestId: string): Promise<TrancheEven
     .from(trancheEvents)
     .where(eq(trancheEvents.tranche_id, requestId))
     .orderBy(trancheEvents.serial);
-  return rows.map(({ serial, ...row }) => ({ ...row, at: row.at.toISOString() }));
+  return rows.map(({ serial, sent, ...row }) => ({ ...row, at: row.at.toISOString() }));
 }
 
 export async function attachmentsOf(db: Db, requestId: string): Promise<Attachment[]> {
   const rows = await db
     .select()
     .from(attachments)
-    .where(eq(attachments.tranche_id, requestId))
+    .where(and(eq(attachments.tranche_id, requestId), eq(attachments.kind, 'document')))
     .orderBy(attachments.serial);
   return rows.map(presentAttachment);
 }

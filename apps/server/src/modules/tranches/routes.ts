@@ -3,6 +3,7 @@ import {
   editRequestBody,
   idParams,
   pageQuery,
+  payeeListReply,
   requestFieldsBody,
   submitBody,
   trancheDetailReply,
@@ -22,6 +23,7 @@ import { reachLoan } from '../loans/access';
 import { reachRequest, visibleTo } from './access';
 import { createDraft, deleteDraft, dismissReturned, editRequest } from './drafts';
 import { cancelRequest, submitRequest } from './moves';
+import { earlierPayees } from './payees';
 import { detailOf, presentRequest, timelineOf } from './present';
 import { tranches, type TrancheRow } from './tables';
 
@@ -59,6 +61,19 @@ export function trancheRoutes(api: Api, services: Services): void {
         .limit(PAGE_SIZE + 1);
       return pageOf(rows, (row) => row.serial, presentRequest);
     },
+  );
+
+  api.get(
+    '/loans/:id/payees',
+    {
+      schema: {
+        summary: "The payees of the borrower's earlier requests, latest first",
+        params: idParams,
+        response: { 200: payeeListReply },
+      },
+    },
+    async ({ caller, params }) =>
+      wholeList(await earlierPayees(db, await reachLoan(db, caller, params.id, 'borrow'), caller.id)),
   );
 
   api.post(
@@ -113,9 +128,7 @@ export function trancheRoutes(api: Api, services: Services): void {
     '/tranches/:id/submit',
     { schema: { summary: 'Submit or resubmit a request', body: submitBody, ...detail } },
     (request) =>
-      change(request, (tx, now) =>
-        submitRequest(tx, request.caller, request.params.id, request.body.version, now),
-      ),
+      change(request, (tx, now) => submitRequest(tx, request.caller, request.params.id, request.body, now)),
   );
 
   api.post(

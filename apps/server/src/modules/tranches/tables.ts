@@ -1,11 +1,32 @@
-import { ATTACHMENT_TYPES, OPEN_STATUSES, PAYEE_TYPES, PURPOSES, TRANCHE_STATUSES } from '@edloan/domain';
+import {
+  type Submission,
+  FIRST_REQUEST_NUMBER,
+  ATTACHMENT_TYPES,
+  OPEN_STATUSES,
+  PAYEE_TYPES,
+  PURPOSES,
+  TRANCHE_STATUSES,
+} from '@edloan/domain';
 import { inArray } from 'drizzle-orm';
-import { date, index, integer, numeric, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import {
+  date,
+  index,
+  integer,
+  jsonb,
+  numeric,
+  pgSequence,
+  pgTable,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { instant, paise, primaryId, serial } from '../../platform/database/columns';
 import { customers } from '../customers/tables';
 import { loans } from '../loans/tables';
 
 const status = () => text({ enum: TRANCHE_STATUSES }).notNull();
+
+export const requestNumbers = pgSequence('request_numbers', { startWith: FIRST_REQUEST_NUMBER });
 
 export const tranches = pgTable(
   'tranches',
@@ -18,11 +39,15 @@ export const tranches = pgTable(
     author_id: uuid()
       .notNull()
       .references(() => customers.id),
+    /** Given at the first submit, so that drafts use up none. */
+    number: text().unique(),
     amount: paise(),
     purpose: text({ enum: PURPOSES }),
     payee_type: text({ enum: PAYEE_TYPES }),
     payee_name: text(),
     payee_account_ref: text(),
+    payee_bank_code: text(),
+    payee_reference: text(),
     fee_currency: text(),
     fee_foreign_amount: numeric(),
     fx_rate: numeric(),
@@ -63,6 +88,8 @@ export const trancheEvents = pgTable(
     actor: uuid().references(() => customers.id),
     actor_role: text({ enum: ['borrower', 'co_applicant', 'lender'] }).notNull(),
     note: text(),
+    /** What a submit sent. Null for other moves, and for submits from before copies were kept. */
+    sent: jsonb().$type<Submission>(),
     at: instant().notNull(),
   },
   (table) => [index().on(table.tranche_id)],
@@ -74,6 +101,10 @@ export const attachments = pgTable(
     id: primaryId(),
     serial: serial(),
     tranche_id: trancheId(),
+    /** The borrower's own file, or the lender's proof that it paid. */
+    kind: text({ enum: ['document', 'proof'] })
+      .notNull()
+      .default('document'),
     file_key: text().notNull(),
     file_name: text().notNull(),
     mime: text({ enum: ATTACHMENT_TYPES }).notNull(),
