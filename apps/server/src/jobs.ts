@@ -1,6 +1,6 @@
 import { DAY_MS, MINUTE_MS } from '@edloan/domain';
 import { lt } from 'drizzle-orm';
-import { writeDueReminders } from './modules/alerts/reminders';
+import { writeDueReminders } from './modules/reminders/reminders';
 import { sessions } from './modules/auth/tables';
 import { removeOldDocuments } from './modules/documents/expiry';
 import type { Db } from './platform/database/database';

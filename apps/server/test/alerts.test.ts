@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
-import { writeDueReminders } from '../src/modules/alerts/reminders';
+import { writeDueReminders } from '../src/modules/reminders/reminders';
 import { startApp } from './support/app';
 import { decide, inboxOf, postEvent, requestAt } from './support/requests';
 

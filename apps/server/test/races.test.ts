@@ -1,5 +1,6 @@
 import { LAKH } from '@edloan/domain';
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
+import { followPreferenceChanges } from '../src/modules/reminders/replan';
 import { openPostgres } from '../src/platform/database/postgres';
 import { FIELDS, multipart, PDF, startApp } from './support/app';
 import { createTestDatabase, hasPostgres } from './support/postgres';
@@ -79,7 +80,7 @@ describe.skipIf(!hasPostgres)('on PostgreSQL', () => {
     expect(statuses(replies)).toEqual([201, 201, 201, 422, 422, 422]);
   });
 
-  test('new alert settings wait their turn for each loan, and have the job look at it again', async () => {
+  test('a new zone waits for no loan, and has the job look again at one that it was planning', async () => {
     const [first, second] = [loanId, await app.addLoan(user)].sort();
     const [pool, now] = [app.db.$client, app.clock.now()];
     const remindAt = 'update loans set remind_at = $2 where id = $1';
@@ -89,16 +90,15 @@ describe.skipIf(!hasPostgres)('on PostgreSQL', () => {
     const job = await pool.connect();
     await job.query('begin');
     await job.query(remindAt, [first, '2027-02-01']);
-    let answer;
-    const saved = user
-      .put('/alert-prefs', { due_days: [7], activity: true, tranche: true })
-      .then((reply) => (answer = reply));
+    expect((await user.get('/me', undefined, { 'x-time-zone': 'America/Toronto' })).status).toBe(200);
+    let done = false;
+    const followed = followPreferenceChanges(app.db, now).then(() => (done = true));
     const blocked = 'select from pg_stat_activity where $1 = any(pg_blocking_pids(pid))';
-    while (!answer && (await pool.query(blocked, [job.processID])).rowCount === 0);
+    while (!done && (await pool.query(blocked, [job.processID])).rowCount === 0);
     await job.query(remindAt, [second, '2027-02-02']);
     await job.query('commit').finally(() => job.release());
 
-    expect((await saved).status).toBe(200);
+    await followed;
     const { rows } = await pool.query('select remind_at from loans where customer_id = $1', [user.id]);
     expect(rows).toEqual([{ remind_at: now }, { remind_at: now }]);
   });

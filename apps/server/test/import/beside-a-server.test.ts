@@ -1,8 +1,9 @@
 import { readdirSync } from 'node:fs';
 import { LAKH } from '@edloan/domain';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
-import { LIVE_CHANNEL } from '../../src/modules/alerts/raise';
-import { changeReminderSettings } from '../../src/modules/alerts/reminder-settings';
+import { changePreferences } from '../../src/modules/customers/preferences';
+import { followPreferenceChanges } from '../../src/modules/reminders/replan';
+import { LIVE_CHANNEL } from '../../src/platform/changes';
 import { createTestDatabase, hasPostgres } from '../support/postgres';
 import { launchCli, runCli } from '../support/process';
 import { APPROVED, decide, postEvent, requestAt } from '../support/requests';
@@ -75,7 +76,8 @@ describe.skipIf(!hasPostgres)('an import beside other work', () => {
     await book.query(`update loans set remind_at = remind_at + '1 hour' where id = '${first.id}'`);
     const release = await hold(`select from loans where id = '${first.id}' for no key update`);
     const { db, clock } = book.app();
-    const saved = changeReminderSettings(db, (await book.user()).id, { remind_days: [1] }, clock.now());
+    await changePreferences(db, (await book.user()).id, { remind_days: [1] });
+    const saved = followPreferenceChanges(db, clock.now());
     await eventually(async () => expect(await waitingForLocks()).toBe(1));
     const free = await book.query('select id from loans for no key update skip locked');
     release();

@@ -124,7 +124,7 @@ export function useBook() {
     contents: async () => ({
       customers: await query('select customer_id, name, mobile, email, type from customers order by 1'),
       loans: await query(`
-        select to_jsonb(loans) - '{id,customer_id,co_applicant_id,created_at,updated_at,remind_at}'::text[] as loan,
+        select to_jsonb(loans) - '{id,customer_id,co_applicant_id,created_at,updated_at,remind_at,remind_planned_at}'::text[] as loan,
           (select customer_id from customers where id = loans.customer_id) as borrower,
           (select json_agg(json_build_array(reference, kind, date, amount, narration, reverses) order by position)
             from account_events where loan_id = loans.id) as events

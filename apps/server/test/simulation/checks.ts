@@ -145,7 +145,7 @@ export function checker({ app, chance, today }) {
       const owed = checkDues(loan, card, rows, day) + card.deferred_interest + card.unpaid_charges;
       assert.equal(closing, card.outstanding_principal + owed - card.advance, 'statement against dashboard');
     }
-    const digest = JSON.stringify([{ ...record, remind_at: null }, trail.digest]);
+    const digest = JSON.stringify([{ ...record, remind_at: null, remind_planned_at: null }, trail.digest]);
     loan.seen = { rows, maturity: card.maturity_date, digest, card };
   };
 }

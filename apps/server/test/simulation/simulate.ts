@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { writeDueReminders } from '../../src/modules/alerts/reminders';
+import { writeDueReminders } from '../../src/modules/reminders/reminders';
 import { sessions } from '../../src/modules/auth/tables';
 import * as accountSteps from './account-steps';
 import { checker } from './checks';

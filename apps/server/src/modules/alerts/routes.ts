@@ -7,15 +7,15 @@ import {
   unreadReply,
 } from '@edloan/domain/contract';
 import { and, desc, eq, inArray, lt } from 'drizzle-orm';
+import { announceChange } from '../../platform/changes';
 import { onlyRow } from '../../platform/database/database';
 import type { Api } from '../../platform/http/api';
 import { writeOnce } from '../../platform/http/idempotency';
 import { PAGE_SIZE, pageOf, readSerialCursor } from '../../platform/http/paging';
 import type { Services } from '../../platform/services';
+import { changePreferences } from '../customers/preferences';
 import { customers } from '../customers/tables';
 import { presentAlert, unreadOf } from './inbox';
-import { announceChange } from './raise';
-import { changeReminderSettings } from './reminder-settings';
 import { alerts } from './tables';
 
 export function alertRoutes(api: Api, services: Services): void {
@@ -87,14 +87,14 @@ export function alertRoutes(api: Api, services: Services): void {
     '/alert-prefs',
     { schema: { summary: 'Change alert settings', body: alertPrefs, response: { 200: alertPrefsReply } } },
     (request) =>
-      writeOnce(services, request, async (tx, now) => {
+      writeOnce(services, request, async (tx) => {
         const { caller, body } = request;
         const settings = {
           remind_days: body.due_days,
           alert_on_activity: body.activity,
           alert_on_tranche: body.tranche,
         };
-        await changeReminderSettings(tx, caller.id, settings, now);
+        await changePreferences(tx, caller.id, settings);
         return { customer_id: caller.id, ...body };
       }),
   );

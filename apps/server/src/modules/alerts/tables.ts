@@ -1,9 +1,9 @@
 import { ALERT_KINDS } from '@edloan/domain';
 import { sql } from 'drizzle-orm';
-import { boolean, index, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, pgTable, smallint, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { instant, primaryId, serial } from '../../platform/database/columns';
+import { CHANNELS } from '../../platform/messages/channels';
 import { customers } from '../customers/tables';
-import { loans } from '../loans/tables';
 
 export const alerts = pgTable(
   'alerts',
@@ -13,9 +13,7 @@ export const alerts = pgTable(
     customer_id: uuid()
       .notNull()
       .references(() => customers.id),
-    loan_id: uuid()
-      .notNull()
-      .references(() => loans.id),
+    loan_id: uuid().notNull(),
     kind: text({ enum: ALERT_KINDS }).notNull(),
     title: text().notNull(),
     body: text().notNull(),
@@ -30,5 +28,28 @@ export const alerts = pgTable(
     uniqueIndex()
       .on(table.customer_id, table.once_key)
       .where(sql`${table.once_key} is not null`),
+  ],
+);
+
+/** News that no mail server or SMS gateway has taken yet: a row for each reader and channel. */
+export const outbox = pgTable(
+  'outbox',
+  {
+    serial: serial().primaryKey(),
+    customer_id: uuid().notNull(),
+    loan_id: uuid().notNull(),
+    channel: text({ enum: CHANNELS }).notNull(),
+    /** Goes ahead of the rest, so that news of a request never waits behind a new rate on every loan. */
+    urgent: boolean().notNull(),
+    subject: text().notNull(),
+    text: text().notNull(),
+    tries: smallint().notNull().default(0),
+    send_at: instant().notNull(),
+  },
+  (table) => [
+    index().on(table.channel, table.urgent, table.send_at),
+    index()
+      .on(table.customer_id)
+      .where(sql`${table.urgent}`),
   ],
 );

@@ -8,7 +8,7 @@ import { sha256 } from '../../platform/digest';
 import type { Api } from '../../platform/http/api';
 import { forbidden, signInAgain } from '../../platform/refusal';
 import type { Services } from '../../platform/services';
-import { changeReminderSettings } from '../alerts/reminder-settings';
+import { changePreferences } from '../customers/preferences';
 import { customers } from '../customers/tables';
 import type { Activity } from './activity';
 import { sessions } from './tables';
@@ -54,7 +54,7 @@ export function guardRoutes(api: Api, { db, clock }: Services, activity: Activit
 
     const given = request.headers[HEADERS.timeZone];
     const zone = typeof given === 'string' && isTimeZone(given) ? given : null;
-    if (zone && zone !== session.time_zone) await changeReminderSettings(db, id, { time_zone: zone }, now);
+    if (zone && zone !== session.time_zone) await changePreferences(db, id, { time_zone: zone });
     request.caller = { id, role, sessionId, zone: zone ?? INDIA_ZONE };
   });
 }

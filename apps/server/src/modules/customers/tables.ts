@@ -1,6 +1,6 @@
 import { CUSTOMER_TYPES, INDIA_ZONE, REMINDER_DAYS, ROLES } from '@edloan/domain';
-import { boolean, index, pgTable, smallint, text } from 'drizzle-orm/pg-core';
-import { instant, primaryId } from '../../platform/database/columns';
+import { boolean, index, pgTable, smallint, text, uuid } from 'drizzle-orm/pg-core';
+import { instant, primaryId, serial } from '../../platform/database/columns';
 
 export const customers = pgTable(
   'customers',
@@ -27,3 +27,9 @@ export const customers = pgTable(
   (table) => [index().on(table.mobile), index().on(table.email)],
 );
 export type CustomerRow = typeof customers.$inferSelect;
+
+/** Customers whose zone or alert settings have changed since their reminders were planned. */
+export const preferenceChanges = pgTable('preference_changes', {
+  serial: serial().primaryKey(),
+  customer_id: uuid().notNull(),
+});

@@ -10,7 +10,7 @@ import { readUpload } from '../../platform/http/upload';
 import { spendAllowance } from '../../platform/rate-limit';
 import type { Services } from '../../platform/services';
 import { raiseAlerts } from '../alerts/raise';
-import { statementAlert } from '../alerts/wording';
+import { statementAlert } from './alerts';
 import { lockLoan } from '../loans/access';
 import { markChanged } from '../loans/revision';
 import { pdfToStore, recordDocument } from './records';

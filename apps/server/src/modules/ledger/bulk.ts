@@ -1,7 +1,8 @@
 import { isAnyOf, type Batch } from '../../platform/database/bulk';
 import type { Db } from '../../platform/database/database';
-import { announceChange, raiseAlerts } from '../alerts/raise';
-import { activityAlert } from '../alerts/wording';
+import { announceChange } from '../../platform/changes';
+import { raiseAlerts } from '../alerts/raise';
+import { activityAlert } from '../loans/alerts';
 import { partiesOf, selectLoans, type LoanRecord } from '../loans/records';
 import { loanNumberKey, loans } from '../loans/tables';
 import type { LoanDetails, NewEvent, planAmendment } from './ledger';

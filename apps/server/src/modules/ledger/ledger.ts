@@ -14,7 +14,7 @@ import { eq } from 'drizzle-orm';
 import { businessDay } from '../../platform/clock';
 import { onlyRow, type Db } from '../../platform/database/database';
 import { raiseAlerts } from '../alerts/raise';
-import { activityAlert } from '../alerts/wording';
+import { activityAlert } from '../loans/alerts';
 import { accountOf, type LoanRecord } from '../loans/records';
 import { markChanged } from '../loans/revision';
 import { loans } from '../loans/tables';

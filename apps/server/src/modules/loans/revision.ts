@@ -1,6 +1,6 @@
 import { eq, sql } from 'drizzle-orm';
 import type { Db } from '../../platform/database/database';
-import { announceChange } from '../alerts/raise';
+import { announceChange } from '../../platform/changes';
 import { partiesOf, type LoanParties } from './records';
 import { loans } from './tables';
 

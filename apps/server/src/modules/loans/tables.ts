@@ -41,6 +41,8 @@ export const loans = pgTable(
     closed_on: date(),
     /** No reminder falls due before this; the reminder job moves it on. */
     remind_at: instant(),
+    /** When `remind_at` was set. If this is still to come, the clock was wrong then. */
+    remind_planned_at: instant(),
     revision: integer().notNull().default(0),
     created_at: instant().notNull(),
     updated_at: instant().notNull(),
@@ -51,6 +53,7 @@ export const loans = pgTable(
     index().on(table.customer_id),
     index().on(table.co_applicant_id),
     index().on(table.remind_at),
+    index().on(table.remind_planned_at),
   ],
 );
 

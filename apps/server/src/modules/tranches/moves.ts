@@ -21,7 +21,7 @@ import { onlyRow, type Db } from '../../platform/database/database';
 import type { Caller } from '../../platform/http/api';
 import { Refusal, refuseIfProblems } from '../../platform/refusal';
 import { raiseAlerts } from '../alerts/raise';
-import { trancheAlert } from '../alerts/wording';
+import { trancheAlert } from './alerts';
 import { freshRate } from '../fx/rates';
 import { amendLoan } from '../ledger/ledger';
 import { OPERATOR, type Actor } from '../loans/access';

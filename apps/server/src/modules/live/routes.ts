@@ -1,15 +1,15 @@
 import { liveQuery, liveReply } from '@edloan/domain/contract';
 import { and, desc, eq, gt, sql } from 'drizzle-orm';
+import { LIVE_CHANNEL } from '../../platform/changes';
 import { businessDay } from '../../platform/clock';
 import { anyOfKeys, batchLookups } from '../../platform/database/batch';
 import type { Api, Caller } from '../../platform/http/api';
 import { PAGE_SIZE } from '../../platform/http/paging';
 import { signInAgain } from '../../platform/refusal';
 import type { Services } from '../../platform/services';
+import { presentAlert } from '../alerts/inbox';
+import { alerts } from '../alerts/tables';
 import { sessions } from '../auth/tables';
-import { presentAlert } from './inbox';
-import { LIVE_CHANNEL } from './raise';
-import { alerts } from './tables';
 import { openWaitingRoom } from './waiting-room';
 
 /**

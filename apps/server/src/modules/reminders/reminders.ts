@@ -7,13 +7,15 @@ import {
   type Day,
 } from '@edloan/domain';
 import { inArray, lte, sql } from 'drizzle-orm';
+import { announceChange } from '../../platform/changes';
 import { businessDay, dayIn, hourIn } from '../../platform/clock';
 import type { Db } from '../../platform/database/database';
+import { raiseAlerts, type NewAlert } from '../alerts/raise';
 import { customers, type CustomerRow } from '../customers/tables';
 import { accountOf, partiesOf, selectLoans, type LoanRecord } from '../loans/records';
 import { loans } from '../loans/tables';
-import { announceChange, raiseAlerts, type NewAlert } from './raise';
-import { reminderAlert } from './wording';
+import { reminderAlert } from './alerts';
+import { followPreferenceChanges } from './replan';
 
 const BATCH_SIZE = 100;
 /** Enough rows to hold the next reminders, even with a prepayment among them. */
@@ -98,5 +100,6 @@ async function remindBatch(tx: Db, now: Date): Promise<number> {
 
 /** Writes each reminder whose 09:00 has come, once, however many servers run this and however late. */
 export async function writeDueReminders(db: Db, now: Date): Promise<void> {
+  await followPreferenceChanges(db, now);
   while ((await db.transaction((tx) => remindBatch(tx, now))) === BATCH_SIZE);
 }
