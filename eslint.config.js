@@ -10,6 +10,11 @@ const featureOf = (file) => /^apps\/mobile\/src\/features\/([^/]+)/.exec(file)?.
 const isRule = (file) => within(file, 'packages/domain/src') && !within(file, 'packages/domain/src/contract');
 const isTest = (file) => /(^|\/)(test|__tests__|e2e|bench)\//.test(file);
 
+/** The app's plumbing, from the bottom up. What is not listed here, such as the strings, lies below it all. */
+const APP_LAYERS = ['storage', 'device', 'api', 'session', 'queries', 'forms', 'services', 'viewer', 'start'];
+const APP_LIB = /^apps\/mobile\/src\/shared\/lib\/([^/.]+)/;
+const appLayerOf = (file) => APP_LAYERS.indexOf(APP_LIB.exec(file)?.[1]);
+
 /** Both ends are paths from the repository's root, except that a package keeps its name. */
 const boundaries = [
   {
@@ -28,6 +33,11 @@ const boundaries = [
   {
     crossed: (from, to) => within(from, 'apps/mobile/src/shared') && featureOf(to),
     message: 'Shared code does not import a feature.',
+  },
+  {
+    crossed: (from, to) =>
+      APP_LIB.test(from) && (appLayerOf(to) > appLayerOf(from) || within(to, 'apps/mobile/src/shared/ui')),
+    message: `Each part of shared/lib uses only those before it: ${APP_LAYERS.join(', ')}.`,
   },
   {
     crossed: (from, to) => within(from, 'apps/mobile') && !isTest(from) && within(to, 'apps/server'),

@@ -6,6 +6,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 
 import { api, download, upload } from '@/shared/lib/api';
 import { beginSession, eraseSession, session } from '@/shared/lib/session/state';
+import { startApp } from '@/shared/lib/start';
 import { openFile, saveFile } from '@/shared/lib/storage';
 
 import { phone } from './support';
@@ -20,6 +21,7 @@ beforeAll(() => once(server.listen(0, '127.0.0.1'), 'listening'));
 afterAll(() => void server.close());
 beforeEach(() => {
   phone.apiUrl = `http://127.0.0.1:${server.address().port}`;
+  startApp();
   beginSession({ token: 'secret', role: 'borrower', customer: { id: 'ananya', role: 'borrower' } });
 });
 afterEach(() => {

@@ -6,6 +6,7 @@ import { store } from 'expo-router/build/global-state/router-store';
 import { getMockContext } from 'expo-router/testing-library';
 
 import { beginSession } from '@/shared/lib/session/state';
+import { stopApp } from '@/shared/lib/start';
 
 import { DEMO_CODE } from '../../../../e2e/support/sessions';
 import type { Demo } from './demo';
@@ -17,6 +18,7 @@ let app;
 export function closeApp() {
   app?.unmount();
   app = undefined;
+  stopApp();
 }
 
 /** Starts the real app, routes and all. A second call is a kill and a restart: only storage carries over. */

@@ -3,9 +3,9 @@ import Mail from 'lucide-react-native/icons/mail';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { formatTimestamp } from '@/shared/lib/display/time';
-import { useObserved } from '@/shared/lib/observable';
 import { Button } from '@/shared/ui/components/Button';
 import { Card } from '@/shared/ui/components/Card';
 import { Chip } from '@/shared/ui/components/Chip';
@@ -80,6 +80,6 @@ function CodeForm({ sent }: { sent: SentCode }) {
 }
 
 export function CodeScreen() {
-  const sent = useObserved(sentCode);
+  const sent = useStore(sentCode);
   return sent ? <CodeForm sent={sent} /> : <Redirect href="/sign-in" />;
 }

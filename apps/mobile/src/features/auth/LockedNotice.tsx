@@ -3,7 +3,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { hasPhoneLock, passesPhoneLock } from '@/shared/lib/services/device/privacy';
+import { hasPhoneLock, passesPhoneLock } from '@/shared/lib/device/privacy';
 import { useOnline, useSession } from '@/shared/lib/session';
 import { openReadOnly } from '@/shared/lib/session/state';
 import { Notice } from '@/shared/ui/components/Notice';

@@ -1,7 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import { type ReactElement, useEffect, useLayoutEffect } from 'react';
+import { useStore } from 'zustand';
 
-import { useObserved } from '@/shared/lib/observable';
 import { session } from '@/shared/lib/session/state';
 
 import { useReportDrawn } from './firstScreen';
@@ -15,7 +15,7 @@ interface RouteGateProps {
 
 /** Wraps every screen of the root stack. One that may not be shown is not drawn, even for a frame. */
 export function RouteGate({ route, navigation, children }: RouteGateProps) {
-  const current = useObserved(session);
+  const current = useStore(session);
   const allowed = mayOpen(route.name, current);
   const mustLeave = useIsFocused() && !allowed;
   const lockedOut = mustLeave && current.state === 'locked' && route.name !== 'index';
@@ -29,7 +29,7 @@ export function RouteGate({ route, navigation, children }: RouteGateProps) {
   useEffect(() => {
     if (!mustLeave) return;
     // On the first draw, the navigator is not yet ready to be moved.
-    const move = setTimeout(() => navigation.reset(takeNextPlace(session.get())));
+    const move = setTimeout(() => navigation.reset(takeNextPlace(session.getState())));
     return () => clearTimeout(move);
   }, [mustLeave, navigation]);
 

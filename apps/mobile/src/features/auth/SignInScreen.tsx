@@ -29,7 +29,7 @@ function hintFor(text: string) {
 }
 
 export function SignInScreen() {
-  const { t } = useTranslation('auth');
+  const { t } = useTranslation(['auth', 'common']);
   const locked = useSession().state === 'locked';
   const online = useOnline();
   const about = useAbout().data;
@@ -53,7 +53,12 @@ export function SignInScreen() {
       actions={<Button label={t('signIn.send')} busy={isSubmitting} onPress={send} />}
     >
       {!online && (
-        <Notice tone="warning" icon={WifiOff} title={t('stale.offline')} message={t('signIn.offline')} />
+        <Notice
+          tone="warning"
+          icon={WifiOff}
+          title={t('common:stale.offline')}
+          message={t('signIn.offline')}
+        />
       )}
       {locked && <LockedNotice />}
       <Card className="gap-4">

@@ -1,14 +1,13 @@
 import { useEffect } from 'react';
-
-import { observable } from '@/shared/lib/observable';
+import { createStore } from 'zustand';
 
 /** Calls to the server wait for this, so that loading the API client and the contract cannot delay saved figures. */
-export const firstScreenDrawn = observable(false);
+export const firstScreenDrawn = createStore<boolean>(() => false);
 
 export function useReportDrawn(shown: boolean): void {
   useEffect(() => {
     // A frame's callback runs before its paint, and a timer set from there runs after it.
-    if (shown && !firstScreenDrawn.get())
-      requestAnimationFrame(() => setTimeout(() => firstScreenDrawn.set(true)));
+    if (shown && !firstScreenDrawn.getState())
+      requestAnimationFrame(() => setTimeout(() => firstScreenDrawn.setState(true)));
   }, [shown]);
 }

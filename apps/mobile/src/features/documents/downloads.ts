@@ -37,7 +37,7 @@ export async function keepDocument(
   const replaced = customerStore.get<Download>(slot);
   if (!customerStore.set(slot, { document, file } satisfies Download)) {
     await removeFile(file);
-    throw new Error(i18n.t('auth:errors.fileNotSaved'));
+    throw new Error(i18n.t('common:errors.fileNotSaved'));
   }
   if (replaced) await removeFile(replaced.file);
   return file;

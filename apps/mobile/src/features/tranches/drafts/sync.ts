@@ -16,7 +16,7 @@ const queues = new Map<string, Promise<unknown>>();
 export function inTurn<Result>(id: string, work: () => Promise<Result>): Promise<Result> {
   const lifetime = sessionSignal();
   const result = (queues.get(id) ?? Promise.resolve()).then(() => {
-    if (lifetime.aborted || session.get().state !== 'active') throw new ApiError('cancelled');
+    if (lifetime.aborted || session.getState().state !== 'active') throw new ApiError('cancelled');
     return work();
   });
   queues.set(

@@ -20,7 +20,7 @@ export class ApiError extends Error {
   readonly retryAfterSeconds?: number;
 
   constructor(failure: Exclude<FailureKind, 'refused'> | (ErrorReply & { status: number })) {
-    super(typeof failure === 'string' ? i18n.t(`auth:errors.${failure}`) : failure.message);
+    super(typeof failure === 'string' ? i18n.t(`common:errors.${failure}`) : failure.message);
     const refusal = typeof failure === 'string' ? undefined : failure;
     this.kind = typeof failure === 'string' ? failure : 'refused';
     this.status = refusal?.status;

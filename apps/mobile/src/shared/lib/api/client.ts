@@ -4,10 +4,10 @@ import axiosRetry from 'axios-retry';
 import type { ZodType } from 'zod';
 
 import { deviceZone } from '../display/time';
-import { reachable, recheckConnection } from '../session/connection';
-import { lastTouchAt, lockIfIdle, lockSession, session, sessionSignal } from '../session/state';
 import { serverAddress } from './address';
 import { ApiError } from './ApiError';
+import { currentCaller } from './caller';
+import { reachable, recheckConnection } from './connection';
 
 const CALL_TIMEOUT_MS = 10_000;
 const GATEWAY_FAULTS = [502, 503, 504];
@@ -26,16 +26,12 @@ function isWorthRepeating(error: AxiosError): boolean {
   const { config, response } = error;
   const harmless = config?.method === 'get' || config?.headers.has(HEADERS.idempotencyKey) === true;
   const passing = response ? GATEWAY_FAULTS.includes(response.status) : !timedOut(error);
-  return harmless && passing && !config?.signal?.aborted && reachable.get();
+  return harmless && passing && !config?.signal?.aborted && reachable.getState();
 }
 
 const http = axios.create({ timeout: CALL_TIMEOUT_MS, transitional: { clarifyTimeoutError: true } });
 // The tries share the one timeout.
 axiosRetry(http, { retries: 2, retryDelay: axiosRetry.exponentialDelay, retryCondition: isWorthRepeating });
-
-let touchReported = 0;
-/** The latest touch that the server is known to have heard of. */
-export const lastTouchReported = () => touchReported;
 
 function refusalIn({ status, data }: AxiosResponse<unknown>): ApiError | undefined {
   try {
@@ -59,37 +55,32 @@ export async function exchange<Reply>(
   { idempotencyKey, signal, ...request }: CallOptions & Omit<AxiosRequestConfig, 'signal'>,
   read: (reply: AxiosResponse<unknown>) => Reply,
 ): Promise<Reply> {
-  lockIfIdle();
-  const { state, token } = session.get();
-  if (state === 'readOnly') throw new ApiError('offline');
-
+  const caller = currentCaller();
   const call = new AbortController();
   const abort = () => call.abort();
-  const stoppers = signal ? [sessionSignal(), signal] : [sessionSignal()];
+  const stoppers = [caller.signal, signal].filter((stopper) => stopper !== undefined);
   for (const stopper of stoppers) stopper.addEventListener('abort', abort);
   if (signal?.aborted) abort();
 
-  const touch = lastTouchAt();
   const deadline = Date.now() + ((request.timeout ?? CALL_TIMEOUT_MS) || Infinity);
   const headers = {
     ...request.headers,
-    ...(token && { authorization: `Bearer ${token}` }),
+    ...caller.headers,
     ...(idempotencyKey && { [HEADERS.idempotencyKey]: idempotencyKey }),
     [HEADERS.timeZone]: deviceZone(),
-    [HEADERS.idle]: token ? Math.max(0, Date.now() - touch) : 0,
   };
 
   try {
     const reply = read(await http({ ...request, baseURL: serverAddress(), headers, signal: call.signal }));
     if (call.signal.aborted) throw new ApiError('cancelled');
-    if (token) touchReported = Math.max(touchReported, touch);
-    if (!reachable.get()) recheckConnection();
+    caller.onReply?.();
+    if (!reachable.getState()) recheckConnection();
     return reply;
   } catch (error) {
     if (call.signal.aborted) throw new ApiError('cancelled');
     const failure = explain(error, Date.now() >= deadline);
-    if (failure.status === 401) lockSession();
-    if (failure.kind === 'offline' && reachable.get()) recheckConnection();
+    caller.onFailure?.(failure);
+    if (failure.kind === 'offline' && reachable.getState()) recheckConnection();
     throw failure;
   } finally {
     for (const stopper of stoppers) stopper.removeEventListener('abort', abort);

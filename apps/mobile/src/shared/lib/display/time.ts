@@ -26,7 +26,7 @@ export const useIndiaToday = (): Day => useSyncExternalStore(everyMinute, () => 
 export function formatClock(at: Instant): string {
   const date = new Date(at);
   const time = `${date.getHours() % 12 || 12}:${String(date.getMinutes()).padStart(2, '0')}`;
-  return i18n.t(date.getHours() < 12 ? 'auth:time.morning' : 'auth:time.afternoon', { time });
+  return i18n.t(date.getHours() < 12 ? 'common:time.morning' : 'common:time.afternoon', { time });
 }
 
 /** `5 Sep 2026, 2:05 pm`, in the device's zone. */

@@ -14,7 +14,7 @@ import { api } from '../api/client';
 import { session } from '../session/state';
 import { queryKeys } from './client';
 
-export const isBorrower = () => session.get().customer?.role === 'borrower';
+export const isBorrower = () => session.getState().customer?.role === 'borrower';
 
 /** A path for one record. The id may come from a link, so it cannot be allowed to name another route. */
 export const pathOf = (collection: string, id: string, rest = '') =>

@@ -1,5 +1,6 @@
 import { isOpen } from '@edloan/domain';
 import type { Loan } from '@edloan/domain/contract';
+import pLimit from 'p-limit';
 
 import { sessionSignal } from '../session/state';
 import { customerStore } from '../storage/customerStore';
@@ -51,12 +52,12 @@ function forgetUnlisted(loans: Loan[]) {
   }
 }
 
-let queue = Promise.resolve();
+const oneAtATime = pLimit(1);
 
 /** Brings each changed loan's schedule, requests and activity, one loan at a time to spare a poor line. */
 export function fetchAhead(): void {
   const signal = sessionSignal();
-  queue = queue.then(async () => {
+  void oneAtATime(async () => {
     const loans = queryClient.getQueryData(loansQuery.queryKey);
     if (!loans || signal.aborted) return;
     forgetUnlisted(loans);

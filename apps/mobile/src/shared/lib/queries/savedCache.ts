@@ -21,7 +21,7 @@ function swapCache() {
   swapping = true;
   queryClient.removeQueries({ predicate: ({ queryHash }) => queryHash !== hashKey(queryKeys.about) });
   queryClient.getMutationCache().clear();
-  if (showsLoans(session.get())) {
+  if (showsLoans(session.getState())) {
     for (const name of customerStore.names(CACHE_PREFIX)) {
       const saved = customerStore.get<SavedQuery>(name);
       if (saved) queryClient.setQueryData(saved.queryKey, saved.data, { updatedAt: saved.updatedAt });
@@ -34,7 +34,7 @@ function swapCache() {
 // Staff read other people's loans, so nothing of theirs is kept.
 function saveChange(event: QueryCacheNotifyEvent) {
   const { queryKey, queryHash, state } = event.query;
-  if (swapping || queryKey[0] !== SAVED || !isBorrower() || session.get().state !== 'active') return;
+  if (swapping || queryKey[0] !== SAVED || !isBorrower() || session.getState().state !== 'active') return;
   const name = CACHE_PREFIX + queryHash;
 
   if (event.type === 'removed') return customerStore.remove(name);
@@ -52,5 +52,8 @@ function saveChange(event: QueryCacheNotifyEvent) {
   }
 }
 
-session.subscribe(swapCache);
-queryClient.getQueryCache().subscribe(saveChange);
+/** Loads a customer's saved data when their session opens, and saves each reply. Returns its own stop. */
+export function keepCacheSaved(): () => void {
+  const stops = [session.subscribe(swapCache), queryClient.getQueryCache().subscribe(saveChange)];
+  return () => stops.forEach((stop) => stop());
+}

@@ -1,9 +1,10 @@
 import { customerReply } from '@edloan/domain/contract';
 import { MINUTE_MS } from '@edloan/domain';
 
-import { api, lastTouchReported } from '../api/client';
-import { inForeground } from '../services/device/foreground';
-import { reachable } from './connection';
+import { api } from '../api/client';
+import { reachable } from '../api/connection';
+import { inForeground } from '../device/foreground';
+import { lastTouchReported } from './caller';
 import { lastTouchAt, lockIfIdle, recordTouch, session } from './state';
 
 let reporting = false;
@@ -12,7 +13,7 @@ let reporting = false;
 export function noteActivity(): void {
   recordTouch();
   const overdue = lastTouchAt() - lastTouchReported() > MINUTE_MS;
-  if (!overdue || reporting || !reachable.get() || session.get().state !== 'active') return;
+  if (!overdue || reporting || !reachable.getState() || session.getState().state !== 'active') return;
   reporting = true;
   api
     .get('/me', customerReply)

@@ -1,2 +1,1 @@
-export { useOnline } from './connection';
-export { onSessionEnd, signOut, useDraftCount, useSession } from './useSession';
+export { onSessionEnd, signOut, useDraftCount, useOnline, useSession } from './useSession';

@@ -1,7 +1,7 @@
 import { MINUTE_MS, SESSION_IDLE_MS } from '@edloan/domain';
 import type { Customer, SignedIn } from '@edloan/domain/contract';
+import { createStore } from 'zustand';
 
-import { observable } from '../observable';
 import { customerStore, destroyStore, dropCache, openStoreOf, storeOwner } from '../storage/customerStore';
 import { fileShelf } from '../storage/fileShelf';
 import { secrets } from '../storage/secrets';
@@ -20,7 +20,7 @@ const OWNER = 'session-owner';
 const CUSTOMER = 'session/customer';
 const LAST_TOUCH = 'session/last-touch';
 
-export const session = observable<Session>({ state: 'signedOut' });
+export const session = createStore<Session>(() => ({ state: 'signedOut' }));
 let lifetime = new AbortController();
 let lastTouch = 0;
 
@@ -32,7 +32,7 @@ export const lastTouchAt = () => lastTouch;
 function become(next: Session) {
   lifetime.abort();
   lifetime = new AbortController();
-  session.set(next);
+  session.setState(next, true);
 }
 
 function hasIdledOut(): boolean {
@@ -47,7 +47,7 @@ export function recordTouch(): void {
   lastTouch = Date.now();
   // At most one write a second, however fast the finger moves.
   const newSecond = Math.floor(previous / 1000) !== Math.floor(lastTouch / 1000);
-  if (newSecond && session.get().state === 'active') customerStore.set(LAST_TOUCH, lastTouch);
+  if (newSecond && session.getState().state === 'active') customerStore.set(LAST_TOUCH, lastTouch);
 }
 
 /** Picks up where the last run of the app stopped. Synchronous, so the first screen drawn is the right one. */
@@ -79,7 +79,7 @@ export function beginSession({ token, customer }: SignedIn): void {
 }
 
 export function lockSession(): void {
-  const current = session.get();
+  const current = session.getState();
   if (!current.customer || current.state === 'locked') return;
   secrets.remove(TOKEN);
   become({ state: 'locked', customer: current.customer });
@@ -90,7 +90,7 @@ export function lockIfIdle(): void {
 }
 
 export function openReadOnly(): void {
-  const current = session.get();
+  const current = session.getState();
   if (current.state !== 'locked') return;
   lastTouch = Date.now();
   become({ state: 'readOnly', customer: current.customer });

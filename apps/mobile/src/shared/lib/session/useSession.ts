@@ -1,18 +1,26 @@
+import { useStore } from 'zustand';
+
 import { tellServerOfSignOut } from '../api/client';
-import { useObserved } from '../observable';
+import { reachable } from '../api/connection';
 import { DRAFT_PREFIX, useStoredValues } from '../storage/customerStore';
 import { eraseSession, session } from './state';
 
 /** Erases the token, cache, files, drafts and reminders at once, whether or not the server can be told. */
 export async function signOut(): Promise<void> {
-  const { token } = session.get();
+  const { token } = session.getState();
   if (token) tellServerOfSignOut(token);
   await eraseSession();
 }
 
 export function useSession() {
-  const { state, customer } = useObserved(session);
+  const { state, customer } = useStore(session);
   return { state, customer, role: customer?.role, signOut };
+}
+
+/** False when nothing can be sent: offline, or reading saved data with no session. */
+export function useOnline(): boolean {
+  const connected = useStore(reachable);
+  return useStore(session).state !== 'readOnly' && connected;
 }
 
 /** How many unsent drafts signing out would erase. */

@@ -1,6 +1,6 @@
 import { useMemo, useSyncExternalStore } from 'react';
+import { createStore } from 'zustand';
 
-import { observable } from '../observable';
 import { openVault, type Vault } from './vault';
 
 /** Raise it when a stored shape changes, and move the drafts across. */
@@ -11,8 +11,8 @@ export const CACHE_PREFIX = 'cache/';
 export const DRAFT_PREFIX = 'drafts/';
 
 let open: { customerId: string; vault: Vault } | undefined;
-const writes = observable(0);
-const changed = () => writes.set(writes.get() + 1);
+const writes = createStore(() => 0);
+const changed = () => writes.setState(writes.getState() + 1);
 const textOf = (name: string) => open?.vault.get(VERSION + name);
 
 /** JSON values of the customer who is signed in or locked out. With nobody, reads are empty and writes dropped. */

@@ -7,7 +7,7 @@ export type { FileSource, StoredFile };
 
 function currentOwner(): string {
   const owner = storeOwner();
-  if (!owner) throw new Error(i18n.t('auth:errors.cancelled'));
+  if (!owner) throw new Error(i18n.t('common:errors.cancelled'));
   return owner;
 }
 
@@ -21,14 +21,14 @@ export async function saveFile(source: FileSource, { name, mime }: { name: strin
     return { ...label, size } satisfies StoredFile;
   } catch (cause) {
     await fileShelf.remove(owner, label);
-    throw new Error(i18n.t('auth:errors.fileNotSaved'), { cause });
+    throw new Error(i18n.t('common:errors.fileNotSaved'), { cause });
   }
 }
 
 /** A uri for an image, the PDF viewer or the share sheet. Ask each time: it does not outlast a restart. */
 export async function openFile(file: StoredFile): Promise<string> {
   const uri = await fileShelf.uri(currentOwner(), file);
-  if (!uri) throw new Error(i18n.t('auth:errors.fileGone'));
+  if (!uri) throw new Error(i18n.t('common:errors.fileGone'));
   return uri;
 }
 

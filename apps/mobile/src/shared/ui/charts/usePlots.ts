@@ -1,11 +1,11 @@
 import { useEffect } from 'react';
+import { createStore, useStore } from 'zustand';
 
-import { observable, useObserved } from '@/shared/lib/observable';
 import { useOnline } from '@/shared/lib/session';
 
 export type Plots = typeof import('./plots');
 
-const plots = observable<Plots | 'loading' | 'unavailable'>('loading');
+const plots = createStore<Plots | 'loading' | 'unavailable'>(() => 'loading');
 
 /**
  * The chart library, loaded `delayMs` after the first paint. A browser has to download it, so a screen that
@@ -15,9 +15,12 @@ export function usePlots(delayMs = 0) {
   const online = useOnline();
   useEffect(() => {
     const timer = setTimeout(() => {
-      import('./plots').then(plots.set, () => plots.set('unavailable'));
+      import('./plots').then(
+        (loaded) => plots.setState(loaded, true),
+        () => plots.setState('unavailable'),
+      );
     }, delayMs);
     return () => clearTimeout(timer);
   }, [delayMs, online]);
-  return useObserved(plots);
+  return useStore(plots);
 }

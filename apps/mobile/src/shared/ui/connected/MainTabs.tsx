@@ -34,7 +34,7 @@ function DemoStrip() {
 }
 
 export function MainTabs() {
-  const { t } = useTranslation('auth');
+  const { t } = useTranslation();
   const isStaff = useSession().role === 'staff';
   const unread = useUnreadCount();
   const tab = (name: keyof typeof icons) => ({ title: t(`tabs.${name}`), tabBarIcon: icons[name] });

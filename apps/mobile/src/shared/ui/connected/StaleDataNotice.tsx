@@ -2,11 +2,11 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import Lock from 'lucide-react-native/icons/lock';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 
 import { formatTimestamp } from '@/shared/lib/display/time';
-import { useObserved } from '@/shared/lib/observable';
 import { useSession } from '@/shared/lib/session';
-import { reachable } from '@/shared/lib/session/connection';
+import { reachable } from '@/shared/lib/api/connection';
 import { lockSession } from '@/shared/lib/session/state';
 
 import { Notice } from '../components/Notice';
@@ -18,9 +18,9 @@ interface StaleDataNoticeProps {
 
 /** Says why the screen shows saved data, and from when. It draws nothing while the data is current. */
 export function StaleDataNotice({ query: { dataUpdatedAt, error, refetch } }: StaleDataNoticeProps) {
-  const { t } = useTranslation(['auth', 'common']);
+  const { t } = useTranslation(['common', 'auth']);
   const { state } = useSession();
-  const connected = useObserved(reachable);
+  const connected = useStore(reachable);
   const message = dataUpdatedAt
     ? t('stale.lastUpdated', { when: formatTimestamp(dataUpdatedAt) })
     : t('stale.nothingSaved');
@@ -28,7 +28,7 @@ export function StaleDataNotice({ query: { dataUpdatedAt, error, refetch } }: St
   if (!connected)
     return <Notice tone="warning" icon={WifiOff} title={t('stale.offline')} message={message} />;
   if (state === 'readOnly') {
-    const signIn = { label: t('signIn.title'), onPress: lockSession };
+    const signIn = { label: t('auth:signIn.title'), onPress: lockSession };
     return <Notice icon={Lock} title={t('stale.readOnly')} message={message} action={signIn} />;
   }
   if (!dataUpdatedAt || !error || error.kind === 'cancelled') return null;
@@ -37,7 +37,7 @@ export function StaleDataNotice({ query: { dataUpdatedAt, error, refetch } }: St
       tone="warning"
       title={t(error.kind === 'timeout' ? 'stale.slow' : 'stale.failed')}
       message={message}
-      action={{ label: t('common:retry'), onPress: refetch }}
+      action={{ label: t('retry'), onPress: refetch }}
     />
   );
 }

@@ -18,6 +18,8 @@ type Stop = () => void;
 
 /** All that the app knows of push. A hosted service would be another implementation of it. */
 export interface PushChannel {
+  /** Without this call, a reminder that falls due while the app is in front is dropped. */
+  showWhileOpen(): void;
   /** The token for `POST /devices`, or null where notifications are refused. */
   register(): Promise<string | null>;
   onMessage(listener: (message: PushMessage) => void): Stop;

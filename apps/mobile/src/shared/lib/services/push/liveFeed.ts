@@ -1,8 +1,8 @@
 import { LIVE_WAIT_MS, liveReply } from '@edloan/domain/contract';
 
 import { api } from '../../api/client';
-import { reachable } from '../../session/connection';
-import { inForeground } from '../device/foreground';
+import { reachable } from '../../api/connection';
+import { inForeground } from '../../device/foreground';
 import type { PushChannel } from './channel';
 
 const REPLY_GRACE_MS = 10_000;
@@ -28,7 +28,7 @@ export const followLiveFeed: PushChannel['onMessage'] = (listener) => {
 
   async function poll() {
     stop();
-    if (!inForeground.get()) return;
+    if (!inForeground.getState()) return;
     const { signal } = (call = new AbortController());
     const startedAt = Date.now();
     calls += 1;

@@ -1,25 +1,26 @@
 import * as Notifications from 'expo-notifications';
 
 import { i18n } from '../../i18n';
-import { deviceId } from '../device/deviceId';
+import { deviceId } from '../../device/deviceId';
 import type { Notifier } from './channel';
 
 const CHANNEL = 'due-reminders';
 
-Notifications.setNotificationHandler({
-  handleNotification: async () => ({
-    shouldShowBanner: true,
-    shouldShowList: true,
-    shouldPlaySound: false,
-    shouldSetBadge: false,
-  }),
-});
-
 export const notifier: Notifier = {
+  showWhileOpen: () =>
+    Notifications.setNotificationHandler({
+      handleNotification: async () => ({
+        shouldShowBanner: true,
+        shouldShowList: true,
+        shouldPlaySound: false,
+        shouldSetBadge: false,
+      }),
+    }),
+
   async register() {
     // Android asks for permission only once a channel exists.
     await Notifications.setNotificationChannelAsync(CHANNEL, {
-      name: i18n.t('auth:reminder.channel'),
+      name: i18n.t('alerts:reminder.channel'),
       importance: Notifications.AndroidImportance.DEFAULT,
     });
     const known = await Notifications.getPermissionsAsync();

@@ -4,6 +4,7 @@ const nothing = async () => undefined;
 
 /** A page cannot raise a notification once it is closed. On the web, reminders reach the Alerts inbox only. */
 export const notifier: Notifier = {
+  showWhileOpen: () => undefined,
   register: async () => null,
   schedule: nothing,
   unscheduleAll: nothing,

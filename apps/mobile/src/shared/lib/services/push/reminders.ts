@@ -1,4 +1,5 @@
 import { formatDay, MAX_LOCAL_REMINDERS, REMINDER_HOUR, remindersFrom } from '@edloan/domain';
+import pLimit from 'p-limit';
 
 import { localDay } from '../../display/time';
 import { i18n } from '../../i18n';
@@ -26,18 +27,18 @@ function remindersInCache(): LocalReminder[] | undefined {
     .map(({ on, daysBefore, instalment }) => ({
       at: morningOf(on),
       // No amount: this shows on the lock screen.
-      title: i18n.t('auth:reminder.title', { count: daysBefore }),
-      body: i18n.t('auth:reminder.body', { date: formatDay(instalment.due_date) }),
+      title: i18n.t('alerts:reminder.title', { count: daysBefore }),
+      body: i18n.t('alerts:reminder.body', { date: formatDay(instalment.due_date) }),
       loanId: instalment.loan_id,
     }));
 }
 
 let scheduled: string | undefined;
-let queue = Promise.resolve();
+const oneAtATime = pLimit(1);
 
 // One change at a time, so that a rebuild under way cannot finish after a sign-out has erased them.
-function inTurn(change: () => Promise<void>) {
-  queue = queue.then(change).catch(() => void (scheduled = undefined));
+function enqueue(change: () => Promise<void>) {
+  oneAtATime(change).catch(() => void (scheduled = undefined));
 }
 
 async function rebuild() {
@@ -56,7 +57,7 @@ async function erase() {
 
 /** iOS keeps nothing that was scheduled before permission was given. */
 export function rescheduleReminders(): void {
-  inTurn(() => {
+  enqueue(() => {
     scheduled = undefined;
     return rebuild();
   });
@@ -64,14 +65,14 @@ export function rescheduleReminders(): void {
 
 /** Keeps the phone's reminders in step with the saved schedules and settings. They outlast a lock. */
 export function keepRemindersCurrent(): () => void {
-  if (session.get().state === 'signedOut') inTurn(erase);
+  if (session.getState().state === 'signedOut') enqueue(erase);
   const stops = [
     session.subscribe((now, before) => {
-      if (before.customer && now.customer?.id !== before.customer.id) inTurn(erase);
+      if (before.customer && now.customer?.id !== before.customer.id) enqueue(erase);
     }),
     queryClient.getQueryCache().subscribe((event) => {
       const refreshed = event.type === 'updated' && event.action.type === 'success';
-      if (refreshed && event.query.queryKey[0] === SAVED) inTurn(rebuild);
+      if (refreshed && event.query.queryKey[0] === SAVED) enqueue(rebuild);
     }),
   ];
   return () => stops.forEach((stop) => stop());

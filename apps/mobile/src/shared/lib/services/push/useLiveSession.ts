@@ -6,7 +6,7 @@ import { Platform } from 'react-native';
 import { api } from '../../api/client';
 import { alertPrefsQuery, isBorrower, loansQuery } from '../../queries/definitions';
 import { refreshServerData, setUnreadCount } from '../../queries/updates';
-import { deviceId } from '../device/deviceId';
+import { deviceId } from '../../device/deviceId';
 import { pushChannel } from '.';
 import { rescheduleReminders } from './reminders';
 

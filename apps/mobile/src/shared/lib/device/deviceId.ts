@@ -1,5 +1,5 @@
-import { newKey } from '../../newKey';
-import { secrets } from '../../storage/secrets';
+import { newKey } from '../newKey';
+import { secrets } from '../storage/secrets';
 
 const NAME = 'device-id';
 

@@ -1,12 +1,11 @@
 import NetInfo from '@react-native-community/netinfo';
 import { Platform } from 'react-native';
+import { createStore } from 'zustand';
 
-import { serverAddress } from '../api/address';
-import { observable, useObserved } from '../observable';
-import { session } from './state';
+import { serverAddress } from './address';
 
 /** Whether our own server answers. A Wi-Fi network behind a captive portal counts as offline. */
-export const reachable = observable(true);
+export const reachable = createStore<boolean>(() => true);
 
 export const recheckConnection = (): void => void NetInfo.refresh();
 
@@ -19,8 +18,8 @@ export function watchConnection(): () => void {
     useNativeReachability: false,
   });
   const stop = NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
-    if (isConnected === false) reachable.set(false);
-    else if (typeof isInternetReachable === 'boolean') reachable.set(isInternetReachable);
+    if (isConnected === false) reachable.setState(false);
+    else if (typeof isInternetReachable === 'boolean') reachable.setState(isInternetReachable);
   });
 
   // Where a browser has navigator.connection, netinfo listens to that alone.
@@ -30,10 +29,4 @@ export function watchConnection(): () => void {
     stop();
     for (const name of browserEvents) window.removeEventListener(name, recheckConnection);
   };
-}
-
-/** False when nothing can be sent: offline, or reading saved data with no session. */
-export function useOnline(): boolean {
-  const connected = useObserved(reachable);
-  return useObserved(session).state !== 'readOnly' && connected;
 }
