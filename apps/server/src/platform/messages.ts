@@ -6,7 +6,7 @@ export type Channel = 'mobile' | 'email';
 
 export interface CodeSender {
   /** Gives the channels that accepted the code, and never throws. */
-  send(to: { mobile: string; email: string | null }, code: string): Promise<Channel[]>;
+  send(to: { mobile: string | null; email: string | null }, code: string): Promise<Channel[]>;
 }
 
 type Deliver = (recipient: string, code: string) => Promise<unknown>;

@@ -31,7 +31,7 @@ export const customerReply = z.object({
   id,
   customer_id: z.string(),
   name: z.string(),
-  mobile: z.string().describe('Masked'),
+  mobile: z.string().nullable().describe('Masked'),
   email: z.string().nullable().describe('Masked'),
   type: z.enum(CUSTOMER_TYPES),
   role: z.enum(ROLES),

@@ -30,7 +30,7 @@ export function ProfileScreen() {
         <Card className="gap-3">
           <Heading level={3}>{customer.name}</Heading>
           <FactRow label={t('customerId')} value={customer.customer_id} />
-          <FactRow label={t('mobile')} value={customer.mobile} />
+          {customer.mobile && <FactRow label={t('mobile')} value={customer.mobile} />}
           <FactRow label={t('email')} value={customer.email ?? t('noEmail')} />
         </Card>
 

@@ -82,7 +82,7 @@ export async function sendCode(
   return {
     challenge_id: challengeId,
     sent_to: channels.map((channel) =>
-      channel === 'mobile' ? maskMobile(customer.mobile) : maskEmail(customer.email ?? ''),
+      channel === 'mobile' ? maskMobile(customer.mobile ?? '') : maskEmail(customer.email ?? ''),
     ),
     expires_in_seconds: CODE_LIFE_MS / 1000,
     resend_in_seconds: RESEND_WAIT_MS / 1000,

@@ -12,7 +12,7 @@ export function presentCustomer(row: CustomerRow): Customer {
     type,
     role,
     email,
-    mobile: maskMobile(row.mobile),
+    mobile: row.mobile && maskMobile(row.mobile),
     created_at: row.created_at.toISOString(),
   };
 }

@@ -17,7 +17,10 @@ export async function grantStaffRole(tx: Db, staff: StaffDetails, now: Date): Pr
   const isCustomer = known?.on_book && known.role !== 'staff';
   // A mistyped ID must not hand a borrower's account to the new officer.
   if (isCustomer && known.mobile !== staff.mobile) {
-    const message = `${known.customer_id} is the customer ${known.name}, whose mobile is ${maskMobile(known.mobile)}. Give that mobile to make them staff, or choose another ID`;
+    const remedy = known.mobile
+      ? `whose mobile is ${maskMobile(known.mobile)}. Give that mobile`
+      : 'who has no mobile. Import theirs first';
+    const message = `${known.customer_id} is the customer ${known.name}, ${remedy} to make them staff, or choose another ID`;
     throw new Refusal('is_customer', message);
   }
   const role = 'staff' as const;

@@ -8,7 +8,8 @@ export const customers = pgTable(
     id: primaryId(),
     customer_id: text().notNull().unique(),
     name: text().notNull(),
-    mobile: text().notNull(),
+    /** Ten digits for India, else with + and the country code. Null for someone reached by e-mail alone. */
+    mobile: text(),
     email: text(),
     type: text({ enum: CUSTOMER_TYPES }).notNull(),
     role: text({ enum: ROLES }).notNull().default('borrower'),

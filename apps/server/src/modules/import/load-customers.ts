@@ -9,7 +9,7 @@ import type { Run } from './run';
 
 const valuesOf = (row: Row<'customers'>, stored?: CustomerRow) => ({
   name: row.name,
-  mobile: row.mobile,
+  mobile: row.mobile as string | null,
   email: givenOr(row.email, stored?.email),
   type: row.type,
   on_book: true,
@@ -22,7 +22,7 @@ async function readStored({ tx }: Batch, rows: Row<'customers'>[], lock: boolean
     (await (lock ? query.for('no key update') : query)).map((row) => [row.customer_id, row]),
   );
   const newMobiles = rows.flatMap((row) =>
-    byId.get(row.customer_id)?.mobile === row.mobile ? [] : row.mobile,
+    byId.get(row.customer_id)?.mobile === row.mobile ? [] : (row.mobile ?? []),
   );
   const zeroLed = await tx
     .select({ customer_id: customers.customer_id, mobile: customers.mobile, name: customers.name })
