@@ -12,7 +12,10 @@ const program = new Command('edloan')
 program
   .command('demo')
   .description('Run on a sample book in memory, on 127.0.0.1, with the sign-in code 123456')
-  .addHelpText('after', '\nSettings: PORT (4000), LENDER_NAME, SUPPORT_CONTACT.')
+  .addHelpText(
+    'after',
+    '\nSettings: PORT (4000), LENDER_NAME, SUPPORT_CONTACT, PAYMENT_DETAILS, PAYMENT_UPI_ID.',
+  )
   .action(async () => (await import('./commands/demo')).demo());
 
 program
@@ -22,8 +25,9 @@ program
     'after',
     `
 Required settings: DATABASE_URL, FILES_URL, and SMTP_URL with MAIL_FROM or SMS_URL.
-Optional: PORT (4000), HOST (127.0.0.1), SMS_TEXT, TLS_CERT with TLS_KEY, TRUST_PROXY,
-LENDER_NAME, SUPPORT_CONTACT.`,
+Optional: PORT (4000), HOST (127.0.0.1), SMS_TEXT, SMS_ALERT_TEXT, SMS_ACCEPTED,
+TLS_CERT with TLS_KEY, TRUST_PROXY, LENDER_NAME, SUPPORT_CONTACT, PAYMENT_DETAILS,
+PAYMENT_UPI_ID.`,
   )
   .action(async () => (await import('./commands/serve')).serve());
 

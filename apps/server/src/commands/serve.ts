@@ -1,10 +1,12 @@
 import { buildApp } from '../app';
 import { runJobs } from '../jobs';
 import { randomCode } from '../modules/auth/sign-in';
+import { aboutLender } from '../platform/about';
 import { systemClock } from '../platform/clock';
 import { openPostgres } from '../platform/database/postgres';
 import { openFileStore } from '../platform/files/open';
-import { createCodeSender } from '../platform/messages';
+import { createCodeSender } from '../platform/messages/codes';
+import { createNewsSenders } from '../platform/messages/news';
 import type { Services } from '../platform/services';
 import { readSettings } from '../platform/settings';
 import { listenUntilStopped, LOGGER } from './listen';
@@ -12,19 +14,16 @@ import { listenUntilStopped, LOGGER } from './listen';
 export async function serve(): Promise<void> {
   const settings = readSettings(process.env);
   const files = await openFileStore(settings);
-  const database = await openPostgres(settings.databaseUrl, 'server');
+  const database = await openPostgres(settings.databaseUrl, { timeouts: 'server' });
   const services: Services = {
     db: database.db,
     listen: database.listen,
     files,
     sender: createCodeSender(settings, { warn: (message) => api.log.warn(message) }),
+    newsSenders: createNewsSenders(settings),
     clock: systemClock,
     newCode: randomCode,
-    about: {
-      lender_name: settings.lenderName,
-      support_contact: settings.supportContact ?? null,
-      demo: false,
-    },
+    about: { ...aboutLender(settings), demo: false },
   };
   const api = await buildApp(services, {
     tls: settings.tls,

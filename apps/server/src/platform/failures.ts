@@ -9,7 +9,7 @@ function* causesOf(error: unknown): Generator<Error & { code?: unknown; syscall?
 const AWAY_CODE =
   /^(08|40|53|57)[0-9A-Z]{3}$|^25(P03|006)$|^E(CONN|PIPE|TIMEDOUT|HOSTUNREACH|NOTFOUND|AI_AGAIN)/;
 const AWAY_MESSAGE =
-  /^(Connection terminated|timeout (exceeded|expired)|Client (has encountered|was closed))/;
+  /^(Connection terminated|timeout (exceeded|expired)|Query read timeout|Client (has encountered|was closed))/;
 
 export function isDatabaseAway(error: unknown): boolean {
   return [...causesOf(error)].some(

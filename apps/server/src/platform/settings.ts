@@ -2,13 +2,34 @@ import { readFileSync } from 'node:fs';
 import { BlockList, isIP } from 'node:net';
 import { createSecureContext } from 'node:tls';
 import { z } from 'zod';
+import { PLACEHOLDER } from './messages/template';
 
 type Env = Record<string, string | undefined>;
 
-export interface DemoSettings {
-  port: number;
+export interface LenderSettings {
   lenderName: string;
   supportContact: string | null;
+  paymentDetails: string | null;
+  paymentUpiId: string | null;
+}
+
+export interface DemoSettings extends LenderSettings {
+  port: number;
+}
+
+export interface SmtpSettings {
+  url: string;
+  from: string;
+}
+
+export interface SmsSettings {
+  url: string;
+  /** The template for a sign-in code. */
+  text: string;
+  /** The template for news. Without it, news goes by mail alone. */
+  alertText?: string;
+  /** What the gateway's answer holds when it has taken a message. */
+  accepted?: string;
 }
 
 export interface S3Settings {
@@ -24,8 +45,8 @@ export interface Settings extends DemoSettings {
   filesUrl: string;
   /** Present exactly when `filesUrl` is an `s3://` address. */
   s3?: S3Settings;
-  smtp?: { url: string; from: string };
-  sms?: { url: string; text: string };
+  smtp?: SmtpSettings;
+  sms?: SmsSettings;
   tls?: { cert: string; key: string };
   /** Ready for Fastify's option of the same name. */
   trustProxy: false | string | ((address: string, hop: number) => boolean);
@@ -59,6 +80,10 @@ const demo = z.object({
     .default(4000),
   LENDER_NAME: text.default('EdLoan'),
   SUPPORT_CONTACT: text.optional(),
+  PAYMENT_DETAILS: text.max(1000, 'must have at most 1000 characters').optional(),
+  PAYMENT_UPI_ID: text
+    .regex(/^[\w.-]{1,256}@[a-z][a-z0-9.]{1,63}$/i, 'must be a UPI ID like lender@bank')
+    .optional(),
 });
 
 const database = z.object({
@@ -99,6 +124,14 @@ const sms = z.object({
     .refine((url) => url.includes('{to}') && url.includes('{text}'), 'must hold {to} and {text}')
     .refine((url) => !new URL(url).username, 'must carry its user and password in the query'),
   SMS_TEXT: text.includes('{code}', 'must hold {code}').optional(),
+  SMS_ALERT_TEXT: text
+    .refine(
+      (template) =>
+        (template.match(PLACEHOLDER) ?? []).every((name) => ['{subject}', '{text}'].includes(name)),
+      'may hold {subject} and {text}, and no other name in braces',
+    )
+    .optional(),
+  SMS_ACCEPTED: text.optional(),
 });
 
 const tls = z.object({ TLS_CERT: text, TLS_KEY: text });
@@ -132,8 +165,13 @@ function readSmtp(env: Env): Settings['smtp'] {
 }
 
 function readSms(env: Env, lenderName: string): Settings['sms'] {
-  const { SMS_URL, SMS_TEXT } = parse(sms, env);
-  return { url: SMS_URL, text: SMS_TEXT ?? `{code} is your ${lenderName} sign-in code. Do not share it.` };
+  const { SMS_URL, SMS_TEXT, SMS_ALERT_TEXT, SMS_ACCEPTED } = parse(sms, env);
+  return {
+    url: SMS_URL,
+    text: SMS_TEXT ?? `{code} is your ${lenderName} sign-in code. Do not share it.`,
+    alertText: SMS_ALERT_TEXT,
+    accepted: SMS_ACCEPTED,
+  };
 }
 
 function readPem(setting: string, file: string): string {
@@ -169,8 +207,15 @@ export function readDatabaseUrl(env: Env): string {
 }
 
 export function readDemoSettings(env: Env): DemoSettings {
-  const { PORT, LENDER_NAME, SUPPORT_CONTACT } = parse(demo, env);
-  return { port: PORT, lenderName: LENDER_NAME, supportContact: SUPPORT_CONTACT ?? null };
+  const { PORT, LENDER_NAME, SUPPORT_CONTACT, PAYMENT_DETAILS, PAYMENT_UPI_ID } = parse(demo, env);
+  return {
+    port: PORT,
+    lenderName: LENDER_NAME,
+    supportContact: SUPPORT_CONTACT ?? null,
+    // Service files cannot always hold a line break, so \n stands for one.
+    paymentDetails: PAYMENT_DETAILS?.replaceAll('\\n', '\n') ?? null,
+    paymentUpiId: PAYMENT_UPI_ID ?? null,
+  };
 }
 
 export function readSettings(env: Env): Settings {

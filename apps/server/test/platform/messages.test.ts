@@ -1,5 +1,6 @@
 import { afterEach, beforeEach, describe, expect, it } from 'vitest';
-import { createCodeSender } from '../../src/platform/messages';
+import { createCodeSender } from '../../src/platform/messages/codes';
+import { smsSender } from '../../src/platform/messages/sms';
 import { startMailServer } from '../support/mail-server';
 import { startSmsGateway } from '../support/sms-gateway';
 
@@ -41,11 +42,20 @@ describe('sending a sign-in code', () => {
     ['accept', 'refuse', ['mobile']],
     ['hang', 'accept', ['email']],
     ['accept', 'hang', ['mobile']],
-    ['hang', 'hang', []],
+    ['hang', 'refuse', ['mobile']],
+    ['cut', 'refuse', ['mobile']],
   ])('with a gateway set to %s and a mail server set to %s answers %j', async (sms, smtp, accepted) => {
     gateway.behaviour = sms;
     mail.behaviour = smtp;
     expect(await sender.send(asha, '042917')).toEqual(accepted);
+  });
+
+  it('does not take an error under status 200 for acceptance, given SMS_ACCEPTED', async () => {
+    const send = smsSender({ url: gateway.url, accepted: 'Accepted for delivery' });
+    const message = { subject: 'Hello', text: 'Hello' };
+    expect(await send(asha.mobile, message)).toEqual({ outcome: 'accepted' });
+    gateway.behaviour = 'refuse with 200';
+    expect(await send(asha.mobile, message)).toMatchObject({ outcome: 'refused' });
   });
 
   it('logs a refusal without the code or the contact that it quotes', async () => {

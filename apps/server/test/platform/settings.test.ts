@@ -1,5 +1,6 @@
 import Fastify from 'fastify';
 import { describe, expect, it } from 'vitest';
+import { aboutLender } from '../../src/platform/about';
 import { readDatabaseUrl, readDemoSettings, readSettings, SettingsError } from '../../src/platform/settings';
 import { makeCertificate } from '../support/certificate';
 import { scratchFolder } from '../support/scratch';
@@ -27,6 +28,8 @@ describe('settings', () => {
       trustProxy: false,
       lenderName: 'Vidya Finance',
       supportContact: null,
+      paymentDetails: null,
+      paymentUpiId: null,
     });
   });
 
@@ -45,6 +48,9 @@ describe('settings', () => {
     ['SMS_URL', { SMS_URL: 'https://sms.example/send?password=hunter2&to={to}' }],
     ['SMS_URL', { SMS_URL: 'https://me:hunter2@sms.example/?to={to}&text={text}' }],
     ['SMS_TEXT', { SMS_TEXT: 'Your code is {otp}' }],
+    ['SMS_ALERT_TEXT', { SMS_ALERT_TEXT: 'News: {message}' }],
+    ['PAYMENT_UPI_ID', { PAYMENT_UPI_ID: 'upi://pay?pa=vidya@hdfcbank' }],
+    ['PAYMENT_DETAILS', { PAYMENT_DETAILS: 'x'.repeat(1001) }],
     ['SMTP_URL', { SMTP_URL: 'me:hunter2@mail.example', MAIL_FROM: 'loans@lender.example' }],
     ['MAIL_FROM', { SMTP_URL: 'smtp://me:hunter2@mail.example' }],
     ['TLS_KEY', { TLS_CERT: 'cert.pem' }],
@@ -90,6 +96,19 @@ describe('settings', () => {
       port: 0,
       lenderName: 'EdLoan',
       supportContact: '1800 000 000',
+      paymentDetails: null,
+      paymentUpiId: null,
+    });
+  });
+
+  it('give the ways to pay, with \\n for a new line', () => {
+    const payment = {
+      PAYMENT_DETAILS: 'Account 1234\\nIFSC HDFC0000001',
+      PAYMENT_UPI_ID: 'vidya.loans@hdfcbank',
+    };
+    expect(aboutLender(readSettings({ ...least, ...payment }))).toMatchObject({
+      payment_details: 'Account 1234\nIFSC HDFC0000001',
+      payment_upi_id: 'vidya.loans@hdfcbank',
     });
   });
 });

@@ -54,7 +54,12 @@ export async function startApp(overrides: Partial<Services> = {}, options: AppOp
   const postgres = hasPostgres ? await createTestDatabase() : null;
   const database = postgres ? await openPostgres(postgres.url) : await openMemoryDatabase();
   const clock = fakeClock('2027-01-06T06:30:00Z');
-  const about = { lender_name: 'Test Lender', support_contact: null };
+  const about = {
+    lender_name: 'Test Lender',
+    support_contact: null,
+    payment_details: null,
+    payment_upi_id: null,
+  };
   const services = { ...standInServices(database, clock, about), ...overrides };
   const api = await buildApp(services, { checkReplies: true, logger: { level: 'error' }, ...options });
 

@@ -74,6 +74,11 @@ export const healthReply = z.object({ status: z.literal('ok') });
 export const aboutReply = z.object({
   lender_name: z.string(),
   support_contact: z.string().nullable(),
+  payment_details: z
+    .string()
+    .nullable()
+    .describe('How to pay the lender, in its own words; may have several lines'),
+  payment_upi_id: z.string().nullable(),
   demo: z.boolean(),
 });
 export type About = z.infer<typeof aboutReply>;

@@ -3,7 +3,7 @@ import pg from 'pg';
 import type { Db } from './database';
 
 /** A command may work for as long as it needs. A server must answer a phone, which waits 10 s. */
-export type Patience = 'command' | 'server';
+export type TimeoutProfile = 'command' | 'server';
 
 const POOL_SIZE = 10;
 /** PostgreSQL ends a statement that takes longer, such as one that waits for a lock. */
@@ -11,10 +11,11 @@ const STATEMENT_MS = 5000;
 /** We end a connection that is in use for longer, since a database that hangs ends nothing. */
 const HOLD_MS = 7000;
 
-const TIMEOUTS: Record<Patience, pg.PoolConfig> = {
-  command: { idle_in_transaction_session_timeout: 120_000 },
+/** Set by a statement on each new connection, since PgBouncer refuses them as start-up parameters. */
+const SET_TIMEOUTS: Record<TimeoutProfile, string> = {
+  command: 'set idle_in_transaction_session_timeout = 120000',
   // The second frees the loans that a server had locked when its machine vanished.
-  server: { statement_timeout: STATEMENT_MS, idle_in_transaction_session_timeout: 2 * HOLD_MS },
+  server: `set statement_timeout = ${STATEMENT_MS}; set idle_in_transaction_session_timeout = ${2 * HOLD_MS}`,
 };
 
 const ignore = () => undefined;
@@ -31,12 +32,19 @@ function limitHolding(pool: pg.Pool): void {
   pool.on('release', (_, client) => clearTimeout(timers.get(client)));
 }
 
-export function openPool(config: pg.ClientConfig, patience: Patience): pg.Pool {
-  const pool = new pg.Pool({ ...config, ...TIMEOUTS[patience], max: POOL_SIZE });
+/** The pool's own time limits do not cover this step, in which a pooler may be waiting for the database. */
+async function prepareConnection(client: pg.ClientBase, profile: TimeoutProfile): Promise<void> {
+  client.on('error', ignore);
+  const setTimeouts = { text: SET_TIMEOUTS[profile], query_timeout: STATEMENT_MS };
+  await client.query(setTimeouts);
+}
+
+export function openPool(config: pg.ClientConfig, profile: TimeoutProfile): pg.Pool {
+  const onConnect = (client: pg.ClientBase) => prepareConnection(client, profile);
+  const pool = new pg.Pool({ ...config, max: POOL_SIZE, onConnect });
   // A lost connection fails the query that was using it; unheard, it would also end the process.
   pool.on('error', ignore);
-  pool.on('connect', (client) => client.on('error', ignore));
-  if (patience === 'server') limitHolding(pool);
+  if (profile === 'server') limitHolding(pool);
   return pool;
 }
 

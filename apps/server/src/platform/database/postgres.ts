@@ -1,23 +1,30 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { drizzle } from 'drizzle-orm/node-postgres';
-import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
-import { migrationsFolder } from '../paths';
 import type { Database } from './database';
-import { databaseOn, openPool, type Patience } from './pool';
+import { prepareSchema, type SchemaState } from './migrations';
+import { databaseOn, openPool, type TimeoutProfile } from './pool';
 
-const MIGRATION_LOCK = 7_001;
 const CONNECT_MS = 5000;
 const RECONNECT_MS = 500;
 
 export interface Postgres extends Database {
   pool: pg.Pool;
+  /** Always `current`, unless it was opened without migrating. */
+  schema: SchemaState;
+}
+
+interface PostgresOptions {
+  timeouts?: TimeoutProfile;
+  migrate?: boolean;
 }
 
 const ignore = () => undefined;
 
 /** Connects and applies the migrations. Several processes may start at once. */
-export async function openPostgres(url: string, patience: Patience = 'command'): Promise<Postgres> {
+export async function openPostgres(
+  url: string,
+  { timeouts = 'command', migrate = true }: PostgresOptions = {},
+): Promise<Postgres> {
   const config = {
     connectionString: url,
     connectionTimeoutMillis: CONNECT_MS,
@@ -25,8 +32,8 @@ export async function openPostgres(url: string, patience: Patience = 'command'):
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,
   };
-  await applyMigrations(config);
-  const pool = openPool(config, patience);
+  const schema = await prepareSchema(config, migrate);
+  const pool = openPool(config, timeouts);
 
   const listeners = new Set<pg.Client>();
   let closed = false;
@@ -62,22 +69,11 @@ export async function openPostgres(url: string, patience: Patience = 'command'):
   return {
     db: databaseOn(pool),
     pool,
+    schema,
     listen,
     async close() {
       closed = true;
       await Promise.all([pool.end(), ...[...listeners].map((client) => client.end())]);
     },
   };
-}
-
-async function applyMigrations(config: pg.ClientConfig): Promise<void> {
-  const client = new pg.Client(config);
-  client.on('error', ignore);
-  try {
-    await client.connect();
-    await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK]);
-    await migrate(drizzle(client), { migrationsFolder });
-  } finally {
-    await client.end();
-  }
 }

@@ -1,5 +1,6 @@
+import { DAY_MS } from '@edloan/domain';
 import { HEADERS } from '@edloan/domain/contract';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, inArray, lt, sql } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 import { onlyRow, type Db } from '../database/database';
 import { sha256 } from '../digest';
@@ -8,6 +9,9 @@ import { idempotencyKeys } from '../tables';
 import { Refusal } from '../refusal';
 
 const MAX_KEY_LENGTH = 200;
+/** Long enough for a phone that was put away in mid-submit. */
+const KEY_LIFE_MS = 90 * DAY_MS;
+const FORGET_BATCH_SIZE = 5000;
 
 /**
  * Runs a write in one transaction. A repeat under the same Idempotency-Key gets the first answer instead.
@@ -44,4 +48,19 @@ export async function writeOnce<Reply>(
     await tx.update(idempotencyKeys).set({ reply }).where(thisKey);
     return reply;
   });
+}
+
+/** Forgets one batch of old keys, and says whether more may be left. */
+export async function forgetOldKeys({ db, clock }: Pick<Services, 'db' | 'clock'>): Promise<boolean> {
+  const { customer_id, key, created_at } = idempotencyKeys;
+  const old = db
+    .select({ customer_id, key })
+    .from(idempotencyKeys)
+    .where(lt(created_at, new Date(clock.now().getTime() - KEY_LIFE_MS)))
+    .limit(FORGET_BATCH_SIZE);
+  const forgotten = await db
+    .delete(idempotencyKeys)
+    .where(inArray(sql`(${customer_id}, ${key})`, old))
+    .returning({ key });
+  return forgotten.length === FORGET_BATCH_SIZE;
 }
