@@ -31,7 +31,7 @@ test('new alerts raise the badge, and a tap marks one read and opens what it is 
   await expect(button(page, /^Charge ₹590/)).toBeVisible();
   await expectAccessible(page);
 
-  await button(page, /^Request submitted ₹1,50,000/).click();
+  await button(page, /^Request TR-\d+ submitted ₹1,50,000/).click();
   await expect(page).toHaveURL(`/app/tranche/${request.id}`);
   await page.goBack();
   await expect(alertsTab(page)).toHaveAccessibleName(/2 unread/);

@@ -60,7 +60,7 @@ test.describe('the sample book', () => {
   }) => {
     await signIn(page, PARENT);
     await expect(attention(page)).toHaveText(
-      /^₹5,104 overdue.*12 days ago.*₹472 in charges.*7754.*Request returned.*₹2,75,000.*this semester's fee invoice.*₹5,000 due in 5 days.*4821 · Ananya Rao$/,
+      /^₹5,104 overdue.*12 days ago.*₹472 in charges.*7754.*Request TR-\d+ returned.*₹2,75,000.*this semester's fee invoice.*₹5,000 due in 5 days.*4821 · Ananya Rao$/,
     );
     await expect(loanCard(page)).toHaveText([
       /7754 · रोहन राव.*Overdue₹5,104.*Next due₹5,104/,
@@ -159,7 +159,7 @@ test('a returned request opens for editing, and stays on top until it is dismiss
   await page.goto('/app/loans');
 
   await button(page, 'Dismiss').click();
-  await expect(attention(page)).not.toContainText('Request returned');
+  await expect(attention(page)).not.toContainText('returned to you');
   await page.reload();
   await expect(attention(page)).toHaveText(/^₹5,104 overdue[^“]*$/);
 });

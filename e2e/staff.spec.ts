@@ -49,7 +49,7 @@ test.describe('in the sample book', () => {
     await expect(queued(page)).toHaveText([/रोहन राव.*₹2,75,000.*Returned/]);
   });
 
-  test('a request shows its borrower, limit, history and id, and each decision asks for what it needs', async ({
+  test('a request shows its borrower, limit, history and number, and each decision asks for what it needs', async ({
     demo,
     page,
   }) => {
@@ -60,7 +60,7 @@ test.describe('in the sample book', () => {
       'Sanctioned₹45,00,000Disbursed₹23,00,000In open requests₹2,40,000Available limit₹19,60,000',
     );
     await expect(screen(page)).toContainText('LSU-STUDENT-448120');
-    await expect(screen(page)).toContainText(loan.open_requests[0].id);
+    await expect(screen(page)).toContainText(`Request ${loan.open_requests[0].number}`);
     await expect(timelineSteps(page)).toHaveText([
       /by Ananya Rao/,
       /^Under review.*by you/,
@@ -74,6 +74,9 @@ test.describe('in the sample book', () => {
     await expect(page.getByRole('alert')).toHaveText('A reason is required to reject a request');
     await expectAccessible(page);
     await field(page, 'Reason').fill('Half written');
+    await button(page, 'Close').click();
+    await button(page, 'Approve').click();
+    await expect(field(page, 'Remark (optional)')).toHaveValue('');
     await button(page, 'Close').click();
     await button(page, 'Reject').click();
     await expect(field(page, 'Reason')).toHaveValue('Half written');
@@ -163,6 +166,7 @@ test('an approval of a stale version is refused, and the new payee is shown', as
   await button(page, 'Approve request').click();
   await expect(page.getByRole('alert')).toContainText('This request changed');
   await expect(screen(page)).toContainText('To Someone Else');
+  await expect(screen(page)).toContainText('PayeeSomeone ElseWas Coastal University');
   expect((await staff.get(`/tranches/${id}`)).status).toBe('under_review');
   await expectAccessible(page);
 

@@ -52,7 +52,7 @@ test('a return needs a remark, alerts the borrower, and she edits and resubmits'
   await expect(currentStep(officer)).toContainText('Returned');
 
   await alertsTab(page).click();
-  await button(page, /Request returned.*The invoice says ₹1,40,000\./).click();
+  await button(page, /Request TR-\d+ returned.*The invoice says ₹1,40,000\./).click();
   await expect(screen(page)).toContainText('Waiting for you');
   await expect(currentStep(page)).toContainText(/Returned.*by the lender.*The invoice says ₹1,40,000\./);
 

@@ -37,7 +37,7 @@ test('the viewer and the share sheet get a local file, which opens offline after
 test('with notifications refused, the settings say so until they are allowed', async () => {
   phone.allowsNotifications = false;
   await openAppAs(demo, BORROWER, '/alerts');
-  await screen.findAllByText('Request under review');
+  await screen.findAllByText(/^Request TR-\d+ under review$/);
   await press('Alert settings');
   await screen.findByText('Notifications are turned off');
 

@@ -17,6 +17,7 @@ import { ledgerRoutes } from './modules/ledger/routes';
 import { liveRoute } from './modules/live/routes';
 import { loanRoutes } from './modules/loans/routes';
 import { attachmentRoutes } from './modules/tranches/attachment-routes';
+import { proofRoutes } from './modules/tranches/proof-routes';
 import { queueRoutes } from './modules/tranches/queue-routes';
 import { trancheRoutes } from './modules/tranches/routes';
 import type { Api } from './platform/http/api';
@@ -88,6 +89,7 @@ export async function buildApp(services: Services, options: AppOptions = {}): Pr
   trancheRoutes(api, services);
   attachmentRoutes(api, services);
   queueRoutes(api, services);
+  proofRoutes(api, services);
   documentRoutes(api, services);
   publishRoutes(api, services);
   fxRoutes(api, services);

@@ -1,4 +1,5 @@
 #!/usr/bin/env node
+import { SENT_STATUSES } from '@edloan/domain';
 import { Command, Option } from 'commander';
 import { reportFailure } from './commands/failure';
 
@@ -72,6 +73,19 @@ Example:
   )
   .action(async (options) => (await import('./commands/import')).runImport(options));
 
+program
+  .command('export')
+  .description('Write a CSV file to standard output')
+  .command('requests')
+  .description('The tranche requests for the payment team, a row each. It changes nothing.')
+  .addOption(new Option('--status <status>', 'which requests').choices(SENT_STATUSES).default('approved'))
+  .option('--since <date>', 'only those that reached the status on this date (YYYY-MM-DD) or later')
+  .addHelpText(
+    'after',
+    '\nRequired setting: DATABASE_URL.\n\nExample:\n  edloan export requests > to-pay.csv',
+  )
+  .action(async (options) => (await import('./commands/export')).runExport(options));
+
 const staff = program.command('staff').description('Manage staff accounts');
 staff
   .command('add')
@@ -92,7 +106,7 @@ program
   .description('Mend a tranche request')
   .command('void')
   .description('End an approved request whose payment failed, and free its limit')
-  .argument('<id>', "the request's id")
+  .argument('<id>', "the request's number, such as TR-1042, or its id")
   .requiredOption('--reason <text>', 'shown to the borrower')
   .action(async (id, { reason }) => (await operator()).trancheVoid(id, reason));
 

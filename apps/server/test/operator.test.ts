@@ -47,10 +47,11 @@ describe.skipIf(!hasPostgres)("the operator's command line, beside a running app
   test('tranche void rejects an approved request once, with its event and alert, and frees the limit', async () => {
     const [user, staff] = [await app.newUser(), await app.newUser({ role: 'staff' })];
     const loanId = await app.addLoan(user);
-    const { id } = await requestAt(user, staff, loanId, APPROVED);
-    const voidIt = () => edloan('tranche', 'void', id, '--reason', 'The wire came back');
+    const { id, number } = await requestAt(user, staff, loanId, APPROVED);
+    const voidIt = (which = id) => edloan('tranche', 'void', which, '--reason', 'The wire came back');
 
-    expect(await voidIt()).toMatchObject({ status: 0, stdout: expect.stringContaining('₹1,00,000') });
+    expect(await voidIt('TR-77')).toMatchObject(refusal('There is no request TR-77'));
+    expect(await voidIt(number)).toMatchObject({ status: 0, stdout: expect.stringContaining('₹1,00,000') });
     expect(await voidIt()).toMatchObject({ status: 1, stderr: expect.stringContaining('is Rejected') });
     const { events } = (await user.get(`/tranches/${id}`)).body;
     expect(events.slice(3)).toMatchObject([

@@ -150,7 +150,7 @@ describe('moves', () => {
       const more = { remark: 'x', utr: 'U1', disbursed_on: '2027-01-06' };
       expect((await decide(staff, request, status, more)).status, status).toBe(409);
     }
-    expect((await user.get(`/tranches/${request.id}`)).body).toEqual(request);
+    expect((await (path.length ? staff : user).get(`/tranches/${request.id}`)).body).toEqual(request);
   });
 
   test('a borrower can cancel only while Submitted, and edit or delete no open request', async () => {
@@ -259,7 +259,7 @@ describe('a payout', () => {
     await postEvent(staff, loanId, 'disbursement', '2027-01-06', 1);
     expect((await loanOf(user, loanId)).available_limit).toBe(0);
     expect((await payOut(approved, 'N2')).body.code).toBe('over_sanction');
-    expect((await user.get(`/tranches/${approved.id}`)).body).toEqual(approved);
+    expect((await staff.get(`/tranches/${approved.id}`)).body).toEqual(approved);
   });
 });
 

@@ -111,7 +111,7 @@ describe.skipIf(!hasPostgres || !hasSeaweed)('two servers on one database and on
     }
     const calling = keepCalling();
     expect((await Promise.race([waiting, calling]))?.body.alerts).toMatchObject([
-      { title: 'Request submitted' },
+      { title: expect.stringMatching(/^Request TR-\d+ submitted$/) },
     ]);
     await calling;
   });

@@ -6,8 +6,9 @@ import {
   parseEmail,
   parseMobile,
 } from '@edloan/domain';
-import { id as requestId, textInput } from '@edloan/domain/contract';
+import { textInput } from '@edloan/domain/contract';
 import { addStaff, liftLock, removeStaff } from '../modules/auth/operator';
+import { findRequestId } from '../modules/tranches/access';
 import { voidRequest } from '../modules/tranches/moves';
 import type { Db } from '../platform/database/database';
 import { openPostgres } from '../platform/database/postgres';
@@ -55,12 +56,13 @@ export async function staffRemove(id: string): Promise<void> {
   console.log(`${id} is no longer staff, and is signed out.`);
 }
 
-export async function trancheVoid(id: string, reason: string): Promise<void> {
-  required(requestId.safeParse(id).data, "The id must be a request's, as the staff queue shows it");
+export async function trancheVoid(numberOrId: string, reason: string): Promise<void> {
   const remark = plainText(reason, '--reason', MAX_REMARK_LENGTH);
-  const request = await withDatabase((db) => db.transaction((tx) => voidRequest(tx, id, remark, new Date())));
+  const request = await withDatabase((db) =>
+    db.transaction(async (tx) => voidRequest(tx, await findRequestId(tx, numberOrId), remark, new Date())),
+  );
   console.log(
-    `The request is now Rejected, and ${formatRupees(request.amount ?? 0)} of the limit is free again.`,
+    `Request ${request.number} is now Rejected, and ${formatRupees(request.amount ?? 0)} of the limit is free again.`,
   );
 }
 

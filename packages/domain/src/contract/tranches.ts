@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { MAX_REFERENCE_LENGTH } from '../loan/account-events';
 import { ATTACHMENT_TYPES } from '../tranche/attachments';
 import { parseForeignAmount } from '../money/fx';
-import { TRANCHE_STATUSES } from '../tranche/tranche-moves';
+import { SENT_STATUSES, TRANCHE_STATUSES } from '../tranche/tranche-moves';
 import {
   compactCode,
   MAX_BANK_CODE_LENGTH,
@@ -84,12 +84,16 @@ export const trancheReply = z.object({
   remark: z.string().nullable(),
   utr: z.string().nullable(),
   disbursed_on: day.nullable(),
+  disbursed_amount: paise.nullable().describe('What was really paid; `amount` stays what was asked for'),
   version: z.int(),
   created_at: timestamp,
   updated_at: timestamp,
 });
 export type Tranche = z.infer<typeof trancheReply>;
 export const trancheListReply = listOf(trancheReply);
+export const trancheListQuery = pageQuery.extend({
+  order: choice(['newest_first', 'unfinished_first']).default('newest_first'),
+});
 
 /** A request as the dashboard shows it. */
 export const requestBrief = trancheReply
@@ -133,6 +137,21 @@ export const attachmentReply = z.object({
 });
 export type Attachment = z.infer<typeof attachmentReply>;
 
+const submission = trancheReply
+  .pick({
+    amount: true,
+    purpose: true,
+    payee_type: true,
+    payee_name: true,
+    payee_account_ref: true,
+    payee_bank_code: true,
+    payee_reference: true,
+    fee_currency: true,
+    fee_foreign_amount: true,
+    needed_by: true,
+  })
+  .extend({ files: z.array(attachmentReply.pick({ id: true, file_name: true })) });
+
 export const trancheEventReply = z.object({
   id,
   tranche_id: id,
@@ -140,7 +159,9 @@ export const trancheEventReply = z.object({
   to_status: status,
   actor: id.nullable().describe("Null for the operator's command"),
   actor_role: z.enum(['borrower', 'co_applicant', 'lender']),
+  actor_name: z.string().nullable().describe('For staff only'),
   note: z.string().nullable(),
+  sent: submission.nullable().describe('A copy of what a submit sent'),
   at: timestamp,
 });
 export type TrancheEvent = z.infer<typeof trancheEventReply>;
@@ -148,6 +169,7 @@ export const trancheEventListReply = listOf(trancheEventReply);
 
 export const trancheDetailReply = trancheReply.extend({
   attachments: z.array(attachmentReply),
+  proofs: z.array(attachmentReply).describe("The lender's proof of the payout"),
   events: z.array(trancheEventReply),
 });
 export type TrancheDetail = z.infer<typeof trancheDetailReply>;
@@ -156,6 +178,10 @@ export const queueQuery = pageQuery.extend({
   status: z
     .preprocess((text) => text || undefined, choice(TRANCHE_STATUSES).optional())
     .describe('Blank or left out: every open request'),
+});
+export const exportQuery = z.object({
+  status: choice(SENT_STATUSES).default('approved'),
+  since: day.optional().describe('Only requests that reached the status on this date or later'),
 });
 export const queueReply = listOf(
   trancheReply.extend({

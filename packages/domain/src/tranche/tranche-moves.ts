@@ -1,5 +1,5 @@
-export const TRANCHE_STATUSES = [
-  'draft',
+/** Every status but Draft: those that the lender sees. */
+export const SENT_STATUSES = [
   'submitted',
   'under_review',
   'returned',
@@ -8,6 +8,7 @@ export const TRANCHE_STATUSES = [
   'rejected',
   'cancelled',
 ] as const;
+export const TRANCHE_STATUSES = ['draft', ...SENT_STATUSES] as const;
 export type TrancheStatus = (typeof TRANCHE_STATUSES)[number];
 
 /** The operator has one move, for a payment that fails after approval. */

@@ -1,10 +1,19 @@
-import { type Day, daysBetween, formatDay, type PayeeType, type Purpose } from '@edloan/domain';
+import {
+  type Day,
+  daysBetween,
+  formatDay,
+  type PayeeType,
+  type Purpose,
+  type TrancheStatus,
+} from '@edloan/domain';
 
 import { i18n } from '@/shared/lib/i18n';
 
 /** A draft may have no purpose yet. */
 export const purposeName = (purpose: Purpose | null): string =>
   i18n.t(`tranches:purposes.${purpose ?? 'none'}`);
+
+export const statusName = (status: TrancheStatus): string => i18n.t(`tranches:statuses.${status}`);
 
 export const payeeTypeName = (type: PayeeType): string => i18n.t(`tranches:payeeTypes.${type}`);
 

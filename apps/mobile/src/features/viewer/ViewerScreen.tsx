@@ -1,9 +1,11 @@
 import Share from 'lucide-react-native/icons/share';
+import Table from 'lucide-react-native/icons/table';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { chosenFile, type Viewable } from '@/shared/lib/viewer/useFileViewer';
 import { Button } from '@/shared/ui/components/Button';
+import { EmptyState } from '@/shared/ui/components/EmptyState';
 import { ErrorState } from '@/shared/ui/components/ErrorState';
 import { Notice } from '@/shared/ui/components/Notice';
 import { Screen } from '@/shared/ui/components/Screen';
@@ -51,6 +53,8 @@ function Content({ file }: { file: LocalFile }) {
   const [unreadable, setUnreadable] = useState(false);
   const onUnreadable = useCallback(() => setUnreadable(true), []);
   if (unreadable) return <Failure message={t('unreadable')} />;
+  if (file.mime === 'text/csv')
+    return <EmptyState icon={Table} title={t('ready')} message={t('forSpreadsheet')} />;
   const Pages = file.mime === 'application/pdf' ? PdfPages : Picture;
   return <Pages file={file} onUnreadable={onUnreadable} />;
 }

@@ -1,4 +1,5 @@
-import { isEditable, TRANCHE_STATUS_NAMES } from '@edloan/domain';
+import { isEditable, parseRequestNumber, TRANCHE_STATUS_NAMES } from '@edloan/domain';
+import { id as recordId } from '@edloan/domain/contract';
 import { eq, ne, or, sql } from 'drizzle-orm';
 import type { Db } from '../../platform/database/database';
 import { notFound, Refusal } from '../../platform/refusal';
@@ -26,6 +27,16 @@ export async function reachRequest(
   if (!found) throw notFound();
   checkAccess(found.loan, actor, need);
   return found.request;
+}
+
+/** The id of the request that the operator names, by its number or by the id itself. */
+export async function findRequestId(db: Db, numberOrId: string): Promise<string> {
+  if (recordId.safeParse(numberOrId).success) return numberOrId;
+  const number = parseRequestNumber(numberOrId);
+  if (!number) throw new Refusal('invalid', "Give the request's number, such as TR-1042, or its id");
+  const [found] = await db.select({ id: tranches.id }).from(tranches).where(eq(tranches.number, number));
+  if (!found) throw new Refusal('not_found', `There is no request ${number}`);
+  return found.id;
 }
 
 export interface LockedRequest {

@@ -1,19 +1,47 @@
-import { formatRupees, lastDigits, TRANCHE_STATUS_NAMES } from '@edloan/domain';
+import { formatRupees, lastDigits, TRANCHE_STATUS_NAMES, type TrancheStatus } from '@edloan/domain';
 import type { Tranche } from '@edloan/domain/contract';
 import type { NewAlert } from '../alerts/raise';
 import { partiesOf, type LoanParties } from '../loans/records';
+import type { TrancheRow } from './tables';
 
-export function trancheAlert(
-  loan: LoanParties,
-  request: Pick<Tranche, 'id' | 'status' | 'amount' | 'payee_name' | 'remark' | 'utr'>,
-): NewAlert {
-  const what = `${formatRupees(request.amount ?? 0)} to ${request.payee_name}, loan ending ${lastDigits(loan.loan_number)}.`;
+type Alerted = Pick<TrancheRow, 'id' | 'number' | 'status' | 'amount' | 'payee_name' | 'remark'> &
+  Partial<Pick<Tranche, 'utr' | 'disbursed_amount'>>;
+
+/** The moves that also go by mail and SMS, each with what to do about it. */
+const WHAT_TO_DO: Partial<Record<TrancheStatus, string>> = {
+  returned: 'Open the app to read what the lender needs, and resubmit it. Nothing is paid until you do.',
+  approved: 'There is nothing for you to do. You will hear again when it is paid out.',
+  rejected: 'Open the app to read the reason.',
+  disbursed: 'Open the app to see the amount paid and its reference.',
+};
+
+const about = (loan: LoanParties, tranche: Alerted) =>
+  ({ to: partiesOf(loan), loan_id: loan.id, ref_id: tranche.id, kind: 'tranche_status' }) as const;
+
+function summary(loan: LoanParties, { amount, disbursed_amount: paid, payee_name }: Alerted): string {
+  const asked = amount ?? 0;
+  const difference = paid && paid !== asked ? ` You asked for ${formatRupees(asked)}.` : '';
+  return `${formatRupees(paid ?? asked)} to ${payee_name}, loan ending ${lastDigits(loan.loan_number)}.${difference}`;
+}
+
+export function moveAlert(loan: LoanParties, tranche: Alerted): NewAlert {
+  const status = TRANCHE_STATUS_NAMES[tranche.status].toLowerCase();
+  const title = `Request ${tranche.number} ${status}`;
+  const whatToDo = WHAT_TO_DO[tranche.status];
   return {
-    to: partiesOf(loan),
-    loan_id: loan.id,
-    ref_id: request.id,
-    kind: 'tranche_status',
-    title: `Request ${TRANCHE_STATUS_NAMES[request.status].toLowerCase()}`,
-    body: [what, request.utr && `UTR ${request.utr}.`, request.remark].filter(Boolean).join(' '),
+    ...about(loan, tranche),
+    title,
+    body: [summary(loan, tranche), tranche.utr && `UTR ${tranche.utr}.`, tranche.remark]
+      .filter(Boolean)
+      .join(' '),
+    ...(whatToDo && {
+      news: { subject: title, text: `Your tranche request ${tranche.number} was ${status}. ${whatToDo}` },
+    }),
   };
 }
+
+export const proofAlert = (loan: LoanParties, tranche: Alerted): NewAlert => ({
+  ...about(loan, tranche),
+  title: `Proof of payment for request ${tranche.number}`,
+  body: `Open the request to see it, or to share it with ${tranche.payee_name}.`,
+});

@@ -21,7 +21,7 @@ import { onlyRow, type Db } from '../../platform/database/database';
 import type { Caller } from '../../platform/http/api';
 import { Refusal, refuseIfProblems } from '../../platform/refusal';
 import { raiseAlerts } from '../alerts/raise';
-import { trancheAlert } from './alerts';
+import { moveAlert } from './alerts';
 import { freshRate } from '../fx/rates';
 import { amendLoan } from '../ledger/ledger';
 import { OPERATOR, type Actor } from '../loans/access';
@@ -69,7 +69,7 @@ async function makeMove(
     sent: to === 'submitted' ? submissionOf(moved, await attachmentsOf(tx, id)) : null,
     at: now,
   });
-  await raiseAlerts(tx, [trancheAlert(loan, moved)], now);
+  await raiseAlerts(tx, [moveAlert(loan, moved)], now);
   await markChanged(tx, loan);
   return moved;
 }

@@ -2,19 +2,23 @@ import { OPEN_STATUSES } from '@edloan/domain';
 import {
   day,
   decisionBody,
+  exportQuery,
   idParams,
   queueQuery,
   queueReply,
   trancheDetailReply,
 } from '@edloan/domain/contract';
+import contentDisposition from 'content-disposition';
 import { and, eq, inArray, ne, sql } from 'drizzle-orm';
 import { z } from 'zod';
+import { businessDay } from '../../platform/clock';
 import type { Api } from '../../platform/http/api';
 import { writeOnce } from '../../platform/http/idempotency';
 import { PAGE_SIZE, pageOf, readCursor } from '../../platform/http/paging';
 import type { Services } from '../../platform/services';
 import { customers } from '../customers/tables';
 import { loans } from '../loans/tables';
+import { exportRequests } from './export';
 import { decideRequest } from './moves';
 import { detailOf, presentRequest } from './present';
 import { tranches } from './tables';
@@ -61,6 +65,19 @@ export function queueRoutes(api: Api, services: Services): void {
     },
   );
 
+  api.get(
+    '/staff/tranches/export',
+    { schema: { summary: 'The CSV file that `edloan export requests` writes', querystring: exportQuery } },
+    async ({ query }, reply) => {
+      const file = await exportRequests(services.db, query);
+      const name = `requests-${query.status}-${businessDay(services.clock.now())}.csv`;
+      return reply
+        .type('text/csv; charset=utf-8')
+        .header('content-disposition', contentDisposition(name))
+        .send(file);
+    },
+  );
+
   api.post(
     '/staff/tranches/:id/status',
     {
@@ -73,7 +90,11 @@ export function queueRoutes(api: Api, services: Services): void {
     },
     (request) =>
       writeOnce(services, request, async (tx, now) =>
-        detailOf(tx, await decideRequest(tx, request.caller, request.params.id, request.body, now)),
+        detailOf(
+          tx,
+          await decideRequest(tx, request.caller, request.params.id, request.body, now),
+          request.caller,
+        ),
       ),
   );
 }

@@ -2,64 +2,51 @@ import {
   doneReply,
   editRequestBody,
   idParams,
-  pageQuery,
   payeeListReply,
   requestFieldsBody,
   submitBody,
   trancheDetailReply,
   trancheEventListReply,
+  trancheListQuery,
   trancheListReply,
   versionBody,
 } from '@edloan/domain/contract';
-import { and, desc, eq, lt } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 import type { Db } from '../../platform/database/database';
 import { DONE, type Api } from '../../platform/http/api';
 import { writeOnce } from '../../platform/http/idempotency';
-import { PAGE_SIZE, pageOf, readSerialCursor, wholeList } from '../../platform/http/paging';
+import { wholeList } from '../../platform/http/paging';
 import { discardFiles } from '../../platform/http/stored-file';
 import type { Services } from '../../platform/services';
 import { reachLoan } from '../loans/access';
-import { reachRequest, visibleTo } from './access';
+import { reachRequest } from './access';
 import { createDraft, deleteDraft, dismissReturned, editRequest } from './drafts';
+import { pageOfRequests } from './list';
 import { cancelRequest, submitRequest } from './moves';
 import { earlierPayees } from './payees';
-import { detailOf, presentRequest, timelineOf } from './present';
-import { tranches, type TrancheRow } from './tables';
+import { detailOf, timelineOf } from './present';
+import type { TrancheRow } from './tables';
 
 export function trancheRoutes(api: Api, services: Services): void {
   const { db, files } = services;
   const detail = { params: idParams, response: { 200: trancheDetailReply } };
   const done = { params: idParams, response: { 200: doneReply } };
   const change = (request: FastifyRequest, work: (tx: Db, now: Date) => Promise<TrancheRow>) =>
-    writeOnce(services, request, async (tx, now) => detailOf(tx, await work(tx, now)));
+    writeOnce(services, request, async (tx, now) => detailOf(tx, await work(tx, now), request.caller));
 
   api.get(
     '/loans/:id/tranches',
     {
       schema: {
-        summary: "A loan's requests, newest first",
+        summary: "A loan's requests: newest first, or with those still to finish ahead of the rest",
         params: idParams,
-        querystring: pageQuery,
+        querystring: trancheListQuery,
         response: { 200: trancheListReply },
       },
     },
     async ({ caller, params, query }) => {
       const loan = await reachLoan(db, caller, params.id);
-      const after = readSerialCursor(query.cursor);
-      const rows = await db
-        .select()
-        .from(tranches)
-        .where(
-          and(
-            eq(tranches.loan_id, loan.id),
-            visibleTo(caller),
-            after ? lt(tranches.serial, after) : undefined,
-          ),
-        )
-        .orderBy(desc(tranches.serial))
-        .limit(PAGE_SIZE + 1);
-      return pageOf(rows, (row) => row.serial, presentRequest);
+      return pageOfRequests(db, caller, loan.id, query);
     },
   );
 
@@ -99,7 +86,7 @@ export function trancheRoutes(api: Api, services: Services): void {
     { schema: { summary: 'A request with its files and timeline', ...detail } },
     ({ caller, params }) =>
       // One snapshot, so that the version, the files and the timeline agree.
-      db.transaction(async (tx) => detailOf(tx, await reachRequest(tx, caller, params.id)), {
+      db.transaction(async (tx) => detailOf(tx, await reachRequest(tx, caller, params.id), caller), {
         isolationLevel: 'repeatable read',
       }),
   );
@@ -114,7 +101,7 @@ export function trancheRoutes(api: Api, services: Services): void {
       },
     },
     async ({ caller, params }) =>
-      wholeList(await timelineOf(db, (await reachRequest(db, caller, params.id)).id)),
+      wholeList(await timelineOf(db, (await reachRequest(db, caller, params.id)).id, caller)),
   );
 
   api.put(

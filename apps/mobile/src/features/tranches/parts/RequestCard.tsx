@@ -1,4 +1,4 @@
-import { formatDay, spokenRupees, TRANCHE_STATUS_NAMES, whoActsNext } from '@edloan/domain';
+import { formatDay, spokenRupees, whoActsNext } from '@edloan/domain';
 import type { Tranche } from '@edloan/domain/contract';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,7 +10,7 @@ import { Divider } from '@/shared/ui/components/Divider';
 import { Text } from '@/shared/ui/components/Text';
 import { useRoomForText } from '@/shared/ui/components/useRoomForText';
 
-import { daysLeft } from '../display';
+import { daysLeft, statusName } from '../display';
 import { TrancheStatusChip } from './TrancheStatusChip';
 
 interface RequestCardProps {
@@ -35,7 +35,7 @@ export function RequestCard({ request, title, detail, onPress }: RequestCardProp
   const when = deadline ? daysLeft(deadline, today) : ended;
   const lines = deadline ? [detail, t('card.neededBy', { date: formatDay(deadline) })] : [detail];
   const ask = status === 'returned' ? remark : null;
-  const spoken = [title, spokenRupees(amount), TRANCHE_STATUS_NAMES[status], ask, ...lines, when];
+  const spoken = [title, spokenRupees(amount), statusName(status), ask, ...lines, when];
 
   return (
     <Card onPress={onPress} aria-label={spoken.filter(Boolean).join(', ')} className="gap-3">

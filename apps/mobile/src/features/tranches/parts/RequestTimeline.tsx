@@ -1,4 +1,4 @@
-import { type OPEN_STATUSES, stepsToCome, TRANCHE_STATUS_NAMES, type TrancheStatus } from '@edloan/domain';
+import { type OPEN_STATUSES, stepsToCome, type TrancheStatus } from '@edloan/domain';
 import type { Customer, Loan, TrancheDetail, TrancheEvent } from '@edloan/domain/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +10,7 @@ import { useSession } from '@/shared/lib/session';
 import { Text } from '@/shared/ui/components/Text';
 import { palette, stateColours } from '@/shared/ui/theme';
 
+import { statusName } from '../display';
 import { TimelineStep } from './TimelineStep';
 import { statusLooks } from './TrancheStatusChip';
 
@@ -17,11 +18,10 @@ type StepAhead = (typeof OPEN_STATUSES)[number] | 'disbursed';
 
 function moverName(event: TrancheEvent, reader: Customer | undefined, loan: Loan | undefined): string {
   if (event.actor === reader?.id) return i18n.t('tranches:timeline.you');
+  if (event.actor_name) return event.actor_name;
   if (event.actor_role === 'lender') return i18n.t('tranches:timeline.lender');
   if (event.actor_role === 'borrower') return loan?.borrower_name ?? i18n.t('tranches:timeline.borrower');
-  return i18n.t(
-    reader?.role === 'staff' ? 'tranches:timeline.coApplicant' : 'tranches:timeline.yourCoApplicant',
-  );
+  return i18n.t('tranches:timeline.yourCoApplicant');
 }
 
 function Remark({ status, note, current }: { status: TrancheStatus; note: string; current: boolean }) {
@@ -30,7 +30,13 @@ function Remark({ status, note, current }: { status: TrancheStatus; note: string
   return (
     <View accessible className="gap-0.5 rounded-field p-3" style={{ backgroundColor: palette[soft] }}>
       <Text variant="caps" tone={strong}>
-        {t(status === 'rejected' ? 'timeline.reason' : 'timeline.remark')}
+        {t(
+          status === 'rejected'
+            ? 'timeline.reason'
+            : status === 'submitted'
+              ? 'timeline.note'
+              : 'timeline.remark',
+        )}
       </Text>
       <Text variant={current ? 'body' : 'small'} selectable>
         {note}
@@ -52,7 +58,7 @@ export function RequestTimeline({ request: { events, status }, loan, children }:
   const reader = useSession().customer ?? undefined;
   const ahead = stepsToCome(status) as StepAhead[];
   const stepName = (from: TrancheStatus, to: TrancheStatus) =>
-    from === 'returned' && to === 'submitted' ? t('timeline.resubmitted') : TRANCHE_STATUS_NAMES[to];
+    from === 'returned' && to === 'submitted' ? t('timeline.resubmitted') : statusName(to);
 
   return (
     <View role="list" aria-label={t('timeline.label')}>

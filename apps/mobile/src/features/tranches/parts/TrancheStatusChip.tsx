@@ -1,4 +1,4 @@
-import { TRANCHE_STATUS_NAMES, type TrancheStatus } from '@edloan/domain';
+import type { TrancheStatus } from '@edloan/domain';
 import Ban from 'lucide-react-native/icons/ban';
 import Banknote from 'lucide-react-native/icons/banknote';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -12,6 +12,8 @@ import { Chip } from '@/shared/ui/components/Chip';
 import type { Glyph } from '@/shared/ui/components/Icon';
 import type { StateTone } from '@/shared/ui/theme';
 
+import { statusName } from '../display';
+
 export const statusLooks: Record<TrancheStatus, { tone: StateTone; icon: Glyph }> = {
   draft: { tone: 'neutral', icon: Pencil },
   submitted: { tone: 'info', icon: Send },
@@ -24,5 +26,5 @@ export const statusLooks: Record<TrancheStatus, { tone: StateTone; icon: Glyph }
 };
 
 export function TrancheStatusChip({ status }: { status: TrancheStatus }) {
-  return <Chip label={TRANCHE_STATUS_NAMES[status]} {...statusLooks[status]} />;
+  return <Chip label={statusName(status)} {...statusLooks[status]} />;
 }

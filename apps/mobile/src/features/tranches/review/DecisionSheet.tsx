@@ -12,7 +12,7 @@ import { TextField } from '@/shared/ui/components/TextField';
 import type { useDecision } from './useDecision';
 
 export function DecisionSheet({ decision, today }: { decision: ReturnType<typeof useDecision>; today: Day }) {
-  const { t } = useTranslation('staff');
+  const { t } = useTranslation('review');
   const { pending, control, failure, busy } = decision;
   if (!pending) return null;
   const { status, seen } = pending;
@@ -37,6 +37,7 @@ export function DecisionSheet({ decision, today }: { decision: ReturnType<typeof
     >
       <Text>
         {t('decide.summary', {
+          number: seen.number,
           amount: formatRupees(seen.amount ?? 0),
           payee: seen.payee_name,
           account: seen.payee_account_ref,

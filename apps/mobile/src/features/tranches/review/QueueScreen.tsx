@@ -1,12 +1,15 @@
-import { TRANCHE_STATUS_NAMES, TRANCHE_STATUSES, type TrancheStatus } from '@edloan/domain';
+import { SENT_STATUSES, type TrancheStatus } from '@edloan/domain';
 import { queueReply } from '@edloan/domain/contract';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
+import { useLocalToday } from '@/shared/lib/display/time';
 import { pagedQuery } from '@/shared/lib/queries';
 import { useRefresh } from '@/shared/lib/queries/useRefresh';
+import { useOnline } from '@/shared/lib/session';
+import { useFileViewer } from '@/shared/lib/viewer';
 import { Button } from '@/shared/ui/components/Button';
 import { ButtonRow } from '@/shared/ui/components/ButtonRow';
 import { Choices } from '@/shared/ui/components/Choices';
@@ -15,16 +18,16 @@ import { Screen } from '@/shared/ui/components/Screen';
 import { PagedList } from '@/shared/ui/connected/PagedList';
 import { columnWidth } from '@/shared/ui/theme';
 
-import { purposeName } from '../display';
+import { purposeName, statusName } from '../display';
 import { RequestCard } from '../parts/RequestCard';
+import { useRefetchOnFocus } from './useRefetchOnFocus';
 
 /** The live feed carries a customer's own loans only. */
 const POLL_MS = 30_000;
 const ALL_OPEN = 'open';
-const STATUSES = TRANCHE_STATUSES.filter((status) => status !== 'draft');
 
 function StatusFilter({ status }: { status: TrancheStatus | undefined }) {
-  const { t } = useTranslation('staff');
+  const { t } = useTranslation('review');
   const wide = useWindowDimensions().width >= columnWidth;
   const choices = (
     <Choices
@@ -32,7 +35,7 @@ function StatusFilter({ status }: { status: TrancheStatus | undefined }) {
       label={t('queue.filter')}
       options={[
         { value: ALL_OPEN, label: t('queue.open') },
-        ...STATUSES.map((value) => ({ value, label: TRANCHE_STATUS_NAMES[value] })),
+        ...SENT_STATUSES.map((value) => ({ value, label: statusName(value) })),
       ]}
       value={status ?? ALL_OPEN}
       onChange={(chosen) => router.setParams({ status: chosen })}
@@ -49,14 +52,18 @@ function StatusFilter({ status }: { status: TrancheStatus | undefined }) {
 }
 
 export function QueueScreen() {
-  const { t } = useTranslation('staff');
+  const { t } = useTranslation('review');
   const params = useLocalSearchParams<{ status?: string }>();
-  const status = STATUSES.find((each) => each === params.status);
+  const status = SENT_STATUSES.find((each) => each === params.status);
   const query = useInfiniteQuery({
     ...pagedQuery(['queue', status], '/staff/tranches', queueReply, { status }),
     staleTime: 0,
     refetchInterval: POLL_MS,
   });
+  useRefetchOnFocus(query);
+  const online = useOnline();
+  const today = useLocalToday();
+  const viewer = useFileViewer();
 
   return (
     <Screen title={t('queue.title')} refresh={useRefresh()} pinned={<StatusFilter status={status} />}>
@@ -67,14 +74,23 @@ export function QueueScreen() {
             <Button
               compact
               variant="secondary"
-              label={t('find.title')}
+              label={t('queue.find')}
               onPress={() => router.navigate('/queue/find')}
             />
             <Button
               compact
               variant="secondary"
-              label={t('rates.title')}
+              label={t('queue.rates')}
               onPress={() => router.navigate('/queue/rates')}
+            />
+            <Button
+              compact
+              variant="secondary"
+              label={t('queue.export')}
+              disabled={!online}
+              onPress={() =>
+                viewer.open({ path: '/staff/tranches/export', name: t('queue.exportName', { date: today }) })
+              }
             />
           </ButtonRow>
         }
@@ -82,7 +98,11 @@ export function QueueScreen() {
           <RequestCard
             request={request}
             title={request.borrower_name}
-            detail={t('queue.borrower', { loan: request.loan_number, purpose: purposeName(request.purpose) })}
+            detail={t('queue.borrower', {
+              number: request.number,
+              loan: request.loan_number,
+              purpose: purposeName(request.purpose),
+            })}
             onPress={() => router.navigate(`/queue/request/${request.id}`)}
           />
         )}

@@ -1,4 +1,4 @@
-import { canMove, movesFrom, whoActsNext } from '@edloan/domain';
+import { canMove, formatRupees, isOpen, movesFrom, whoActsNext } from '@edloan/domain';
 import type { Loan, TrancheDetail } from '@edloan/domain/contract';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
@@ -10,7 +10,6 @@ import { useRefresh } from '@/shared/lib/queries/useRefresh';
 import { useOnline } from '@/shared/lib/session';
 import { Button } from '@/shared/ui/components/Button';
 import { ButtonRow } from '@/shared/ui/components/ButtonRow';
-import { Card } from '@/shared/ui/components/Card';
 import { Notice } from '@/shared/ui/components/Notice';
 import { Screen } from '@/shared/ui/components/Screen';
 import { ScrollBody } from '@/shared/ui/components/ScrollBody';
@@ -28,7 +27,10 @@ import { RequestFacts } from '../parts/RequestFacts';
 import { RequestSummary } from '../parts/RequestSummary';
 import { RequestTimeline } from '../parts/RequestTimeline';
 import { DecisionSheet } from './DecisionSheet';
+import { Proofs } from './Proofs';
+import { Resubmission } from './Resubmission';
 import { type StaffMove, useDecision } from './useDecision';
+import { useRefetchOnFocus } from './useRefetchOnFocus';
 
 const VARIANTS = {
   under_review: 'primary',
@@ -44,12 +46,13 @@ interface ReviewProps {
 }
 
 function Review({ request, query, loan }: ReviewProps & { loan: Loan }) {
-  const { t } = useTranslation('staff');
+  const { t } = useTranslation('review');
   const today = useLocalToday();
   const online = useOnline();
   const refresh = useRefresh();
   const decision = useDecision(request, loan.as_of);
   const moves = movesFrom(request.status, 'staff').reverse() as StaffMove[];
+  const note = request.events.filter((event) => event.to_status === 'submitted').at(-1)?.note;
 
   const actions = (
     <>
@@ -72,7 +75,7 @@ function Review({ request, query, loan }: ReviewProps & { loan: Loan }) {
 
   return (
     <Screen
-      title={t('request.title')}
+      title={t('request.titleNumbered', { number: request.number })}
       subtitle={loan.borrower_name}
       leave="back"
       refresh={refresh}
@@ -85,7 +88,16 @@ function Review({ request, query, loan }: ReviewProps & { loan: Loan }) {
           {whoActsNext(request.status) && request.needed_by ? (
             <Text variant="label">{neededByLine(request.needed_by, today)}</Text>
           ) : null}
+          {isOpen(request.status) && loan.overdue_amount > 0 && (
+            <Notice
+              tone="warning"
+              message={t('request.overdue', { amount: formatRupees(loan.overdue_amount) })}
+            />
+          )}
+          {isOpen(request.status) && note ? <Notice title={t('request.note')} message={note} /> : null}
         </RequestSummary>
+        {request.status === 'disbursed' && <Proofs request={request} />}
+        {isOpen(request.status) && <Resubmission events={request.events} />}
         <RequestFacts request={request} />
         <RequestAttachments attachments={request.attachments} />
         <SectionLabel>{t('request.loan')}</SectionLabel>
@@ -101,14 +113,11 @@ function Review({ request, query, loan }: ReviewProps & { loan: Loan }) {
         <RequestTimeline request={request} loan={loan}>
           {request.utr ? <CopyableFact label={t('decide.utr')} value={request.utr} /> : null}
         </RequestTimeline>
-        <Card className="gap-2">
-          <CopyableFact label={t('request.id')} value={request.id} />
-          {canMove(request.status, 'rejected', 'operator') && (
-            <Text variant="small" tone="muted">
-              {t('request.voidHint')}
-            </Text>
-          )}
-        </Card>
+        {canMove(request.status, 'rejected', 'operator') && (
+          <Text variant="small" tone="muted">
+            {t('request.voidHint', { number: request.number })}
+          </Text>
+        )}
       </ScrollBody>
       <DecisionSheet decision={decision} today={loan.as_of} />
     </Screen>
@@ -116,8 +125,9 @@ function Review({ request, query, loan }: ReviewProps & { loan: Loan }) {
 }
 
 function ReviewOnLoan(props: ReviewProps) {
-  const { t } = useTranslation('staff');
+  const { t } = useTranslation('review');
   const loan = useLoan(props.request.loan_id);
+  useRefetchOnFocus(loan);
   return loan.data ? (
     <Review {...props} loan={loan.data} />
   ) : (
@@ -126,8 +136,9 @@ function ReviewOnLoan(props: ReviewProps) {
 }
 
 export function ReviewScreen() {
-  const { t } = useTranslation('staff');
+  const { t } = useTranslation('review');
   const query = useTranche(useLocalSearchParams<{ id: string }>().id);
+  useRefetchOnFocus(query);
   if (!query.data) return <WaitingScreen title={t('request.title')} query={query} />;
   return <ReviewOnLoan key={query.data.id} request={query.data} query={query} />;
 }

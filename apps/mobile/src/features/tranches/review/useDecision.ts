@@ -1,8 +1,9 @@
-import { type Day, decisionProblems, type TrancheStatus } from '@edloan/domain';
+import { checkDecision, type Day, type TrancheStatus, wordProblems } from '@edloan/domain';
 import { type DecisionBody, decisionBody, type Tranche, trancheDetailReply } from '@edloan/domain/contract';
 import { useState } from 'react';
 
 import { api } from '@/shared/lib/api';
+import { problemText } from '@/shared/lib/display/problems';
 import { problemsIn, useCheckedForm } from '@/shared/lib/forms/useCheckedForm';
 import { pathOf, rememberTranche, useKeyedWrite } from '@/shared/lib/queries';
 
@@ -28,7 +29,9 @@ export function useDecision(request: Tranche, today: Day) {
     { remark: '', utr: '', disbursed_on: today },
     (details) => {
       const body = pending && bodyOf(pending, details);
-      return body ? { ...problemsIn(decisionBody, body), ...decisionProblems(body, today) } : {};
+      return body
+        ? { ...problemsIn(decisionBody, body), ...wordProblems(checkDecision(body, today), problemText) }
+        : {};
     },
   );
   const write = useKeyedWrite(
@@ -36,7 +39,13 @@ export function useDecision(request: Tranche, today: Day) {
     (body: DecisionBody, idempotencyKey) =>
       api.post(pathOf('staff/tranches', request.id, '/status'), trancheDetailReply, body, { idempotencyKey }),
   );
-  const close = () => setPending(undefined);
+  // Each move keeps its own remark: a reason typed for Reject must never go out with Approve.
+  const [remarks, setRemarks] = useState<Partial<Record<DetailedMove, string>>>({});
+
+  function close() {
+    if (pending) setRemarks({ ...remarks, [pending.status]: form.getValues('remark') });
+    setPending(undefined);
+  }
 
   function send(body: DecisionBody) {
     form.clearErrors();
@@ -45,6 +54,7 @@ export function useDecision(request: Tranche, today: Day) {
         void rememberTranche(decided);
         close();
         form.reset();
+        setRemarks({});
       },
       onError: (error) => (error.status === 409 ? close() : showRefusal(error, Object.keys(body))),
     });
@@ -54,6 +64,7 @@ export function useDecision(request: Tranche, today: Day) {
     if (status === 'under_review') return send({ status, version: request.version });
     write.reset();
     form.clearErrors();
+    form.setValue('remark', remarks[status] ?? '');
     setPending({ status, seen: request });
   }
 

@@ -12,7 +12,7 @@ import { neededByLine, purposeName } from '../display';
 import { TrancheStatusChip } from '../parts/TrancheStatusChip';
 
 export function OpenRequest({ request }: { request: RequestBrief }) {
-  const { t } = useTranslation('loans');
+  const { t } = useTranslation('tranches');
   const today = useLocalToday();
   return (
     <Pressable
@@ -24,7 +24,9 @@ export function OpenRequest({ request }: { request: RequestBrief }) {
         <Amount paise={request.amount} variant="lead" />
         <TrancheStatusChip status={request.status} />
       </View>
-      <Text variant="label">{t('card.requested', { purpose: purposeName(request.purpose) })}</Text>
+      <Text variant="label">
+        {t('dashboard.requested', { number: request.number, purpose: purposeName(request.purpose) })}
+      </Text>
       {request.needed_by && (
         <Text variant="small" tone="muted">
           {neededByLine(request.needed_by, today)}

@@ -23,7 +23,7 @@ interface ReturnedRequestProps {
 }
 
 export function ReturnedRequest({ loanId, request, whose }: ReturnedRequestProps) {
-  const { t } = useTranslation('loans');
+  const { t } = useTranslation('tranches');
   const online = useOnline();
   const dismissal = useMutation({
     mutationFn: () => api.post(pathOf('tranches', request.id, '/dismiss'), doneReply, {}),
@@ -34,8 +34,8 @@ export function ReturnedRequest({ loanId, request, whose }: ReturnedRequestProps
     <ConcernCard
       tone="warning"
       icon={Undo2}
-      title={t('concern.returned')}
-      detail={t('card.request', {
+      title={t('dashboard.returned', { number: request.number })}
+      detail={t('dashboard.summary', {
         purpose: purposeName(request.purpose),
         amount: formatRupees(request.amount),
       })}
@@ -44,7 +44,7 @@ export function ReturnedRequest({ loanId, request, whose }: ReturnedRequestProps
     >
       {request.remark ? (
         <Text variant="strong" className="-mt-1">
-          {t('concern.remark', { remark: request.remark })}
+          {t('dashboard.remark', { remark: request.remark })}
         </Text>
       ) : null}
       {dismissal.error && <Notice tone="error" message={dismissal.error.message} />}
@@ -52,7 +52,7 @@ export function ReturnedRequest({ loanId, request, whose }: ReturnedRequestProps
         <Button
           compact
           variant="quiet"
-          label={t('concern.dismiss')}
+          label={t('dashboard.dismiss')}
           busy={dismissal.isPending}
           disabled={!online}
           onPress={dismissal.mutate}
@@ -60,7 +60,7 @@ export function ReturnedRequest({ loanId, request, whose }: ReturnedRequestProps
         <Button
           compact
           variant="secondary"
-          label={t('concern.edit')}
+          label={t('dashboard.edit')}
           onPress={() => router.navigate(pathOf('request', request.id, `?loan=${loanId}`))}
         />
       </ButtonRow>

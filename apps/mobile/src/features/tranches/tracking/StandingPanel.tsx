@@ -1,5 +1,5 @@
 import { formatDay, referenceKey, whoActsNext } from '@edloan/domain';
-import type { Tranche } from '@edloan/domain/contract';
+import type { TrancheDetail } from '@edloan/domain/contract';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -11,7 +11,7 @@ import { useAnnouncement } from '@/shared/ui/components/useAnnouncement';
 import { daysLeft } from '../display';
 
 /** In plain words: whose turn it is, what happens now, and how long is left. */
-export function StandingPanel({ request }: { request: Tranche }) {
+export function StandingPanel({ request }: { request: TrancheDetail }) {
   const { t } = useTranslation('tranches');
   const today = useLocalToday();
   const contact = useAbout().data?.support_contact;
@@ -20,7 +20,7 @@ export function StandingPanel({ request }: { request: Tranche }) {
   // A wire can come back after it was marked Disbursed.
   const reversal =
     utr && activity?.find(({ reverses }) => reverses && referenceKey(reverses) === referenceKey(utr));
-  const standing = reversal ? 'cameBack' : status;
+  const standing = reversal ? 'cameBack' : request.proofs.length > 0 ? 'proven' : status;
   const day = reversal ? reversal.date : request.disbursed_on;
   const turn = whoActsNext(status);
   const headline = t(`standing.${standing}.headline`, { date: day && formatDay(day) });

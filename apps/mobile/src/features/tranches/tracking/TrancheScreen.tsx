@@ -18,6 +18,7 @@ import { StaleDataNotice } from '@/shared/ui/connected/StaleDataNotice';
 import { WaitingScreen } from '@/shared/ui/connected/WaitingScreen';
 
 import { CopyableFact } from '../parts/CopyableFact';
+import { FileList } from '../parts/FileList';
 import { OvertakenNotice } from '../parts/OvertakenNotice';
 import { RequestAttachments } from '../parts/RequestAttachments';
 import { RequestFacts } from '../parts/RequestFacts';
@@ -25,6 +26,7 @@ import { RequestSummary } from '../parts/RequestSummary';
 import { RequestTimeline } from '../parts/RequestTimeline';
 import { PayoutFacts } from './PayoutFacts';
 import { StandingPanel } from './StandingPanel';
+import { SupportCard } from './SupportCard';
 import { useCancellation } from './useCancellation';
 
 const formOf = (request: TrancheDetail) => `/request/${request.id}?loan=${request.loan_id}`;
@@ -41,11 +43,11 @@ function TrackedRequest({
   const online = useOnline();
   const refresh = useRefresh();
   const cancellation = useCancellation(request);
-  const { status, utr } = request;
+  const { number, status, utr, proofs } = request;
 
   return (
     <Screen
-      title={t('detail.title')}
+      title={number ? t('detail.titleNumbered', { number }) : t('detail.title')}
       subtitle={loan && t('detail.loan', { number: maskedLoanNumber(loan.loan_number) })}
       leave="back"
       refresh={refresh}
@@ -57,6 +59,12 @@ function TrackedRequest({
           <StandingPanel request={request} />
           {utr ? <CopyableFact label={t('payout.utr')} value={utr} /> : null}
         </RequestSummary>
+        {proofs.length > 0 && (
+          <>
+            <SectionLabel>{t('files.proofs')}</SectionLabel>
+            <FileList files={proofs} />
+          </>
+        )}
         <SectionLabel>{t('detail.progress')}</SectionLabel>
         <RequestTimeline request={request} loan={loan}>
           {isEditable(status) && (
@@ -75,6 +83,7 @@ function TrackedRequest({
         </RequestTimeline>
         <RequestFacts request={request} />
         <RequestAttachments attachments={request.attachments} />
+        {number ? <SupportCard number={number} /> : null}
       </ScrollBody>
       <ConfirmDialog {...cancellation.dialog} />
     </Screen>

@@ -35,7 +35,7 @@ export function TranchesTab({ loan }: { loan: Loan }) {
       <RequestCard
         request={request}
         title={purposeName(request.purpose)}
-        detail={t('card.to', { payee: request.payee_name })}
+        detail={t('card.numbered', { number: request.number, payee: request.payee_name })}
         onPress={() => router.navigate(`/tranche/${request.id}`)}
       />
     </View>

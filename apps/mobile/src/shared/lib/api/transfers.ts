@@ -11,6 +11,8 @@ import { api, exchange } from './client';
 /** A transfer may take any time, but not go this long without moving. */
 const STALL_MS = 30_000;
 
+const DOWNLOAD_TYPES = [...ATTACHMENT_TYPES, 'text/csv'];
+
 interface TransferOptions {
   /** From 0 to 1. */
   onProgress?: (fraction: number) => void;
@@ -83,7 +85,7 @@ export async function upload<Reply>(url: string, shape: ZodType<Reply>, options:
   }
 }
 
-/** Fetches a PDF or an image into the customer's app storage. */
+/** Fetches a PDF, an image or a CSV file into the customer's app storage. */
 export async function download(
   url: string,
   options: TransferOptions & { name: string },
@@ -92,7 +94,7 @@ export async function download(
     exchange(
       { method: 'get', url, responseType: 'arraybuffer', timeout: 0, signal, onDownloadProgress },
       ({ data, headers }) => {
-        const type = ATTACHMENT_TYPES.find((each) => String(headers['content-type']).startsWith(each));
+        const type = DOWNLOAD_TYPES.find((each) => String(headers['content-type']).startsWith(each));
         if (!type) throw new ApiError('offline');
         return { bytes: new Uint8Array(data as ArrayBuffer), mime: type };
       },

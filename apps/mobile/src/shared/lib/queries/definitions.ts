@@ -63,7 +63,9 @@ export const accountEventsQuery = (loanId: string) => ({
 });
 
 export const tranchesQuery = (loanId: string) =>
-  pagedQuery(queryKeys.tranches(loanId), pathOf('loans', loanId, '/tranches'), trancheListReply);
+  pagedQuery(queryKeys.tranches(loanId), pathOf('loans', loanId, '/tranches'), trancheListReply, {
+    order: 'unfinished_first',
+  });
 
 export const trancheQuery = (trancheId: string) =>
   queryOptions({

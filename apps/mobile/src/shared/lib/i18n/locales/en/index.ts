@@ -6,6 +6,7 @@ import documents from './documents.json';
 import loans from './loans.json';
 import profile from './profile.json';
 import request from './request.json';
+import review from './review.json';
 import schedule from './schedule.json';
 import staff from './staff.json';
 import tranches from './tranches.json';
@@ -21,6 +22,7 @@ export const english = {
   loans,
   profile,
   request,
+  review,
   schedule,
   staff,
   tranches,

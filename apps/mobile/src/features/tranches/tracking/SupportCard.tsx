@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useAbout } from '@/shared/lib/queries';
+import { Card } from '@/shared/ui/components/Card';
+import { SectionLabel } from '@/shared/ui/components/SectionLabel';
+import { Text } from '@/shared/ui/components/Text';
+
+import { CopyableFact } from '../parts/CopyableFact';
+
+/** Whom to ask about a request, and the number to quote. */
+export function SupportCard({ number }: { number: string }) {
+  const { t } = useTranslation('tranches');
+  const about = useAbout().data;
+  return (
+    <>
+      <SectionLabel>{t('help.title')}</SectionLabel>
+      <Card className="gap-3">
+        {about?.support_contact ? (
+          <View className="gap-0.5">
+            <Text variant="small" tone="muted">
+              {t('help.contact', { lender: about.lender_name })}
+            </Text>
+            <Text variant="lead" selectable>
+              {about.support_contact}
+            </Text>
+          </View>
+        ) : null}
+        <CopyableFact label={t('help.number')} value={number} />
+      </Card>
+    </>
+  );
+}
