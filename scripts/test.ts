@@ -1,4 +1,6 @@
 // Runs every suite, also after one has failed, and ends by saying what passed, failed or could not run.
+import { hasKannel } from '../apps/server/test/support/kannel';
+import { hasPgBouncer } from '../apps/server/test/support/pgbouncer';
 import { canStartPostgres } from '../apps/server/test/support/postgres';
 import { hasSeaweed } from '../apps/server/test/support/seaweed';
 import { findChromium, installDebianPackage, succeeds } from './programs';
@@ -30,6 +32,13 @@ const summary = Object.entries(suites).map(([name, run]) => {
   if (!passed) process.exitCode = 1;
   return `${passed ? 'passed ' : 'FAILED '} ${name}, ${Math.round((Date.now() - started) / 1000)} s`;
 });
-if (!canStartPostgres) summary.push('NOT RUN the tests that start PostgreSQL: see docs/development.md');
-if (!hasSeaweed) summary.push('NOT RUN the tests that start SeaweedFS: see docs/development.md');
+const programs = {
+  PostgreSQL: canStartPostgres,
+  SeaweedFS: hasSeaweed,
+  Kannel: hasKannel,
+  PgBouncer: hasPgBouncer,
+};
+for (const [name, found] of Object.entries(programs)) {
+  if (!found) summary.push(`NOT RUN the tests that start ${name}: see docs/development.md`);
+}
 console.log(`\n${summary.join('\n')}`);

@@ -5,6 +5,7 @@ import { aboutReply, healthReply } from '@edloan/domain/contract';
 import { sql } from 'drizzle-orm';
 import Fastify, { type FastifyServerOptions } from 'fastify';
 import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import { alertPreferenceRoutes } from './modules/alerts/preference-routes';
 import { alertRoutes } from './modules/alerts/routes';
 import { trackActivity } from './modules/auth/activity';
 import { deviceRoutes } from './modules/auth/device-routes';
@@ -15,6 +16,7 @@ import { documentRoutes } from './modules/documents/routes';
 import { fxRoutes } from './modules/fx/routes';
 import { ledgerRoutes } from './modules/ledger/routes';
 import { liveRoute } from './modules/live/routes';
+import { isPartyToLoan } from './modules/loans/party';
 import { loanRoutes } from './modules/loans/routes';
 import { attachmentRoutes } from './modules/tranches/attachment-routes';
 import { proofRoutes } from './modules/tranches/proof-routes';
@@ -23,6 +25,7 @@ import { trancheRoutes } from './modules/tranches/routes';
 import type { Api } from './platform/http/api';
 import { limitUploadsAtOnce, mayNeverEnd } from './platform/http/body-limits';
 import { answerError } from './platform/http/error-handler';
+import { replayAsSent } from './platform/http/idempotency';
 import { describeApi } from './platform/http/openapi';
 import { notFound } from './platform/refusal';
 import { replySerializer } from './platform/http/serializer';
@@ -58,6 +61,7 @@ export async function buildApp(services: Services, options: AppOptions = {}): Pr
   api.setErrorHandler(answerError);
   api.setNotFoundHandler(() => Promise.reject(notFound()));
   acceptEmptyJson(api);
+  replayAsSent(api);
   const encrypted = Boolean(options.tls || options.trustProxy);
   api.addHook('onRequest', (request, reply, next) => {
     reply.header('cache-control', 'no-store').header('x-content-type-options', 'nosniff');
@@ -93,7 +97,8 @@ export async function buildApp(services: Services, options: AppOptions = {}): Pr
   documentRoutes(api, services);
   publishRoutes(api, services);
   fxRoutes(api, services);
-  alertRoutes(api, services);
+  alertRoutes(api, services, isPartyToLoan);
+  alertPreferenceRoutes(api, services);
   await liveRoute(api, services);
   return api;
 }

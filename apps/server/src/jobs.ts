@@ -1,7 +1,9 @@
 import { DAY_MS, MINUTE_MS } from '@edloan/domain';
 import { lt } from 'drizzle-orm';
+import { outboxJobs } from './modules/alerts/send-news';
 import { sessions } from './modules/auth/tables';
 import { removeOldDocuments } from './modules/documents/expiry';
+import { isPartyToLoan } from './modules/loans/party';
 import { writeDueReminders } from './modules/reminders/reminders';
 import type { Api } from './platform/http/api';
 import { forgetOldKeys } from './platform/http/idempotency';
@@ -13,6 +15,7 @@ const HALF_MINUTE_MS = MINUTE_MS / 2;
 const HOUR_MS = 60 * MINUTE_MS;
 
 const JOBS: Job[] = [
+  ...outboxJobs(isPartyToLoan),
   {
     name: 'Writing reminders',
     everyMs: HALF_MINUTE_MS,

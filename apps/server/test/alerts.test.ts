@@ -1,5 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import { eq } from 'drizzle-orm';
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
+import { loans } from '../src/modules/loans/tables';
 import { writeDueReminders } from '../src/modules/reminders/reminders';
 import { startApp } from './support/app';
 import { decide, inboxOf, postEvent, requestAt } from './support/requests';
@@ -48,6 +50,32 @@ describe('the inbox', () => {
     await requestAt(user, staff, loanId, []);
     expect(await inboxOf(user)).toMatchObject([{ kind: 'tranche_status', read: true }]);
     expect((await user.put('/alert-prefs', { ...prefs, due_days: [2] })).status).toBe(422);
+  });
+
+  test('changes to different settings, from two devices at once, both stand', async () => {
+    const changes = [{ due_days_off: [7] }, { due_days_off: [3] }, { activity: false }];
+    await Promise.all(changes.map((change) => user.patch('/alert-prefs', change)));
+    const { body } = await user.patch('/alert-prefs', { due_days_on: [3] });
+    expect(body).toMatchObject({ due_days: [1, 3], activity: false, tranche: true });
+    expect((await user.patch('/alert-prefs', { due_days: [1] })).status).toBe(422);
+  });
+
+  test("someone taken off a loan no longer sees or counts its alerts, and keeps their own loan's", async () => {
+    const parent = await app.newUser();
+    const [ownLoan, shared] = [
+      await app.addLoan(parent),
+      await app.addLoan(user, {}, { co_applicant_id: parent.id }),
+    ];
+    const { cursor } = (await parent.get('/live')).body;
+    for (const id of [ownLoan, shared]) await postEvent(staff, id, 'charge', '2027-01-06', 100);
+    expect(await inboxOf(parent)).toHaveLength(2);
+
+    await app.db.update(loans).set({ co_applicant_id: null }).where(eq(loans.id, shared));
+    const own = [{ loan_id: ownLoan }];
+    expect((await parent.get('/alerts')).body).toMatchObject({ items: own, unread_count: 1 });
+    expect((await parent.get(`/live?cursor=${cursor}`)).body).toMatchObject({ alerts: own, unread_count: 1 });
+    expect((await parent.post('/alerts/read', { ids: [] })).body.unread_count).toBe(1);
+    expect(await inboxOf(user)).toMatchObject([{ loan_id: shared }]);
   });
 });
 
@@ -126,6 +154,14 @@ describe('reminders', () => {
   test('after an outage, only the latest missed one is written', async () => {
     expect(await remindersAt('2027-02-03T10:00:00Z')).toHaveLength(1);
     expect(await remindersAt('2027-02-03T11:00:00Z')).toHaveLength(1);
+  });
+
+  test('carry on after a run with the clock a year ahead, and that run leaves none behind', async () => {
+    await writeDueReminders(app.db, new Date('2028-01-30T06:30:00Z'));
+    expect(await remindersAt('2027-01-07T06:30:00Z')).toEqual([]);
+    expect(await remindersAt('2027-01-29T03:30:00Z')).toMatchObject([
+      { title: 'Instalment due on 5 Feb 2027' },
+    ]);
   });
 
   test('skip an instalment that an advance covers, and days that are switched off', async () => {

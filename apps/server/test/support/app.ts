@@ -65,7 +65,7 @@ export async function startApp(overrides: Partial<Services> = {}, options: AppOp
 
   function clientWith(token?: string) {
     const call =
-      (method: 'GET' | 'POST' | 'PUT' | 'DELETE') =>
+      (method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE') =>
       async (url: string, payload?: object, headers = {}) => {
         const bearer = token ? { authorization: `Bearer ${token}` } : {};
         const reply = await api.inject({ method, url, payload, headers: { ...bearer, ...headers } });
@@ -77,7 +77,14 @@ export async function startApp(overrides: Partial<Services> = {}, options: AppOp
           body: isJson ? reply.json() : null,
         };
       };
-    return { token, get: call('GET'), post: call('POST'), put: call('PUT'), delete: call('DELETE') };
+    return {
+      token,
+      get: call('GET'),
+      post: call('POST'),
+      put: call('PUT'),
+      patch: call('PATCH'),
+      delete: call('DELETE'),
+    };
   }
   const visitor = clientWith();
 

@@ -5,6 +5,8 @@ export function createInbox<Message extends { to: string; text: string }>() {
   const messages: Message[] = [];
   return {
     messages,
+    /** How many it has left hanging. */
+    ignored: 0,
     behaviour: 'accept' as 'accept' | 'refuse' | 'hang' | GatewayFault,
     /** The newest sign-in code sent to an address or mobile. */
     codeFor(recipient: string) {

@@ -4,7 +4,7 @@ import { createInbox } from './inbox';
 import { listenOnLoopback } from './programs';
 
 /** A real SMTP server on loopback. A message's `text` is its body, and `raw` has its headers too. */
-export async function startMailServer() {
+export async function startMailServer(port = 0) {
   const inbox = createInbox<{ to: string; text: string; raw: string }>();
   const server = new SMTPServer({
     authOptional: true,
@@ -12,7 +12,7 @@ export async function startMailServer() {
     disableReverseLookup: true,
     closeTimeout: 1,
     onRcptTo({ address }, _session, done) {
-      if (inbox.behaviour === 'hang') return;
+      if (inbox.behaviour === 'hang') return void inbox.ignored++;
       done(inbox.behaviour === 'refuse' ? new Error(`No mailbox for ${address}`) : undefined);
     },
     async onData(stream, { envelope }, done) {
@@ -24,7 +24,7 @@ export async function startMailServer() {
   });
   // A sender that is killed in mid-message resets its connection.
   server.on('error', () => undefined);
-  const url = `smtp://127.0.0.1:${await listenOnLoopback(server.server)}`;
+  const url = `smtp://127.0.0.1:${await listenOnLoopback(server.server, port)}`;
 
   return Object.assign(inbox, {
     url,

@@ -28,14 +28,14 @@ export const canStartPostgres = Boolean(postgresBin);
 /** Tests that call `createTestDatabase` are skipped without this. */
 export const hasPostgres = canStartPostgres || Boolean(process.env.TEST_DATABASE_URL);
 
-async function execute(url: string, sql: string) {
+export async function execute(url: string, sql: string) {
   const client = new pg.Client(url);
   await client.connect();
   await client.query(sql).finally(() => client.end());
 }
 
-/** PostgreSQL refuses to run as root. */
-function unprivilegedUser() {
+/** PostgreSQL and PgBouncer refuse to run as root. */
+export function unprivilegedUser() {
   if (process.getuid?.() !== 0) return undefined;
   const id = (flag: string) => Number(execFileSync('id', [flag, 'nobody']));
   return { uid: id('-u'), gid: id('-g') };

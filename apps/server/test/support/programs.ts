@@ -2,6 +2,11 @@ import { spawn, type SpawnOptions } from 'node:child_process';
 import { once } from 'node:events';
 import { createServer, type AddressInfo, type Server } from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
+import which from 'which';
+
+/** Debian keeps servers in a folder that is only on root's PATH. */
+export const findServerProgram = (name: string) =>
+  which.sync(name, { path: `${process.env.PATH}:/usr/sbin`, nothrow: true });
 
 export async function listenOnLoopback(server: Server, port = 0) {
   await once(server.listen(port, '127.0.0.1'), 'listening');

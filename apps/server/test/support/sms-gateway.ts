@@ -6,7 +6,7 @@ import { listenOnLoopback } from './programs';
 export async function startSmsGateway() {
   const inbox = createInbox<{ to: string; text: string }>();
   const server = createServer((request, reply) => {
-    if (inbox.behaviour === 'hang') return;
+    if (inbox.behaviour === 'hang') return void inbox.ignored++;
     if (inbox.behaviour === 'cut') return request.socket.destroy();
     if (inbox.behaviour === 'refuse with 200') return reply.end('ERROR: template mismatch');
     const query = new URL(request.url!, 'http://127.0.0.1').searchParams;

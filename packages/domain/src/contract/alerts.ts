@@ -28,16 +28,38 @@ export const markReadBody = z.object({
     .describe('Left out: all of them'),
 });
 
+const dueDays = z
+  .array(z.literal(REMINDER_DAYS, 'Reminders can be 1, 3 or 7 days before'), 'Give the days as a list')
+  .max(10, 'Give each day once')
+  .overwrite((days) => REMINDER_DAYS.filter((each) => days.includes(each)));
+
 export const alertPrefs = z.object({
-  due_days: z
-    .array(z.literal(REMINDER_DAYS, 'Reminders can be 1, 3 or 7 days before'), 'Give the days as a list')
-    .max(10, 'Give each day once')
-    .overwrite((days) => REMINDER_DAYS.filter((each) => days.includes(each))),
+  due_days: dueDays,
   activity: z.boolean('Say true or false'),
   tranche: z.boolean('Say true or false'),
 });
 export type AlertPrefs = z.infer<typeof alertPrefs>;
 export const alertPrefsReply = alertPrefs.extend({ customer_id: id });
+
+/** Names only what changes, so that it undoes nothing that another device has set. */
+export const alertPrefsChange = z
+  .strictObject({
+    due_days_on: dueDays,
+    due_days_off: dueDays,
+    activity: alertPrefs.shape.activity,
+    tranche: alertPrefs.shape.tranche,
+  })
+  .partial();
+export type AlertPrefsChange = z.infer<typeof alertPrefsChange>;
+
+export function withPrefsChange(prefs: AlertPrefs, change: AlertPrefsChange): AlertPrefs {
+  const wanted = [...prefs.due_days, ...(change.due_days_on ?? [])];
+  return {
+    due_days: REMINDER_DAYS.filter((days) => wanted.includes(days) && !change.due_days_off?.includes(days)),
+    activity: change.activity ?? prefs.activity,
+    tranche: change.tranche ?? prefs.tranche,
+  };
+}
 
 /** The longest that the server holds a live call before it answers with the same cursor. */
 export const LIVE_WAIT_MS = 25_000;

@@ -7,10 +7,13 @@ import type { Api, Caller } from '../../platform/http/api';
 import { PAGE_SIZE } from '../../platform/http/paging';
 import { signInAgain } from '../../platform/refusal';
 import type { Services } from '../../platform/services';
-import { presentAlert } from '../alerts/inbox';
+import { inboxOf, presentAlert, unreadOf } from '../alerts/inbox';
 import { alerts } from '../alerts/tables';
 import { sessions } from '../auth/tables';
+import { isPartyToLoan } from '../loans/party';
 import { openWaitingRoom } from './waiting-room';
+
+const SESSION_CUSTOMER = sql`sessions.customer_id`;
 
 /**
  * A long poll. Its cursor sums up the caller's state, so a phone that was away catches up on its next call,
@@ -29,7 +32,7 @@ export async function liveRoute(api: Api, { db, clock, listen }: Services): Prom
           Number,
         ),
       unread:
-        sql`(select count(*) from alerts where customer_id = sessions.customer_id and not read)`.mapWith(
+        sql`(select count(*) from ${alerts} where ${unreadOf(SESSION_CUSTOMER, isPartyToLoan)})`.mapWith(
           Number,
         ),
       loans: sql<string | null>`(
@@ -75,7 +78,7 @@ export async function liveRoute(api: Api, { db, clock, listen }: Services): Prom
 
       const seen = Number(/^\d{1,15}(?=\.)/.exec(query.cursor ?? '')?.[0] ?? state.lastAlert);
       const unseen = and(
-        eq(alerts.customer_id, caller.id),
+        inboxOf(caller.id, isPartyToLoan),
         gt(alerts.serial, seen),
         sql`${alerts.serial} <= ${state.lastAlert}`,
       );

@@ -15,7 +15,7 @@ import { customers, type CustomerRow } from '../customers/tables';
 import { accountOf, partiesOf, selectLoans, type LoanRecord } from '../loans/records';
 import { loans } from '../loans/tables';
 import { reminderAlert } from './alerts';
-import { followPreferenceChanges } from './replan';
+import { followPreferenceChanges, undoPlansFromTheFuture } from './replan';
 
 const BATCH_SIZE = 100;
 /** Enough rows to hold the next reminders, even with a prepayment among them. */
@@ -36,6 +36,8 @@ function planReminders(loan: LoanRecord, readers: Reader[], now: Date) {
     .slice(0, ROWS_AHEAD);
   if (!ahead[0]) return { due: [], lookAgainAt: null };
 
+  // None from before the loan was loaded, unless the clock was wrong then.
+  const since = loan.created_at <= now ? loan.created_at.getTime() : -Infinity;
   let lookAgainAt = indiaMidnight(addDays(ahead[0].due_date, 2));
   const due: NewAlert[] = [];
   for (const { id, time_zone, remind_days } of readers) {
@@ -46,8 +48,7 @@ function planReminders(loan: LoanRecord, readers: Reader[], now: Date) {
       const { due_date } = reminder.instalment;
       const at = hourIn(time_zone, reminder.on, REMINDER_HOUR);
       if (at > now.getTime()) lookAgainAt = Math.min(lookAgainAt, at);
-      else if (at >= loan.created_at.getTime() && due_date >= localToday)
-        latest.set(due_date, reminderAlert(loan, id, reminder));
+      else if (at >= since && due_date >= localToday) latest.set(due_date, reminderAlert(loan, id, reminder));
     }
     due.push(...latest.values());
   }
@@ -93,7 +94,7 @@ async function remindBatch(tx: Db, now: Date): Promise<number> {
   );
   const next = JSON.stringify(plans.map((plan) => ({ id: plan.id, at: plan.lookAgainAt })));
   await tx.execute(sql`
-    update loans set remind_at = next.at
+    update loans set remind_at = next.at, remind_planned_at = ${now.toISOString()}::timestamptz
     from json_to_recordset(${next}::text::json) as next (id uuid, at timestamptz) where loans.id = next.id`);
   return claimed.length;
 }
@@ -101,5 +102,6 @@ async function remindBatch(tx: Db, now: Date): Promise<number> {
 /** Writes each reminder whose 09:00 has come, once, however many servers run this and however late. */
 export async function writeDueReminders(db: Db, now: Date): Promise<void> {
   await followPreferenceChanges(db, now);
+  await undoPlansFromTheFuture(db, now);
   while ((await db.transaction((tx) => remindBatch(tx, now))) === BATCH_SIZE);
 }

@@ -2,16 +2,34 @@ import { DAY_MS } from '@edloan/domain';
 import { HEADERS } from '@edloan/domain/contract';
 import { and, eq, inArray, lt, sql } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
+import type { z } from 'zod';
 import { onlyRow, type Db } from '../database/database';
 import { sha256 } from '../digest';
 import type { Services } from '../services';
 import { idempotencyKeys } from '../tables';
+import type { Api } from './api';
 import { Refusal } from '../refusal';
 
 const MAX_KEY_LENGTH = 200;
 /** Long enough for a phone that was put away in mid-submit. */
 const KEY_LIFE_MS = 90 * DAY_MS;
 const FORGET_BATCH_SIZE = 5000;
+
+const replays = new WeakSet<FastifyRequest>();
+
+/** Sends a stored reply as it stands. An older version may have stored it, without fields that replies have now. */
+export function replayAsSent(api: Api): void {
+  api.addHook('preSerialization', (request, reply, payload, next) => {
+    if (replays.has(request)) reply.serializer(JSON.stringify);
+    next(null, payload);
+  });
+}
+
+/** Leaves out what the route's serializer would. A result that is not the route's reply is kept whole. */
+function asSent(request: FastifyRequest, result: unknown): unknown {
+  const [schema] = Object.values(request.routeOptions.schema?.response ?? {}) as z.ZodType[];
+  return schema?.safeParse(result).data ?? result;
+}
 
 /**
  * Runs a write in one transaction. A repeat under the same Idempotency-Key gets the first answer instead.
@@ -41,11 +59,16 @@ export async function writeOnce<Reply>(
       .returning({ key: idempotencyKeys.key });
     if (claimed.length === 0) {
       const first = onlyRow(await tx.select().from(idempotencyKeys).where(thisKey));
-      if (first.fingerprint === fingerprint) return first.reply as Reply;
-      throw new Refusal('key_reused', 'This Idempotency-Key was already used for a different request');
+      if (first.fingerprint !== fingerprint)
+        throw new Refusal('key_reused', 'This Idempotency-Key was already used for a different request');
+      replays.add(request);
+      return first.reply as Reply;
     }
     const reply = await work(tx, clock.now());
-    await tx.update(idempotencyKeys).set({ reply }).where(thisKey);
+    await tx
+      .update(idempotencyKeys)
+      .set({ reply: asSent(request, reply) })
+      .where(thisKey);
     return reply;
   });
 }
