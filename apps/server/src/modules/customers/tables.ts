@@ -1,6 +1,11 @@
 import { CUSTOMER_TYPES, INDIA_ZONE, REMINDER_DAYS, ROLES } from '@edloan/domain';
+import { sql, type SQLWrapper } from 'drizzle-orm';
 import { boolean, index, pgTable, smallint, text, uuid } from 'drizzle-orm/pg-core';
 import { instant, primaryId, serial } from '../../platform/database/columns';
+
+// Split here, since what PostgreSQL's own text parser takes for a letter depends on the database's locale.
+const wordsOf = (name: SQLWrapper) =>
+  sql`array_to_tsvector(array_remove(regexp_split_to_array(lower(${name}), '[[:space:].,''’()-]+'), ''))`;
 
 export const customers = pgTable(
   'customers',
@@ -25,9 +30,16 @@ export const customers = pgTable(
     alert_on_tranche: boolean().notNull().default(true),
     created_at: instant().notNull(),
   },
-  (table) => [index().on(table.mobile), index().on(table.email)],
+  (table) => [
+    index().on(table.mobile),
+    index().on(table.email),
+    index('customers_name_index').using('gin', wordsOf(table.name)),
+  ],
 );
 export type CustomerRow = typeof customers.$inferSelect;
+
+/** The words of a name, in the form that its index has. */
+export const nameWords = wordsOf(customers.name);
 
 /** Customers whose zone or alert settings have changed since their reminders were planned. */
 export const preferenceChanges = pgTable('preference_changes', {

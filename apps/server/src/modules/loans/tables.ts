@@ -1,5 +1,5 @@
 import { PRODUCTS, REPAYMENT_MODES, SECURITIES } from '@edloan/domain';
-import { sql } from 'drizzle-orm';
+import { sql, type SQLWrapper } from 'drizzle-orm';
 import {
   date,
   index,
@@ -15,6 +15,9 @@ import {
 import { instant, paise, primaryId } from '../../platform/database/columns';
 import { customers } from '../customers/tables';
 import type { StoredMemory } from '../ledger/stored-memory';
+
+const backwards = (loanNumber: SQLWrapper) =>
+  sql<string>`(reverse(regexp_replace(upper(${loanNumber}) collate "C", '[^A-Z0-9]', '', 'g')))`;
 
 /** Balances are not stored: they are replayed from the terms and the account events. */
 export const loans = pgTable(
@@ -50,6 +53,7 @@ export const loans = pgTable(
   (table) => [
     // The C collation lets the one index serve both look-up and search by prefix.
     uniqueIndex('loans_number_index').on(sql`(upper(${table.loan_number}) collate "C")`),
+    index('loans_ending_index').on(backwards(table.loan_number)),
     index().on(table.customer_id),
     index().on(table.co_applicant_id),
     index().on(table.remind_at),
@@ -59,3 +63,6 @@ export const loans = pgTable(
 
 /** A loan number in any letter case names one loan. Queries must use this form to reach its index. */
 export const loanNumberKey = sql<string>`(upper(${loans.loan_number}) collate "C")`;
+
+/** A number's letters and digits from last to first, so that an index can find how it ends. */
+export const loanNumberBackwards = backwards(loans.loan_number);

@@ -1,0 +1,2 @@
+CREATE INDEX "customers_name_index" ON "customers" USING gin (array_to_tsvector(array_remove(regexp_split_to_array(lower("name"), '[[:space:].,''’()-]+'), '')));--> statement-breakpoint
+CREATE INDEX "loans_ending_index" ON "loans" USING btree ((reverse(regexp_replace(upper("loan_number") collate "C", '[^A-Z0-9]', '', 'g'))));
