@@ -1,13 +1,15 @@
 import { expect, test } from 'vitest';
 import {
+  amountToPay,
   balancesOverTime,
   buildSchedule,
   concernsOf,
-  headwayOf,
+  hasLimitToOffer,
   instalmentsOf,
   limitSumOf,
   mostPressingFirst,
   payoutsByRow,
+  progressOf,
   splitOf,
   totalsByYear,
   totalsOf,
@@ -21,6 +23,7 @@ const loan = (name, more = {}) => ({
   as_of: TODAY,
   overdue_amount: 0,
   overdue_since: null,
+  unpaid_charges: 0,
   next_due: null,
   returned_requests: [],
   ...more,
@@ -42,6 +45,23 @@ test('overdue money comes first, then returned requests, then what is due soon, 
     'due_soon b',
     'due_soon a',
   ]);
+});
+
+test('unpaid charges need her, by themselves or as part of what is overdue', () => {
+  const kinds = (more) =>
+    concernsOf([loan('a', { unpaid_charges: 2360_00, ...more })], TODAY).map((each) => each.kind);
+  expect(kinds({})).toEqual(['charges']);
+  expect(kinds(dueOn(TODAY))).toEqual(['charges', 'due_soon']);
+  expect(kinds(overdueSince('2027-03-01'))).toEqual(['overdue']);
+});
+
+test('the one total to pay takes in the next instalment once it is near, or when nothing else is owed', () => {
+  const late = { overdue_since: '2027-02-18', overdue_amount: 5104_00, unpaid_charges: 472_00 };
+  const total = (more, today = TODAY) => amountToPay(loan('a', more), today).total;
+  expect(total({ ...late, ...dueOn('2027-03-18') })).toBe(5576_00);
+  expect(total({ ...late, ...dueOn('2027-03-18') }, '2027-03-11')).toBe(10576_00);
+  expect(total(dueOn('2027-04-09'))).toBe(5000_00);
+  expect(total({})).toBe(0);
 });
 
 test('an instalment is due soon from seven days before', () => {
@@ -82,16 +102,25 @@ const student = {
   outstanding_principal: 6_00_000_00,
 };
 const repaid = (principal_paid, outstanding_principal) =>
-  headwayOf({ ...student, as_of: '2027-03-11', principal_paid, outstanding_principal });
+  progressOf({ ...student, as_of: '2027-03-11', principal_paid, outstanding_principal });
 
 test('the gauge shows what is drawn until the study period ends, then what is repaid, deferred interest included', () => {
-  expect(headwayOf(student)).toMatchObject({ measure: 'drawn', fraction: 0.6, percent: 60 });
+  expect(progressOf(student)).toMatchObject({ measure: 'drawn', fraction: 0.6, percent: 60 });
   expect(repaid(2_00_000_00, 6_00_000_00)).toMatchObject({
     measure: 'repaid',
     whole: 8_00_000_00,
     percent: 25,
   });
-  expect(headwayOf({ ...student, repayment_mode: 'full_emi' }).measure).toBe('repaid');
+  expect(progressOf({ ...student, repayment_mode: 'full_emi' }).measure).toBe('repaid');
+});
+
+test('no limit is offered on a loan that is repaid, matured or closed, but a student whose fee came back has one', () => {
+  const running = { ...student, as_of: '2027-03-11', maturity_date: '2030-01-05' };
+  expect(hasLimitToOffer(running)).toBe(true);
+  expect(hasLimitToOffer({ ...running, outstanding_principal: 0 })).toBe(false);
+  expect(hasLimitToOffer({ ...running, as_of: '2030-01-05' })).toBe(false);
+  expect(hasLimitToOffer({ ...running, status: 'closed' })).toBe(false);
+  expect(hasLimitToOffer({ ...running, outstanding_principal: 0, as_of: TODAY })).toBe(true);
 });
 
 test('the gauge reads 100 only when no paisa is left, and loses no percent to floats', () => {

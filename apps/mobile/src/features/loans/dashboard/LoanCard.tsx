@@ -1,4 +1,4 @@
-import { headwayOf, spokenRupees } from '@edloan/domain';
+import { progressOf, spokenRupees } from '@edloan/domain';
 import type { Loan } from '@edloan/domain/contract';
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -80,10 +80,10 @@ export function LoanCard({ loan, slots }: { loan: Loan; slots: DashboardSlots })
 function Progress({ loan }: { loan: Loan }) {
   const { t } = useTranslation('loans');
   const textRoom = useRoomForText(loan.status === 'active' ? 140 : 300);
-  const { measure, fraction, percent } = headwayOf(loan);
+  const { measure, fraction, percent } = progressOf(loan);
   const line = {
     sanctioned: t('card.notDisbursed'),
-    active: t(`headway.${measure}Line`, { percent }),
+    active: t(`progress.${measure}Line`, { percent }),
     closed: t('card.closed'),
   }[loan.status];
   return (

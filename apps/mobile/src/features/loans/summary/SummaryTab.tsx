@@ -6,10 +6,10 @@ import { ScrollBody } from '@/shared/ui/components/ScrollBody';
 
 import { Activity } from './Activity';
 import { BalanceChart } from './BalanceChart';
+import { BalancePanel } from './BalancePanel';
 import { LimitSum } from './LimitSum';
 import { LoanTerms } from './LoanTerms';
 import { RepaymentPlan } from './RepaymentPlan';
-import { StandingPanel } from './StandingPanel';
 import { YearlyChart } from './YearlyChart';
 
 export function SummaryTab({ loan, requestButton }: { loan: Loan; requestButton: ReactNode }) {
@@ -18,7 +18,7 @@ export function SummaryTab({ loan, requestButton }: { loan: Loan; requestButton:
   const painted = useDeferredValue(true, false);
   return (
     <ScrollBody>
-      <StandingPanel loan={loan} />
+      <BalancePanel loan={loan} />
       {loan.status !== 'closed' && (
         <>
           <LimitSum loan={loan} requestButton={requestButton} />

@@ -1,4 +1,4 @@
-import { formatRupees, headwayOf } from '@edloan/domain';
+import { formatRupees, progressOf } from '@edloan/domain';
 import type { Loan } from '@edloan/domain/contract';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -14,9 +14,9 @@ import { dueFacts } from '../facts';
 import { LoanIdentity } from '../LoanIdentity';
 
 /** Where the loan stands today. */
-export function StandingPanel({ loan }: { loan: Loan }) {
+export function BalancePanel({ loan }: { loan: Loan }) {
   const { t } = useTranslation('loans');
-  const { measure, fraction, percent, part, whole } = headwayOf(loan);
+  const { measure, fraction, percent, part, whole } = progressOf(loan);
   const notes = {
     sanctioned: t('card.notDisbursed'),
     closed: t('card.closed'),
@@ -27,20 +27,20 @@ export function StandingPanel({ loan }: { loan: Loan }) {
   };
 
   return (
-    <Card variant="raised" role="region" aria-label={t('summary.standing')} className="gap-4">
+    <Card variant="raised" role="region" aria-label={t('summary.balances')} className="gap-4">
       <View className="flex-row">
         <LoanIdentity loan={loan} />
       </View>
       <View className="gap-1">
         <Gauge
           fraction={fraction}
-          figure={t('headway.percent', { percent })}
-          word={t(`headway.${measure}`)}
-          label={t(`headway.${measure}Line`, { percent })}
+          figure={t('progress.percent', { percent })}
+          word={t(`progress.${measure}`)}
+          label={t(`progress.${measure}Line`, { percent })}
           tone={measure === 'drawn' ? 'gauge' : 'teal'}
         />
         <Text variant="small" tone="muted" className="text-center">
-          {t(`headway.${measure}Sum`, { part: formatRupees(part), whole: formatRupees(whole) })}
+          {t(`progress.${measure}Sum`, { part: formatRupees(part), whole: formatRupees(whole) })}
         </Text>
       </View>
       <Divider />
