@@ -10,6 +10,7 @@ import { useRefresh } from '@/shared/lib/queries/useRefresh';
 import { useOnline } from '@/shared/lib/session';
 import { Button } from '@/shared/ui/components/Button';
 import { ButtonRow } from '@/shared/ui/components/ButtonRow';
+import { CopyableFact } from '@/shared/ui/components/CopyableFact';
 import { Notice } from '@/shared/ui/components/Notice';
 import { Screen } from '@/shared/ui/components/Screen';
 import { ScrollBody } from '@/shared/ui/components/ScrollBody';
@@ -20,7 +21,6 @@ import { StaleDataNotice } from '@/shared/ui/connected/StaleDataNotice';
 import { WaitingScreen } from '@/shared/ui/connected/WaitingScreen';
 
 import { neededByLine } from '../display';
-import { CopyableFact } from '../parts/CopyableFact';
 import { OvertakenNotice } from '../parts/OvertakenNotice';
 import { RequestAttachments } from '../parts/RequestAttachments';
 import { RequestFacts } from '../parts/RequestFacts';

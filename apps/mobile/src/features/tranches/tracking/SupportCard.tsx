@@ -3,10 +3,9 @@ import { View } from 'react-native';
 
 import { useAbout } from '@/shared/lib/queries';
 import { Card } from '@/shared/ui/components/Card';
+import { CopyableFact } from '@/shared/ui/components/CopyableFact';
 import { SectionLabel } from '@/shared/ui/components/SectionLabel';
 import { Text } from '@/shared/ui/components/Text';
-
-import { CopyableFact } from '../parts/CopyableFact';
 
 /** Whom to ask about a request, and the number to quote. */
 export function SupportCard({ number }: { number: string }) {

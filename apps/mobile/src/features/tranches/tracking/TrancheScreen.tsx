@@ -11,13 +11,13 @@ import { useRefresh } from '@/shared/lib/queries/useRefresh';
 import { useOnline } from '@/shared/lib/session';
 import { Button } from '@/shared/ui/components/Button';
 import { ConfirmDialog } from '@/shared/ui/components/ConfirmDialog';
+import { CopyableFact } from '@/shared/ui/components/CopyableFact';
 import { Screen } from '@/shared/ui/components/Screen';
 import { ScrollBody } from '@/shared/ui/components/ScrollBody';
 import { SectionLabel } from '@/shared/ui/components/SectionLabel';
 import { StaleDataNotice } from '@/shared/ui/connected/StaleDataNotice';
 import { WaitingScreen } from '@/shared/ui/connected/WaitingScreen';
 
-import { CopyableFact } from '../parts/CopyableFact';
 import { FileList } from '../parts/FileList';
 import { OvertakenNotice } from '../parts/OvertakenNotice';
 import { RequestAttachments } from '../parts/RequestAttachments';

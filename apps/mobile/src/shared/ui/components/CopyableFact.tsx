@@ -5,15 +5,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button } from '@/shared/ui/components/Button';
-import { FieldFrame } from '@/shared/ui/components/FieldFrame';
-import { Text } from '@/shared/ui/components/Text';
-import { useAnnouncement } from '@/shared/ui/components/useAnnouncement';
-import { useRoomForText } from '@/shared/ui/components/useRoomForText';
+import { Button } from './Button';
+import { FieldFrame } from './FieldFrame';
+import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
+import { useRoomForText } from './useRoomForText';
 
 /** A reference that someone will paste elsewhere. */
 export function CopyableFact({ label, value }: { label: string; value: string }) {
-  const { t } = useTranslation('tranches');
+  const { t } = useTranslation();
   const [copied, setCopied] = useState<boolean>();
   const textRoom = useRoomForText(170);
   useAnnouncement(copied ? t('copy.done') : undefined);
