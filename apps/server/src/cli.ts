@@ -35,7 +35,7 @@ PAYMENT_UPI_ID.`,
 program
   .command('import')
   .description('Load or update the loan book from CSV or xlsx files')
-  .option('--customers <file>', 'customer_id, name, mobile, email?, type')
+  .option('--customers <file>', 'customer_id, name, mobile?, email? (at least one), type?')
   .option(
     '--loans <file>',
     'loan_number, customer_id, co_applicant_id?, product, security, collateral_note?, sanctioned_amount, ' +
@@ -50,6 +50,8 @@ program
       'month-first',
     ]),
   )
+  .option('--encoding <name>', 'of the CSV files, such as windows-1252 or utf-16le, if it is not UTF-8')
+  .option('--again', 'apply a file that was imported before, even over what later imports have set')
   .option('--dry-run', 'report the same counts and errors, and write nothing')
   .addHelpText(
     'after',

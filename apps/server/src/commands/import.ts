@@ -45,7 +45,7 @@ export async function runImport(options: ImportOptions): Promise<void> {
       `Give at least one file: ${FILE_KINDS.map((kind) => `--${kind}`).join(', ')}`,
     );
   }
-  const database = await openPostgres(readDatabaseUrl(process.env));
+  const database = await openPostgres(readDatabaseUrl(process.env), { migrate: !options.dryRun });
   const display = openDisplay();
   const result = await importBook(database, systemClock, {
     ...options,

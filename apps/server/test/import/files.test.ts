@@ -2,11 +2,15 @@ import { describe, expect, test } from 'vitest';
 import { hasPostgres } from '../support/postgres';
 import { BOOK, customers, events, HISTORY, lines, loans, useBook, type Contents } from './book';
 import {
+  date1904Cell,
   dateCell,
   errorCell,
   formulaCell,
+  packedDateCell,
   percentCell,
   twelveDigitCell,
+  twoDecimalCell,
+  wholeRupeeCell,
   workbook,
   type Cell,
 } from './workbook';
@@ -40,6 +44,40 @@ describe.skipIf(!hasPostgres)('files as people save them', () => {
       events: eachLine((line) => `${line},Branch`.split(',').reverse().join()),
     },
     'rows reversed, and the header again': { events: events(...HISTORY.toReversed()) + events() },
+    'two exports joined, their columns in another order': {
+      events:
+        events(HISTORY[0]!) +
+        lines(
+          '\ufeffreference,loan_number,kind,date,narration,amount,reverses',
+          'P1,L1,credit,2026-11-05,,28694,',
+          'P2,L1,credit,2026-12-05,,28694,',
+        ),
+    },
+    "a ledger's signs": {
+      events: events(
+        'L1,UTR1,disbursement,2026-10-05,2000000.00 Dr,First year,',
+        'L1,P1,CR,2026-11-05,+28694,,',
+        'L1,P2,Cr.,2026-12-05,"28,694.00 CR",,',
+      ),
+    },
+    "a workbook on LibreOffice's 1904 calendar, with a chart": {
+      events: workbook(
+        {
+          Chart: null,
+          Ledger: cellsOf(BOOK.events).map((row, at) =>
+            at ? row.with(3, date1904Cell(row[3] as string)) : row,
+          ),
+        },
+        'date1904="true"',
+      ),
+    },
+    'cells as they show': {
+      events: eventSheet(
+        ['L1', 'UTR1', 'disbursement', packedDateCell('2026-10-05'), 2e6, 'First year'],
+        ['L1', 'P1', 'credit', packedDateCell('2026-11-05'), twoDecimalCell(28694.0031)],
+        ['L1', 'P2', 'credit', packedDateCell('2026-12-05'), twoDecimalCell(28693.9951)],
+      ),
+    },
     'empty cells dropped or added': {
       events: events(`${HISTORY[0]},`, 'L1,P1,credit,2026-11-05,28694', HISTORY[2]!),
     },
@@ -89,6 +127,77 @@ describe.skipIf(!hasPostgres)('files as people save them', () => {
     expect(await book.contents()).toEqual(clean);
   });
 
+  test.each([
+    '-----------,---------,----,----,------,---------,--------\n',
+    '\n(3 rows affected)\n',
+    '3 rows selected.\n',
+    'TRAILER,3',
+    'Grand Total,,,,2057388,,\n',
+    'L1,,Total,,2057388,,\n',
+    ',,,,2057388,,\n',
+    '*** End of report ***',
+    '\x1a',
+    'L1,FEE,charge,2026-12-05,0.00,Waived,\n',
+  ])('%j is passed over, with a note', async (footer) => {
+    const { problems, notes, counts } = await book.load({ ...BOOK, events: BOOK.events + footer });
+    expect([problems, counts.events?.added]).toEqual([[], 3]);
+    expect(notes).toEqual([
+      expect.stringMatching(/^events, line [56].*(passed over|zero, so the row was left)$/),
+    ]);
+  });
+
+  test('a row that only sounds like a total is a row', async () => {
+    const { notes, problems } = await book.load({
+      customers: lines('name,customer_id,mobile', 'Total Learning,20000001,9800000001'),
+      loans: loans({ loan_number: 'TOTAL' }, {}),
+      events: events('TOTAL,U1,disbursement,2026-10-05,5000,,', 'L1,,credit,,5000,Total,'),
+    });
+    expect(notes).toEqual([]);
+    expect(problems).toEqual([
+      expect.stringContaining('column reference'),
+      expect.stringContaining('column date'),
+    ]);
+    expect(await book.query('select reference from account_events')).toEqual([{ reference: 'U1' }]);
+  });
+
+  test.each(['-28694', '"(28,694.00)"', '28694-', '₹ -28694', '28694 Dr'])(
+    'a debit of %s',
+    async (amount) => {
+      await book.load({ ...BOOK, events: events(...HISTORY, `L1,B1,DR,2026-12-07,${amount},,P2`) });
+      expect(await book.query("select kind, amount::int from account_events where reference = 'B1'")).toEqual(
+        [{ kind: 'debit', amount: 28694_00 }],
+      );
+    },
+  );
+
+  test.each([
+    ['windows-1252', Buffer.from(BOOK.events.replace('First year', '\xc9cole\x92s \x80'), 'latin1')],
+    ['utf-16le', Buffer.from(`\ufeff${BOOK.events.replace('First year', 'École’s €')}`, 'utf16le')],
+  ])('%s text loads once it is named', async (encoding, file) => {
+    await book.load({ customers: BOOK.customers, loans: BOOK.loans });
+    await expect(book.load({ events: file })).rejects.toThrow(`--encoding ${encoding}`);
+    await expect(book.load({ events: file }, { encoding: 'ansi' })).rejects.toThrow('no known encoding');
+    await book.load({ events: file }, { encoding });
+    expect(await book.query("select narration from account_events where reference = 'UTR1'")).toEqual([
+      { narration: 'École’s €' },
+    ]);
+  });
+
+  test("a format hides neither paise nor a rate's decimals, and a sheet that is not used is named", async () => {
+    const { notes } = await book.load({
+      customers: BOOK.customers,
+      loans: workbook({
+        Loans: cellsOf(BOOK.loans).map((row) =>
+          row.map((cell) => (cell === '12' ? twoDecimalCell(11.125) : cell)),
+        ),
+        More: [['L2', 20000001]],
+      }),
+      events: eventSheet(['L1', 'UTR1', 'disbursement', dateCell('2026-10-05'), wholeRupeeCell(7174.5)]),
+    });
+    expect(notes).toEqual(['loans: Sheets not used: "More"']);
+    expect(await book.loan()).toMatchObject({ annual_rate: '11.125', disbursed_amount: 7174_50 });
+  });
+
   test('text is stored as it was written, and quoted line breaks count as lines', async () => {
     const text = 'शुल्क\t\\N, "term 1"\n=1+1';
     const good = `L1,UTR1,disbursement,2026-10-05,5000,"${text.replaceAll('"', '""')}",`;
@@ -111,7 +220,13 @@ describe.skipIf(!hasPostgres)('files as people save them', () => {
 
   const PAYMENT = ['L1', 'P1', 'credit', dateCell('2026-11-05'), 5];
   test.each([
-    [events('L1,P1,credit,2026-11-05,5,000,,'), 'line 2: The row has 8 cells and the header has 7'],
+    [events('L1,P1,credit,2026-11-05,5,000,,'), 'line 2, column amount: The amount "5,000" looks split'],
+    [events('L1,P1,credit,2026-11-05,28,694,'), 'The amount "28,694" looks split at a comma'],
+    [events('L1,P1,credit,2026-11-05,1,28,694'), 'The amount "1,28" looks split at a comma'],
+    [events('L1,P1,credit,2026-11-05,28694,50,'), 'The amount "28694,50" looks split at a comma'],
+    [events('L1,P1,credit,2026-11-05,-5,,'), 'column amount: The sign "-" does not fit a credit'],
+    [events('L1,P1,charge,2026-11-05,(5),,'), 'column amount: The sign "-" does not fit a charge'],
+    [events('L1,P1,debit,2026-11-05,5 Cr,,'), 'column amount: The sign "Cr" does not fit a debit'],
     [events('L1,P1,credit,2026-11-05,5,Fees, books,,x'), 'line 2: The row has 9 cells'],
     [
       events(`L1,P1,credit,2026-11-05,\u001b[2J${'9'.repeat(500)},,`),
@@ -197,10 +312,22 @@ describe.skipIf(!hasPostgres)('files as people save them', () => {
       () => workbook({ May: eventRows, June: eventRows }),
       /"May" and "June" both hold events/,
     ],
+    'a second sheet beside the named one': [
+      () => workbook({ Events: eventRows, 'Events (2)': eventRows }),
+      /"Events" and "Events \(2\)" both hold events/,
+    ],
+    'a second header that lacks a column': [
+      () => BOOK.events + lines('loan_number,reference,kind,date,paise', 'L1,P3,credit,2027-01-05,500'),
+      /line 5: .*no column named amount/,
+    ],
+    'a second header with other columns': [
+      () => BOOK.events + lines('loan_number,reference,kind,date,amount'),
+      /line 5: A second header has other columns/,
+    ],
     'a vast workbook': [() => workbook({ Sheet1: ' '.repeat(51 * 1024 * 1024) }), /at most 50 MB unzipped/],
     'a cell in the far corner': [
       () => workbook({ Sheet1: '<row r="1048576"><c r="XFD1048576"><v>1</v></c></row>' }),
-      /20 million cells/,
+      /no header/,
     ],
   };
 

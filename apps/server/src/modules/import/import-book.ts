@@ -1,18 +1,25 @@
 import type { Clock } from '../../platform/clock';
 import { batchesOn } from '../../platform/database/bulk';
 import type { Postgres } from '../../platform/database/postgres';
+import { Refusal } from '../../platform/refusal';
 import type { DateOrder } from './files/dates';
-import { findSource } from './files/open';
+import { findSource, type Source } from './files/open';
+import { placeFiles } from './history';
 import { loadCustomers } from './load-customers';
 import { loadLoans } from './load-loans';
 import { FILE_KINDS, type Counts, type FileKind, type Problem } from './report';
-import { readGroup, takePart } from './rows';
+import { readGroup } from './rows';
 import type { Run } from './run';
 import { Spill } from './spill';
-import { stageFile, type StagedFile, type StagedRow } from './stage';
+import { stageFile, type StagedFile } from './stage';
+import { takePart } from './staged-rows';
 
 export interface ImportOptions extends Partial<Record<FileKind, string>> {
   dates?: DateOrder;
+  /** Of the files that are text. UTF-8 unless given. */
+  encoding?: string;
+  /** Applies a file that was imported before as if it were new, over what later imports have set. */
+  again?: boolean;
   dryRun?: boolean;
   /** Hears why a row was refused. */
   onProblem?(problem: Problem): void;
@@ -72,7 +79,9 @@ function* loanBatches(run: Run, staged: Staged, parts: number, advance: (share: 
     });
     const keys = [...new Set([...loans.keys(), ...events.keys(), ...instalments.keys()])];
     for (const [slice, done] of slices(keys, LOANS_PER_BATCH)) {
-      yield () => loadLoans(run, slice.map(groupsOf));
+      const groups = slice.map(groupsOf);
+      groups.flatMap((group) => group.events?.notes ?? []).forEach((note) => run.note(note));
+      yield () => loadLoans(run, groups);
       advance((part + done) / parts);
     }
   }
@@ -112,14 +121,19 @@ async function alone(
  * ImportError before anything is written.
  */
 export async function importBook(
-  { pool }: Pick<Postgres, 'pool'>,
+  { pool, schema }: Pick<Postgres, 'pool' | 'schema'>,
   clock: Clock,
   options: ImportOptions,
 ): Promise<ImportResult> {
-  const sources = [];
+  if (schema === 'behind') {
+    const message =
+      'This database was written by an older release, and a dry run never migrates it. Nothing was changed. Upgrade it first with `edloan serve` or a real import, or try the files on an upgraded copy.';
+    throw new Refusal('database_behind', message);
+  }
+  const sources: Source[] = [];
   for (const kind of FILE_KINDS) {
     const file = options[kind];
-    if (file !== undefined) sources.push(await findSource(file, kind));
+    if (file !== undefined) sources.push(await findSource(file, kind, options.encoding));
   }
   const weight = sources.reduce((sum, source) => sum + source.weight, 1);
   const customersWeight = sources.find(({ kind }) => kind === 'customers')?.weight ?? 0;
@@ -131,7 +145,15 @@ export async function importBook(
     inBatch: batchesOn(pool),
     clock,
     dryRun: options.dryRun ?? false,
-    counts: { customers: noRows(), loans: noRows(), events: noRows(), instalments: noRows() },
+    bookIsEmpty: schema === 'empty',
+    places: {},
+    counts: {
+      customers: noRows(),
+      loans: noRows(),
+      changes: noRows(),
+      events: noRows(),
+      instalments: noRows(),
+    },
     refuse: (problem) => options.onProblem?.(problem),
     note: (note) => options.onNote?.(note),
     refusedCustomers: new Set(),
@@ -140,12 +162,12 @@ export async function importBook(
   const total = (outcome: keyof Counts) =>
     FILE_KINDS.reduce((sum, kind) => sum + run.counts[kind][outcome], 0);
 
-  const spills: Spill<StagedRow>[] = [];
+  const spills: Spill[] = [];
   try {
     const staged: Staged = {};
     let weightRead = 0;
     for (const source of sources) {
-      const spill = new Spill<StagedRow>(source.kind === 'customers' ? customerParts : loanParts);
+      const spill = new Spill(source.kind === 'customers' ? customerParts : loanParts);
       spills.push(spill);
       const advance = (share: number) =>
         options.onProgress?.('reading', (weightRead + share * source.weight) / weight);
@@ -156,6 +178,7 @@ export async function importBook(
     }
 
     const load = async () => {
+      await placeFiles(run, sources, options.again ?? false);
       await runBatches(
         customerBatches(run, staged, customerParts, (share) => options.onProgress?.('customers', share)),
       );

@@ -1,34 +1,70 @@
-import { and, like } from 'drizzle-orm';
-import { isAnyOf, type Batch } from '../../platform/database/bulk';
+import { and, like, or } from 'drizzle-orm';
+import { isAnyOf } from '../../platform/database/bulk';
+import type { Db } from '../../platform/database/database';
 import { signOutEverywhere } from '../auth/sign-out';
 import { customers, type CustomerRow } from '../customers/tables';
 import type { Row } from './files/layouts';
-import type { Outcome, Problem } from './report';
+import { digestOfRow, findSuperseded, recordSet, UNDONE_NOTE, type Said } from './history';
+import type { Problem } from './report';
 import { differs, givenOr, lostZeros, lostZerosCause, type Group } from './rows';
 import type { Run } from './run';
 
-const valuesOf = (row: Row<'customers'>, stored?: CustomerRow) => ({
-  name: row.name,
-  mobile: row.mobile as string | null,
-  email: givenOr(row.email, stored?.email),
-  type: row.type,
-  on_book: true,
-});
+type Values = Pick<CustomerRow, 'name' | 'mobile' | 'email' | 'type' | 'on_book'>;
 
-async function readStored({ tx }: Batch, rows: Row<'customers'>[], lock: boolean) {
+function valuesOf(row: Row<'customers'>, stored: CustomerRow | undefined): Values {
+  // A former officer's contacts must not open the account of a customer who is given his ID.
+  const kept = stored?.on_book ? stored : undefined;
+  const type = givenOr(row.type, kept?.type) ?? 'student';
+  const { name, mobile, email } =
+    stored?.role === 'staff'
+      ? stored
+      : { name: row.name, mobile: givenOr(row.mobile, kept?.mobile), email: givenOr(row.email, kept?.email) };
+  return { name, mobile, email, type, on_book: true };
+}
+
+const saidBy = (row: Row<'customers'>): Said => [row.customer_id, digestOfRow(row)];
+
+async function readStored(run: Run, tx: Db, rows: Row<'customers'>[]) {
+  if (run.bookIsEmpty)
+    return { byId: new Map<string, CustomerRow>(), zeroLed: [], superseded: new Set<string>() };
   const ids = rows.map((row) => row.customer_id);
   const query = tx.select().from(customers).where(isAnyOf(customers.customer_id, ids)).orderBy(customers.id);
   const byId = new Map(
-    (await (lock ? query.for('no key update') : query)).map((row) => [row.customer_id, row]),
+    (await (run.dryRun ? query : query.for('no key update'))).map((row) => [row.customer_id, row]),
   );
-  const newMobiles = rows.flatMap((row) =>
-    byId.get(row.customer_id)?.mobile === row.mobile ? [] : (row.mobile ?? []),
-  );
+  const newContacts = (column: 'mobile' | 'email') =>
+    isAnyOf(
+      customers[column],
+      rows.flatMap((row) => (byId.get(row.customer_id)?.[column] === row[column] ? [] : (row[column] ?? []))),
+    );
   const zeroLed = await tx
-    .select({ customer_id: customers.customer_id, mobile: customers.mobile, name: customers.name })
+    .select()
     .from(customers)
-    .where(and(isAnyOf(customers.mobile, newMobiles), like(customers.customer_id, '0%')));
-  return { byId, zeroLed };
+    .where(and(or(newContacts('mobile'), newContacts('email')), like(customers.customer_id, '0%')));
+  return { byId, zeroLed, superseded: await findSuperseded(run, tx, 'customers', () => rows.map(saidBy)) };
+}
+
+/** Why a row whose cells can all be read still cannot be taken. */
+function faultOf(
+  row: Row<'customers'>,
+  values: Values,
+  stored: CustomerRow | undefined,
+  zeroLed: CustomerRow[],
+): Pick<Problem, 'column' | 'cause'> | undefined {
+  const id = row.customer_id;
+  if (stored?.role === 'staff' && row.mobile !== stored.mobile) {
+    const cause = `${id} is the ID of a staff account with another mobile. If they are one person, make the mobiles agree; if not, remove the staff account and add it under another ID`;
+    return { column: 'customer_id', cause };
+  }
+  if (!values.mobile && !values.email)
+    return { column: 'mobile', cause: 'A customer needs a mobile or an e-mail, for sign-in codes' };
+  const twin = zeroLed.find(
+    (other) =>
+      other.name === values.name &&
+      (values.mobile ? other.mobile === values.mobile : other.email === values.email) &&
+      lostZeros(id, other.customer_id),
+  );
+  return twin && { column: 'customer_id', cause: lostZerosCause(twin.customer_id) };
 }
 
 /** Adds and updates a batch of customers in one transaction. */
@@ -43,14 +79,12 @@ export async function loadCustomers(run: Run, groups: Group<'customers'>[]): Pro
   }
 
   await run.inBatch(async (batch) => {
-    const { byId, zeroLed } = await readStored(
-      batch,
-      groups.flatMap((group) => group.rows),
-      !run.dryRun,
-    );
+    const rows = groups.flatMap((group) => group.rows);
+    const { byId, zeroLed, superseded } = await readStored(run, batch.tx, rows);
     const added: (typeof customers.$inferInsert)[] = [];
-    const changed: (Partial<CustomerRow> & { id: string })[] = [];
+    const changed: (Values & { id: string })[] = [];
     const contactChanged: string[] = [];
+    const set: Said[] = [];
 
     for (const group of groups) {
       const [row] = group.rows;
@@ -58,40 +92,45 @@ export async function loadCustomers(run: Run, groups: Group<'customers'>[]): Pro
         refuse(group, group.problems);
         continue;
       }
-      const at = { file: group.file, line: row.line, column: 'customer_id' };
-      const twin = zeroLed.find(
-        (other) =>
-          other.mobile === row.mobile &&
-          other.name === row.name &&
-          lostZeros(row.customer_id, other.customer_id),
-      );
-      if (twin) {
-        refuse(group, [{ ...at, cause: lostZerosCause(twin.customer_id) }]);
+      const at = { file: group.file, line: row.line };
+      if (superseded.has(row.customer_id)) {
+        run.note({ ...at, cause: UNDONE_NOTE });
+        counts.left += group.count;
         continue;
       }
+      group.notes.forEach((note) => run.note(note));
       const stored = byId.get(row.customer_id);
       const values = valuesOf(row, stored);
-      let outcome: Outcome = 'left';
-      if (!stored) {
-        outcome = 'added';
-        added.push({ customer_id: row.customer_id, ...values, created_at: now });
-      } else if (stored.role === 'staff') {
-        run.note({
-          ...at,
-          cause: `${row.customer_id} is a staff account, which an import never changes. The row was left`,
-        });
-      } else if (differs(values, stored)) {
-        outcome = 'changed';
+      const fault = faultOf(row, values, stored, zeroLed);
+      if (fault) {
+        refuse(group, [{ ...at, ...fault }]);
+        continue;
+      }
+      if (
+        stored?.role === 'staff' &&
+        (row.name !== stored.name || givenOr(row.email, stored.email) !== stored.email)
+      ) {
+        const cause = `${row.customer_id} is also a staff account, whose name and e-mail an import never changes`;
+        run.note({ ...at, cause });
+      }
+
+      const outcome = !stored ? 'added' : differs(values, stored) ? 'changed' : 'left';
+      counts[outcome]++;
+      counts.left += group.count - 1;
+      if (outcome === 'left') continue;
+      set.push(saidBy(row));
+      if (run.dryRun) run.unwrittenCustomers.add(row.customer_id);
+      if (!stored) added.push({ customer_id: row.customer_id, ...values, created_at: now });
+      else {
         changed.push({ id: stored.id, ...values });
         if (values.mobile !== stored.mobile || values.email !== stored.email) contactChanged.push(stored.id);
       }
-      counts[outcome]++;
-      counts.left += group.count - 1;
     }
 
-    if (run.dryRun) return added.forEach((row) => run.unwrittenCustomers.add(row.customer_id));
+    if (run.dryRun) return;
     await batch.insert(customers, added);
     await batch.update(customers, changed);
+    await recordSet(run, batch.tx, 'customers', set);
     if (contactChanged.length > 0) await signOutEverywhere(batch.tx, contactChanged);
   });
 }

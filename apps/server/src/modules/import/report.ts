@@ -1,4 +1,4 @@
-export const FILE_KINDS = ['customers', 'loans', 'events', 'instalments'] as const;
+export const FILE_KINDS = ['customers', 'loans', 'changes', 'events', 'instalments'] as const;
 export type FileKind = (typeof FILE_KINDS)[number];
 
 /** Why a row was refused, and where it is. */

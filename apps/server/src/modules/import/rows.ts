@@ -1,7 +1,9 @@
 import { referenceKey } from '@edloan/domain';
-import { readCell, type Row } from './files/layouts';
-import { CellError, type FileKind, type Problem } from './report';
-import type { StagedFile, StagedRow } from './stage';
+import type { Sign } from './files/cells';
+import { ONE_NEEDED, readCell, type Cells, type Row } from './files/layouts';
+import { CellError, quoted, type FileKind, type Problem } from './report';
+import type { StagedFile } from './stage';
+import { linesOf, rowsOf, type PackedRows, type StagedRow } from './staged-rows';
 
 /** All that one file says about one customer or loan. */
 export interface Group<Kind extends FileKind> {
@@ -9,88 +11,114 @@ export interface Group<Kind extends FileKind> {
   /** The customer ID or loan number as first written, and its line. */
   owner: string;
   line: number;
-  /** Without exact repeats. */
+  /** Without exact repeats, or rows that say nothing. */
   rows: Row<Kind>[];
-  /** With repeats and bad rows. */
+  /** With those, and with bad rows. */
   count: number;
   problems: Problem[];
+  notes: Problem[];
 }
 
 type AnyRow = Record<string, unknown> & { line: number };
+type Findings = Pick<Group<FileKind>, 'file' | 'problems' | 'notes'>;
 
 /** What tells apart the rows of one owner. */
 const ROW_KEYS: Record<FileKind, { column: string; of(row: AnyRow): unknown }> = {
   customers: { column: 'customer_id', of: () => null },
   loans: { column: 'loan_number', of: () => null },
+  changes: { column: 'effective_from', of: (row) => row.effective_from },
   events: { column: 'reference', of: (row) => referenceKey(String(row.reference)) },
   instalments: { column: 'seq', of: (row) => row.seq },
 };
 
-/** A part's rows by their owner in upper case, still as text. */
-export function takePart(staged: StagedFile | undefined, part: number): Map<string, StagedRow[]> {
-  const byOwner = new Map<string, StagedRow[]>();
-  for (const row of staged?.spill.read(part) ?? []) {
-    const key = row[2].toUpperCase();
-    const rows = byOwner.get(key);
-    if (rows) rows.push(row);
-    else byOwner.set(key, [row]);
+/** A minus on a charge or a disbursement could as well mean its refund, so only a debit's is taken as its own. */
+const SIGNS: Record<string, Sign[]> = {
+  credit: ['+', 'Cr'],
+  prepayment: ['+', 'Cr'],
+  waiver: ['+', 'Cr'],
+  debit: ['-', 'Dr'],
+  charge: ['+', 'Dr'],
+  disbursement: ['+', 'Dr'],
+  correction: ['+', '-', 'Cr', 'Dr'],
+};
+
+function settleEvent(cells: Cells<'events'>, { file, problems, notes }: Findings): Row<'events'> | null {
+  const { line, kind, amount } = cells;
+  const at = { file, line, column: 'amount' };
+  if (amount.size === 0) {
+    notes.push({ ...at, cause: 'The amount is zero, so the row was left' });
+    return null;
   }
-  return byOwner;
+  if (amount.sign && !SIGNS[kind]?.includes(amount.sign)) {
+    const cause = `The sign "${amount.sign}" does not fit a ${kind}. To cancel an event, send a correction that names it`;
+    problems.push({ ...at, cause });
+    return null;
+  }
+  return { ...cells, amount: amount.size };
 }
 
-function readRow(
-  { file, columns, order }: StagedFile,
-  staged: StagedRow,
-  problems: Problem[],
-): AnyRow | null {
-  const [line, misfit, owner] = staged;
-  const known = problems.length;
-  const row: AnyRow = { line };
-  if (misfit) problems.push({ file, line, cause: misfit });
-  else {
-    columns.forEach((column, index) => {
-      try {
-        row[column.name] = index === 0 ? owner : readCell(column, staged[index + 2] as string, order);
-      } catch (error) {
-        if (!(error instanceof CellError)) throw error;
-        problems.push({ file, line, column: column.name, cause: error.message });
-      }
-    });
+function readRows(
+  { kind, columns, order }: StagedFile,
+  packed: PackedRows,
+  lines: number[],
+  findings: Findings,
+): AnyRow[] {
+  const { file, problems, notes } = findings;
+  let at = { line: 0, column: '', text: '' };
+  const note = (cause: string) =>
+    notes.push({ file, line: at.line, column: at.column, cause: `${quoted(at.text)} ${cause}` });
+  const context = { order, note };
+
+  function readRow(staged: StagedRow, line: number): AnyRow | null {
+    const known = problems.length;
+    const row: AnyRow = { line };
+    if (staged[0]) problems.push({ file, line, ...staged[0] });
+    else {
+      columns.forEach((column, index) => {
+        if (index === 0) return (row[column.name] = packed.owner);
+        at = { line, column: column.name, text: staged[index] as string };
+        try {
+          row[column.name] = readCell(column, at.text, context);
+        } catch (error) {
+          if (!(error instanceof CellError)) throw error;
+          problems.push({ file, line, column: column.name, cause: error.message });
+        }
+      });
+    }
+    if (problems.length > known) return null;
+    if (kind === 'events') return settleEvent(row as Cells<'events'>, findings);
+    if (kind === 'changes' && ONE_NEEDED.changes?.every((name) => row[name] == null)) {
+      notes.push({ file, line, cause: 'The row changes no term, so it was left' });
+      return null;
+    }
+    return row;
   }
-  return problems.length === known ? row : null;
+
+  return rowsOf(packed).flatMap((staged, index) => readRow(staged, lines[index] as number) ?? []);
 }
 
 export function readGroup<Kind extends FileKind>(
   staged: StagedFile<Kind> | undefined,
-  texts: StagedRow[] | undefined,
+  packed: PackedRows | undefined,
 ): Group<Kind> | undefined {
-  const first = texts?.[0];
-  if (!staged || !first) return undefined;
+  if (!staged || !packed) return undefined;
   const { file, kind, columns } = staged;
+  const findings: Findings = { file, problems: [], notes: [] };
+  const lines = linesOf(packed);
   const key = ROW_KEYS[kind];
   const byKey = new Map<unknown, AnyRow>();
-  const problems: Problem[] = [];
-  for (const text of texts) {
-    const row = readRow(staged, text, problems);
-    if (!row) continue;
+  for (const row of readRows(staged, packed, lines, findings)) {
     const rowKey = key.of(row);
     const twin = byKey.get(rowKey);
     if (!twin) byKey.set(rowKey, row);
-    const differing =
-      twin && columns.slice(1).find(({ name }) => name !== key.column && row[name] !== twin[name]);
+    const differing = twin && columns.find(({ name }) => name !== key.column && row[name] !== twin[name]);
     if (differing) {
       const cause = `Line ${twin.line} has the same ${key.column} with another ${differing.name}`;
-      problems.push({ file, line: row.line, column: differing.name, cause });
+      findings.problems.push({ file, line: row.line, column: differing.name, cause });
     }
   }
-  return {
-    file,
-    owner: first[2],
-    line: first[0],
-    rows: [...byKey.values()] as Row<Kind>[],
-    count: texts.length,
-    problems,
-  };
+  const rows = [...byKey.values()] as Row<Kind>[];
+  return { ...findings, owner: packed.owner, line: lines[0] as number, rows, count: lines.length };
 }
 
 /** An optional column that the file lacks keeps what is stored. */

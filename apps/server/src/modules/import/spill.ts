@@ -31,7 +31,7 @@ function hashOf(key: string): number {
  * Sorts rows into parts on disk, so that all rows with one key can be read together in little memory. The file is
  * unlinked as soon as it is open: not even a kill leaves customers' data behind.
  */
-export class Spill<Item> {
+export class Spill {
   readonly #handle: number;
   readonly #parts: Part[];
   #size = 0;
@@ -43,10 +43,10 @@ export class Spill<Item> {
     this.#parts = Array.from({ length: partCount }, () => ({ waiting: '', blocks: [], count: 0 }));
   }
 
-  /** Gives the number of rows now in the part that took it. */
-  add(key: string, item: Item): number {
+  /** Takes a line of text that stands for some rows. Gives the number of rows now in its part. */
+  add(key: string, line: string, rowCount: number): number {
     const part = this.#parts[hashOf(key) % this.#parts.length] as Part;
-    part.waiting += `,${JSON.stringify(item)}`;
+    part.waiting += `${line}\n`;
     if (part.waiting.length >= BLOCK_LENGTH) {
       const block = Buffer.from(part.waiting);
       orNoRoom(() => appendFileSync(this.#handle, block));
@@ -54,17 +54,17 @@ export class Spill<Item> {
       part.waiting = '';
       this.#size += block.length;
     }
-    return ++part.count;
+    return (part.count += rowCount);
   }
 
-  /** A part's rows, in the order that they were added. */
-  read(index: number): Item[] {
+  /** A part's lines, in the order that they were added. */
+  read(index: number): string[] {
     const { blocks, waiting } = this.#parts[index] as Part;
     const texts = blocks.map(([offset, length]) => {
       const block = Buffer.allocUnsafe(length);
       return block.toString('utf8', 0, readSync(this.#handle, block, 0, length, offset));
     });
-    return JSON.parse(`[${(texts.join('') + waiting).slice(1)}]`);
+    return (texts.join('') + waiting).split('\n').slice(0, -1);
   }
 
   close(): void {

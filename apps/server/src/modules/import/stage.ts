@@ -1,93 +1,147 @@
 import { MAX_EVENTS_PER_LOAN } from '@edloan/domain';
-import { date, plainName, rupees } from './files/cells';
-import { NOT_UTF8, UNDECODED } from './files/csv';
+import { date, readsAmounts } from './files/cells';
+import { UNDECODED, wrongEncoding } from './files/csv';
 import { watchDates, type DateOrder } from './files/dates';
-import { placeColumns, type PlacedColumn } from './files/header';
+import { isFooter } from './files/footers';
+import { isHeader, pickHeader, placeColumns, type PlacedColumn, type Table } from './files/header';
 import { readCell } from './files/layouts';
+import { misfitCheck } from './files/misfits';
 import type { Source } from './files/open';
 import { CellError, ImportError, quoted, type FileKind, type Problem } from './report';
 import type { Run } from './run';
 import type { Spill } from './spill';
-
-/** A row's line, why its cells cannot be trusted (or ''), and its cells in the order of the staged columns. */
-export type StagedRow = [line: number, misfit: string, owner: string, ...cells: string[]];
+import { packRows, type StagedRow } from './staged-rows';
 
 export interface StagedFile<Kind extends FileKind = FileKind> {
   file: string;
   kind: Kind;
+  /** The owner's column, then those of a staged row. */
   columns: PlacedColumn[];
   order: DateOrder;
-  spill: Spill<StagedRow>;
+  spill: Spill;
 }
 
 // A part expects some 20,000 rows, so only one key on a vast number of rows can get it this far.
 const MAX_PART_ROWS = 30 * MAX_EVENTS_PER_LOAN;
+const MOST_ROWS_HELD = 1000;
+const MOST_NAMED = 20;
 
-/** Empty cells may be missing from the end of a row or added to it, but a stray delimiter shifts what follows. */
-function misfitOf(cells: string[], width: number, columns: PlacedColumn[]): string {
-  if (cells.length === width) return '';
-  const splitAmount = columns.some(
-    ({ read, index }) =>
-      read === rupees &&
-      /^\D*[1-9]\d{0,2}$/.test(cells[index] ?? '') &&
-      /^\d{2,3}(\.\d+)?$/.test(cells[index + 1] ?? ''),
-  );
-  if (!splitAmount && !cells.slice(width).some(Boolean)) return '';
-  return `The row has ${cells.length} cells and the header has ${width}. Put quotes around a value that holds a comma`;
+const listed = (names: string[]) => names.slice(0, MOST_NAMED).map(quoted).join(', ');
+
+/** Where the columns lie under one header. Exports that were joined may each have their own. */
+function layOut(file: string, kind: FileKind, table: Omit<Table, 'read'>) {
+  const { columns, unused } = placeColumns(file, kind, table);
+  const [owner, ...others] = columns as [PlacedColumn, ...PlacedColumn[]];
+  const width = table.header.length;
+  return {
+    columns,
+    unused,
+    owner,
+    others,
+    width,
+    names: columns.map(({ name }) => name).join(', '),
+    amountsAt: new Set(columns.flatMap(({ read, index }) => (readsAmounts(read) ? index : []))),
+    misfitOf: misfitCheck(columns, width, table.delimiter),
+  };
 }
 
 /** The first pass: reads a file to its end, so that any fault of the whole file is known before a row is written. */
 export async function stageFile(
   run: Run,
-  { file, kind, open }: Source,
-  spill: Spill<StagedRow>,
+  { file, kind, encoding, open }: Source,
+  spill: Spill,
   given: { dates?: DateOrder; advance(share: number): void },
 ): Promise<StagedFile> {
+  const stop = (problem: Omit<Problem, 'file'>) => new ImportError({ file, ...problem });
   const table = await open();
-  const { columns, unused } = placeColumns(file, kind, table);
-  const [ownerColumn, ...rest] = columns as [PlacedColumn, ...PlacedColumn[]];
-  const ownerHeading = plainName(ownerColumn.name);
   const dates = watchDates(file);
-  if (unused.length > 0) {
-    run.note({
-      file,
-      line: table.headerLine,
-      cause: `Columns not used: ${unused.slice(0, 20).map(quoted).join(', ')}`,
-    });
+  let layout = layOut(file, kind, table);
+  if (layout.unused.length > 0)
+    run.note({ file, line: table.headerLine, cause: `Columns not used: ${listed(layout.unused)}` });
+  if (table.unusedSheets?.length) run.note({ file, cause: `Sheets not used: ${listed(table.unusedSheets)}` });
+
+  function takeHeader(header: string[], headerLine: number): void {
+    const next = layOut(file, kind, pickHeader(file, kind, [{ ...table, header, headerLine }]));
+    if (next.names !== layout.names) {
+      const cause = `A second header has other columns (${next.names}) than the first. Import the two exports one after the other`;
+      throw stop({ line: headerLine, cause });
+    }
+    layout = next;
   }
 
-  // Rows mostly come a loan at a time, and a header can come again where files were joined.
-  let last = { text: '', owner: '', key: '' };
-  function findOwner(text: string, line: number): boolean {
-    if (text && text === last.text) return true;
-    if (text.length >= ownerHeading.length && plainName(text) === ownerHeading) return false;
+  // Rows mostly come a loan at a time, so they are held until the owner changes, and staged together.
+  let held = { text: '', owner: '', lines: [] as number[], rows: [] as StagedRow[] };
+  function flush(): void {
+    const { owner, lines, rows } = held;
+    if (
+      rows.length > 0 &&
+      spill.add(owner.toUpperCase(), packRows(owner, lines, rows), rows.length) > MAX_PART_ROWS
+    ) {
+      const cause = `Far too many rows share one ${layout.owner.name}. A loan can have at most ${MAX_EVENTS_PER_LOAN} events`;
+      throw stop({ line: lines[0], column: layout.owner.name, cause });
+    }
+    held = { ...held, lines: [], rows: [] };
+  }
+
+  function takeOwner(text: string, line: number): boolean {
     try {
-      const owner = readCell(ownerColumn, text, 'day-first') as string;
-      last = { text, owner, key: owner.toUpperCase() };
+      const owner = readCell(layout.owner, text, { order: 'day-first', note: () => undefined }) as string;
+      flush();
+      Object.assign(held, { text, owner });
       return true;
     } catch (error) {
       if (!(error instanceof CellError)) throw error;
-      run.refuse({ file, line, column: ownerColumn.name, cause: error.message });
+      run.refuse({ file, line, column: layout.owner.name, cause: error.message });
       run.counts[kind].refused++;
       return false;
     }
   }
 
-  const stop = (problem: Omit<Problem, 'file'>) => new ImportError({ file, ...problem });
-  await table.read((cells, line) => {
-    if (!cells.some(Boolean) || !findOwner(cells[ownerColumn.index] ?? '', line)) return;
-    const row: StagedRow = [line, misfitOf(cells, table.header.length, columns), last.owner];
-    for (const { name, index, read } of rest) {
-      const text = cells[index] ?? '';
-      if (text.includes(UNDECODED)) throw stop({ line, column: name, cause: NOT_UTF8 });
-      if (read === date && text && !row[1]) dates.see(text, line, name);
-      row.push(text);
+  let footers = 0;
+  /** Deals with a row that is blank, a header or a footer. */
+  function passOver(cells: string[], line: number): boolean {
+    if (!cells.some(Boolean)) return true;
+    if (!/\d/.test(cells[layout.owner.index] ?? '') && isHeader(kind, cells)) {
+      takeHeader(cells, line);
+      return true;
     }
-    if (spill.add(last.key, row) > MAX_PART_ROWS) {
-      const cause = `Far too many rows share one ${ownerColumn.name}. A loan can have at most ${MAX_EVENTS_PER_LOAN} events`;
-      throw stop({ line, column: ownerColumn.name, cause });
+    if (!isFooter(cells, layout.columns)) return false;
+    if (++footers <= MOST_NAMED) {
+      const text = quoted(cells.filter(Boolean).join(' '));
+      run.note({ file, line, cause: `${text} is a rule, a total or a trailer, and was passed over` });
     }
-  }, given.advance);
+    return true;
+  }
 
-  return { file, kind, columns, order: dates.settle(given.dates), spill };
+  /** The line of the last row, if it had fewer cells than the header. */
+  let shortLine: number | undefined;
+  function visit(cells: string[], line: number): void {
+    const text = cells[layout.owner.index] ?? '';
+    const sameOwner = text !== '' && text === held.text;
+    const isPlain = sameOwner && layout.others.every(({ optional, index }) => optional || cells[index]);
+    shortLine = undefined;
+    if (!isPlain && passOver(cells, line)) return;
+    if (cells.length < layout.width && cells.length > 1) shortLine = line;
+    if (!sameOwner && !takeOwner(text, line)) return;
+
+    const row: StagedRow = [layout.misfitOf(cells)];
+    for (const { name, index, read } of layout.others) {
+      const cell = cells[index] ?? '';
+      if (cell.includes(UNDECODED)) throw stop({ line, column: name, cause: wrongEncoding(encoding) });
+      if (read === date && cell && !row[0]) dates.see(cell, line, name);
+      row.push(cell);
+    }
+    held.lines.push(line);
+    if (held.rows.push(row) >= MOST_ROWS_HELD) flush();
+  }
+
+  const holdsAmounts = (index: number) => layout.amountsAt.has(index);
+  const { lastRowEnded } = await table.read({ visit, holdsAmounts, advance: given.advance });
+  if (shortLine && !lastRowEnded)
+    throw stop({ line: shortLine, cause: 'The file ends in the middle of a row, so it may be cut short' });
+  flush();
+  if (footers > MOST_NAMED)
+    run.note({ file, cause: `${footers - MOST_NAMED} more such rows were passed over` });
+
+  return { file, kind, columns: layout.columns, order: dates.settle(given.dates), spill };
 }

@@ -14,9 +14,15 @@ const MONTHS = 'january february march april may june july august september octo
   ' ',
 );
 const WEEKDAY = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*,? /;
-const TIME = /(?:t|,? )(\d{1,2}:\d\d(?::\d\d(?:\.\d+)?)?) ?(?:[ap]m|ist|(z|utc|gmt|[+-]\d\d(?::?\d\d)?))?$/;
-const YEAR_FIRST = /^(\d{4})[-/. ](\d{1,2}|[a-z]+)[-/. ](\d{1,2})$|^(\d{4})(\d\d)(\d\d)$/;
+// Oracle and DB2 write a time with points, and SAS and DB2 join it to the date with a colon or a hyphen.
+const CLOCK = String.raw`(?:t|,? |[:-])(\d{1,2})(?::(\d\d)(?::\d\d(?:[.,:]\d+)?)?|\.(\d\d)\.\d\d(?:[.,]\d+)?)`;
+const ZONE = String.raw`(?:ist|asia/(?:kolkata|calcutta)|(z|utc|gmt|[+-]\d\d(?::?\d\d)?))`;
+const WITH_TIME = new RegExp(`^(.{6,}?)${CLOCK} ?([ap]m)? ?${ZONE}?$`);
+const YEAR_FIRST = /^(\d{4})[-/. ](\d{1,2}|[a-z]+)[-/. ](\d{1,2})$/;
 const YEAR_LAST = /^(\d{1,2})([-/. ])(\d{1,2})\2(\d{4}|\d\d)$/;
+// Eight digits can be only one of these, since 19, 20 and 21 are no months.
+const PACKED_YEAR_FIRST = /^(\d{4})(0\d|1[0-2])(\d\d)(?:t?\d{6})?$/;
+const PACKED_YEAR_LAST = /^(\d\d)()(\d\d)(\d{4})$/;
 const DAY_THEN_NAME = /^(\d{1,2})(?:st|nd|rd|th)?[-/. ]*([a-z]+)[-/., ]*(\d{4}|\d\d)$/;
 const NAME_THEN_DAY = /^([a-z]+)[-/. ]*(\d{1,2})(?:st|nd|rd|th)?[-/., ]+(\d{4}|\d\d)$/;
 const LONGEST_SPELLING = 60;
@@ -30,11 +36,11 @@ function dayOf(year = '', month = '', date = ''): Day | null {
 const either = (day: Day | null): Readings => ({ 'day-first': day, 'month-first': day });
 
 function readDatePart(text: string): Readings {
-  let parts = YEAR_FIRST.exec(text);
-  if (parts) return either(dayOf(...parts.slice(1).filter(Boolean)));
+  let parts = YEAR_FIRST.exec(text) ?? PACKED_YEAR_FIRST.exec(text);
+  if (parts) return either(dayOf(parts[1], parts[2], parts[3]));
   if ((parts = DAY_THEN_NAME.exec(text))) return either(dayOf(parts[3], parts[2], parts[1]));
   if ((parts = NAME_THEN_DAY.exec(text))) return either(dayOf(parts[3], parts[1], parts[2]));
-  const [, first, separator, second, year] = YEAR_LAST.exec(text) ?? [];
+  const [, first, separator, second, year] = YEAR_LAST.exec(text) ?? PACKED_YEAR_LAST.exec(text) ?? [];
   return {
     'day-first': dayOf(year, second, first),
     'month-first': dayOf(year, first, second),
@@ -45,11 +51,11 @@ function readDatePart(text: string): Readings {
 function readSpelling(spelling: string): Readings {
   if (spelling.length > LONGEST_SPELLING) return either(null);
   const text = spelling.toLowerCase().replace(/\s+/g, ' ').replace(WEEKDAY, '');
-  const [, time, zone] = TIME.exec(text) ?? [];
-  const readings = readDatePart(text.replace(TIME, ''));
+  const [, datePart = text, hour, minute, pointedMinute, half = '', zone] = WITH_TIME.exec(text) ?? [];
+  const readings = readDatePart(datePart);
   if (!zone) return readings;
   const inIndia = (day: Day | null) => {
-    const ms = Date.parse(`${day} ${time} ${zone}`);
+    const ms = Date.parse(`${day} ${hour}:${minute ?? pointedMinute} ${half} ${zone}`);
     return day && !Number.isNaN(ms) ? indiaDay(ms) : null;
   };
   return {
@@ -81,6 +87,7 @@ export function readDate(text: string, order: DateOrder): Day {
   if (/^\d{5}(\.\d+)?$/.test(text)) {
     throw new CellError("looks like a spreadsheet's day count. Format the column as dates and save again");
   }
+  if (/^\d{7}$/.test(text)) throw new CellError('may have lost a leading zero. Format the column as text');
   throw new CellError('is not a real date. Write it like 2026-09-05 or 05-Sep-2026');
 }
 

@@ -1,9 +1,10 @@
+import { createHash } from 'node:crypto';
+import { createReadStream } from 'node:fs';
 import { access, constants, stat } from 'node:fs/promises';
 import { fileTypeFromFile } from 'file-type';
 import { ImportError, type FileKind } from '../report';
 import { openCsv } from './csv';
 import type { Table } from './header';
-import { openXlsx } from './xlsx';
 
 /** Rows of text take about this many times the room that they do in a workbook. */
 const WORKBOOK_PACKING = 3;
@@ -13,11 +14,21 @@ export interface Source {
   kind: FileKind;
   /** About how many bytes of text it holds. */
   weight: number;
+  /** Of its bytes, by which it is known if it comes again. */
+  digest: string;
+  /** Of a file of text. */
+  encoding: string;
   open(): Promise<Table>;
 }
 
+async function digestOf(file: string): Promise<string> {
+  const hash = createHash('sha256');
+  for await (const chunk of createReadStream(file)) hash.update(chunk);
+  return hash.digest('base64url');
+}
+
 /** Checks that a file can be read, and tells a workbook from text by its content. */
-export async function findSource(file: string, kind: FileKind): Promise<Source> {
+export async function findSource(file: string, kind: FileKind, encoding = 'UTF-8'): Promise<Source> {
   const refuse = (cause: string) => new ImportError({ file, cause });
   await access(file, constants.R_OK).catch(({ code }: NodeJS.ErrnoException) => {
     throw refuse(code === 'ENOENT' ? 'There is no such file' : `It cannot be read (${code})`);
@@ -32,7 +43,11 @@ export async function findSource(file: string, kind: FileKind): Promise<Source> 
     throw refuse('This is an old xls workbook, or has a password. Save it as plain xlsx or CSV');
   if (format === 'ods' || format === 'gz' || format === 'pdf')
     throw refuse(`This is ${format}, not CSV or xlsx`);
-  return format === 'xlsx' || format === 'xlsm' || format === 'zip'
-    ? { file, kind, weight: size * WORKBOOK_PACKING, open: () => openXlsx(file, kind, size) }
-    : { file, kind, weight: size, open: () => openCsv(file, kind, size) };
+
+  const source = { file, kind, encoding, digest: await digestOf(file) };
+  if (format !== 'xlsx' && format !== 'xlsm' && format !== 'zip')
+    return { ...source, weight: size, open: () => openCsv(file, kind, size, encoding) };
+  // The workbook reader is large, and most nights bring only text.
+  const { openXlsx } = await import('./xlsx');
+  return { ...source, weight: size * WORKBOOK_PACKING, open: () => openXlsx(file, kind, size) };
 }
