@@ -27,6 +27,8 @@ import {
 } from './fields';
 import { currency } from './fx';
 
+const MAX_FILE_CHANGES = 200;
+
 const status = z.enum(TRANCHE_STATUSES);
 
 /** A draft may lack any field. In an edit, one left out stays as it is and null clears it. */
@@ -49,10 +51,21 @@ export type RequestFieldsBody = z.infer<typeof requestFieldsBody>;
 
 export const editRequestBody = requestFieldsBody.extend({ version });
 export const versionBody = z.object({ version });
+const attachmentIds = z.array(id.toLowerCase()).max(MAX_FILE_CHANGES).optional();
 export const submitBody = z.object({
   declaration: z.literal(true, DECLARATION_NEEDED),
   version,
   note: textInput(MAX_REMARK_LENGTH).nullish().describe('A word to the lender, shown in the timeline'),
+  changes: z
+    .object({
+      fields: requestFieldsBody.optional(),
+      attach: attachmentIds.describe(
+        'Files that the request must have: staged ones, or ones that it has already',
+      ),
+      detach: attachmentIds.describe('Files to take off, if the request has them'),
+    })
+    .optional()
+    .describe('Edits that take effect with the submit, or not at all'),
 });
 export type SubmitBody = z.infer<typeof submitBody>;
 
@@ -125,6 +138,12 @@ export const payeeReply = trancheReply
   .extend({ last_status: status });
 export type Payee = z.infer<typeof payeeReply>;
 export const payeeListReply = listOf(payeeReply);
+
+/** The text parts of an upload. */
+export const attachmentFields = z.object({
+  id: id.optional(),
+  staged: choice(['true', 'false']).optional(),
+});
 
 export const attachmentReply = z.object({
   id,

@@ -1,22 +1,35 @@
 import { fileProblem } from '@edloan/domain';
-import { attachmentReply, doneReply, idParams } from '@edloan/domain/contract';
+import { attachmentFields, attachmentReply, doneReply, idParams } from '@edloan/domain/contract';
 import { eq } from 'drizzle-orm';
-import { onlyRow, type Db } from '../../platform/database/database';
+import type { Db } from '../../platform/database/database';
 import { DONE, type Api } from '../../platform/http/api';
 import { writeOnce } from '../../platform/http/idempotency';
-import { notFound } from '../../platform/refusal';
+import { notFound, Refusal, refuseIfProblems } from '../../platform/refusal';
 import { discardFiles, sendStoredFile, storeThenRecord } from '../../platform/http/stored-file';
 import { readUpload, refuseFile } from '../../platform/http/upload';
 import { spendAllowance } from '../../platform/rate-limit';
 import type { Services } from '../../platform/services';
 import { checkEditable, lockRequest, reachRequest } from './access';
-import { presentAttachment } from './present';
+import { attachmentsOf, presentAttachment } from './present';
+import { makeRoomToStage } from './staging';
 import { attachments } from './tables';
 
 async function findAttachment(db: Db, id: string) {
   const [row] = await db.select().from(attachments).where(eq(attachments.id, id));
-  if (!row) throw notFound();
+  if (!row || row.kind === 'staged') throw notFound();
   return row;
+}
+
+function readFields(fields: unknown) {
+  const issues = attachmentFields.safeParse(fields).error?.issues ?? [];
+  refuseIfProblems(Object.fromEntries(issues.map(({ path, message }) => [path[0], message])));
+  const { id, staged } = attachmentFields.parse(fields);
+  return { id, kind: staged === 'true' ? 'staged' : 'document' } as const;
+}
+
+async function checkRoom(tx: Db, trancheId: string): Promise<void> {
+  const problem = fileProblem({}, (await attachmentsOf(tx, trancheId)).length);
+  if (problem) throw refuseFile(problem);
 }
 
 export function attachmentRoutes(api: Api, services: Services): void {
@@ -27,6 +40,8 @@ export function attachmentRoutes(api: Api, services: Services): void {
     {
       schema: {
         summary: 'Attach a PDF, JPEG or PNG, sent as the multipart field "file"',
+        description:
+          'The optional field "id" is a UUID for the attachment. With "staged" set to true, the file is held back until a submit names it in changes.attach.',
         params: idParams,
         response: { 201: attachmentReply },
       },
@@ -36,12 +51,14 @@ export function attachmentRoutes(api: Api, services: Services): void {
       const { id: tranche_id } = await reachRequest(db, caller, request.params.id, 'borrow');
       await spendAllowance(db, 'uploads', caller.id, clock.now());
       const upload = await readUpload(request);
+      const { id, kind } = readFields(upload.fields);
 
       const record = (file_key: string) => async (tx: Db, now: Date) => {
         checkEditable((await lockRequest(tx, caller, tranche_id, 'borrow')).request);
-        const problem = fileProblem({}, await tx.$count(attachments, eq(attachments.tranche_id, tranche_id)));
-        if (problem) throw refuseFile(problem);
+        await (kind === 'staged' ? makeRoomToStage : checkRoom)(tx, tranche_id);
         const row = {
+          id,
+          kind,
           tranche_id,
           file_key,
           file_name: upload.name,
@@ -49,7 +66,9 @@ export function attachmentRoutes(api: Api, services: Services): void {
           size_bytes: upload.bytes.length,
           uploaded_at: now,
         };
-        return presentAttachment(onlyRow(await tx.insert(attachments).values(row).returning()));
+        const [saved] = await tx.insert(attachments).values(row).onConflictDoNothing().returning();
+        if (!saved) throw new Refusal('id_taken', 'An attachment with this id exists already');
+        return presentAttachment(saved);
       };
       const attachment = await storeThenRecord(files, { ...upload, folder: 'attachments' }, (key) =>
         writeOnce(services, request, record(key), upload.digest),

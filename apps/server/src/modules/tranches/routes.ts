@@ -22,9 +22,10 @@ import { reachLoan } from '../loans/access';
 import { reachRequest } from './access';
 import { createDraft, deleteDraft, dismissReturned, editRequest } from './drafts';
 import { pageOfRequests } from './list';
-import { cancelRequest, submitRequest } from './moves';
+import { cancelRequest } from './moves';
 import { earlierPayees } from './payees';
 import { detailOf, timelineOf } from './present';
+import { submitWithChanges } from './submit-changes';
 import type { TrancheRow } from './tables';
 
 export function trancheRoutes(api: Api, services: Services): void {
@@ -114,8 +115,16 @@ export function trancheRoutes(api: Api, services: Services): void {
   api.post(
     '/tranches/:id/submit',
     { schema: { summary: 'Submit or resubmit a request', body: submitBody, ...detail } },
-    (request) =>
-      change(request, (tx, now) => submitRequest(tx, request.caller, request.params.id, request.body, now)),
+    async (request) => {
+      let dropped: string[] = [];
+      const reply = await change(request, async (tx, now) => {
+        const done = await submitWithChanges(tx, request.caller, request.params.id, request.body, now);
+        dropped = done.droppedFiles;
+        return done.tranche;
+      });
+      await discardFiles(files, dropped);
+      return reply;
+    },
   );
 
   api.post(

@@ -101,8 +101,8 @@ export const attachments = pgTable(
     id: primaryId(),
     serial: serial(),
     tranche_id: trancheId(),
-    /** The borrower's own file, or the lender's proof that it paid. */
-    kind: text({ enum: ['document', 'proof'] })
+    /** The borrower's own file, one of hers that waits for a submit, or the lender's proof that it paid. */
+    kind: text({ enum: ['document', 'staged', 'proof'] })
       .notNull()
       .default('document'),
     file_key: text().notNull(),

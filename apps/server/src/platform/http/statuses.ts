@@ -8,6 +8,8 @@ const STATUS_BY_CODE: Record<string, number> = {
   not_built: 404,
   not_found: 404,
 
+  attachment_gone: 409,
+  id_taken: 409,
   key_reused: 409,
   several_matches: 409,
   stale_version: 409,
