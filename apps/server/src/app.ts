@@ -32,11 +32,11 @@ import { replySerializer } from './platform/http/serializer';
 import { UPLOAD_LIMITS } from './platform/http/upload';
 import { serveWebApp } from './platform/http/web-app';
 import type { Services } from './platform/services';
-import type { Settings } from './platform/settings';
+import { isLoopback, type Settings } from './platform/settings';
 
 const MAX_JSON_BYTES = 64 * 1024;
 
-export interface AppOptions extends Partial<Pick<Settings, 'tls' | 'trustProxy'>> {
+export interface AppOptions extends Partial<Pick<Settings, 'tls' | 'trustProxy' | 'codesPerHour'>> {
   logger?: FastifyServerOptions['logger'];
   /** Holds every reply to the contract. It is slow, so only tests ask for it. */
   checkReplies?: boolean;
@@ -47,7 +47,7 @@ export async function buildApp(services: Services, options: AppOptions = {}): Pr
   const api: Api = Fastify({
     ...(options.tls && { https: options.tls }),
     logger: options.logger ?? false,
-    trustProxy: options.trustProxy ?? false,
+    trustProxy: options.trustProxy ?? ((address, hop) => hop === 0 && isLoopback(address)),
     bodyLimit: MAX_JSON_BYTES,
     // A slow upload may take long, but not stand still.
     connectionTimeout: 2 * MINUTE_MS,
@@ -86,7 +86,7 @@ export async function buildApp(services: Services, options: AppOptions = {}): Pr
   await describeApi(api);
   await serveWebApp(api);
   statusRoutes(api, services);
-  authRoutes(api, services);
+  authRoutes(api, services, options.codesPerHour);
   deviceRoutes(api, services, activity);
   loanRoutes(api, services);
   ledgerRoutes(api, services);

@@ -1,7 +1,7 @@
-import { DAY_MS, MINUTE_MS } from '@edloan/domain';
+import { MINUTE_MS } from '@edloan/domain';
 import { lt } from 'drizzle-orm';
 import { outboxJobs } from './modules/alerts/send-news';
-import { sessions } from './modules/auth/tables';
+import { clearOldSignIns } from './modules/auth/expiry';
 import { removeOldDocuments } from './modules/documents/expiry';
 import { isPartyToLoan } from './modules/loans/party';
 import { writeDueReminders } from './modules/reminders/reminders';
@@ -23,10 +23,9 @@ const JOBS: Job[] = [
   },
 
   {
-    name: 'Clearing old sessions',
+    name: 'Clearing old sign-ins',
     everyMs: HALF_MINUTE_MS,
-    run: ({ db, clock }) =>
-      db.delete(sessions).where(lt(sessions.last_seen, new Date(clock.now().getTime() - DAY_MS))),
+    run: ({ db, clock }) => clearOldSignIns(db, clock.now()),
   },
   {
     name: 'Clearing old rate limits',

@@ -3,7 +3,13 @@ import { afterAll, beforeAll, expect, test } from 'vitest';
 import { FIELDS, multipart, PDF, startApp } from './support/app';
 import { loanOf, postEvent, requestAt } from './support/requests';
 
-const PUBLIC = ['GET /health', 'GET /about', 'POST /auth/identify', 'POST /auth/verify'];
+const PUBLIC = [
+  'GET /health',
+  'GET /about',
+  'POST /auth/identify',
+  'POST /auth/verify',
+  'POST /devices/check-in',
+];
 const PERIOD = { period_from: '2027-01-01', period_to: '2027-01-06' };
 
 /** Every route that is given an id: whose id it is, and a body that would be valid from the right caller. */

@@ -1,6 +1,6 @@
 import { buildApp } from '../app';
 import { runJobs } from '../jobs';
-import { randomCode } from '../modules/auth/sign-in';
+import { randomCode } from '../modules/auth/codes';
 import { aboutLender } from '../platform/about';
 import { systemClock } from '../platform/clock';
 import { openPostgres } from '../platform/database/postgres';
@@ -28,6 +28,7 @@ export async function serve(): Promise<void> {
   const api = await buildApp(services, {
     tls: settings.tls,
     trustProxy: settings.trustProxy,
+    codesPerHour: settings.codesPerHour,
     logger: LOGGER,
   });
   runJobs(api, services);

@@ -43,3 +43,10 @@ export function isTimeZone(zone: string): boolean {
     return false;
   }
 }
+
+/** How far the clocks of two servers may differ. */
+export const CLOCK_SKEW_MS = 5 * MINUTE_MS;
+
+/** Whether a stored time is later than it could be, and so was written by a clock that ran ahead. */
+export const isImpossiblyLate = (stored: Date | number, latestPossible: Date | number): boolean =>
+  Number(stored) > Number(latestPossible) + CLOCK_SKEW_MS;

@@ -1,18 +1,27 @@
 import { MINUTE_MS } from '@edloan/domain';
-import { eq, sql } from 'drizzle-orm';
+import { eq, gt, lte, sql } from 'drizzle-orm';
 import ipaddr from 'ipaddr.js';
+import { CLOCK_SKEW_MS } from './clock';
 import { onlyRow, type Db } from './database/database';
 import { sha256 } from './digest';
 import { retryLater } from './refusal';
 import { rateLimits } from './tables';
 
+const HOUR_MS = 60 * MINUTE_MS;
+
 const LIMITS = {
   /** By address, and so high enough for a campus behind one. */
   signIn: { most: 600, perMs: MINUTE_MS, what: 'sign-in attempts from this network' },
-  codes: { most: 20, perMs: 60 * MINUTE_MS, what: 'codes sent' },
+  /** For each known device of a customer, and for all other devices together. */
+  codes: { most: 20, perMs: HOUR_MS, what: 'codes sent' },
+  knownDeviceCodes: { most: 60, perMs: HOUR_MS, what: 'codes sent' },
+  networkCodes: { most: 1000, perMs: HOUR_MS, what: 'codes asked for from this network' },
+  serviceCodesInMinute: { most: 500, perMs: MINUTE_MS, what: 'people are signing in just now' },
+  serviceCodesInHour: { most: 3000, perMs: HOUR_MS, what: 'people are signing in just now' },
   uploads: { most: 120, perMs: 10 * MINUTE_MS, what: 'uploads' },
   documents: { most: 60, perMs: 10 * MINUTE_MS, what: 'documents made' },
 };
+export type LimitName = keyof typeof LIMITS;
 
 /** One IPv6 subscriber has a whole /64 of addresses, so they count as one. */
 export function networkOf(address: string): string {
@@ -20,17 +29,20 @@ export function networkOf(address: string): string {
   return parsed instanceof ipaddr.IPv6 ? parsed.parts.slice(0, 4).join(':') : parsed.toString();
 }
 
-const keyOf = (name: keyof typeof LIMITS, who: string) => `${name}:${sha256(who)}`;
+const keyOf = (name: LimitName, who: string) => `${name}:${sha256(who)}`;
 
 /** Counts one use and refuses past the limit. The count is in the database, so that all servers share it. */
 export async function spendAllowance(
   db: Db,
-  name: keyof typeof LIMITS,
+  name: LimitName,
   who: string,
   now: Date,
-): Promise<void> {
-  const { most, perMs, what } = LIMITS[name];
-  const lapsed = sql`${rateLimits.resets_at} <= ${now.toISOString()}`;
+  most = LIMITS[name].most,
+): Promise<{ left: number }> {
+  const { perMs, what } = LIMITS[name];
+  // A window that would end later than a new one was opened by a clock that ran ahead.
+  const latestEnd = new Date(now.getTime() + perMs + CLOCK_SKEW_MS);
+  const lapsed = sql`(${lte(rateLimits.resets_at, now)} or ${gt(rateLimits.resets_at, latestEnd)})`;
   const { count, resets_at } = onlyRow(
     await db
       .insert(rateLimits)
@@ -45,12 +57,13 @@ export async function spendAllowance(
       .returning(),
   );
   if (count > most) throw retryLater('rate_limited', `Too many ${what}`, resets_at.getTime() - now.getTime());
+  return { left: most - count };
 }
 
 /** Takes back that many uses, or all of them. */
 export async function restoreAllowance(
   db: Db,
-  name: keyof typeof LIMITS,
+  name: LimitName,
   who: string,
   uses: number | 'all',
 ): Promise<void> {

@@ -1,4 +1,4 @@
-import type { FieldProblems } from '@edloan/domain';
+import type { EraseReason, FieldProblems } from '@edloan/domain';
 import type { ErrorReply } from '@edloan/domain/contract';
 
 /** Something that we will not do. Its message is fit to show; HTTP and the command line each number its code. */
@@ -34,4 +34,5 @@ export function retryLater(code: string, cause: string, waitMs: number): Refusal
   return new Refusal(code, message, { retry_after_seconds: seconds });
 }
 
-export const signInAgain = () => new Refusal('signed_out', 'Your session has ended. Sign in again');
+export const signInAgain = (erase?: EraseReason | null) =>
+  new Refusal('signed_out', 'Your session has ended. Sign in again', erase ? { erase } : {});

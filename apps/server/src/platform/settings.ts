@@ -48,8 +48,9 @@ export interface Settings extends DemoSettings {
   smtp?: SmtpSettings;
   sms?: SmsSettings;
   tls?: { cert: string; key: string };
-  /** Ready for Fastify's option of the same name. */
-  trustProxy: false | string | ((address: string, hop: number) => boolean);
+  codesPerHour?: number;
+  /** Ready for Fastify's option of the same name. Without it, a proxy on this machine is believed. */
+  trustProxy?: false | string | ((address: string, hop: number) => boolean);
 }
 
 /** Its message names the setting at fault and never its value, which may hold a password. */
@@ -104,7 +105,11 @@ const server = database.extend({
         list.split(',').every((one) => proxy.safeParse(one.trim()).success),
       "must be true, or the proxies' addresses or CIDR ranges with commas between them",
     )
-    .default('false'),
+    .optional(),
+  CODES_PER_HOUR: text
+    .regex(/^[1-9]\d{0,8}$/, 'must be a whole number above 0')
+    .transform(Number)
+    .optional(),
 });
 
 const s3 = z.object({
@@ -195,7 +200,7 @@ function readTls(env: Env): Settings['tls'] {
   return pair;
 }
 
-function trustedProxies(setting: string): Settings['trustProxy'] {
+function trustedProxies(setting: string | undefined): Settings['trustProxy'] {
   if (setting === 'false' || setting === '0') return false;
   // Fastify's own `true` believes the whole X-Forwarded-For header, whose start the caller writes.
   if (setting === 'true' || setting === '1') return (_address, hop) => hop === 0;
@@ -220,7 +225,7 @@ export function readDemoSettings(env: Env): DemoSettings {
 
 export function readSettings(env: Env): Settings {
   const given = withoutBlanks(env);
-  const { HOST, DATABASE_URL, FILES_URL, TRUST_PROXY } = parse(server, env);
+  const { HOST, DATABASE_URL, FILES_URL, TRUST_PROXY, CODES_PER_HOUR } = parse(server, env);
   const common = readDemoSettings(env);
   const settings: Settings = {
     ...common,
@@ -231,6 +236,7 @@ export function readSettings(env: Env): Settings {
     smtp: given.SMTP_URL ? readSmtp(env) : undefined,
     sms: given.SMS_URL ? readSms(env, common.lenderName) : undefined,
     tls: given.TLS_CERT || given.TLS_KEY ? readTls(env) : undefined,
+    codesPerHour: CODES_PER_HOUR,
     trustProxy: trustedProxies(TRUST_PROXY),
   };
   if (!settings.smtp && !settings.sms) {

@@ -129,7 +129,7 @@ describe.skipIf(!hasPostgres)('over a real socket', () => {
     const identify = (address) =>
       site.visitor.post('/auth/identify', { identifier: '99999999' }, { 'x-forwarded-for': address });
     await identify('192.0.2.1');
-    await site.pool.query("update rate_limits set resets_at = now() + interval '1 hour'");
+    await site.pool.query("update rate_limits set resets_at = now() + interval '4 minutes'");
     const statuses = [];
     for (let batch = 0; batch < 75; batch++) {
       const replies = await Promise.all(Array.from({ length: 8 }, () => identify('192.0.2.1')));

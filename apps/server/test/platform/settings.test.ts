@@ -25,7 +25,6 @@ describe('settings', () => {
       databaseUrl: least.DATABASE_URL,
       filesUrl: '/srv/files',
       sms: { url: least.SMS_URL, text: '{code} is your Vidya Finance sign-in code. Do not share it.' },
-      trustProxy: false,
       lenderName: 'Vidya Finance',
       supportContact: null,
       paymentDetails: null,

@@ -8,6 +8,8 @@ export const HEADERS = {
   timeZone: 'x-time-zone',
   /** Milliseconds since the user last touched the app, so that background calls keep no session alive. */
   idle: 'x-idle-ms',
+  /** A random id that the device keeps, by which sign-in tells it from a stranger's. */
+  deviceId: 'x-device-id',
 } as const;
 
 export const id = z.guid('This is not a valid id');
@@ -66,6 +68,7 @@ export const errorReply = z.object({
   message: z.string(),
   fields: z.record(z.string(), z.string()).optional(),
   retry_after_seconds: z.int().optional(),
+  erase: z.string().optional().describe("On a 401: why the device must erase the customer's data"),
 });
 export type ErrorReply = z.infer<typeof errorReply>;
 

@@ -2,7 +2,7 @@ import { INDIA_ZONE, SESSION_IDLE_MS } from '@edloan/domain';
 import { HEADERS } from '@edloan/domain/contract';
 import { eq } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
-import { isTimeZone } from '../../platform/clock';
+import { isImpossiblyLate, isTimeZone } from '../../platform/clock';
 import { anyOfKeys, batchLookups } from '../../platform/database/batch';
 import { sha256 } from '../../platform/digest';
 import type { Api } from '../../platform/http/api';
@@ -11,6 +11,7 @@ import type { Services } from '../../platform/services';
 import { changePreferences } from '../customers/preferences';
 import { customers } from '../customers/tables';
 import type { Activity } from './activity';
+import { eraseReasonOf } from './devices';
 import { sessions } from './tables';
 
 function idleMsOf(request: FastifyRequest): number {
@@ -26,6 +27,7 @@ export function guardRoutes(api: Api, { db, clock }: Services, activity: Activit
       token_hash: sessions.token_hash,
       sessionId: sessions.id,
       last_seen: sessions.last_seen,
+      signed_out: sessions.signed_out,
       id: customers.id,
       role: customers.role,
       time_zone: customers.time_zone,
@@ -42,12 +44,12 @@ export function guardRoutes(api: Api, { db, clock }: Services, activity: Activit
     if (config.public || url === undefined) return;
     const token = /^bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
     const [session] = token ? await findSession(sha256(token)) : [];
-    if (!session) throw signInAgain();
+    if (!session || session.signed_out) throw signInAgain(session && eraseReasonOf(session));
 
     const { id, role, sessionId } = session;
     const now = clock.now();
     const lastSeen = activity.lastSeen(sessionId, session.last_seen);
-    if (now.getTime() - lastSeen >= SESSION_IDLE_MS) throw signInAgain();
+    if (now.getTime() - lastSeen >= SESSION_IDLE_MS || isImpossiblyLate(lastSeen, now)) throw signInAgain();
     const touched = now.getTime() - idleMsOf(request);
     if (touched > lastSeen) activity.note(sessionId, touched);
     if (url.startsWith('/staff/') && role !== 'staff') throw forbidden('Only staff can do this');

@@ -1,7 +1,9 @@
 import {
   challengeReply,
   customerReply,
+  deviceIdInput,
   doneReply,
+  HEADERS,
   identifyBody,
   sessionReply,
   verifyBody,
@@ -10,43 +12,49 @@ import { eq } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 import { onlyRow } from '../../platform/database/database';
 import { DONE, type Api } from '../../platform/http/api';
-import { networkOf, spendAllowance } from '../../platform/rate-limit';
+import { networkOf } from '../../platform/rate-limit';
 import type { Services } from '../../platform/services';
 import { presentCustomer } from '../customers/present';
 import { customers } from '../customers/tables';
-import { sendCode, verifyCode } from './sign-in';
+import type { Visitor } from './allowances';
+import { sendCode } from './send-code';
+import { signOutDevices } from './sign-out';
 import { sessions } from './tables';
+import { verifyCode } from './verify-code';
 
-export function authRoutes(api: Api, services: Services): void {
-  const { db, clock } = services;
-  const limited = {
-    config: { public: true },
-    preHandler: (request: FastifyRequest) => spendAllowance(db, 'signIn', networkOf(request.ip), clock.now()),
-  };
+const visitorOf = (request: FastifyRequest): Visitor => ({
+  network: networkOf(request.ip),
+  deviceId: deviceIdInput.safeParse(request.headers[HEADERS.deviceId]).data ?? null,
+});
+
+export function authRoutes(api: Api, services: Services, codesPerHour?: number): void {
+  const { db } = services;
+  const config = { public: true };
 
   api.post(
     '/auth/identify',
     {
-      ...limited,
+      config,
       schema: { summary: 'Send a sign-in code', body: identifyBody, response: { 200: challengeReply } },
     },
-    ({ body }) => sendCode(services, body.identifier),
+    (request) =>
+      sendCode(services, { codesPerHour, log: api.log }, request.body.identifier, visitorOf(request)),
   );
 
   api.post(
     '/auth/verify',
     {
-      ...limited,
+      config,
       schema: { summary: 'Trade a code for a session', body: verifyBody, response: { 200: sessionReply } },
     },
-    ({ body }) => verifyCode(services, body.challenge_id, body.code),
+    (request) => verifyCode(services, request.body, visitorOf(request)),
   );
 
   api.post(
     '/auth/logout',
     { schema: { summary: 'End this session', response: { 200: doneReply } } },
     async ({ caller }) => {
-      await db.delete(sessions).where(eq(sessions.id, caller.sessionId));
+      await signOutDevices(db, eq(sessions.id, caller.sessionId), 'by_user');
       return DONE;
     },
   );

@@ -1,16 +1,43 @@
-import { inArray } from 'drizzle-orm';
+import type { EraseReason } from '@edloan/domain';
+import { and, inArray, isNull, type SQL } from 'drizzle-orm';
+import { announceChange } from '../../platform/changes';
 import type { Db } from '../../platform/database/database';
-import { sessions, signIns } from './tables';
+import { isTrusted } from './devices';
+import { sessions, signInCodes, type SessionRow } from './tables';
 
-/** Ends these customers' sessions, and any code that is on its way to an old contact. */
-export async function signOutEverywhere(tx: Db, ids: string[]): Promise<void> {
-  await tx.update(signIns).set({ code_hash: null, sent_at: null }).where(inArray(signIns.customer_id, ids));
+/** Ends the sessions that match, wakes their live calls so that the devices hear at once, and gives their number. */
+export async function signOutDevices(
+  tx: Db,
+  which: SQL | undefined,
+  signed_out: NonNullable<SessionRow['signed_out']>,
+): Promise<number> {
+  // A device's own sign-out must not undo an order to erase, nor make it a known device again.
+  const open = signed_out === 'by_user' ? isNull(sessions.signed_out) : isTrusted;
   // In id order, as the saving of activity locks them.
-  const theirs = tx
+  const matching = tx
     .select({ id: sessions.id })
     .from(sessions)
-    .where(inArray(sessions.customer_id, ids))
+    .where(and(which, open))
     .orderBy(sessions.id)
-    .for('update');
-  await tx.delete(sessions).where(inArray(sessions.id, theirs));
+    .for('no key update');
+  const ended = await tx
+    .update(sessions)
+    .set({ signed_out, push_token: null })
+    .where(inArray(sessions.id, matching))
+    .returning({ customer_id: sessions.customer_id });
+  await announceChange(
+    tx,
+    ended.map((session) => session.customer_id),
+  );
+  return ended.length;
+}
+
+/** Has all these customers' devices erase their data, and ends any code that is on its way to an old contact. */
+export async function signOutEverywhere(
+  tx: Db,
+  customerIds: string[],
+  reason: EraseReason = 'contact_changed',
+): Promise<void> {
+  await tx.delete(signInCodes).where(inArray(signInCodes.customer_id, customerIds));
+  await signOutDevices(tx, inArray(sessions.customer_id, customerIds), reason);
 }

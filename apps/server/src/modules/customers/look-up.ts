@@ -4,8 +4,8 @@ import type { Db } from '../../platform/database/database';
 import { Refusal } from '../../platform/refusal';
 import { customers, type CustomerRow } from './tables';
 
-/** The one customer whom a typed customer ID, mobile or e-mail can mean. */
-export async function customerIdentifiedBy(db: Db, identifier: string): Promise<CustomerRow> {
+/** Whom a typed customer ID, mobile or e-mail can mean. It stops at two, since two are already too many. */
+export async function customersIdentifiedBy(db: Db, identifier: string): Promise<CustomerRow[]> {
   const { customerId, mobile, email } = readIdentifier(identifier) ?? {};
   const anyReading = or(
     customerId ? eq(customers.customer_id, customerId) : undefined,
@@ -13,15 +13,7 @@ export async function customerIdentifiedBy(db: Db, identifier: string): Promise<
     email ? eq(customers.email, email) : undefined,
   );
   const active = or(customers.on_book.getSQL(), eq(customers.role, 'staff'));
-  const [customer, another] = anyReading
-    ? await db.select().from(customers).where(and(anyReading, active)).limit(2)
-    : [];
-  if (!customer) throw new Refusal('no_customer', 'No customer record found; contact support.');
-  if (another) {
-    const message = 'This matches more than one customer. Try another: your customer ID, mobile or e-mail';
-    throw new Refusal('several_matches', message);
-  }
-  return customer;
+  return anyReading ? db.select().from(customers).where(and(anyReading, active)).limit(2) : [];
 }
 
 export async function customerNumbered(db: Db, customerId: string): Promise<CustomerRow> {

@@ -9,6 +9,7 @@ import { signInAgain } from '../../platform/refusal';
 import type { Services } from '../../platform/services';
 import { inboxOf, presentAlert, unreadOf } from '../alerts/inbox';
 import { alerts } from '../alerts/tables';
+import { eraseReasonOf } from '../auth/devices';
 import { sessions } from '../auth/tables';
 import { isPartyToLoan } from '../loans/party';
 import { openWaitingRoom } from './waiting-room';
@@ -27,6 +28,7 @@ export async function liveRoute(api: Api, { db, clock, listen }: Services): Prom
   const bySession = db
     .select({
       id: sessions.id,
+      signed_out: sessions.signed_out,
       lastAlert:
         sql`(select coalesce(max(serial), 0) from alerts where customer_id = sessions.customer_id)`.mapWith(
           Number,
@@ -48,7 +50,7 @@ export async function liveRoute(api: Api, { db, clock, listen }: Services): Prom
   async function readState(caller: Caller) {
     const [state] = await stateOfSession(caller.sessionId);
     // The device may have been signed out while it waited.
-    if (!state) throw signInAgain();
+    if (!state || state.signed_out) throw signInAgain(state && eraseReasonOf(state));
     return {
       ...state,
       cursor: [state.lastAlert, state.unread, state.loans, businessDay(clock.now())].join('.'),
