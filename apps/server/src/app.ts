@@ -1,5 +1,4 @@
 import compress from '@fastify/compress';
-import multipart from '@fastify/multipart';
 import { MINUTE_MS } from '@edloan/domain';
 import { aboutReply, healthReply } from '@edloan/domain/contract';
 import { sql } from 'drizzle-orm';
@@ -23,16 +22,16 @@ import { proofRoutes } from './modules/tranches/proof-routes';
 import { queueRoutes } from './modules/tranches/queue-routes';
 import { trancheRoutes } from './modules/tranches/routes';
 import type { Api } from './platform/http/api';
-import { limitUploadsAtOnce, mayNeverEnd } from './platform/http/body-limits';
+import { mayNeverEnd } from './platform/http/body-limits';
 import { answerError } from './platform/http/error-handler';
 import { replayAsSent } from './platform/http/idempotency';
 import { describeApi } from './platform/http/openapi';
 import { notFound } from './platform/refusal';
 import { replySerializer } from './platform/http/serializer';
-import { UPLOAD_LIMITS } from './platform/http/upload';
 import { serveWebApp } from './platform/http/web-app';
 import type { Services } from './platform/services';
 import { isLoopback, type Settings } from './platform/settings';
+import { acceptUploads } from './platform/uploads/upload';
 
 const MAX_JSON_BYTES = 64 * 1024;
 
@@ -69,8 +68,7 @@ export async function buildApp(services: Services, options: AppOptions = {}): Pr
     if (mayNeverEnd(request)) reply.header('connection', 'close');
     next();
   });
-  await api.register(multipart, { limits: UPLOAD_LIMITS });
-  limitUploadsAtOnce(api);
+  await acceptUploads(api);
   // A schedule shrinks to about an eighth at the lightest setting, which matters on a weak connection.
   await api.register(compress, {
     encodings: ['gzip'],

@@ -5,6 +5,7 @@ import { clearOldSignIns } from './modules/auth/expiry';
 import { removeOldDocuments } from './modules/documents/expiry';
 import { isPartyToLoan } from './modules/loans/party';
 import { writeDueReminders } from './modules/reminders/reminders';
+import { sweepUnnamedFiles } from './platform/files/sweep';
 import type { Api } from './platform/http/api';
 import { forgetOldKeys } from './platform/http/idempotency';
 import { startJobs, type Job } from './platform/jobs';
@@ -37,6 +38,7 @@ const JOBS: Job[] = [
   { name: 'Forgetting old idempotency keys', everyMs: HOUR_MS, firstAfterMs: HOUR_MS, run: forgetOldKeys },
 
   { name: 'Removing old documents', everyMs: HOUR_MS, run: removeOldDocuments },
+  { name: 'Sweeping files that nothing names', everyMs: HOUR_MS, run: sweepUnnamedFiles },
 ];
 
 /** Runs the timed work until the app closes. */

@@ -2,9 +2,9 @@ import { CRORE, DAY_MS, LAKH, RUPEE } from '@edloan/domain';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { removeOldDocuments } from '../src/modules/documents/expiry';
 import { printJobFor } from '../src/modules/documents/print-job';
-import { MAX_QUEUED_JOBS, openPrinter } from '../src/modules/documents/printer';
 import { amendLoan } from '../src/modules/ledger/ledger';
 import { lockLoan, OPERATOR, reachLoan } from '../src/modules/loans/access';
+import { openWorkerPool } from '../src/platform/worker-pool';
 import { multipart, PDF, startApp, type TestApp, type TestUser } from './support/app';
 import { pagesOf } from './support/pdf-text';
 
@@ -190,18 +190,30 @@ describe('making documents', () => {
     expect((await stranger.post(`/loans/${loan.id}/documents`, SCHEDULE)).status).toBe(404);
   });
 
-  test('the printer outlives a crash, and refuses work past its queue', async () => {
+  test("only a loan's newest 50 are kept", async () => {
+    const { id, user, ask } = await drawnLoan({ terms: { tenure_months: 1 } });
+    const made = [];
+    for (let count = 0; count < 51; count += 1) made.push((await ask(SCHEDULE)).body);
+    expect((await user.get(`/loans/${id}/documents`)).body.items).toEqual(made.slice(1).reverse());
+    await expect(app.services.files.read(made[0].file_key)).rejects.toThrow();
+  });
+
+  test('users take turns at the printer, each up to a limit, and it outlives a fault', async () => {
     const record = await reachLoan(app.db, OPERATOR, (await drawnLoan({ terms: { tenure_months: 2 } })).id);
     const job = await printJobFor(app.services, record, null, app.clock.now());
-    const printer = openPrinter();
-    const jobs = [{ ...job, account: null as never }, ...Array(MAX_QUEUED_JOBS).fill(job)];
-    const [crashed, ...rest] = await Promise.allSettled(jobs.map(printer.print));
-
-    expect(crashed).toMatchObject({ status: 'rejected', reason: { name: 'TypeError' } });
-    expect(rest.pop()).toMatchObject({ status: 'rejected', reason: { status: 429 } });
-    expect(rest.filter(({ status }) => status === 'rejected')).toEqual([]);
-    expect((await pagesOf(await printer.print(job)))[0]).toContain('Amortisation schedule');
+    const printer = openWorkerPool('pdf', 'documents');
+    const finished: string[] = [];
+    const print = (user: string, asked: object = job) =>
+      printer.run(user, asked).then(() => finished.push(user));
+    const greedy = [print('greedy', {}), ...Array.from({ length: 16 }, () => print('greedy'))];
+    const [other, faulty, ...rest] = await Promise.allSettled([print('other'), ...greedy]);
     await printer.close();
+
+    expect(faulty).toMatchObject({ reason: { name: 'TypeError' } });
+    expect(rest.pop()).toMatchObject({
+      reason: { message: expect.stringContaining('16 documents waiting') },
+    });
+    expect([other!.status, ...finished]).toEqual(['fulfilled', 'other', ...Array(15).fill('greedy')]);
   });
 });
 
@@ -255,6 +267,7 @@ describe('publishing a statement', () => {
         body: { message: 'A statement must be a PDF' },
       });
     }
+    expect((await publish(form(id, PDF.subarray(0, 600)))).body.code).toBe('damaged_pdf');
     expect((await publish(form('nope'))).body.fields).toHaveProperty('loan_id');
     expect((await publish(form(id, PDF, { period_to: '2026-04-01' }))).body.fields).toHaveProperty(
       'period_to',

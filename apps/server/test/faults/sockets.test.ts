@@ -1,4 +1,4 @@
-import { existsSync, readFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync, readlinkSync } from 'node:fs';
 import { connect } from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
@@ -85,31 +85,30 @@ describe.skipIf(!hasPostgres)('over a real socket', () => {
     expect(await upload(borrower).finish(formOf(pdfOf(12 * MB)))).toMatchObject(tooLarge);
   });
 
-  test('uploads at once are held to 100 MB for a user and 300 MB for the server, and give their room back', async () => {
+  test("stalled uploads take up only their sender's 16 places and no memory, and give the places back", async () => {
     const status = `/proc/${site.server.pid}/status`;
-    const megabytes = (name) => new RegExp(`${name}:\\s+(\\d+)`).exec(readFileSync(status, 'utf8'))[1] / 1024;
-    const before = existsSync(status) && megabytes('VmRSS');
+    const megabytes = () => /VmRSS:\s+(\d+)/.exec(readFileSync(status, 'utf8'))[1] / 1024;
+    const before = existsSync(status) && megabytes();
     const full = formOf(pdfOf(10 * MB - 1000));
-    const borrowers = await Promise.all(Array.from({ length: 4 }, site.newBorrower));
-    const held = [];
-    async function holdOpen(borrower, count) {
-      const batch = Array.from({ length: count }, () => upload(borrower, { 'content-length': full.length }));
-      held.push(...batch);
-      await Promise.all(batch.map(({ send }) => send(full.subarray(0, -1))));
-    }
-    const codeFor = async (borrower) => (await upload(borrower).finish(formOf(PDF))).body.code;
+    const [other, ...friends] = await Promise.all(Array.from({ length: 4 }, site.newBorrower));
+    const stalled = friends.flatMap((friend) =>
+      Array.from({ length: 16 }, () => upload(friend, { 'content-length': full.length })),
+    );
+    await Promise.all(stalled.map(({ send }) => send(full.subarray(0, -1))));
 
-    await holdOpen(borrowers[0], 40);
-    await eventually(() => codeFor(borrowers[0])).toBe('rate_limited');
-    expect((await attach(borrowers[3])).status).toBe(201);
-    await Promise.all([holdOpen(borrowers[1], 20), holdOpen(borrowers[2], 20)]);
-    await eventually(() => codeFor(borrowers[3])).toBe('busy');
-    // 800 MB has been sent. Memory that is free but not yet collected counts here too.
-    if (before) expect(megabytes('VmHWM') - before).toBeLessThan(550);
+    expect((await attach(friends[0])).body.message).toMatch(/^You can have 16 uploads under way at once/);
+    // 480 MB has been sent. Memory that is free but not yet collected counts here too.
+    if (before) expect(megabytes() - before).toBeLessThan(200);
+    expect((await attach(other)).status).toBe(201);
 
-    held.forEach(({ abort }) => abort());
-    const fresh = { user: borrowers[1].user, request: await borrowers[1].newDraft() };
-    await eventually(async () => (await upload(fresh).finish(formOf(PDF))).status).toBe(201);
+    stalled.forEach(({ abort }) => abort());
+    await eventually(async () => (await attach(friends[0])).status).toBe(201);
+    const temporaryFiles = () =>
+      readdirSync(`/proc/${site.server.pid}/fd`).filter((fd) =>
+        readlinkSync(`/proc/${site.server.pid}/fd/${fd}`).includes('edloan-upload'),
+      );
+    // The one that is left is the slow upload's.
+    if (before) await eventually(async () => temporaryFiles().length).toBe(1);
   });
 
   test('the 121st upload in ten minutes is refused, for that user alone', async () => {

@@ -9,7 +9,7 @@ import { openPostgres } from '../../src/platform/database/postgres';
 import type { Services } from '../../src/platform/services';
 import { createTestDatabase, hasPostgres } from './postgres';
 
-export const PDF = Buffer.from('%PDF-1.4\n1 0 obj<<>>endobj\ntrailer<<>>\n%%EOF\n');
+export { PDF } from './pdfs';
 
 export const TERMS: Terms = {
   sanctioned_amount: 10 * LAKH,

@@ -8,6 +8,10 @@ export const FILE_PROBLEMS = {
   empty_file: 'This file is empty',
   file_too_large: 'This file is over 10 MB',
   wrong_file_type: 'Only PDF, JPG and PNG files can be attached',
+  damaged_pdf: 'This PDF is damaged and cannot be opened. Download or scan it again',
+  password_protected_pdf:
+    'This PDF needs a password, so staff cannot open it. Send a copy without the password, or a photo',
+  too_complex_pdf: 'This PDF takes too much work to open. Print it to a new PDF, or send a photo',
 } as const;
 export type FileProblem = keyof typeof FILE_PROBLEMS;
 

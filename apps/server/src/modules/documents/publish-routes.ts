@@ -5,15 +5,15 @@ import type { Db } from '../../platform/database/database';
 import type { Api } from '../../platform/http/api';
 import { writeOnce } from '../../platform/http/idempotency';
 import { Refusal, refuseIfProblems } from '../../platform/refusal';
-import { storeThenRecord } from '../../platform/http/stored-file';
-import { readUpload } from '../../platform/http/upload';
+import { storeThenRecord } from '../../platform/files/stored-files';
+import { readUpload } from '../../platform/uploads/upload';
 import { spendAllowance } from '../../platform/rate-limit';
 import type { Services } from '../../platform/services';
 import { raiseAlerts } from '../alerts/raise';
 import { statementAlert } from './alerts';
 import { lockLoan } from '../loans/access';
 import { markChanged } from '../loans/revision';
-import { pdfToStore, recordDocument } from './records';
+import { FOLDER, recordDocument } from './records';
 
 const notPdf = () => new Refusal('wrong_file_type', 'A statement must be a PDF');
 
@@ -28,7 +28,7 @@ function readFields(fields: unknown, now: Date) {
 }
 
 export function publishRoutes(api: Api, services: Services): void {
-  const { db, files, clock } = services;
+  const { db, clock } = services;
 
   api.post(
     '/staff/documents',
@@ -41,22 +41,22 @@ export function publishRoutes(api: Api, services: Services): void {
     },
     async (request, reply) => {
       await spendAllowance(db, 'uploads', request.caller.id, clock.now());
-      const { bytes, mime, digest, fields } = await readUpload(request).catch((error: Refusal) => {
+      const upload = await readUpload(request).catch((error: Refusal) => {
         throw error.reply?.code === 'wrong_file_type' ? notPdf() : error;
       });
-      if (mime !== 'application/pdf') throw notPdf();
-      const { loan_id, ...period } = readFields(fields, clock.now());
+      if (upload.mime !== 'application/pdf') throw notPdf();
+      const { loan_id, ...period } = readFields(upload.fields, clock.now());
 
       const record = (file_key: string) => async (tx: Db, now: Date) => {
         const loan = await lockLoan(tx, request.caller, loan_id, 'decide');
-        const row = { loan_id, file_key, size_bytes: bytes.length, published: true, generated_at: now };
+        const row = { loan_id, file_key, size_bytes: upload.size, published: true, generated_at: now };
         const document = await recordDocument(tx, period, row);
         await raiseAlerts(tx, [statementAlert(loan, document.id, period)], now);
         await markChanged(tx, loan);
         return document;
       };
-      const published = await storeThenRecord(files, pdfToStore(bytes), (key) =>
-        writeOnce(services, request, record(key), [digest, loan_id, period]),
+      const published = await storeThenRecord(services, { ...upload, folder: FOLDER }, (key) =>
+        writeOnce(services, request, record(key), [upload.digest, loan_id, period]),
       );
       return reply.code(201).send(published);
     },

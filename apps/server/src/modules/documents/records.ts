@@ -23,9 +23,5 @@ export async function recordDocument(
   return presentDocument(onlyRow(await tx.insert(documents).values(row).returning()));
 }
 
-export const pdfToStore = (bytes: Buffer) => ({
-  bytes,
-  folder: 'documents',
-  mime: 'application/pdf',
-  extension: 'pdf',
-});
+/** In the file store. */
+export const FOLDER = 'documents';

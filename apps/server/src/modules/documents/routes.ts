@@ -10,17 +10,19 @@ import {
 import { and, desc, eq, lt } from 'drizzle-orm';
 import { businessDay } from '../../platform/clock';
 import type { Db } from '../../platform/database/database';
+import { storeThenRecord } from '../../platform/files/stored-files';
 import type { Api } from '../../platform/http/api';
+import { sendStoredFile } from '../../platform/http/download';
 import { writeOnce } from '../../platform/http/idempotency';
 import { PAGE_SIZE, pageOf, readSerialCursor } from '../../platform/http/paging';
 import { notFound, refuseIfProblems } from '../../platform/refusal';
-import { sendStoredFile, storeThenRecord } from '../../platform/http/stored-file';
 import { spendAllowance } from '../../platform/rate-limit';
 import type { Services } from '../../platform/services';
+import { openWorkerPool } from '../../platform/worker-pool';
 import { reachLoan } from '../loans/access';
-import { printJobFor } from './print-job';
-import { openPrinter } from './printer';
-import { pdfToStore, presentDocument, recordDocument } from './records';
+import { removeSurplusDocuments } from './expiry';
+import { printJobFor, type PrintJob } from './print-job';
+import { FOLDER, presentDocument, recordDocument } from './records';
 import { documents } from './tables';
 
 function periodOf({ kind, period_from, period_to }: DocumentBody, now: Date): StatementPeriod | null {
@@ -34,7 +36,7 @@ function periodOf({ kind, period_from, period_to }: DocumentBody, now: Date): St
 
 export function documentRoutes(api: Api, services: Services): void {
   const { db, files, clock } = services;
-  const printer = openPrinter();
+  const printer = openWorkerPool<PrintJob, Uint8Array>('pdf', 'documents');
   api.addHook('onClose', printer.close);
 
   api.get(
@@ -81,13 +83,15 @@ export function documentRoutes(api: Api, services: Services): void {
       const loan = await reachLoan(db, request.caller, request.params.id);
       const period = periodOf(request.body, now);
       await spendAllowance(db, 'documents', request.caller.id, now);
-      const bytes = await printer.print(await printJobFor(services, loan, period, now));
+      const bytes = await printer.run(request.caller.id, await printJobFor(services, loan, period, now));
 
       const row = { loan_id: loan.id, size_bytes: bytes.length, published: false, generated_at: now };
       const record = (file_key: string) => (tx: Db) => recordDocument(tx, period, { ...row, file_key });
-      const document = await storeThenRecord(files, pdfToStore(bytes), (key) =>
+      const file = { content: [Buffer.from(bytes)], size: bytes.length, mime: 'application/pdf' };
+      const document = await storeThenRecord(services, { ...file, folder: FOLDER, extension: 'pdf' }, (key) =>
         writeOnce(services, request, record(key)),
       );
+      await removeSurplusDocuments(services, loan.id);
       return reply.code(201).send(document);
     },
   );

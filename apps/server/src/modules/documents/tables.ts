@@ -1,6 +1,7 @@
 import { DOCUMENT_KINDS } from '@edloan/domain';
 import { boolean, date, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant, primaryId, serial } from '../../platform/database/columns';
+import { fileKey } from '../../platform/files/tables';
 import { loans } from '../loans/tables';
 
 export const documents = pgTable(
@@ -14,10 +15,10 @@ export const documents = pgTable(
     kind: text({ enum: DOCUMENT_KINDS }).notNull(),
     period_from: date(),
     period_to: date(),
-    file_key: text().notNull(),
+    file_key: fileKey(),
     size_bytes: integer().notNull(),
     published: boolean().notNull(),
     generated_at: instant().notNull(),
   },
-  (table) => [index().on(table.loan_id, table.serial)],
+  (table) => [index().on(table.loan_id, table.serial), index().on(table.file_key)],
 );

@@ -5,8 +5,9 @@ import type { Db } from '../../platform/database/database';
 import { DONE, type Api } from '../../platform/http/api';
 import { writeOnce } from '../../platform/http/idempotency';
 import { notFound, Refusal, refuseIfProblems } from '../../platform/refusal';
-import { discardFiles, sendStoredFile, storeThenRecord } from '../../platform/http/stored-file';
-import { readUpload, refuseFile } from '../../platform/http/upload';
+import { discardFiles, storeThenRecord } from '../../platform/files/stored-files';
+import { sendStoredFile } from '../../platform/http/download';
+import { readUpload, refuseFile } from '../../platform/uploads/upload';
 import { spendAllowance } from '../../platform/rate-limit';
 import type { Services } from '../../platform/services';
 import { checkEditable, lockRequest, reachRequest } from './access';
@@ -63,14 +64,14 @@ export function attachmentRoutes(api: Api, services: Services): void {
           file_key,
           file_name: upload.name,
           mime: upload.mime,
-          size_bytes: upload.bytes.length,
+          size_bytes: upload.size,
           uploaded_at: now,
         };
         const [saved] = await tx.insert(attachments).values(row).onConflictDoNothing().returning();
         if (!saved) throw new Refusal('id_taken', 'An attachment with this id exists already');
         return presentAttachment(saved);
       };
-      const attachment = await storeThenRecord(files, { ...upload, folder: 'attachments' }, (key) =>
+      const attachment = await storeThenRecord(services, { ...upload, folder: 'attachments' }, (key) =>
         writeOnce(services, request, record(key), upload.digest),
       );
       return reply.code(201).send(attachment);
@@ -97,7 +98,7 @@ export function attachmentRoutes(api: Api, services: Services): void {
         await tx.delete(attachments).where(eq(attachments.id, id));
         return file_key;
       });
-      await discardFiles(files, [fileKey]);
+      await discardFiles(services, [fileKey]);
       return DONE;
     },
   );

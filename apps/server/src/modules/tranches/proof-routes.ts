@@ -4,8 +4,8 @@ import { and, eq } from 'drizzle-orm';
 import { onlyRow, type Db } from '../../platform/database/database';
 import { DONE, type Api } from '../../platform/http/api';
 import { writeOnce } from '../../platform/http/idempotency';
-import { discardFiles, storeThenRecord } from '../../platform/http/stored-file';
-import { readUpload } from '../../platform/http/upload';
+import { discardFiles, storeThenRecord } from '../../platform/files/stored-files';
+import { readUpload } from '../../platform/uploads/upload';
 import { spendAllowance } from '../../platform/rate-limit';
 import { notFound, Refusal } from '../../platform/refusal';
 import type { Services } from '../../platform/services';
@@ -29,7 +29,7 @@ async function markProofsChanged(tx: Db, { loan, request: tranche }: LockedReque
 
 /** Proof that a request was paid, such as a bank's advice. It is downloaded as any attachment is. */
 export function proofRoutes(api: Api, services: Services): void {
-  const { db, files, clock } = services;
+  const { db, clock } = services;
 
   api.post(
     '/staff/tranches/:id/proof',
@@ -56,14 +56,14 @@ export function proofRoutes(api: Api, services: Services): void {
         )
           throw new Refusal('too_many_files', `A payout can have at most ${MAX_ATTACHMENTS} proofs`);
 
-        const file = { file_key, file_name: upload.name, mime: upload.mime, size_bytes: upload.bytes.length };
+        const file = { file_key, file_name: upload.name, mime: upload.mime, size_bytes: upload.size };
         const row = { ...file, tranche_id, kind: 'proof', uploaded_at: now } as const;
         const proof = onlyRow(await tx.insert(attachments).values(row).returning());
         await raiseAlerts(tx, [proofAlert(locked.loan, locked.request)], now);
         await markProofsChanged(tx, locked, now);
         return presentAttachment(proof);
       };
-      const proof = await storeThenRecord(files, { ...upload, folder: 'attachments' }, (key) =>
+      const proof = await storeThenRecord(services, { ...upload, folder: 'attachments' }, (key) =>
         writeOnce(services, request, record(key), upload.digest),
       );
       return reply.code(201).send(proof);
@@ -89,7 +89,7 @@ export function proofRoutes(api: Api, services: Services): void {
         await markProofsChanged(tx, locked, now);
         return proof.file_key;
       });
-      await discardFiles(files, [fileKey]);
+      await discardFiles(services, [fileKey]);
       return DONE;
     },
   );

@@ -16,7 +16,7 @@ import type { Db } from '../../platform/database/database';
 import { DONE, type Api } from '../../platform/http/api';
 import { writeOnce } from '../../platform/http/idempotency';
 import { wholeList } from '../../platform/http/paging';
-import { discardFiles } from '../../platform/http/stored-file';
+import { discardFiles } from '../../platform/files/stored-files';
 import type { Services } from '../../platform/services';
 import { reachLoan } from '../loans/access';
 import { reachRequest } from './access';
@@ -29,7 +29,7 @@ import { submitWithChanges } from './submit-changes';
 import type { TrancheRow } from './tables';
 
 export function trancheRoutes(api: Api, services: Services): void {
-  const { db, files } = services;
+  const { db } = services;
   const detail = { params: idParams, response: { 200: trancheDetailReply } };
   const done = { params: idParams, response: { 200: doneReply } };
   const change = (request: FastifyRequest, work: (tx: Db, now: Date) => Promise<TrancheRow>) =>
@@ -122,7 +122,7 @@ export function trancheRoutes(api: Api, services: Services): void {
         dropped = done.droppedFiles;
         return done.tranche;
       });
-      await discardFiles(files, dropped);
+      await discardFiles(services, dropped);
       return reply;
     },
   );
@@ -147,7 +147,7 @@ export function trancheRoutes(api: Api, services: Services): void {
 
   api.delete('/tranches/:id', { schema: { summary: 'Delete a draft', ...done } }, async (request) => {
     await discardFiles(
-      files,
+      services,
       await writeOnce(services, request, (tx) => deleteDraft(tx, request.caller, request.params.id)),
     );
     return DONE;

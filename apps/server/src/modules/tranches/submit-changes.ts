@@ -3,7 +3,7 @@ import type { SubmitBody } from '@edloan/domain/contract';
 import { and, eq, inArray, ne } from 'drizzle-orm';
 import type { Db } from '../../platform/database/database';
 import type { Caller } from '../../platform/http/api';
-import { refuseFile } from '../../platform/http/upload';
+import { refuseFile } from '../../platform/uploads/upload';
 import { Refusal } from '../../platform/refusal';
 import { editRequest } from './drafts';
 import { submitRequest } from './moves';

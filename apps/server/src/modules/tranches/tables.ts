@@ -21,6 +21,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { instant, paise, primaryId, serial } from '../../platform/database/columns';
+import { fileKey } from '../../platform/files/tables';
 import { customers } from '../customers/tables';
 import { loans } from '../loans/tables';
 
@@ -105,11 +106,11 @@ export const attachments = pgTable(
     kind: text({ enum: ['document', 'staged', 'proof'] })
       .notNull()
       .default('document'),
-    file_key: text().notNull(),
+    file_key: fileKey(),
     file_name: text().notNull(),
     mime: text({ enum: ATTACHMENT_TYPES }).notNull(),
     size_bytes: integer().notNull(),
     uploaded_at: instant().notNull(),
   },
-  (table) => [index().on(table.tranche_id)],
+  (table) => [index().on(table.tranche_id), index().on(table.file_key)],
 );

@@ -1,11 +1,20 @@
 import type { Readable } from 'node:stream';
 
+/** A file's bytes in pieces. It can be read more than once, and need never be in memory whole. */
+export type Content = Iterable<Buffer> | AsyncIterable<Buffer>;
+
+export interface NewFile {
+  content: Content;
+  size: number;
+  mime: string;
+}
+
 /** Every failure is a `FileStoreError`. */
 export interface FileStore {
   /** Resolves once the file is stored whole and would survive a crash. */
-  put(key: string, bytes: Buffer, mime: string): Promise<void>;
+  put(key: string, file: NewFile): Promise<void>;
   read(key: string): Promise<Readable>;
-  /** Removing a file that is not there succeeds. */
+  /** Also removes what a save that was cut short left behind. Removing a file that is not there succeeds. */
   remove(key: string): Promise<void>;
 }
 
@@ -27,7 +36,7 @@ export function guarded(store: FileStore): FileStore {
     }
   }
   return {
-    put: (key, bytes, mime) => attempt('save', key, () => store.put(key, bytes, mime)),
+    put: (key, file) => attempt('save', key, () => store.put(key, file)),
     read: (key) => attempt('read', key, () => store.read(key)),
     remove: (key) => attempt('remove', key, () => store.remove(key)),
   };

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { access, constants, mkdir, open, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { guarded, type FileStore } from './file-store';
@@ -31,12 +30,13 @@ async function makeFolders(root: string, names: string[]) {
 export async function folderFileStore(root: string): Promise<FileStore> {
   await mkdir(root, { recursive: true, mode: PRIVATE_FOLDER });
   await access(root, constants.R_OK | constants.W_OK);
+  const partialOf = (key: string) => path.join(root, path.dirname(key), `.${path.basename(key)}.partial`);
   return guarded({
-    async put(key, bytes) {
+    async put(key, { content }) {
       const folder = await makeFolders(root, key.split('/').slice(0, -1));
-      const partial = path.join(folder, `.${randomUUID()}.partial`);
+      const partial = partialOf(key);
       try {
-        await writeFile(partial, bytes, { mode: PRIVATE_FILE, flush: true });
+        await writeFile(partial, content, { mode: PRIVATE_FILE, flush: true });
         await rename(partial, path.join(root, key));
       } catch (error) {
         await rm(partial, { force: true });
@@ -48,7 +48,7 @@ export async function folderFileStore(root: string): Promise<FileStore> {
     read: async (key) => (await open(path.join(root, key))).createReadStream(),
     async remove(key) {
       await access(root);
-      await rm(path.join(root, key), { force: true });
+      for (const file of [partialOf(key), path.join(root, key)]) await rm(file, { force: true });
     },
   });
 }

@@ -1,4 +1,5 @@
 import type { IncomingMessage } from 'node:http';
+import { Readable } from 'node:stream';
 import { DeleteObjectCommand, GetObjectCommand, PutObjectCommand, S3Client } from '@aws-sdk/client-s3';
 import type { S3Settings } from '../settings';
 import { guarded, type FileStore } from './file-store';
@@ -27,8 +28,11 @@ export function s3Client({ endpoint, region, accessKeyId, secretAccessKey }: S3S
 export function s3FileStore(bucket: string, settings: S3Settings): FileStore {
   const client = s3Client(settings);
   return guarded({
-    async put(key, bytes, mime) {
-      await client.send(new PutObjectCommand({ Bucket: bucket, Key: key, Body: bytes, ContentType: mime }));
+    async put(key, { content, size, mime }) {
+      const object = { Bucket: bucket, Key: key, ContentLength: size, ContentType: mime };
+      const send = () => client.send(new PutObjectCommand({ ...object, Body: Readable.from(content) }));
+      // The SDK never sends a stream twice, so the second attempt is ours.
+      await send().catch(send);
     },
     async read(key) {
       const { Body } = await client.send(new GetObjectCommand({ Bucket: bucket, Key: key }));

@@ -16,8 +16,12 @@ const STATUS_BY_CODE: Record<string, number> = {
   wrong_state: 409,
 
   file_too_large: 413,
+  no_room_for_files: 413,
   too_large: 413,
 
+  damaged_pdf: 415,
+  password_protected_pdf: 415,
+  too_complex_pdf: 415,
   wrong_content_type: 415,
   wrong_file_type: 415,
 
