@@ -22,7 +22,7 @@ const choose = (page: Page, name: string) => page.getByRole('radio', { name, exa
 async function openTool(page: Page, tool: string) {
   await signIn(page, STAFF);
   await button(page, 'Find a loan').click();
-  await field(page, 'Loan number or customer ID').fill(MEERA);
+  await field(page, 'Loan, borrower or request').fill(MEERA);
   await button(page, new RegExp(MEERAS_LOAN)).click();
   await button(page, tool).click();
 }
@@ -98,11 +98,11 @@ test.describe('in the sample book', () => {
     await signIn(page, STAFF);
     await button(page, 'Find a loan').click();
     const found = button(page, /Customer \d+/);
-    await field(page, 'Loan number or customer ID').fill('ins');
+    await field(page, 'Loan, borrower or request').fill('ins');
     await expect(found).toHaveText([/Sahyadri/]);
-    await field(page, 'Loan number or customer ID').fill('nothing');
+    await field(page, 'Loan, borrower or request').fill('nothing');
     await expect(screen(page)).toContainText('No loan matches');
-    await field(page, 'Loan number or customer ID').fill('10000004');
+    await field(page, 'Loan, borrower or request').fill('10000004');
     await expect(found).toHaveText([/Ananya Rao/, /रोहन राव/]);
     await expectAccessible(page);
 

@@ -17,6 +17,7 @@ import { ledgerRoutes } from './modules/ledger/routes';
 import { liveRoute } from './modules/live/routes';
 import { isPartyToLoan } from './modules/loans/party';
 import { loanRoutes } from './modules/loans/routes';
+import { searchRoutes } from './modules/search/routes';
 import { attachmentRoutes } from './modules/tranches/attachment-routes';
 import { proofRoutes } from './modules/tranches/proof-routes';
 import { queueRoutes } from './modules/tranches/queue-routes';
@@ -91,6 +92,7 @@ export async function buildApp(services: Services, options: AppOptions = {}): Pr
   trancheRoutes(api, services);
   attachmentRoutes(api, services);
   queueRoutes(api, services);
+  searchRoutes(api, services);
   proofRoutes(api, services);
   documentRoutes(api, services);
   publishRoutes(api, services);

@@ -110,7 +110,11 @@ export const accountEventBody = z
 export type AccountEventBody = z.infer<typeof accountEventBody>;
 
 export const loanSearchQuery = pageQuery.extend({
-  q: textInput(100).default('').describe('The start of a loan number, or a customer ID'),
+  q: textInput(100)
+    .default('')
+    .describe(
+      "The start or end of a loan's number, a request's number, or a party's name, ID, mobile or e-mail",
+    ),
 });
 export const loanSearchReply = listOf(loanReply.extend({ borrower_customer_id: z.string() }));
 export type FoundLoan = z.infer<typeof loanSearchReply>['items'][number];

@@ -6,6 +6,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { loanStatusName } from '@/shared/lib/display/loan';
 import { pagedQuery } from '@/shared/lib/queries';
 import { Card } from '@/shared/ui/components/Card';
 import { EmptyState } from '@/shared/ui/components/EmptyState';
@@ -35,9 +36,10 @@ export function FindLoanScreen() {
         <View className="px-4">
           <TextField
             label={t('find.label')}
+            hint={t('find.hint')}
             value={typed}
             onChange={setTyped}
-            autoCapitalize="characters"
+            autoCapitalize="none"
             autoCorrect={false}
             autoComplete="off"
             enterKeyHint="search"
@@ -51,7 +53,11 @@ export function FindLoanScreen() {
           <Card flush>
             <ListRow
               title={loan.borrower_name}
-              detail={t('find.found', { loan: loan.loan_number, customer: loan.borrower_customer_id })}
+              detail={t('find.found', {
+                loan: loan.loan_number,
+                status: loanStatusName(loan.status),
+                customer: loan.borrower_customer_id,
+              })}
               onPress={() => router.navigate(`/queue/loan/${loan.id}`)}
             />
           </Card>

@@ -1,24 +1,13 @@
-import { parseCustomerId } from '@edloan/domain';
-import {
-  idParams,
-  loanListReply,
-  loanReply,
-  loanSearchQuery,
-  loanSearchReply,
-  scheduleReply,
-  textInput,
-} from '@edloan/domain/contract';
-import { and, eq, gt, like, or } from 'drizzle-orm';
+import { idParams, loanListReply, loanReply, scheduleReply } from '@edloan/domain/contract';
 import { businessDay } from '../../platform/clock';
 import { anyOfKeys, batchLookups } from '../../platform/database/batch';
 import type { Api } from '../../platform/http/api';
-import { PAGE_SIZE, pageOf, readCursor, wholeList } from '../../platform/http/paging';
+import { wholeList } from '../../platform/http/paging';
 import type { Services } from '../../platform/services';
-import { customers } from '../customers/tables';
 import { reachLoan } from './access';
 import { presentLoan, presentSchedule } from './present';
 import { hasParty, partiesOf, selectLoans } from './records';
-import { loanNumberKey, loans } from './tables';
+import { loans } from './tables';
 
 export function loanRoutes(api: Api, { db, clock }: Services): void {
   const today = () => businessDay(clock.now());
@@ -54,31 +43,5 @@ export function loanRoutes(api: Api, { db, clock }: Services): void {
     '/loans/:id/instalments',
     { schema: { summary: "A loan's whole schedule", params: idParams, response: { 200: scheduleReply } } },
     async ({ caller, params }) => presentSchedule(await reachLoan(db, caller, params.id), today()),
-  );
-
-  api.get(
-    '/staff/loans',
-    { schema: { summary: 'Find loans', querystring: loanSearchQuery, response: { 200: loanSearchReply } } },
-    async ({ caller, query }) => {
-      const after = readCursor(query.cursor, textInput(100));
-      const [party] = await db
-        .select({ id: customers.id })
-        .from(customers)
-        .where(eq(customers.customer_id, parseCustomerId(query.q) ?? ''));
-      const prefix = `${query.q.toUpperCase().replace(/[\\%_]/g, '\\$&')}%`;
-      const matches = or(like(loanNumberKey, prefix), party && hasParty(party.id));
-      const rows = await selectLoans(db)
-        .where(and(matches, after === undefined ? undefined : gt(loanNumberKey, after)))
-        .orderBy(loanNumberKey)
-        .limit(PAGE_SIZE + 1);
-      return pageOf(
-        rows,
-        (loan) => loan.loan_number.toUpperCase(),
-        (loan) => ({
-          ...presentLoan(loan, caller.id, today()),
-          borrower_customer_id: loan.borrower_customer_id,
-        }),
-      );
-    },
   );
 }
