@@ -1,5 +1,5 @@
 import { addDays } from '@edloan/domain';
-import { BORROWER, expect, expectAccessible, signIn, test } from './support';
+import { BORROWER, expect, expectAccessible, signIn, test, untilFetchedAhead } from './support';
 import {
   expectNothingCutOff,
   firstLoan,
@@ -10,7 +10,6 @@ import {
   region,
   setTextSize,
   shownDay,
-  tab,
   THREE_LOANS,
 } from './support/loans';
 import { button } from './support/requests';
@@ -32,7 +31,7 @@ test.describe('the sample book', () => {
     await expect(loanCard(page)).toHaveCount(1);
     for (const text of [
       'International student loan•••• 4821 · Ananya Rao',
-      'Outstanding principal₹23,00,000',
+      /Outstanding principal₹23,00,000Deferred interest₹[\d,]+/,
       '51% of the loan drawnActive',
       'Sanctioned₹45,00,000',
       'Disbursed₹23,00,000',
@@ -60,16 +59,37 @@ test.describe('the sample book', () => {
   }) => {
     await signIn(page, PARENT);
     await expect(attention(page)).toHaveText(
-      /^₹5,104 overdue.*12 days ago.*₹472 in charges.*7754.*Request TR-\d+ returned.*₹2,75,000.*this semester's fee invoice.*₹5,000 due in 5 days.*4821 · Ananya Rao$/,
+      /^₹5,104 overdue.*12 days ago.*₹472 in charges.*7754.*Request TR-\d+ returned.*₹2,75,000.*this semester's fee invoice.*₹5,000 due in 5 days.*4821 · Ananya RaoHow to pay$/,
     );
     await expect(loanCard(page)).toHaveText([
       /7754 · रोहन राव.*Overdue₹5,104.*Next due₹5,104/,
       /4821 · Ananya Rao/,
     ]);
     await expectAccessible(page);
+  });
+
+  test('what is overdue leads to one total, the whole loan number and the ways to pay, offline too', async ({
+    page,
+    context,
+  }) => {
+    await signIn(page, OVERDUE);
+    await untilFetchedAhead(page);
+    await page.waitForFunction(() => Object.keys(localStorage).some((name) => name.includes('lender')));
+    await page.route('**/about', (call) => call.abort());
+    await page.reload();
+    await expect(loanCard(page)).toBeVisible();
+    await context.setOffline(true);
 
     await button(page, /₹5,104 overdue/).click();
-    await expect(tab(page, 'Schedule')).toHaveAttribute('aria-selected', 'true');
+    await expect(region(page, 'Total to pay')).toHaveText(
+      /^To pay now₹5,576Overdue since.*₹5,104Unpaid charges₹472/,
+    );
+    await expect(page.getByText(/^EDU\d+7754$/)).toBeVisible();
+    await expect(region(page, 'Pay by UPI')).toContainText(
+      'Pay ₹5,576 in a UPI appUPI IDedloan.demo@example',
+    );
+    await expect(page.getByText('IFSC DEMO0000001')).toBeVisible();
+    await expectAccessible(page);
   });
 
   test('a loan paid in advance, one not yet disbursed and a closed one each say so, in that order', async ({

@@ -145,7 +145,8 @@ test.describe('the sample book', () => {
       const page = await browser.newPage({ timezoneId });
       await signIn(page, BORROWER);
       await expect(loanCard(page)).toContainText(`Next due₹5,000on ${due}`);
-      await button(page, /₹5,000 due in 5 days/).click();
+      await loanCard(page).getByRole('button').first().click();
+      await tab(page, 'Schedule').click();
       await expect(row(page, unpaid.seq)).toContainText(due);
       await page.close();
     }

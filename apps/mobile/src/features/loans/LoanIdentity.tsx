@@ -5,7 +5,8 @@ import School from 'lucide-react-native/icons/school';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { maskedLoanNumber, productName } from '@/shared/lib/display/loan';
+import { productName } from '@/shared/lib/display/loan';
+import { useLoanEnding } from '@/shared/lib/queries';
 import { IconTile } from '@/shared/ui/components/IconTile';
 import { Text } from '@/shared/ui/components/Text';
 import { useRoomForText } from '@/shared/ui/components/useRoomForText';
@@ -13,8 +14,14 @@ import { useRoomForText } from '@/shared/ui/components/useRoomForText';
 const productIcons = { student_international: Plane, student_domestic: GraduationCap, institution: School };
 
 /** Which loan this is, and whose: a parent may be party to two. */
-export function LoanIdentity({ loan }: { loan: Loan }) {
+export function useLoanIdentity(loan: Loan | undefined): string | undefined {
   const { t } = useTranslation('loans');
+  const ending = useLoanEnding(loan);
+  return loan && t('card.identity', { ending, name: loan.borrower_name });
+}
+
+export function LoanIdentity({ loan }: { loan: Loan }) {
+  const identity = useLoanIdentity(loan);
   const textRoom = useRoomForText(120);
   return (
     <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-2">
@@ -22,7 +29,7 @@ export function LoanIdentity({ loan }: { loan: Loan }) {
       <View style={textRoom}>
         <Text variant="lead">{productName(loan.product)}</Text>
         <Text variant="small" tone="muted">
-          {t('card.identity', { number: maskedLoanNumber(loan.loan_number), name: loan.borrower_name })}
+          {identity}
         </Text>
       </View>
     </View>

@@ -1,12 +1,12 @@
-import { progressOf, spokenRupees } from '@edloan/domain';
+import { hasLimitToOffer, isRepaid, progressOf, spokenRupees } from '@edloan/domain';
 import type { Loan } from '@edloan/domain/contract';
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
-import { loanEnding, loanStatusName, productName } from '@/shared/lib/display/loan';
-import { pathOf } from '@/shared/lib/queries';
+import { loanStatusName, productName } from '@/shared/lib/display/loan';
+import { pathOf, useLoanEnding } from '@/shared/lib/queries';
 import { Card } from '@/shared/ui/components/Card';
 import { Fact, type NotedFactProps } from '@/shared/ui/components/Fact';
 import { FactGrid } from '@/shared/ui/components/FactGrid';
@@ -19,6 +19,7 @@ import { useRoomForText } from '@/shared/ui/components/useRoomForText';
 import { dueFacts, modeFact } from '../facts';
 import { LoanIdentity } from '../LoanIdentity';
 import { LoanStatusChip } from '../LoanStatusChip';
+import { HowToPayButton, owesAnything } from '../pay/HowToPayButton';
 import type { DashboardSlots } from './slots';
 
 const speak = ({ label, paise, value, note }: NotedFactProps) =>
@@ -26,8 +27,10 @@ const speak = ({ label, paise, value, note }: NotedFactProps) =>
 
 export function LoanCard({ loan, slots }: { loan: Loan; slots: DashboardSlots }) {
   const { t } = useTranslation('loans');
-  const name = `${productName(loan.product)}, ${loanEnding(loan.loan_number)}`;
+  const name = t('card.name', { product: productName(loan.product), ending: useLoanEnding(loan) });
   const outstanding = { label: t('facts.outstanding'), paise: loan.outstanding_principal };
+  const deferred =
+    loan.deferred_interest > 0 ? [{ label: t('facts.deferred'), paise: loan.deferred_interest }] : [];
   const facts: NotedFactProps[] = [
     { label: t('facts.sanctioned'), paise: loan.sanctioned_amount },
     { label: t('facts.disbursed'), paise: loan.disbursed_amount },
@@ -40,7 +43,7 @@ export function LoanCard({ loan, slots }: { loan: Loan; slots: DashboardSlots })
     name,
     loan.borrower_name,
     loanStatusName(loan.status),
-    ...[outstanding, ...facts].map(speak),
+    ...[outstanding, ...deferred, ...facts].map(speak),
   ];
 
   return (
@@ -56,7 +59,12 @@ export function LoanCard({ loan, slots }: { loan: Loan; slots: DashboardSlots })
           <Icon icon={ChevronRight} tone="muted" />
         </View>
         <View className="gap-2 rounded-field bg-tint p-3">
-          <Fact {...outstanding} variant="display" tone="navy" />
+          <View className="flex-row flex-wrap items-end justify-between gap-x-4 gap-y-2">
+            <Fact {...outstanding} variant="display" tone="navy" />
+            {deferred.map((fact) => (
+              <Fact key={fact.label} {...fact} tone="navy" />
+            ))}
+          </View>
           <Progress loan={loan} />
         </View>
         <FactGrid>
@@ -68,9 +76,10 @@ export function LoanCard({ loan, slots }: { loan: Loan; slots: DashboardSlots })
       {loan.open_requests.map((request) => (
         <slots.OpenRequest key={request.id} request={request} />
       ))}
-      {loan.status !== 'closed' && (
-        <View className="border-t border-line p-4">
-          <slots.RequestButton loan={loan} />
+      {(hasLimitToOffer(loan) || owesAnything(loan)) && (
+        <View className="gap-2 border-t border-line p-4">
+          {owesAnything(loan) && <HowToPayButton loan={loan} />}
+          {hasLimitToOffer(loan) && <slots.RequestButton loan={loan} />}
         </View>
       )}
     </Card>
@@ -83,7 +92,7 @@ function Progress({ loan }: { loan: Loan }) {
   const { measure, fraction, percent } = progressOf(loan);
   const line = {
     sanctioned: t('card.notDisbursed'),
-    active: t(`progress.${measure}Line`, { percent }),
+    active: isRepaid(loan) ? t('card.repaid') : t(`progress.${measure}Line`, { percent }),
     closed: t('card.closed'),
   }[loan.status];
   return (

@@ -1,4 +1,3 @@
-import { lastDigits } from '@edloan/domain';
 import type { Loan } from '@edloan/domain/contract';
 import { router, useLocalSearchParams } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
@@ -6,7 +5,7 @@ import type { ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useLoan } from '@/shared/lib/queries';
+import { useLoan, useLoanEnding } from '@/shared/lib/queries';
 import { useRefresh } from '@/shared/lib/queries/useRefresh';
 import { EmptyState } from '@/shared/ui/components/EmptyState';
 import { ErrorState } from '@/shared/ui/components/ErrorState';
@@ -29,6 +28,7 @@ export function LoanScreen({ tabs }: { tabs: LoanTabs }) {
   const params = useLocalSearchParams<{ id: string; tab?: string }>();
   const query = useLoan(params.id);
   const { data: loan, error, refetch } = query;
+  const ending = useLoanEnding(loan);
   const refresh = useRefresh();
 
   if (!loan) {
@@ -57,7 +57,7 @@ export function LoanScreen({ tabs }: { tabs: LoanTabs }) {
   const Body = tabs[current];
   return (
     <Screen
-      title={t('detail.title', { last: lastDigits(loan.loan_number) })}
+      title={t('detail.title', { ending })}
       leave="back"
       refresh={refresh}
       pinned={

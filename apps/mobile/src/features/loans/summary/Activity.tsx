@@ -11,7 +11,7 @@ import { Notice } from '@/shared/ui/components/Notice';
 import { Spinner } from '@/shared/ui/components/Spinner';
 import { Text } from '@/shared/ui/components/Text';
 
-import { Section } from './Section';
+import { Section } from '../Section';
 
 const FIRST_SHOWN = 5;
 const MORE_SHOWN = 12;

@@ -12,6 +12,7 @@ import { Text } from '@/shared/ui/components/Text';
 
 import { dueFacts } from '../facts';
 import { LoanIdentity } from '../LoanIdentity';
+import { HowToPayButton, owesAnything } from '../pay/HowToPayButton';
 
 /** Where the loan stands today. */
 export function BalancePanel({ loan }: { loan: Loan }) {
@@ -22,7 +23,7 @@ export function BalancePanel({ loan }: { loan: Loan }) {
     closed: t('card.closed'),
     active:
       loan.deferred_joined > 0
-        ? t('summary.joinedNote', { amount: formatRupees(loan.deferred_joined) })
+        ? t('summary.joinedNote', { amount: formatRupees(loan.deferred_joined), context: loan.product })
         : t('summary.outstandingNote'),
   };
 
@@ -72,6 +73,7 @@ export function BalancePanel({ loan }: { loan: Loan }) {
           note={t('summary.advanceNote')}
         />
       )}
+      {owesAnything(loan) && <HowToPayButton loan={loan} />}
     </Card>
   );
 }

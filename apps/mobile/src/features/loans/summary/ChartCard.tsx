@@ -5,7 +5,7 @@ import { type Plots, usePlots } from '@/shared/ui/charts/usePlots';
 import { Button } from '@/shared/ui/components/Button';
 import { Text } from '@/shared/ui/components/Text';
 
-import { Section } from './Section';
+import { Section } from '../Section';
 
 interface ChartCardProps {
   title: string;

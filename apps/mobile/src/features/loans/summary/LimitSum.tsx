@@ -7,7 +7,7 @@ import { Divider } from '@/shared/ui/components/Divider';
 import { FactRow } from '@/shared/ui/components/FactRow';
 import { Text } from '@/shared/ui/components/Text';
 
-import { Section } from './Section';
+import { Section } from '../Section';
 
 export function LimitSum({ loan, requestButton }: { loan: Loan; requestButton: ReactNode }) {
   const { t } = useTranslation('loans');

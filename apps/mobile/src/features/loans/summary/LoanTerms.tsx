@@ -6,7 +6,7 @@ import { Fact } from '@/shared/ui/components/Fact';
 import { FactGrid } from '@/shared/ui/components/FactGrid';
 
 import { modeFact } from '../facts';
-import { Section } from './Section';
+import { Section } from '../Section';
 
 const SHORTEST_MONTH = 28;
 

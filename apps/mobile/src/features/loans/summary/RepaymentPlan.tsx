@@ -9,7 +9,7 @@ import { FactTile } from '@/shared/ui/components/FactTile';
 import { Heading } from '@/shared/ui/components/Heading';
 import { Text } from '@/shared/ui/components/Text';
 
-import { Section } from './Section';
+import { Section } from '../Section';
 
 interface StageProps {
   title: string;

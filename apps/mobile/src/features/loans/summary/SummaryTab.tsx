@@ -1,3 +1,4 @@
+import { hasLimitToOffer } from '@edloan/domain';
 import type { Loan } from '@edloan/domain/contract';
 import { type ReactNode, useDeferredValue } from 'react';
 
@@ -19,12 +20,8 @@ export function SummaryTab({ loan, requestButton }: { loan: Loan; requestButton:
   return (
     <ScrollBody>
       <BalancePanel loan={loan} />
-      {loan.status !== 'closed' && (
-        <>
-          <LimitSum loan={loan} requestButton={requestButton} />
-          <RepaymentPlan loan={loan} />
-        </>
-      )}
+      {hasLimitToOffer(loan) && <LimitSum loan={loan} requestButton={requestButton} />}
+      {loan.status !== 'closed' && <RepaymentPlan loan={loan} />}
       <LoanTerms loan={loan} />
       {painted && <Activity loanId={loan.id} />}
       {painted && schedule && schedule.items.length > 0 && (

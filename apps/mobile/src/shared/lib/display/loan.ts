@@ -10,7 +10,3 @@ export const loanStatusName = (status: LoanStatus): string => i18n.t(`loans:stat
 /** `•••• 4821` */
 export const maskedLoanNumber = (loanNumber: string): string =>
   i18n.t('loans:number.masked', { last: lastDigits(loanNumber) });
-
-/** `loan ending 4821`: for a sentence, or a screen reader. */
-export const loanEnding = (loanNumber: string): string =>
-  i18n.t('loans:number.ending', { last: lastDigits(loanNumber) });

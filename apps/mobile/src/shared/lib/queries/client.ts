@@ -14,6 +14,7 @@ export const savedKey = <const Parts extends unknown[]>(...parts: Parts) => [SAV
 
 export const queryKeys = {
   about: ['about'],
+  lender: savedKey('lender'),
   loans: savedKey('loans'),
   loan: (loanId: string) => ['loan', loanId] as const,
   schedule: (loanId: string) => savedKey('schedule', loanId),

@@ -1,4 +1,5 @@
 import {
+  aboutReply,
   accountEventListReply,
   alertPrefsReply,
   loanListReply,
@@ -44,6 +45,12 @@ const untilRevised = () => (isBorrower() ? Infinity : 0);
 export const loansQuery = queryOptions({
   queryKey: queryKeys.loans,
   queryFn: async () => (await api.get('/loans', loanListReply)).items,
+});
+
+/** How to pay and whom to ask. Unlike what is shown before sign-in, it is saved, and read again as it ages. */
+export const lenderQuery = queryOptions({
+  queryKey: queryKeys.lender,
+  queryFn: () => api.get('/about', aboutReply),
 });
 
 export const scheduleQuery = (loanId: string) =>

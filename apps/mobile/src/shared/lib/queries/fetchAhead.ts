@@ -1,11 +1,18 @@
-import { isOpen } from '@edloan/domain';
+import { DAY_MS, isOpen } from '@edloan/domain';
 import type { Loan } from '@edloan/domain/contract';
 import pLimit from 'p-limit';
 
 import { sessionSignal } from '../session/state';
 import { customerStore } from '../storage/customerStore';
 import { queryClient, queryKeys } from './client';
-import { accountEventsQuery, loansQuery, scheduleQuery, trancheQuery, tranchesQuery } from './definitions';
+import {
+  accountEventsQuery,
+  lenderQuery,
+  loansQuery,
+  scheduleQuery,
+  trancheQuery,
+  tranchesQuery,
+} from './definitions';
 
 const STAMPS = 'fetched-ahead/';
 const partsOf = (id: string) => [queryKeys.schedule(id), queryKeys.tranches(id), queryKeys.accountEvents(id)];
@@ -62,5 +69,6 @@ export function fetchAhead(): void {
     if (!loans || signal.aborted) return;
     forgetUnlisted(loans);
     for (const loan of loans) if (!signal.aborted) await fetchParts(loan, signal);
+    if (!signal.aborted) await queryClient.prefetchQuery({ ...lenderQuery, staleTime: DAY_MS });
   });
 }

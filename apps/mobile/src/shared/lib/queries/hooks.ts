@@ -1,3 +1,4 @@
+import { loanEnding } from '@edloan/domain';
 import { aboutReply, liveReply, type Loan, loanReply } from '@edloan/domain/contract';
 import { useInfiniteQuery, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
@@ -7,6 +8,7 @@ import {
   accountEventsQuery,
   alertPrefsQuery,
   isBorrower,
+  lenderQuery,
   loansQuery,
   pathOf,
   scheduleQuery,
@@ -14,6 +16,7 @@ import {
   tranchesQuery,
 } from './definitions';
 
+export const useLender = () => useQuery(lenderQuery);
 export const useLoans = () => useQuery(loansQuery);
 export const useSchedule = (loanId: string) => useQuery(scheduleQuery(loanId));
 export const useTranches = (loanId: string) => useInfiniteQuery(tranchesQuery(loanId));
@@ -34,6 +37,12 @@ export function useLoan(loanId: string): UseQueryResult<Loan> {
     enabled: unlisted,
   });
   return unlisted ? single : (listed as UseQueryResult<Loan>);
+}
+
+/** As much of a loan's number as its screens show: enough to tell it from the customer's other loans. */
+export function useLoanEnding(loan: Pick<Loan, 'loan_number'> | undefined): string {
+  const others = useQuery({ ...loansQuery, enabled: false }).data?.map((other) => other.loan_number);
+  return loan ? loanEnding(loan.loan_number, others ?? []) : '';
 }
 
 /** With its attachments and timeline. It waits while there is no id. */
