@@ -28,7 +28,7 @@ import { RequestSummary } from '../parts/RequestSummary';
 import { RequestTimeline } from '../parts/RequestTimeline';
 import { DecisionSheet } from './DecisionSheet';
 import { Proofs } from './Proofs';
-import { Resubmission } from './Resubmission';
+import { Resubmissions } from './Resubmissions';
 import { type StaffMove, useDecision } from './useDecision';
 import { useRefetchOnFocus } from './useRefetchOnFocus';
 
@@ -97,7 +97,7 @@ function Review({ request, query, loan }: ReviewProps & { loan: Loan }) {
           {isOpen(request.status) && note ? <Notice title={t('request.note')} message={note} /> : null}
         </RequestSummary>
         {request.status === 'disbursed' && <Proofs request={request} />}
-        {isOpen(request.status) && <Resubmission events={request.events} />}
+        {isOpen(request.status) && <Resubmissions events={request.events} />}
         <RequestFacts request={request} />
         <RequestAttachments attachments={request.attachments} />
         <SectionLabel>{t('request.loan')}</SectionLabel>

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { useAbout } from '@/shared/lib/queries';
 import { Card } from '@/shared/ui/components/Card';
-import { CopyableFact } from '@/shared/ui/components/CopyableFact';
+import { Fact } from '@/shared/ui/components/Fact';
 import { SectionLabel } from '@/shared/ui/components/SectionLabel';
 import { Text } from '@/shared/ui/components/Text';
 
@@ -25,7 +25,7 @@ export function SupportCard({ number }: { number: string }) {
             </Text>
           </View>
         ) : null}
-        <CopyableFact label={t('help.number')} value={number} />
+        <Fact label={t('help.number')} value={number} />
       </Card>
     </>
   );

@@ -1,7 +1,9 @@
 import { compareSubmissions, type Submission } from '@edloan/domain';
 import type { TrancheEvent } from '@edloan/domain/contract';
+import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { formatTimestamp } from '@/shared/lib/display/time';
 import { Card } from '@/shared/ui/components/Card';
 import { Fact } from '@/shared/ui/components/Fact';
 import { Notice } from '@/shared/ui/components/Notice';
@@ -43,22 +45,27 @@ function Differences({ before, after }: { before: Submission; after: Submission 
   );
 }
 
-/** What the latest submit changed from the one before it. Nothing for a request that was submitted once. */
-export function Resubmission({ events }: { events: TrancheEvent[] }) {
+/**
+ * What each resubmit changed, latest first. All are shown, since the officer who approves may not be the one who saw
+ * an earlier change of account.
+ */
+export function Resubmissions({ events }: { events: TrancheEvent[] }) {
   const { t } = useTranslation('review');
-  const [latest, earlier] = events.filter((event) => event.to_status === 'submitted').reverse();
-  if (!latest || !earlier) return null;
+  const submits = events.filter((event) => event.to_status === 'submitted').reverse();
 
-  return (
-    <>
-      <SectionLabel>{t('changes.title')}</SectionLabel>
-      <Card className="gap-3">
-        {earlier.sent && latest.sent ? (
-          <Differences before={earlier.sent} after={latest.sent} />
-        ) : (
-          <Notice tone="warning" message={t('changes.unknown')} />
-        )}
-      </Card>
-    </>
-  );
+  return submits.slice(0, -1).map(({ id, at, sent }, index) => {
+    const before = submits[index + 1]?.sent;
+    return (
+      <Fragment key={id}>
+        <SectionLabel>{t('changes.title', { when: formatTimestamp(at) })}</SectionLabel>
+        <Card className="gap-3">
+          {before && sent ? (
+            <Differences before={before} after={sent} />
+          ) : (
+            <Notice tone="warning" message={t('changes.unknown')} />
+          )}
+        </Card>
+      </Fragment>
+    );
+  });
 }
