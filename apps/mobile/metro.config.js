@@ -1,6 +1,9 @@
 const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
 
+// Metro hands the app only variables with this prefix. See src/shared/lib/api/address.ts.
+process.env.EXPO_PUBLIC_METRO_API_URL = process.env.EDLOAN_API_URL ?? '';
+
 const config = getDefaultConfig(__dirname);
 
 // 60 KB compressed that zod exports and the app never calls. It loads its English messages by another path.

@@ -27,6 +27,8 @@ const androidPermissions = {
   WAKE_LOCK: 'reminders',
 };
 
+const run = promisify(execFile);
+
 let copy;
 let manifest;
 let infoPlist;
@@ -42,11 +44,11 @@ const requests = (from) =>
 
 beforeAll(async () => {
   copy = mkdtempSync(path.join(tmpdir(), 'edloan-prebuild-'));
-  for (const part of ['package.json', 'app.config.ts', 'assets', 'src/shared/ui/theme']) {
+  for (const part of ['package.json', 'app.config.ts', 'assets', 'plugins', 'src/shared/ui/theme']) {
     cpSync(path.join(appFolder, part), path.join(copy, part), { recursive: true });
   }
   symlinkSync(modules, path.join(copy, 'node_modules'));
-  await promisify(execFile)(process.execPath, [require.resolve('expo/bin/cli'), 'prebuild', '--no-install'], {
+  await run(process.execPath, [require.resolve('expo/bin/cli'), 'prebuild', '--no-install'], {
     cwd: copy,
     env: {
       ...process.env,
@@ -54,6 +56,7 @@ beforeAll(async () => {
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
       EDLOAN_API_URL: 'https://loans.example',
+      EDLOAN_BUILD_NUMBER: '42',
     },
   });
   manifest = await readManifest(copy, 'android/app/src/main');
@@ -63,7 +66,8 @@ beforeAll(async () => {
 afterAll(() => rmSync(copy, { recursive: true, force: true }));
 
 describe('Android', () => {
-  test("holds only the permissions that we need, the libraries' own manifests included", async () => {
+  // Gradle adds those of the Maven libraries that it fetches, which only a real build shows.
+  test("the app's manifest and its npm packages' ask only for the permissions that we need", async () => {
     const libraries = Object.keys(JSON.parse(readCopy('package.json')).dependencies)
       .map((name) => path.join(modules, name))
       .filter((folder) => existsSync(path.join(folder, 'android/src/main/AndroidManifest.xml')));
@@ -85,6 +89,14 @@ describe('Android', () => {
     expect(application).not.toHaveProperty('android:usesCleartextTraffic');
     expect(application).not.toHaveProperty('android:networkSecurityConfig');
   });
+
+  test('a release has its build number, and is not signed with the debug key', () => {
+    const gradle = readCopy('android/app/build.gradle');
+    expect(gradle).toMatch(/versionCode 42\n/);
+    const [debug, release] = gradle.slice(gradle.indexOf('buildTypes {')).split('release {');
+    expect(debug).toContain('signingConfigs.debug');
+    expect(release).not.toContain('signingConfigs.debug');
+  });
 });
 
 describe('iOS', () => {
@@ -93,8 +105,29 @@ describe('iOS', () => {
     expect(Object.fromEntries(asked)).toEqual({
       NSCameraUsageDescription: expect.stringContaining('invoice'),
       NSPhotoLibraryUsageDescription: expect.stringContaining('tranche request'),
+      NSPhotoLibraryAddUsageDescription: expect.stringContaining('Save Image'),
       NSFaceIDUsageDescription: expect.stringContaining('offline'),
     });
+  });
+
+  test('has the scene life cycle, without which a build by Xcode 27 stops at launch', () => {
+    const { UISceneConfigurations } = infoPlist.UIApplicationSceneManifest;
+    expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toEqual([
+      expect.objectContaining({ UISceneDelegateClassName: expect.stringContaining('SceneDelegate') }),
+    ]);
+  });
+
+  test('has its build number, and asks for no entitlement', () => {
+    expect(infoPlist.CFBundleVersion).toBe('42');
+    expect({ ...plist.parse(readCopy('ios/EducationLoan/EducationLoan.entitlements')) }).toEqual({});
+  });
+
+  test("keeps the server's address when Xcode embeds the config, with none of the shell's variables", async () => {
+    const scripts = path.join(modules, 'expo-constants/scripts');
+    await run('bash', [`${scripts}/with-node.sh`, `${scripts}/getAppConfig.js`, copy, copy], {
+      env: { PATH: process.env.PATH, PODS_ROOT: path.join(copy, 'ios/EducationLoan') },
+    });
+    expect(JSON.parse(readCopy('app.config')).extra.apiUrl).toBe('https://loans.example');
   });
 
   test('neither runs in the background nor shows its files to other apps', () => {
@@ -111,7 +144,11 @@ describe('iOS', () => {
   });
 });
 
-test('the barcode scanner is left out of both builds', () => {
+test('the barcode scanner is left out of both builds', async () => {
+  // Android's prebuilt camera library holds the scanner, and only its source reads the property.
+  const autolinking = [require.resolve('expo/bin/autolinking'), 'resolve', '--platform', 'android', '--json'];
+  const { stdout } = await run(process.execPath, autolinking, { cwd: appFolder });
+  expect(JSON.parse(stdout).configuration.buildFromSource).toContain('expo-camera');
   expect(readCopy('android/gradle.properties')).toContain('expo.camera.barcode-scanner-enabled=false');
   expect(JSON.parse(readCopy('ios/Podfile.properties.json'))['expo.camera.barcode-scanner-enabled']).toBe(
     'false',

@@ -4,6 +4,7 @@ import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-
 import { ExpoRoot } from 'expo-router';
 import { store } from 'expo-router/build/global-state/router-store';
 import { getMockContext } from 'expo-router/testing-library';
+import { AppState } from 'react-native';
 
 import { beginSession } from '@/shared/lib/session/state';
 import { stopApp } from '@/shared/lib/start';
@@ -60,7 +61,10 @@ export function setOnline(online: boolean) {
   tell(phone.listeners.network, networkState());
 }
 
-export const setAppState = (state: 'active' | 'background') => tell(phone.listeners.appState, state);
+export function setAppState(state: 'active' | 'inactive' | 'background') {
+  AppState.currentState = state;
+  tell(phone.listeners.appState, state);
+}
 
 export function tapNotification({ content }) {
   phone.lastNotificationTap = { notification: { request: { content } } };

@@ -1,7 +1,14 @@
 // Stand-ins for native code, each as small as the app's use of it. Expo supplies the file system's own.
+import { Platform } from 'react-native';
+
 import { type Listener, phone as mockPhone } from './phone';
 
-export const networkState = () => ({ isConnected: mockPhone.online, isInternetReachable: mockPhone.online });
+/** Android adds its own verdict on the network, which netinfo passes on as it is. */
+export const networkState = () => ({
+  type: mockPhone.online ? 'wifi' : 'none',
+  isConnected: mockPhone.online,
+  ...(Platform.OS === 'android' && { isInternetReachable: mockPhone.online && mockPhone.passesGoogleCheck }),
+});
 const mockNetworkState = networkState;
 
 export function listen(listeners: Set<Listener>, listener: Listener) {
@@ -35,6 +42,7 @@ jest.mock('expo-constants', () => ({
         name: 'Education Loan',
         scheme: 'edloan',
         version: '0.1.0',
+        ios: { bundleIdentifier: 'app.edloan.borrower' },
         extra: { apiUrl: mockPhone.apiUrl },
       };
     },
@@ -47,8 +55,15 @@ jest.mock('expo-crypto', () => ({
 }));
 
 jest.mock('expo-secure-store', () => ({
-  getItem: (name: string) => mockPhone.keychain.get(name) ?? null,
-  setItem: (name: string, value: string) => void mockPhone.keychain.set(name, value),
+  getItem(name: string) {
+    const value = mockPhone.keychain.get(name) ?? null;
+    if (value !== null && mockPhone.keystoreFailsOn(name)) throw new Error('Could not decrypt the value');
+    return value;
+  },
+  setItem(name: string, value: string) {
+    if (mockPhone.keystoreFailsOn(name)) throw new Error('Could not encrypt the value');
+    mockPhone.keychain.set(name, value);
+  },
   deleteItemAsync: async (name: string) => void mockPhone.keychain.delete(name),
 }));
 
@@ -58,6 +73,10 @@ jest.mock('react-native-mmkv', () => ({
     if (store.encryptionKey !== settings.encryptionKey) throw new Error(`Wrong key for ${id}`);
     mockPhone.stores.set(id, store);
     const { values } = store;
+    // The library never takes this listener off, and deleting the file frees the object that it calls.
+    mockListen(mockPhone.listeners.appState, (state) => {
+      if (state === 'active' && mockPhone.stores.get(id) !== store) throw new Error(`Crash: ${id} was freed`);
+    });
     return {
       getString: (key: string) => values.get(key),
       set(key: string, text: string) {
@@ -67,17 +86,19 @@ jest.mock('react-native-mmkv', () => ({
       remove: (key: string) => values.delete(key),
       getAllKeys: () => [...values.keys()],
       clearAll: () => values.clear(),
+      encrypt: (encryptionKey: string, encryptionType = 'AES-128') =>
+        Object.assign(store, { encryptionKey, encryptionType }),
     };
   },
   deleteMMKV: (id: string) => mockPhone.stores.delete(id),
 }));
 
-jest.mock('@react-native-community/netinfo', () => ({
-  configure: jest.fn(),
-  refresh: async () => mockNetworkState(),
-  addEventListener(listener: Listener) {
-    listener(mockNetworkState());
-    return mockListen(mockPhone.listeners.network, listener).remove;
+// Only netinfo's native half: its JavaScript runs as it is.
+jest.mock('@react-native-community/netinfo/lib/commonjs/internal/nativeInterface', () => ({
+  configure: () => undefined,
+  getCurrentState: async () => mockNetworkState(),
+  eventEmitter: {
+    addListener: (_name: string, listener: Listener) => mockListen(mockPhone.listeners.network, listener),
   },
 }));
 

@@ -16,6 +16,14 @@ globalThis.FormData = class extends NodeFormData {
   }
 };
 
+// The app's probe of its server, which a scripted server should not have to answer.
+const nodeFetch = fetch;
+globalThis.fetch = async (url, options) => {
+  if (url !== `${phone.apiUrl}/health`) return nodeFetch(url, options);
+  if (!phone.online) throw new TypeError('Network request failed');
+  return new Response(null, { headers: { 'content-type': 'application/json' } });
+};
+
 let logout;
 
 /** The app signs out without waiting for the server, so a test that reuses the session has to. */

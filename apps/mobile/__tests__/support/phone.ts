@@ -2,6 +2,10 @@
 const fresh = () => ({
   apiUrl: undefined as string | undefined,
   online: true,
+  /** False on a campus that blocks the address by which Android judges a network. */
+  passesGoogleCheck: true,
+  /** Whether the keystore throws on reading or writing this name. */
+  keystoreFailsOn: (_name: string) => false,
   keychain: new Map<string, string>(),
   /** MMKV's files by id, each with the settings that it was created with. */
   stores: new Map<string, { encryptionKey?: string; encryptionType?: string; values: Map<string, string> }>(),

@@ -4,8 +4,10 @@ import './network';
 import { configure } from 'expo-router/testing-library';
 import { AppState } from 'react-native';
 
+import { reachable } from '@/shared/lib/api/connection';
 import { queryClient } from '@/shared/lib/queries/client';
 import { eraseSession } from '@/shared/lib/session/state';
+import { openedFiles } from '@/shared/lib/storage/vault';
 
 import { closeApp } from './app';
 import { listen } from './nativeModules';
@@ -28,10 +30,16 @@ console.error = (...details) => {
   if (!String(details[0]).includes('not wrapped in act(')) reportError(...details);
 };
 
+beforeEach(() => {
+  AppState.currentState = 'active';
+  reachable.setState(true);
+});
+
 afterEach(async () => {
   closeApp();
   jest.restoreAllMocks();
   await eraseSession();
   queryClient.clear();
+  openedFiles.clear();
   resetPhone();
 });

@@ -4,7 +4,9 @@ import { Platform } from 'react-native';
 /** The web build is served by the API itself; a phone build is given its address. */
 export function serverAddress(): string {
   if (Platform.OS === 'web') return window.location.origin;
-  const given: unknown = Constants.expoConfig?.extra?.apiUrl;
+  // A development build's config is the one that it was compiled with, so Metro's address comes first.
+  const given: unknown =
+    (__DEV__ && process.env.EXPO_PUBLIC_METRO_API_URL) || Constants.expoConfig?.extra?.apiUrl;
   return typeof given === 'string' ? given.trim().replace(/\/+$/, '') : '';
 }
 

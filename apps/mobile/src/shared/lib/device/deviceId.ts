@@ -5,7 +5,9 @@ const NAME = 'device-id';
 
 /** Random, and made by the app: it says nothing about the hardware or its owner. */
 export function deviceId(): string {
-  const id = secrets.get(NAME) ?? newKey();
+  const known = secrets.get(NAME);
+  if (known) return known;
+  const id = newKey();
   secrets.set(NAME, id);
   return id;
 }

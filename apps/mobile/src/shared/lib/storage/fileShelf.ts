@@ -1,3 +1,4 @@
+import Constants from 'expo-constants';
 import { Directory, File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
@@ -23,6 +24,17 @@ const fileOf = (owner: string, label: FileLabel) =>
 
 function discard(folder: Directory) {
   if (folder.exists) folder.delete();
+}
+
+/** The pickers and the camera leave copies in the cache, and iOS one more of a document, in tmp/<app id>-Inbox. */
+function discardPickedCopies() {
+  for (const name of ['DocumentPicker', 'ImagePicker', 'ImageManipulator', 'Camera']) {
+    discard(new Directory(Paths.cache, name));
+  }
+  if (Platform.OS !== 'ios') return;
+  const appId = Constants.expoConfig?.ios?.bundleIdentifier;
+  const inbox = new Directory(Paths.document.parentDirectory, 'tmp', `${appId}-Inbox`);
+  if (inbox.exists) for (const copy of inbox.list()) copy.delete();
 }
 
 /** Android's backup is off for the whole app. iOS marks a folder, and with it all that is put inside. */
@@ -51,10 +63,7 @@ export const fileShelf = {
 
   async clear(owner: string): Promise<void> {
     discard(shelfOf(owner));
-    // The pickers and the camera leave their own copies in the cache folder.
-    for (const name of ['DocumentPicker', 'ImagePicker', 'ImageManipulator', 'Camera']) {
-      discard(new Directory(Paths.cache, name));
-    }
+    discardPickedCopies();
   },
 
   /** React Native streams a part that is given as a uri. */

@@ -1,5 +1,5 @@
 import { getRandomBytes } from 'expo-crypto';
-import { createMMKV, deleteMMKV } from 'react-native-mmkv';
+import { createMMKV, deleteMMKV, type MMKV } from 'react-native-mmkv';
 
 import { secrets } from './secrets';
 
@@ -11,32 +11,60 @@ export interface Vault {
   destroy(): void;
 }
 
+const CIPHER = 'AES-256';
 // MMKV takes its key as text of at most 32 bytes: 24 random bytes in base64.
 const newEncryptionKey = () => btoa(String.fromCharCode(...getRandomBytes(24)));
 
-/** One customer's encrypted file, with a key of its own in the keychain. */
+/**
+ * The files that this process has opened. None of them may be deleted: that frees the native object, which
+ * the library still calls whenever the app returns to the front. They are emptied and given a new key instead.
+ */
+export const openedFiles = new Map<string, MMKV>();
+
+function openFile(id: string, encryptionKey: string): MMKV {
+  const file = openedFiles.get(id) ?? createMMKV({ id, encryptionKey, encryptionType: CIPHER });
+  openedFiles.set(id, file);
+  return file;
+}
+
+function erase(id: string) {
+  const file = openedFiles.get(id);
+  if (file) file.clearAll();
+  else deleteMMKV(id);
+}
+
+/**
+ * One customer's encrypted file, with a key of its own in the keychain. Without that key it reads as empty.
+ * It is given up only at the first write, since a keystore that fails at launch often works a moment later.
+ */
 export function openVault(customerId: string): Vault {
   const keyName = `vault-key.${customerId}`;
   const id = `customer.${customerId}`;
-  let encryptionKey = secrets.get(keyName);
-  if (!encryptionKey) {
-    // A backup restored to a new phone brings the file, but not the key that reads it.
-    deleteMMKV(id);
-    encryptionKey = newEncryptionKey();
-    secrets.set(keyName, encryptionKey);
+  let file: MMKV | undefined;
+
+  function readable(): MMKV | undefined {
+    const key = file ? null : secrets.get(keyName);
+    if (key) file = openFile(id, key);
+    return file;
   }
-  const file = createMMKV({ id, encryptionKey, encryptionType: 'AES-256' });
+
+  function startAfresh(): MMKV {
+    const key = newEncryptionKey();
+    secrets.set(keyName, key);
+    erase(id);
+    openedFiles.get(id)?.encrypt(key, CIPHER);
+    return (file = openFile(id, key));
+  }
 
   return {
-    get: (key) => file.getString(key),
-    set: (key, text) => file.set(key, text),
-    remove: (key) => void file.remove(key),
-    keys: () => file.getAllKeys(),
+    get: (key) => readable()?.getString(key),
+    set: (key, text) => (readable() ?? startAfresh()).set(key, text),
+    remove: (key) => void readable()?.remove(key),
+    keys: () => readable()?.getAllKeys() ?? [],
     destroy() {
-      file.clearAll();
-      // MMKV keeps an open file, with its old key, until the file is deleted.
-      deleteMMKV(id);
+      erase(id);
       secrets.remove(keyName);
+      file = undefined;
     },
   };
 }

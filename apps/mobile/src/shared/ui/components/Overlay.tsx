@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { gutter } from '../theme';
 import { KeyboardAvoidingView } from './keyboard';
+import { SwitcherCover } from './SwitcherCover';
 
 interface OverlayProps {
   visible: boolean;
@@ -46,6 +47,7 @@ export function Overlay({ visible, label, onClose, place, children }: OverlayPro
         />
         {children}
       </KeyboardAvoidingView>
+      <SwitcherCover />
     </Modal>
   );
 }

@@ -2,8 +2,13 @@ import { Stack } from 'expo-router';
 
 import { palette } from '../theme';
 
-/** Each screen draws its own title bar. */
-export const stackOptions = { headerShown: false, contentStyle: { backgroundColor: palette.page } };
+export const stackOptions = {
+  // Each screen draws its own title bar.
+  headerShown: false,
+  contentStyle: { backgroundColor: palette.page },
+  // From iOS 26 the swipe back would start anywhere, and take the swipe between a loan's tabs.
+  fullScreenGestureEnabled: false,
+};
 
 export function TabStack() {
   return <Stack screenOptions={stackOptions} />;
