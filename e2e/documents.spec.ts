@@ -93,14 +93,26 @@ test('the viewer recovers when either part of its PDF engine fails to arrive', a
   await expectDrawn(page, 'Amortisation schedule');
 });
 
-test('a statement that staff publish appears without a refresh, and opens', async ({ page, demo }) => {
+test('a statement that staff publish appears without a refresh, opens, and is erased when withdrawn', async ({
+  page,
+  demo,
+}) => {
   const loan = await openDocuments(page, demo);
   await expect(button(page, 'Get statement')).toBeVisible();
-  await publishStatement(await demo.api(STAFF), loan.id);
+  const staff = await demo.api(STAFF);
+  const { id } = await publishStatement(staff, loan.id);
 
   await expect(page.getByRole('heading', { name: 'From your lender' })).toBeVisible();
   await button(page, /1 Apr 2025 to 31 Mar 2026 Published/).click();
   await expectDrawn(page, 'Fee invoice');
+
+  const keptFiles = () =>
+    page.evaluate(() => Object.keys(sessionStorage).filter((name) => name.includes('seals/')));
+  await page.goto('/app/profile');
+  await expect(button(page, 'Sign out').first()).toBeVisible();
+  expect(await keptFiles()).toHaveLength(1);
+  await staff.delete(`/staff/documents/${id}`);
+  await expect.poll(keptFiles).toEqual([]);
 });
 
 test('an attachment opens after a failed try, and viewing it again keeps no second copy', async ({

@@ -298,7 +298,7 @@ test('an event whose reply is lost is posted once, even if it is edited after a 
   await expect(page).not.toHaveURL(/\/post$/);
 });
 
-test('a published statement reaches the borrower', async ({ demo, page }) => {
+test('a published statement reaches the borrower, until it is withdrawn', async ({ demo, page }) => {
   const borrower = await demo.api(MEERA);
   const [loan] = (await borrower.get('/loans')).items;
   const period = { period_from: addDays(loan.as_of, -90), period_to: loan.as_of };
@@ -332,12 +332,18 @@ test('a published statement reaches the borrower', async ({ demo, page }) => {
   expect((await borrower.get(`/loans/${loan.id}/documents`)).items).toMatchObject([
     { ...period, published: true },
   ]);
+
+  await button(page, /^Withdraw the statement for/).click();
+  await expectAccessible(page);
+  await page.getByRole('button', { name: 'Withdraw', exact: true }).click();
+  await expect(screen(page)).toContainText('Withdrew the statement');
+  expect((await borrower.get(`/loans/${loan.id}/documents`)).items).toEqual([]);
 });
 
 test('an exchange rate is set, and borrowers get it', async ({ demo, page }) => {
   await signIn(page, STAFF);
   await button(page, 'Exchange rates').click();
-  await button(page, /^SGD.*No recent rate/).click();
+  await button(page, /^SGD.*No rate yet/).click();
   await field(page, 'Rupees for one unit').fill('0');
   await button(page, 'Set rate').click();
   await expect(page.getByRole('alert')).toHaveText('Enter the rate in rupees, such as 83.25');
@@ -345,6 +351,11 @@ test('an exchange rate is set, and borrowers get it', async ({ demo, page }) => 
 
   await field(page, 'Rupees for one unit').fill('66.25');
   await button(page, 'Set rate').click();
-  await expect(button(page, /^SGD.*₹66\.25/)).toBeVisible();
+  await button(page, 'Yes, set this rate').click();
+  await button(page, /^SGD.*₹66\.25/).click();
+  await field(page, 'Rupees for one unit').fill('6625');
+  await button(page, 'Set rate').click();
+  await expect(page.getByRole('dialog')).toContainText('far from its last rate, ₹66.25');
+  await button(page, 'Change it').click();
   expect(await (await demo.api(MEERA)).get('/fx-rate?currency=SGD')).toMatchObject({ rate: '66.25' });
 });

@@ -34,6 +34,14 @@ test('the viewer and the share sheet get a local file, which opens offline after
   expect((await shownPdf()).source).toEqual(source);
 });
 
+test('a loan with nothing on its account offers no statement', async () => {
+  const { items } = await (await demo.api('10000006')).get('/loans');
+  const undrawn = items.find((loan) => loan.disbursed_amount === 0);
+  await openAppAs(demo, '10000006', `/loans/${undrawn.id}?tab=documents`);
+  await screen.findByText(/^Statements and the amortisation schedule start with/);
+  expect(screen.queryByText('Get statement')).toBeNull();
+});
+
 test('with notifications refused, the settings say so until they are allowed', async () => {
   phone.allowsNotifications = false;
   await openAppAs(demo, BORROWER, '/alerts');

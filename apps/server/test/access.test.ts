@@ -35,6 +35,7 @@ const BY_ID = {
   'DELETE /attachments/{id}': ['attachment'],
   'DELETE /devices/{id}': ['device'],
   'POST /staff/tranches/{id}/proof': ['request', () => multipart(PDF)],
+  'DELETE /staff/documents/{id}': ['document'],
   'DELETE /staff/proofs/{id}': ['attachment'],
   'POST /staff/tranches/{id}/status': ['request', () => ({ status: 'approved', version: 4 })],
 };

@@ -237,6 +237,30 @@ describe('publishing a statement', () => {
     expect(alerts).toMatchObject([{ kind: 'activity', loan_id: id, ref_id: document.id }]);
   });
 
+  test('withdrawing it takes away the file and its alert, and nothing else', async () => {
+    const { id, user, ask } = await drawnLoan();
+    const generated = (await ask(SCHEDULE)).body;
+    const publish = async () => (await staff.post('/staff/documents', form(id))).body;
+    const [kept, mistaken] = [await publish(), await publish()];
+    const before = (await user.get(`/loans/${id}`)).body.revision;
+    const withdraw = (document) => staff.delete(`/staff/documents/${document.id}`);
+
+    expect((await withdraw(mistaken)).status).toBe(200);
+    expect([(await withdraw(mistaken)).status, (await withdraw(generated)).status]).toEqual([404, 404]);
+    expect((await user.get(`/loans/${id}/documents`)).body.items).toEqual([kept, generated]);
+    expect((await user.get(`/documents/${mistaken.id}/file`)).status).toBe(404);
+    await expect(app.services.files.read(mistaken.file_key)).rejects.toThrow();
+    const alerts = (await user.get('/alerts')).body.items.filter((alert) => alert.title === 'New statement');
+    expect(alerts).toMatchObject([{ ref_id: kept.id }]);
+    expect((await user.get(`/loans/${id}`)).body.revision).toBe(before + 1);
+  });
+
+  test('an officer cannot withdraw one from a loan that he is party to', async () => {
+    const officer = await app.newUser({ role: 'staff' });
+    const { body } = await staff.post('/staff/documents', form(await app.addLoan(officer)));
+    expect((await officer.delete(`/staff/documents/${body.id}`)).status).toBe(403);
+  });
+
   test('keeps it when generated documents are removed, after 30 days', async () => {
     const { id, user, ask } = await drawnLoan();
     const made = (await ask(SCHEDULE)).body;

@@ -13,6 +13,7 @@ export * from './loan/standing';
 export * from './loan/statement';
 export * from './loan/terms';
 export * from './money/calculator';
+export * from './money/currencies';
 export * from './money/days';
 export * from './money/decimal';
 export * from './money/emi';

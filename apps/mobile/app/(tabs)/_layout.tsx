@@ -1,1 +1,11 @@
-export { MainTabs as default } from '@/shared/ui/connected/MainTabs';
+import { WithdrawalWatch } from '@/features/documents/WithdrawalWatch';
+import { MainTabs } from '@/shared/ui/connected/MainTabs';
+
+export default function TabsLayout() {
+  return (
+    <>
+      <WithdrawalWatch />
+      <MainTabs />
+    </>
+  );
+}

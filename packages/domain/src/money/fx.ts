@@ -3,8 +3,10 @@ import { formatScaled, multiplyDivide, parseScaled } from './decimal';
 import { MAX_AMOUNT, RUPEE, type Paise } from './money';
 
 export const FX_RATE_LIFE_MS = 7 * DAY_MS;
-/** The currencies that the form offers first. Any three-letter code is accepted. */
-export const USUAL_CURRENCIES = ['USD', 'GBP', 'EUR', 'CAD', 'AUD', 'NZD', 'SGD'] as const;
+/** A currency seldom moves this far between two settings, and a slip of the finger nearly always does. */
+const USUAL_MOVE = 0.1;
+/** Well above the dearest currency, the Kuwaiti dinar. */
+const HIGHEST_LIKELY_RATE = 500;
 
 const FEE_PLACES = 3;
 const FX_PLACES = 6;
@@ -19,6 +21,12 @@ export const parseForeignAmount = (text: string) =>
   positiveDecimal(text.replace(/^\s*[$£€]/, ''), FEE_PLACES);
 /** Rupees for one unit of a currency, as plain decimal text. */
 export const parseFxRate = (text: string) => positiveDecimal(text, FX_PLACES);
+
+/** Whether a new rate looks like a slip, and so must be confirmed. */
+export const isRateFarOff = (rate: string, lastRate: string | undefined): boolean =>
+  lastRate === undefined
+    ? Number(rate) > HIGHEST_LIKELY_RATE
+    : Math.abs(Number(rate) - Number(lastRate)) > USUAL_MOVE * Number(lastRate);
 
 export const isRateFresh = (asOfMs: number, nowMs: number): boolean => nowMs - asOfMs <= FX_RATE_LIFE_MS;
 

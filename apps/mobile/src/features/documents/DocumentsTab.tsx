@@ -1,6 +1,7 @@
 import type { Loan } from '@edloan/domain/contract';
 import { useTranslation } from 'react-i18next';
 
+import { useAccountEvents } from '@/shared/lib/queries';
 import { useOnline } from '@/shared/lib/session';
 import { useFileViewer } from '@/shared/lib/viewer';
 import { Notice } from '@/shared/ui/components/Notice';
@@ -18,13 +19,21 @@ import { StatementCard } from './StatementCard';
 export function DocumentsTab({ loan }: { loan: Loan }) {
   const { t } = useTranslation('documents');
   const online = useOnline();
+  const events = useAccountEvents(loan.id).data;
+  const paidOut = loan.disbursed_amount > 0;
+  // A fee can be charged before anything is paid out, and then there is a statement to give.
+  const hasEntries = paidOut || Boolean(events?.length);
   return (
     <ScrollBody>
       {/* Offline, what still opens comes first. */}
       {!online && <Downloaded loanId={loan.id} />}
       {!online && <Notice message={t('offline')} />}
-      <StatementCard loan={loan} />
-      {loan.disbursed_amount > 0 ? <AmortisationCard loanId={loan.id} /> : <Notice message={t('notYet')} />}
+      {hasEntries && <StatementCard loan={loan} />}
+      {paidOut ? (
+        <AmortisationCard loanId={loan.id} />
+      ) : (
+        <Notice message={t(hasEntries ? 'noSchedule' : 'notYet')} />
+      )}
       <PublishedStatements loanId={loan.id} />
       {online && <Downloaded loanId={loan.id} />}
     </ScrollBody>

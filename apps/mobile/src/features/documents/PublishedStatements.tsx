@@ -1,8 +1,6 @@
-import { documentListReply } from '@edloan/domain/contract';
-import { useInfiniteQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { pagedQuery, pathOf, savedKey } from '@/shared/lib/queries';
+import { usePublishedStatements } from '@/shared/lib/queries';
 import { useOnline } from '@/shared/lib/session';
 import { Notice } from '@/shared/ui/components/Notice';
 import { RowGroup } from '@/shared/ui/components/RowGroup';
@@ -20,11 +18,7 @@ export function PublishedStatements({ loanId }: { loanId: string }) {
   const online = useOnline();
   const { get, ...status } = useGetDocument(loanId);
   const kept = useDownloads(loanId).map(({ document }) => document.id);
-  const list = useInfiniteQuery(
-    pagedQuery(savedKey('documents', loanId), pathOf('loans', loanId, '/documents'), documentListReply, {
-      published: 'true',
-    }),
-  );
+  const list = usePublishedStatements(loanId);
   const failure = online && list.error;
   if (!list.data?.length && !failure) return null;
 

@@ -11,7 +11,8 @@ export interface Download {
   file: StoredFile;
 }
 
-const folderOf = (loanId: string) => `documents/${loanId}/`;
+const DOWNLOADS = 'documents/';
+const folderOf = (loanId: string) => `${DOWNLOADS}${loanId}/`;
 
 /** Asking again for the same document replaces the earlier copy. */
 const slotOf = ({ loan_id, id, published, kind, period_from, period_to }: LoanDocument) =>
@@ -41,4 +42,13 @@ export async function keepDocument(
   }
   if (replaced) await removeFile(replaced.file);
   return file;
+}
+
+/** Of every loan. */
+export const usePublishedDownloads = (): Download[] =>
+  useStoredValues<Download>(DOWNLOADS).filter(({ document }) => document.published);
+
+export async function dropDownload({ document, file }: Download): Promise<void> {
+  await removeFile(file);
+  customerStore.remove(slotOf(document));
 }

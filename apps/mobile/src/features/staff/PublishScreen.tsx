@@ -15,7 +15,7 @@ import { useTranslation } from 'react-i18next';
 import { upload } from '@/shared/lib/api';
 import { useCheckedForm } from '@/shared/lib/forms/useCheckedForm';
 import { i18n } from '@/shared/lib/i18n';
-import { useKeyedWrite } from '@/shared/lib/queries';
+import { refreshServerData, useKeyedWrite } from '@/shared/lib/queries';
 import { type PickedFile, pickFiles } from '@/shared/lib/services/picker';
 import { Button } from '@/shared/ui/components/Button';
 import { Card } from '@/shared/ui/components/Card';
@@ -26,14 +26,15 @@ import { ListRow } from '@/shared/ui/components/ListRow';
 import { ProgressBar } from '@/shared/ui/components/ProgressBar';
 
 import { LoanGate } from './LoanGate';
+import { PublishedList } from './PublishedList';
 import { ToolForm } from './ToolForm';
 
 const PDF = 'application/pdf';
 type Statement = StatementPeriod & { file: PickedFile | null };
 
 function statementFileProblem(file: PickedFile | null): string | undefined {
-  if (!file) return i18n.t('staff:publish.noFile');
-  if ((file.mime ?? PDF) !== PDF) return i18n.t('staff:publish.notPdf');
+  if (!file) return i18n.t('publish:noFile');
+  if ((file.mime ?? PDF) !== PDF) return i18n.t('publish:notPdf');
   const problem = fileProblem(file, 0);
   return problem ? FILE_PROBLEMS[problem] : undefined;
 }
@@ -41,33 +42,28 @@ function statementFileProblem(file: PickedFile | null): string | undefined {
 function statementProblems({ file, ...period }: Statement, loan: Loan): FieldProblems {
   const missing = Object.entries(period).filter(([, day]) => !isDay(day));
   const dates = missing.length
-    ? Object.fromEntries(missing.map(([name]) => [name, i18n.t('staff:noDate')]))
+    ? Object.fromEntries(missing.map(([name]) => [name, i18n.t('publish:noDate')]))
     : statementPeriodProblems(period, loan.as_of);
   return { ...dates, file: statementFileProblem(file) };
 }
 
 function PdfField({ label, value, onChange, error }: FieldProps<PickedFile | null>) {
-  const { t } = useTranslation('staff');
+  const { t } = useTranslation('publish');
   const choose = async () => onChange((await pickFiles({ types: [PDF] }))[0] ?? value);
   return (
-    <FieldFrame label={label} hint={t('publish.fileHint')} error={error}>
+    <FieldFrame label={label} hint={t('fileHint')} error={error}>
       {value && (
         <Card flush variant="tinted">
           <ListRow icon={FileText} title={value.name} />
         </Card>
       )}
-      <Button
-        compact
-        variant="secondary"
-        label={t(value ? 'publish.change' : 'publish.choose')}
-        onPress={choose}
-      />
+      <Button compact variant="secondary" label={t(value ? 'change' : 'choose')} onPress={choose} />
     </FieldFrame>
   );
 }
 
 function PublishForm({ loan }: { loan: Loan }) {
-  const { t } = useTranslation('staff');
+  const { t } = useTranslation('publish');
   const [progress, setProgress] = useState(0);
   const { form, showRefusal, failure } = useCheckedForm<Statement>(
     { period_from: '', period_to: '', file: null },
@@ -88,38 +84,45 @@ function PublishForm({ loan }: { loan: Loan }) {
     if (file)
       write.mutate(
         { file, ...period },
-        { onSuccess: () => form.reset(), onError: (error) => showRefusal(error) },
+        {
+          onSuccess() {
+            form.reset();
+            void refreshServerData();
+          },
+          onError: (error) => showRefusal(error),
+        },
       );
   });
   const sent = write.isSuccess ? write.variables : undefined;
 
   return (
     <ToolForm
-      title={t('publish.title')}
+      title={t('title')}
       subtitle={`${loan.loan_number} · ${loan.borrower_name}`}
-      action={{ label: t('publish.action'), onPress: publish }}
+      action={{ label: t('action'), onPress: publish }}
       busy={write.isPending}
       unsent={form.formState.isDirty}
       failure={failure}
-      done={sent && t('publish.done', { from: formatDay(sent.period_from), to: formatDay(sent.period_to) })}
+      done={sent && t('done', { from: formatDay(sent.period_from), to: formatDay(sent.period_to) })}
     >
       <Card className="gap-4">
         <FormField control={form.control} name="period_from">
-          {(field) => <DateField label={t('publish.from')} max={loan.as_of} {...field} />}
+          {(field) => <DateField label={t('from')} max={loan.as_of} {...field} />}
         </FormField>
         <FormField control={form.control} name="period_to">
-          {(field) => <DateField label={t('publish.to')} max={loan.as_of} {...field} />}
+          {(field) => <DateField label={t('to')} max={loan.as_of} {...field} />}
         </FormField>
         <FormField control={form.control} name="file">
-          {({ ref, ...field }) => <PdfField label={t('publish.file')} {...field} />}
+          {({ ref, ...field }) => <PdfField label={t('file')} {...field} />}
         </FormField>
-        {write.isPending && <ProgressBar fraction={progress} label={t('publish.progress')} />}
+        {write.isPending && <ProgressBar fraction={progress} label={t('progress')} />}
       </Card>
+      <PublishedList loanId={loan.id} onWithdrawn={write.reset} />
     </ToolForm>
   );
 }
 
 export function PublishScreen() {
-  const { t } = useTranslation('staff');
-  return <LoanGate title={t('publish.title')}>{(loan) => <PublishForm loan={loan} />}</LoanGate>;
+  const { t } = useTranslation('publish');
+  return <LoanGate title={t('title')}>{(loan) => <PublishForm loan={loan} />}</LoanGate>;
 }

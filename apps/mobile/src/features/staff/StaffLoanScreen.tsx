@@ -20,7 +20,7 @@ import { EntryRow } from './EntryRow';
 import { LoanGate } from './LoanGate';
 
 function LoanTools({ loan }: { loan: Loan }) {
-  const { t } = useTranslation('staff');
+  const { t } = useTranslation(['staff', 'publish']);
   const activity = useAccountEvents(loan.id);
   const open = (tool: string) => () => router.navigate(`/queue/loan/${loan.id}/${tool}`);
 
@@ -33,7 +33,7 @@ function LoanTools({ loan }: { loan: Loan }) {
             <LoanFigures loan={loan} />
             <RowGroup>
               <ListRow icon={ReceiptIndianRupee} title={t('post.title')} onPress={open('post')} />
-              <ListRow icon={FileUp} title={t('publish.title')} onPress={open('publish')} />
+              <ListRow icon={FileUp} title={t('publish:title')} onPress={open('publish')} />
             </RowGroup>
             <View className="pb-1">
               <SectionLabel>{t('loan.activity')}</SectionLabel>

@@ -1,5 +1,8 @@
 import { formatPeriod, lastDigits, type StatementPeriod } from '@edloan/domain';
+import { and, eq, inArray } from 'drizzle-orm';
+import type { Db } from '../../platform/database/database';
 import type { NewAlert } from '../alerts/raise';
+import { alerts } from '../alerts/tables';
 import { partiesOf, type LoanParties } from '../loans/records';
 
 export function statementAlert(loan: LoanParties, documentId: string, period: StatementPeriod): NewAlert {
@@ -11,4 +14,10 @@ export function statementAlert(loan: LoanParties, documentId: string, period: St
     title: 'New statement',
     body: `${formatPeriod(period)}, loan ending ${lastDigits(loan.loan_number)}.`,
   };
+}
+
+export async function removeStatementAlerts(tx: Db, loan: LoanParties, documentId: string): Promise<void> {
+  await tx
+    .delete(alerts)
+    .where(and(inArray(alerts.customer_id, partiesOf(loan)), eq(alerts.ref_id, documentId)));
 }

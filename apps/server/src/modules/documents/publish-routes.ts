@@ -1,21 +1,34 @@
 import { statementPeriodProblems } from '@edloan/domain';
-import { documentReply, publishFields } from '@edloan/domain/contract';
+import { documentReply, doneReply, idParams, publishFields } from '@edloan/domain/contract';
+import { and, eq } from 'drizzle-orm';
 import { businessDay } from '../../platform/clock';
 import type { Db } from '../../platform/database/database';
-import type { Api } from '../../platform/http/api';
+import { DONE, type Api } from '../../platform/http/api';
 import { writeOnce } from '../../platform/http/idempotency';
-import { Refusal, refuseIfProblems } from '../../platform/refusal';
-import { storeThenRecord } from '../../platform/files/stored-files';
-import { readUpload } from '../../platform/uploads/upload';
+import { notFound, Refusal, refuseIfProblems } from '../../platform/refusal';
+import { discardFiles, storeThenRecord } from '../../platform/files/stored-files';
+import { readUpload, refuseFile } from '../../platform/uploads/upload';
 import { spendAllowance } from '../../platform/rate-limit';
 import type { Services } from '../../platform/services';
 import { raiseAlerts } from '../alerts/raise';
-import { statementAlert } from './alerts';
+import { removeStatementAlerts, statementAlert } from './alerts';
 import { lockLoan } from '../loans/access';
 import { markChanged } from '../loans/revision';
 import { FOLDER, recordDocument } from './records';
+import { documents } from './tables';
 
-const notPdf = () => new Refusal('wrong_file_type', 'A statement must be a PDF');
+/** The usual words are for a borrower's attachment. */
+const FOR_STAFF: Record<string, string> = {
+  wrong_file_type: 'A statement must be a PDF',
+  password_protected_pdf:
+    'This PDF needs a password, so the borrower cannot open it in the app. Publish a copy without one',
+  too_complex_pdf: 'This PDF takes too much work to open. Print it to a new PDF, and publish that',
+};
+
+function rewordForStaff(error: unknown): never {
+  const message = error instanceof Refusal && FOR_STAFF[error.reply.code];
+  throw message ? new Refusal(error.reply.code, message) : error;
+}
 
 function readFields(fields: unknown, now: Date) {
   const { data, error } = publishFields.safeParse(fields);
@@ -41,10 +54,8 @@ export function publishRoutes(api: Api, services: Services): void {
     },
     async (request, reply) => {
       await spendAllowance(db, 'uploads', request.caller.id, clock.now());
-      const upload = await readUpload(request).catch((error: Refusal) => {
-        throw error.reply?.code === 'wrong_file_type' ? notPdf() : error;
-      });
-      if (upload.mime !== 'application/pdf') throw notPdf();
+      const upload = await readUpload(request).catch(rewordForStaff);
+      if (upload.mime !== 'application/pdf') rewordForStaff(refuseFile('wrong_file_type'));
       const { loan_id, ...period } = readFields(upload.fields, clock.now());
 
       const record = (file_key: string) => async (tx: Db, now: Date) => {
@@ -59,6 +70,25 @@ export function publishRoutes(api: Api, services: Services): void {
         writeOnce(services, request, record(key), [upload.digest, loan_id, period]),
       );
       return reply.code(201).send(published);
+    },
+  );
+
+  api.delete(
+    '/staff/documents/:id',
+    { schema: { summary: 'Withdraw a published statement', params: idParams, response: { 200: doneReply } } },
+    async (request) => {
+      const fileKey = await writeOnce(services, request, async (tx) => {
+        const statement = and(eq(documents.id, request.params.id), eq(documents.published, true));
+        const [document] = await tx.select().from(documents).where(statement);
+        if (!document) throw notFound();
+        const loan = await lockLoan(tx, request.caller, document.loan_id, 'decide');
+        await tx.delete(documents).where(statement);
+        await removeStatementAlerts(tx, loan, document.id);
+        await markChanged(tx, loan);
+        return document.file_key;
+      });
+      await discardFiles(services, [fileKey]);
+      return DONE;
     },
   );
 }

@@ -11,6 +11,7 @@ const STATUS_BY_CODE: Record<string, number> = {
   attachment_gone: 409,
   id_taken: 409,
   key_reused: 409,
+  rate_far_off: 409,
   several_matches: 409,
   stale_version: 409,
   wrong_state: 409,

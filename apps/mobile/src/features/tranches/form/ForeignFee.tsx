@@ -1,9 +1,9 @@
 import {
+  currencyChoices,
   estimateInRupees,
   formatDay,
   formatFigure,
   parseForeignAmount,
-  USUAL_CURRENCIES,
 } from '@edloan/domain';
 import { currency as currencyCode, fxReply } from '@edloan/domain/contract';
 import { useQuery } from '@tanstack/react-query';
@@ -17,6 +17,7 @@ import { View } from 'react-native';
 import { api } from '@/shared/lib/api';
 import { decimalFigure } from '@/shared/lib/display/decimal';
 import { localDay } from '@/shared/lib/display/time';
+import { useFxRates } from '@/shared/lib/queries';
 import { Button } from '@/shared/ui/components/Button';
 import { Choices } from '@/shared/ui/components/Choices';
 import { Fact } from '@/shared/ui/components/Fact';
@@ -68,16 +69,16 @@ function RupeeEstimate({ form, disabled }: ForeignFeeProps) {
 function CurrencyChoice({ form, disabled }: ForeignFeeProps) {
   const { t } = useTranslation('request');
   const [choseOther, setChoseOther] = useState(false);
+  const currencies = currencyChoices(useFxRates().data);
   const options = [
-    ...USUAL_CURRENCIES.map((value) => ({ value, label: value })),
+    ...currencies.map((value) => ({ value, label: value })),
     { value: OTHER, label: t('foreign.other') },
   ];
 
   return (
     <FormField control={form.control} name="fee_currency">
       {(field) => {
-        const isOther =
-          choseOther || (field.value !== '' && !USUAL_CURRENCIES.some((usual) => usual === field.value));
+        const isOther = choseOther || (field.value !== '' && !currencies.includes(field.value));
         return (
           <>
             <Choices

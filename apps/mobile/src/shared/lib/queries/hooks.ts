@@ -1,15 +1,23 @@
 import { loanEnding } from '@edloan/domain';
-import { aboutReply, liveReply, type Loan, loanReply } from '@edloan/domain/contract';
+import {
+  aboutReply,
+  documentListReply,
+  fxListReply,
+  liveReply,
+  type Loan,
+  loanReply,
+} from '@edloan/domain/contract';
 import { useInfiniteQuery, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { api } from '../api/client';
-import { queryKeys } from './client';
+import { queryKeys, savedKey } from './client';
 import {
   accountEventsQuery,
   alertPrefsQuery,
   isBorrower,
   lenderQuery,
   loansQuery,
+  pagedQuery,
   pathOf,
   scheduleQuery,
   trancheQuery,
@@ -59,3 +67,13 @@ export const useUnreadCount = (): number =>
 
 export const useAbout = () =>
   useQuery({ queryKey: queryKeys.about, queryFn: () => api.get('/about', aboutReply), staleTime: Infinity });
+
+export const useFxRates = () =>
+  useQuery({ queryKey: ['fx-rates'], queryFn: async () => (await api.get('/fx-rates', fxListReply)).items });
+
+export const usePublishedStatements = (loanId: string) =>
+  useInfiniteQuery(
+    pagedQuery(savedKey('documents', loanId), pathOf('loans', loanId, '/documents'), documentListReply, {
+      published: 'true',
+    }),
+  );

@@ -5,6 +5,8 @@ import common from './common.json';
 import documents from './documents.json';
 import loans from './loans.json';
 import profile from './profile.json';
+import publish from './publish.json';
+import rates from './rates.json';
 import request from './request.json';
 import review from './review.json';
 import schedule from './schedule.json';
@@ -21,6 +23,8 @@ export const english = {
   documents,
   loans,
   profile,
+  publish,
+  rates,
   request,
   review,
   schedule,
