@@ -74,7 +74,6 @@ test.describe('the sample book', () => {
   }) => {
     await signIn(page, OVERDUE);
     await untilFetchedAhead(page);
-    await page.waitForFunction(() => Object.keys(localStorage).some((name) => name.includes('lender')));
     await page.route('**/about', (call) => call.abort());
     await page.reload();
     await expect(loanCard(page)).toBeVisible();

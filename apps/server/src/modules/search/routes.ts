@@ -1,5 +1,5 @@
 import { loanSearchQuery, loanSearchReply, textInput } from '@edloan/domain/contract';
-import { sql } from 'drizzle-orm';
+import { inArray } from 'drizzle-orm';
 import { businessDay } from '../../platform/clock';
 import type { Api } from '../../platform/http/api';
 import { PAGE_SIZE, pageOf, readCursor } from '../../platform/http/paging';
@@ -15,9 +15,8 @@ export function searchRoutes(api: Api, { db, clock }: Services): void {
     { schema: { summary: 'Find loans', querystring: loanSearchQuery, response: { 200: loanSearchReply } } },
     async ({ caller, query }) => {
       const after = readCursor(query.cursor, textInput(100));
-      const rows = await selectLoans(db)
-        .where(sql`${loans.id} = any(${matchingLoanIds(db, query.q, after, PAGE_SIZE + 1)})`)
-        .orderBy(loanNumberKey);
+      const ids = await matchingLoanIds(db, query.q, after, PAGE_SIZE + 1);
+      const rows = await selectLoans(db).where(inArray(loans.id, ids)).orderBy(loanNumberKey);
       return pageOf(
         rows,
         (loan) => loan.loan_number.toUpperCase(),

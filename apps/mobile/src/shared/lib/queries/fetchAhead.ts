@@ -68,7 +68,7 @@ export function fetchAhead(): void {
     const loans = queryClient.getQueryData(loansQuery.queryKey);
     if (!loans || signal.aborted) return;
     forgetUnlisted(loans);
+    await queryClient.prefetchQuery({ ...lenderQuery, staleTime: DAY_MS });
     for (const loan of loans) if (!signal.aborted) await fetchParts(loan, signal);
-    if (!signal.aborted) await queryClient.prefetchQuery({ ...lenderQuery, staleTime: DAY_MS });
   });
 }
