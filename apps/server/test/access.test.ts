@@ -16,6 +16,7 @@ const PERIOD = { period_from: '2027-01-01', period_to: '2027-01-06' };
 const BY_ID = {
   'GET /loans/{id}': ['loan'],
   'GET /loans/{id}/instalments': ['loan'],
+  'GET /loans/{id}/changes': ['loan'],
   'GET /loans/{id}/account-events': ['loan'],
   'GET /loans/{id}/payees': ['loan'],
   'GET /loans/{id}/tranches': ['loan'],

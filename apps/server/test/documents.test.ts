@@ -2,8 +2,8 @@ import { CRORE, DAY_MS, LAKH, RUPEE } from '@edloan/domain';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { removeOldDocuments } from '../src/modules/documents/expiry';
 import { printJobFor } from '../src/modules/documents/print-job';
-import { amendLoan } from '../src/modules/ledger/ledger';
-import { lockLoan, OPERATOR, reachLoan } from '../src/modules/loans/access';
+import { writeAmendment } from '../src/modules/loans/write';
+import { lockLoan, OPERATOR, findLoan } from '../src/modules/loans/access';
 import { openWorkerPool } from '../src/platform/worker-pool';
 import { multipart, PDF, startApp, type TestApp, type TestUser } from './support/app';
 import { pagesOf } from './support/pdf-text';
@@ -141,7 +141,12 @@ describe('a statement', () => {
       reverses: null,
     }));
     await app.db.transaction(async (tx) =>
-      amendLoan(tx, await lockLoan(tx, OPERATOR, loan.id, 'decide'), { events }, app.clock.now()),
+      writeAmendment(
+        tx,
+        await lockLoan(tx, OPERATOR, loan.id, 'decide'),
+        { source: 'import', events },
+        app.clock.now(),
+      ),
     );
 
     expect(await loan.ask(statement('2026-12-01', '2026-12-31'))).toMatchObject({
@@ -199,7 +204,7 @@ describe('making documents', () => {
   });
 
   test('users take turns at the printer, each up to a limit, and it outlives a fault', async () => {
-    const record = await reachLoan(app.db, OPERATOR, (await drawnLoan({ terms: { tenure_months: 2 } })).id);
+    const record = await findLoan(app.db, OPERATOR, (await drawnLoan({ terms: { tenure_months: 2 } })).id);
     const job = await printJobFor(app.services, record, null, app.clock.now());
     const printer = openWorkerPool('pdf', 'documents');
     const finished: string[] = [];

@@ -1,6 +1,6 @@
 import { DAY_MS, LAKH, TRANCHE_STATUSES } from '@edloan/domain';
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
-import { amendLoan } from '../src/modules/ledger/ledger';
+import { writeAmendment } from '../src/modules/loans/write';
 import { lockLoan, OPERATOR } from '../src/modules/loans/access';
 import { voidRequest } from '../src/modules/tranches/moves';
 import { FIELDS, startApp } from './support/app';
@@ -71,7 +71,12 @@ describe('submitting', () => {
 
   test('is refused on a closed loan', async () => {
     await app.db.transaction(async (tx) =>
-      amendLoan(tx, await lockLoan(tx, OPERATOR, loanId, 'decide'), { closed: true }, app.clock.now()),
+      writeAmendment(
+        tx,
+        await lockLoan(tx, OPERATOR, loanId, 'decide'),
+        { source: 'import', closed: true },
+        app.clock.now(),
+      ),
     );
     expect((await trySubmit({})).body.code).toBe('loan_closed');
   });

@@ -1,6 +1,6 @@
 import { LAKH } from '@edloan/domain';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
-import { amendLoan } from '../src/modules/ledger/ledger';
+import { writeAmendment } from '../src/modules/loans/write';
 import { lockLoan, OPERATOR } from '../src/modules/loans/access';
 import { multipart, PDF } from './support/app';
 import { createTestDatabase, hasPostgres } from './support/postgres';
@@ -27,7 +27,12 @@ describe.skipIf(!hasPostgres || !hasSeaweed)('two servers on one database and on
         lastWeek,
       );
       const loan = await lockLoan(site.db, OPERATOR, id, 'decide');
-      await amendLoan(site.db, loan, { events: [{ ...payout, date: dayFromNow(-8) }] }, lastWeek);
+      await writeAmendment(
+        site.db,
+        loan,
+        { source: 'import', events: [{ ...payout, date: dayFromNow(-8) }] },
+        lastWeek,
+      );
     }
   }
 

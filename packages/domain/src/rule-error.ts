@@ -1,8 +1,10 @@
 /** What a broken rule is about, so that a form or an import can point at it. */
 export interface RuleSubject {
   field?: string;
-  /** The account event at fault. */
-  reference?: string;
+  /** The account event at fault, by its place among those told. */
+  event?: number;
+  /** The change of terms at fault. */
+  effective_from?: string;
   /** The lender's instalment at fault. */
   seq?: number;
 }

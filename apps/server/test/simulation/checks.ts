@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { buildStatement } from '@edloan/domain';
-import { OPERATOR, reachLoan } from '../../src/modules/loans/access';
-import { accountOf } from '../../src/modules/loans/records';
+import { OPERATOR, findLoan } from '../../src/modules/loans/access';
+import { factsOf } from '../../src/modules/loans/records';
 import {
   balanceOn,
   disbursed,
@@ -128,7 +128,7 @@ export function checker({ app, chance, today }) {
     const [dashboard, schedule, record, stored] = await Promise.all([
       reader.get('/loans'),
       reader.get(`/loans/${loan.id}/instalments`),
-      reachLoan(app.db, OPERATOR, loan.id),
+      findLoan(app.db, OPERATOR, loan.id),
       app.db.$client.query({ name: 'stored', text: STORED, values: [loan.id, partyIds] }),
     ]);
     assert.deepEqual([dashboard.status, schedule.status], [200, 200]);
@@ -138,7 +138,7 @@ export function checker({ app, chance, today }) {
     checkLimit(loan, card);
     checkSchedule(loan, rows, day);
     const period = { period_from: plusDays(day, -chance.between(0, 364)), period_to: day };
-    const closing = checkStatement(loan, accountOf(record), rows, period);
+    const closing = checkStatement(loan, factsOf(record), rows, period);
     if (loan.closedOn) {
       assert.deepEqual([card.outstanding_principal, card.overdue_amount, card.next_due], [0, 0, null]);
     } else {

@@ -4,7 +4,8 @@ import { eq } from 'drizzle-orm';
 import { buildApp, type AppOptions } from '../../src/app';
 import { DEMO_CODE, openMemoryDatabase, standInServices } from '../../src/demo/stand-in';
 import { customers } from '../../src/modules/customers/tables';
-import { openLoan, type LoanDetails } from '../../src/modules/ledger/ledger';
+import type { LoanDetails } from '../../src/modules/loans/plan-write';
+import { openLoan } from '../../src/modules/loans/write';
 import { openPostgres } from '../../src/platform/database/postgres';
 import type { Services } from '../../src/platform/services';
 import { createTestDatabase, hasPostgres } from './postgres';
@@ -19,6 +20,8 @@ export const TERMS: Terms = {
   due_day: 5,
   moratorium_end: null,
   partial_amount: null,
+  day_count: 'monthly',
+  first_due_date: null,
 };
 
 export const FIELDS = {
@@ -133,6 +136,8 @@ export async function startApp(overrides: Partial<Services> = {}, options: AppOp
         product: 'student_international',
         security: 'unsecured',
         collateral_note: null,
+        draw_until: null,
+        draw_hold: null,
         ...details,
       };
       return openLoan(database.db, loan, { ...TERMS, ...terms }, clock.now());

@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { expect } from 'vitest';
 import { customers } from '../../src/modules/customers/tables';
-import { openLoan } from '../../src/modules/ledger/ledger';
+import { openLoan } from '../../src/modules/loans/write';
 import { openPostgres } from '../../src/platform/database/postgres';
 import { FIELDS, TERMS } from './app';
 import { startMailServer } from './mail-server';
@@ -77,7 +77,13 @@ export async function openSite(databaseUrl: string) {
 
   function addLoan({ id }, terms = {}, openedAt = new Date()) {
     const parties = { customer_id: id, co_applicant_id: null };
-    const details = { product: 'student_international', security: 'unsecured', collateral_note: null };
+    const details = {
+      product: 'student_international',
+      security: 'unsecured',
+      collateral_note: null,
+      draw_until: null,
+      draw_hold: null,
+    };
     const loan_number = `EDU-SITE-${++count}`;
     secrets.push(loan_number);
     return openLoan(database.db, { loan_number, ...parties, ...details }, { ...TERMS, ...terms }, openedAt);

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { DOCUMENT_KINDS } from '../loan/statement';
+import { DOCUMENT_KINDS } from '../loan/statement-period';
 import { choice, day, id, listOf, pageQuery, timestamp } from './fields';
 
 export const documentBody = z.object({

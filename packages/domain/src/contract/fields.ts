@@ -68,6 +68,7 @@ export const errorReply = z.object({
   message: z.string(),
   fields: z.record(z.string(), z.string()).optional(),
   retry_after_seconds: z.int().optional(),
+  same_as: z.string().optional().describe('On `same_money`: the reference of the event that it may repeat'),
   erase: z.string().optional().describe("On a 401: why the device must erase the customer's data"),
 });
 export type ErrorReply = z.infer<typeof errorReply>;

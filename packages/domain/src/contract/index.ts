@@ -3,5 +3,7 @@ export * from './auth';
 export * from './documents';
 export * from './fields';
 export * from './fx';
+export * from './account-events';
 export * from './loans';
+export * from './schedule';
 export * from './tranches';

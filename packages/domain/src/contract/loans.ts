@@ -1,12 +1,17 @@
 import { z } from 'zod';
-import { EVENT_KINDS, MAX_NARRATION_LENGTH, MAX_REFERENCE_LENGTH } from '../loan/account-events';
 import { PRODUCTS, SECURITIES } from '../loan/products';
-import { INSTALMENT_STATUSES } from '../loan/standing';
-import { LOAN_STATUSES, REPAYMENT_MODES } from '../loan/terms';
-import { amountInput, choice, day, id, listOf, pageQuery, paise, textInput, timestamp } from './fields';
+import { DAY_COUNTS, LOAN_STATUSES, REPAYMENT_MODES } from '../loan/facts/terms';
+import { day, id, listOf, pageQuery, paise, textInput, timestamp } from './fields';
 import { requestBrief } from './tranches';
 
 const dueAmount = z.object({ due_date: day, amount: paise });
+
+const balanceFigures = z.object({
+  outstanding_principal: paise,
+  overdue_amount: paise,
+  unpaid_charges: paise,
+  advance: paise,
+});
 
 export const loanReply = z.object({
   id,
@@ -24,6 +29,10 @@ export const loanReply = z.object({
   due_day: z.int(),
   moratorium_end: day.nullable(),
   partial_amount: paise.nullable(),
+  day_count: z.enum(DAY_COUNTS),
+  first_due_date: day.nullable(),
+  draw_until: day.nullable().describe('The last day on which a tranche can be requested or approved'),
+  draw_hold: z.string().nullable().describe("The lender's reason for allowing no tranche just now"),
   status: z.enum(LOAN_STATUSES),
   disbursed_amount: paise,
   outstanding_principal: paise,
@@ -35,9 +44,22 @@ export const loanReply = z.object({
   advance: paise,
   unpaid_charges: paise,
   deferred_interest: paise,
-  deferred_joins_on: day.nullable(),
-  deferred_joined: paise,
+  deferred_joins_on: day.nullable().describe('When deferred interest is next capitalised'),
+  deferred_joined: paise.describe('The interest capitalised so far'),
   first_emi: dueAmount.nullable(),
+  emi: paise.nullable().describe("Today's. Null in the study period, and once no row is to come"),
+  last_instalment: dueAmount.nullable(),
+  instalments_left: z.int(),
+  payoff_amount: paise.describe(
+    'An estimate of all that would be owed if the whole balance were prepaid today',
+  ),
+  payments_counted_to: day
+    .nullable()
+    .describe('Where imports bring the payments: the last day that they cover'),
+  lender_difference: z
+    .object({ as_of: day, theirs: balanceFigures.partial(), ours: balanceFigures })
+    .nullable()
+    .describe("For staff: the lender's latest balance that differed from ours, and has been adopted"),
   maturity_date: day.nullable(),
   available_limit: paise,
   open_requests: z.array(requestBrief),
@@ -49,65 +71,22 @@ export const loanReply = z.object({
 export type Loan = z.infer<typeof loanReply>;
 export const loanListReply = listOf(loanReply);
 
-export const instalmentReply = z.object({
-  id,
-  loan_id: id,
-  seq: z.int(),
-  due_date: day,
-  amount: paise,
-  interest: paise,
-  principal: paise,
-  closing_balance: paise,
-  joined: paise.describe('Deferred interest that joins the principal with this row'),
-  status: z.enum(INSTALMENT_STATUSES),
-  paid_amount: paise,
-  paid_on: day.nullable(),
-  left_to_pay: paise.describe('Net of any advance that is waiting for this row'),
-});
-export type Instalment = z.infer<typeof instalmentReply>;
-
-export const scheduleReply = listOf(instalmentReply).extend({
-  disbursements: z.array(z.object({ reference: z.string(), date: day, amount: paise, counts_from: day })),
-  held_due_date: day.nullable().describe('Set where a row kept its date through a change of due day'),
-  prepayments: z.array(z.int()).describe('The seq of each row that is a prepayment'),
-  as_of: day,
-  revision: z.int(),
-});
-export type Schedule = z.infer<typeof scheduleReply>;
-
-export const accountEventReply = z.object({
-  id,
-  loan_id: id,
-  kind: z.enum(EVENT_KINDS),
-  amount: paise,
-  date: day,
-  reference: z.string(),
-  narration: z.string(),
-  reverses: z.string().nullable(),
+export const termChangeReply = z.object({
+  effective_from: day.nullable().describe('Null where it applies from the start'),
+  dated: z.boolean().describe('False where the loans file made the change, from the first row not yet due'),
+  opening: z.boolean().describe('Whether these are the terms that the loan began with'),
+  annual_rate: z.string().nullable(),
+  tenure_months: z.int().nullable(),
+  repayment_mode: z.enum(REPAYMENT_MODES).nullable(),
+  moratorium_end: day.nullable(),
+  partial_amount: paise.nullable(),
+  emi: paise.nullable(),
+  due_day: z.int().nullable(),
+  day_count: z.enum(DAY_COUNTS).nullable(),
   at: timestamp.describe('When it was recorded'),
 });
-export type AccountEvent = z.infer<typeof accountEventReply>;
-export const accountEventListReply = listOf(accountEventReply);
-
-export const accountEventBody = z
-  .object({
-    loan_id: id,
-    kind: choice(EVENT_KINDS),
-    amount: amountInput,
-    date: day,
-    reference: textInput(MAX_REFERENCE_LENGTH)
-      .nullish()
-      .describe("A disbursement's UTR; otherwise made if left out"),
-    narration: textInput(MAX_NARRATION_LENGTH).nullish(),
-    reverses: textInput(MAX_REFERENCE_LENGTH)
-      .nullish()
-      .describe('The reference of the event that this cancels'),
-  })
-  .refine((event) => event.kind !== 'disbursement' || Boolean(event.reference), {
-    path: ['reference'],
-    message: 'Enter the UTR of the payout',
-  });
-export type AccountEventBody = z.infer<typeof accountEventBody>;
+export type TermChangeReply = z.infer<typeof termChangeReply>;
+export const termChangeListReply = listOf(termChangeReply);
 
 export const loanSearchQuery = pageQuery.extend({
   q: textInput(100)

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { MAX_REFERENCE_LENGTH } from '../loan/account-events';
+import { MAX_REFERENCE_LENGTH } from '../loan/facts/events';
 import { ATTACHMENT_TYPES } from '../tranche/attachments';
 import { parseForeignAmount } from '../money/fx';
 import { SENT_STATUSES, TRANCHE_STATUSES } from '../tranche/tranche-moves';

@@ -1,6 +1,6 @@
 import { compareDays, daysBetween, laterDay, type Day } from '../money/days';
 import { sumOf, type Paise } from '../money/money';
-import { inStudyPeriod, type LoanStatus, type Terms } from './terms';
+import { inStudyPeriod, type LoanStatus, type Terms } from './facts/terms';
 import { availableLimit, type LoanRoom } from '../tranche/tranche-rules';
 
 export const DUE_SOON_DAYS = 7;

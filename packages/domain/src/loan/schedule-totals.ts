@@ -1,9 +1,13 @@
 import { yearOf, type Day } from '../money/days';
 import { sumOf, type Paise } from '../money/money';
-import { rowTakingIn, type Disbursement, type RowFigures } from './schedule';
-import type { RowProgress } from './standing';
+import type { PrintedRow } from './facts/facts';
+import type { RowProgress } from './figures';
+import { rowTakingIn } from './schedule/rows';
+import type { Movement } from './schedule/schedule-facts';
 
-type TrackedRow = RowFigures & RowProgress;
+export type Disbursement = Pick<Movement, 'date' | 'amount' | 'counts_from'>;
+
+type TrackedRow = PrintedRow & RowProgress;
 
 /** The part of a row that is waiting to be met from an advance. */
 export const paidAhead = (row: TrackedRow): Paise => row.amount - row.paid_amount - row.left_to_pay;
@@ -37,7 +41,7 @@ export interface InstalmentSplit {
 }
 
 /** What these instalments ask for. Deferred interest is in none of it until it is repaid, as principal. */
-export function splitOf(rows: readonly RowFigures[]): InstalmentSplit {
+export function splitOf(rows: readonly PrintedRow[]): InstalmentSplit {
   const total = sumOf(rows, (row) => row.amount);
   const principal = sumOf(rows, (row) => row.principal);
   return { total, principal, interest: total - principal };
@@ -49,7 +53,7 @@ export interface YearTotals extends InstalmentSplit {
 }
 
 /** By calendar year of the due date. */
-export function totalsByYear(rows: readonly RowFigures[]): YearTotals[] {
+export function totalsByYear(rows: readonly PrintedRow[]): YearTotals[] {
   const years: YearTotals[] = [];
   let start = 0;
   rows.forEach(({ due_date, closing_balance }, index) => {
@@ -68,7 +72,7 @@ export interface BalancePoint {
 
 /** The principal owed at the first payout, and then after each instalment. */
 export function balancesOverTime(
-  rows: readonly RowFigures[],
+  rows: readonly PrintedRow[],
   payouts: readonly Disbursement[],
 ): BalancePoint[] {
   const points = rows.map((row) => ({ date: row.due_date, balance: row.closing_balance }));
@@ -79,7 +83,7 @@ export function balancesOverTime(
 
 /** The payouts that each row takes in, by its `seq`. */
 export function payoutsByRow(
-  rows: readonly RowFigures[],
+  rows: readonly PrintedRow[],
   payouts: readonly Disbursement[],
 ): Map<number, Disbursement[]> {
   const taken = new Map<number, Disbursement[]>();

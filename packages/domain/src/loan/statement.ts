@@ -1,28 +1,15 @@
-import { scheduleOf, type Account } from './account';
-import { describeEvent, type EventKind, type Posting } from './account-events';
-import {
-  addDays,
-  addMonths,
-  compareDays,
-  formatDay,
-  indiaDay,
-  laterDay,
-  yearOf,
-  type Day,
-} from '../money/days';
+import { addDays, compareDays, laterDay, type Day } from '../money/days';
 import type { Paise } from '../money/money';
-import { settle } from './payments';
-import type { FieldProblems } from '../rule-error';
-import { deferredBy, type ScheduleRow } from './schedule';
+import { EVENT_NAMES, type EventKind, type LoanEvent } from './facts/events';
+import { adjustmentsOf, type LoanFacts } from './facts/facts';
+import { meaningIn, type Journal } from './facts/journal';
+import { replay } from './payments/replay';
+import { positionOn, type LoanPosition } from './position';
+import { isMonthly, type ScheduleRow } from './schedule/rows';
+import type { StatementPeriod } from './statement-period';
 
-export const DOCUMENT_KINDS = ['statement', 'amortisation'] as const;
-
-export interface StatementPeriod {
-  period_from: Day;
-  period_to: Day;
-}
-
-export type StatementLineKind = EventKind | 'interest';
+/** An `adjustment` brings us to the lender's balance. A `settlement` is what was left when the loan closed. */
+export type StatementLineKind = EventKind | 'interest' | 'adjustment' | 'settlement';
 
 export interface StatementLine {
   date: Day;
@@ -30,8 +17,8 @@ export interface StatementLine {
   description: string;
   reference: string | null;
   narration: string;
-  /** Always positive: a credit lowers the balance, and every other kind raises it. */
-  amount: Paise;
+  /** Above zero where it raises what is owed, and below zero where it lowers it. */
+  change: Paise;
   balance: Paise;
 }
 
@@ -39,118 +26,115 @@ export interface Statement extends StatementPeriod {
   opening: Paise;
   closing: Paise;
   lines: StatementLine[];
+  /** The sum of the changes of each kind, so closing = opening + all of these. */
   totals: Record<StatementLineKind, Paise>;
   interestPaid: Paise;
+  principalPaid: Paise;
+  /** These three are as of the period's last day. */
+  annualRate: string;
+  emi: Paise | null;
+  instalmentsLeft: number;
 }
 
-type Movement = Omit<StatementLine, 'balance'>;
-type NarratedPosting = Posting & { narration?: string };
+type Entry = Omit<StatementLine, 'balance'>;
+type NarratedEvent = LoanEvent & { narration?: string };
 
-export function statementPeriodProblems(
-  period: StatementPeriod,
-  today: Day,
-): FieldProblems<keyof StatementPeriod> {
-  const { period_from: from, period_to: to } = period;
-  if (from > to) return { period_from: 'The start date must be on or before the end date' };
-  if (to > today) return { period_to: 'The end date cannot be in the future' };
-  if (to >= addMonths(from, 12)) return { period_to: 'A statement can cover at most 12 months' };
-  return {};
-}
-
-export function lastThreeMonths(today: Day): StatementPeriod {
-  return { period_from: addDays(addMonths(today, -3), 1), period_to: today };
-}
-
-/** The latest April-to-March year that has ended. */
-export function lastFinancialYear(today: Day): StatementPeriod {
-  const endYear = yearOf(today) - (today.slice(5) < '04-01' ? 1 : 0);
-  return { period_from: `${endYear - 1}-04-01`, period_to: `${endYear}-03-31` };
-}
-
-/** `7 Oct 2026 to 6 Jan 2027` */
-export const formatPeriod = ({ period_from, period_to }: StatementPeriod): string =>
-  `${formatDay(period_from)} to ${formatDay(period_to)}`;
-
-/** The name that a document is saved under, wherever it is downloaded. */
-export function documentFileName(document: {
-  period_from: Day | null;
-  period_to: Day | null;
-  generated_at: string;
-}): string {
-  const { period_from, period_to, generated_at } = document;
-  return period_from && period_to
-    ? `Statement ${formatPeriod({ period_from, period_to })}.pdf`
-    : `Amortisation schedule ${formatDay(indiaDay(Date.parse(generated_at)))}.pdf`;
-}
-
-const ownLine = (date: Day, kind: StatementLineKind, description: string, amount: Paise): Movement => ({
+const ownLine = (date: Day, kind: StatementLineKind, description: string, change: Paise): Entry => ({
   date,
   kind,
   description,
-  amount,
+  change,
   reference: null,
   narration: '',
 });
 
-function interestLines(rows: readonly ScheduleRow[]): Movement[] {
+function interestLines(rows: readonly ScheduleRow[]): Entry[] {
   let deferred = 0;
   return rows.flatMap((row) => {
-    // A lender's own rows may show deferred interest only when it joins the principal.
-    deferred += deferredBy(row);
-    const unbilled = Math.max(row.joined - Math.max(deferred, 0), 0);
-    deferred -= row.joined - unbilled;
+    const name = row.kind === 'closing' ? 'Interest up to closing' : `Interest, instalment ${row.seq}`;
+    // A lender's rows may capitalise more than any row deferred.
+    const ranUp = Math.max(deferred + (row.capitalised_on === row.due_date ? row.deferred : 0), 0);
+    const added = Math.max(row.capitalised - ranUp, 0);
+    deferred += row.deferred + added - row.capitalised;
     return [
-      ownLine(row.joined_on ?? row.due_date, 'interest', 'Deferred interest added to the loan', unbilled),
-      ownLine(row.due_date, 'interest', `Interest, instalment ${row.seq}`, row.interest),
+      ownLine(row.capitalised_on ?? row.due_date, 'interest', 'Interest added to the principal', added),
+      ownLine(row.due_date, 'interest', name, row.amount - row.principal + row.deferred + row.rounding),
     ];
   });
 }
 
-const signed = (line: Movement): Paise => (line.kind === 'credit' ? -line.amount : line.amount);
+function changeBy(event: LoanEvent, journal: Journal): Paise {
+  const target = journal.targets.get(event);
+  if (target) return -changeBy(target, journal);
+  if (event.reverses) return 0;
+  return ['credit', 'prepayment', 'waiver'].includes(event.kind) ? -event.amount : event.amount;
+}
 
 /** A closed loan owes nothing. A later entry is settled on its own day, so that no earlier statement changes. */
-function settlements(lines: readonly Movement[], closedOn: Day): Movement[] {
+function settlements(lines: readonly Entry[], closedOn: Day): Entry[] {
   const leftOn = new Map<Day, Paise>();
   for (const line of lines) {
     const day = laterDay(closedOn, line.date);
-    leftOn.set(day, (leftOn.get(day) ?? 0) + signed(line));
+    leftOn.set(day, (leftOn.get(day) ?? 0) + line.change);
   }
   return [...leftOn].map(([day, left]) => {
     const description = day === closedOn ? 'Settled when the loan closed' : 'Settled, as the loan is closed';
-    return ownLine(day, left > 0 ? 'credit' : 'debit', description, Math.abs(left));
+    return ownLine(day, 'settlement', description, -left);
   });
 }
 
-function movementsOf(account: Account<NarratedPosting>, rows: readonly ScheduleRow[]): Movement[] {
-  const posted = account.events.map((event): Movement => {
-    const { date, kind, reference, amount, narration = '' } = event;
-    return { date, kind, reference, amount, narration, description: describeEvent(event) };
+function entriesOf({ facts, journal, schedule, ledger }: LoanPosition<NarratedEvent>): Entry[] {
+  const posted = journal.entries.map((event): Entry => {
+    const { date, kind, reference, narration = '' } = event;
+    const description = EVENT_NAMES[meaningIn(journal, event)];
+    return { date, kind, reference, narration, description, change: changeBy(event, journal) };
   });
-  const byDate = (a: Movement, b: Movement) => compareDays(a.date, b.date);
-  const lines = [...interestLines(rows), ...posted].sort(byDate);
-  if (account.closed_on !== null) lines.push(...settlements(lines, account.closed_on));
-  return lines.filter((line) => line.amount > 0).sort(byDate);
+  const adjusted = ledger.adjusted.map(({ date, amount }) =>
+    ownLine(date, 'adjustment', "Adjusted to the lender's balance", amount),
+  );
+  const byDate = (a: Entry, b: Entry) => compareDays(a.date, b.date);
+  const lines = [...interestLines(schedule.rows), ...posted, ...adjusted].sort(byDate);
+  if (facts.closing) lines.push(...settlements(lines, facts.closing.on));
+  return lines.filter((line) => line.change !== 0).sort(byDate);
 }
 
-/** closing = opening + disbursements + interest fallen due + charges + debits − credits */
-export function buildStatement(account: Account<NarratedPosting>, period: StatementPeriod): Statement {
-  const { period_from, period_to } = period;
-  const rows = scheduleOf(account);
-  const totals = { disbursement: 0, interest: 0, charge: 0, debit: 0, credit: 0 };
+export function buildStatement(
+  facts: LoanFacts<NarratedEvent>,
+  { period_from, period_to }: StatementPeriod,
+): Statement {
+  const position = positionOn(facts, period_to);
+  const { schedule, journal, ledger, terms } = position;
+  const totals: Statement['totals'] = {
+    ...{ disbursement: 0, interest: 0, charge: 0, debit: 0, credit: 0, prepayment: 0, waiver: 0 },
+    ...{ correction: 0, adjustment: 0, settlement: 0 },
+  };
   const lines: StatementLine[] = [];
   let opening = 0;
   let balance = 0;
-  for (const line of movementsOf(account, rows)) {
+  for (const line of entriesOf(position)) {
     if (line.date > period_to) break;
-    balance += signed(line);
+    balance += line.change;
     if (line.date < period_from) {
       opening = balance;
     } else {
-      totals[line.kind] += line.amount;
+      totals[line.kind] += line.change;
       lines.push({ ...line, balance });
     }
   }
-  const interestPaidBy = (day: Day) => settle(rows, account.events, day).interestPaid;
-  const interestPaid = interestPaidBy(period_to) - interestPaidBy(addDays(period_from, -1));
-  return { period_from, period_to, opening, closing: balance, lines, totals, interestPaid };
+
+  const before = replay(schedule, journal.live, adjustmentsOf(facts), addDays(period_from, -1));
+  const toCome = schedule.rows.filter((row) => row.due_date > period_to && isMonthly(row) && row.amount > 0);
+  return {
+    period_from,
+    period_to,
+    opening,
+    closing: balance,
+    lines,
+    totals,
+    interestPaid: Math.max(ledger.interestPaid - before.interestPaid, 0),
+    principalPaid: Math.max(ledger.principalPaid - before.principalPaid, 0),
+    annualRate: terms.annual_rate,
+    emi: toCome[0]?.emi ?? null,
+    instalmentsLeft: toCome.length,
+  };
 }

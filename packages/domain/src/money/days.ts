@@ -14,7 +14,7 @@ const twoDigits = (value: number) => String(value).padStart(2, '0');
 
 export const yearOf = (day: Day): number => Number(day.slice(0, 4));
 export const monthOf = (day: Day): Month => yearOf(day) * 12 + Number(day.slice(5, 7)) - 1;
-const dateOf = (day: Day): number => Number(day.slice(8));
+export const dateOf = (day: Day): number => Number(day.slice(8));
 
 // Schedules ask for the same few thousand dates over and over.
 const daysByMonth: Day[][] = [];
@@ -32,6 +32,15 @@ function spellDay(month: Month, date: number): Day {
   return `${year}-${twoDigits((month % 12) + 1)}-${twoDigits(Math.min(date, lastDate))}`;
 }
 
+// Parsing a date takes longer than the rest of a row by actual days, and there are at most 110,000 of them.
+const dayNumbers = new Map<Day, number>();
+
+function dayNumber(day: Day): number {
+  let number = dayNumbers.get(day);
+  if (number === undefined) dayNumbers.set(day, (number = Date.parse(day) / DAY_MS));
+  return number;
+}
+
 /** A real date from 1900 to 2199. */
 export function isDay(text: string): boolean {
   return (
@@ -46,7 +55,8 @@ export const indiaMidnight = (day: Day): number => Date.parse(day) - INDIA_OFFSE
 
 export const addDays = (day: Day, count: number): Day => utcDay(Date.parse(day) + count * DAY_MS);
 export const addMonths = (day: Day, count: number): Day => dayInMonth(monthOf(day) + count, dateOf(day));
-export const daysBetween = (from: Day, to: Day): number => (Date.parse(to) - Date.parse(from)) / DAY_MS;
+export const daysBetween = (from: Day, to: Day): number => dayNumber(to) - dayNumber(from);
+export const earlierDay = (a: Day, b: Day): Day => (a < b ? a : b);
 export const laterDay = (a: Day, b: Day): Day => (a > b ? a : b);
 export const compareDays = (a: Day, b: Day): number => (a < b ? -1 : a > b ? 1 : 0);
 

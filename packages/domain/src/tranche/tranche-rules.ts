@@ -1,7 +1,7 @@
 import { formatDay, type Day } from '../money/days';
 import { formatRupees, sumOf, type Paise } from '../money/money';
 import type { Product } from '../loan/products';
-import type { LoanStatus } from '../loan/terms';
+import type { LoanStatus } from '../loan/facts/terms';
 import { isBankCode, isLegible, isMistypedIban, type PayeeType } from './payee';
 import { problemMessage, problemsOf, wordProblems, type Problem } from './problems';
 

@@ -7,7 +7,7 @@ import { Text, type TextTone, type TextVariant } from '@/shared/ui/components/Te
 import { type Cells, COLUMNS, type Field } from './cells';
 
 const FIGURES: TextStyle = { fontVariant: ['tabular-nums'] };
-const statusTones = { paid: 'success', due: 'muted', overdue: 'error' } as const;
+const statusTones = { paid: 'success', due: 'muted', overdue: 'error', settled: 'muted' } as const;
 const looks: Record<Field, { variant: TextVariant; tone: TextTone }> = {
   seq: { variant: 'small', tone: 'muted' },
   date: { variant: 'label', tone: 'ink' },

@@ -1,4 +1,4 @@
-import { canCancel, type EventKind, standingEvents } from '@edloan/domain';
+import { canCancel, type EventKind } from '@edloan/domain';
 import type { AccountEvent } from '@edloan/domain/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -26,7 +26,7 @@ export function EntryPicker({ loanId, undoneBy, label, value, onChange, error }:
   const { t } = useTranslation('staff');
   const [choosing, setChoosing] = useState(false);
   const activity = useAccountEvents(loanId);
-  const entries = standingEvents(activity.data ?? []).filter((entry) => canCancel(undoneBy, entry));
+  const entries = (activity.data ?? []).filter((entry) => !entry.cancelled_by && canCancel(undoneBy, entry));
   const choose = (entry: AccountEvent) => {
     onChange(entry);
     setChoosing(false);

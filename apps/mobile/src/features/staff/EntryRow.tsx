@@ -1,4 +1,4 @@
-import { describeEvent, formatDay } from '@edloan/domain';
+import { EVENT_NAMES, formatDay } from '@edloan/domain';
 import type { AccountEvent } from '@edloan/domain/contract';
 import { useTranslation } from 'react-i18next';
 
@@ -11,7 +11,7 @@ export function EntryRow({ entry, onPress }: { entry: AccountEvent; onPress?: ()
   const notes = [entry.reverses && t('loan.cancels', { reference: entry.reverses }), entry.narration];
   return (
     <ListRow
-      title={describeEvent(entry)}
+      title={EVENT_NAMES[entry.meaning]}
       detail={t('loan.entry', { date: formatDay(entry.date), reference: entry.reference })}
       trailing={<Amount paise={entry.amount} />}
       onPress={onPress}

@@ -1,4 +1,4 @@
-import { describeEvent, formatDay, formatRupees } from '@edloan/domain';
+import { EVENT_NAMES, meaningOf, formatDay, formatRupees } from '@edloan/domain';
 import { type AccountEventBody, accountEventReply, type Loan } from '@edloan/domain/contract';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -21,7 +21,7 @@ import { type Happening, KIND_OF, postingOf, postingProblems, type PostingValues
 import { ToolForm } from './ToolForm';
 
 const inWords = ({ kind, reverses, amount, date }: AccountEventBody) => ({
-  what: describeEvent({ kind, reverses: reverses ?? null }),
+  what: EVENT_NAMES[meaningOf(kind, Boolean(reverses))],
   amount: formatRupees(amount),
   date: formatDay(date),
 });

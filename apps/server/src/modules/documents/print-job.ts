@@ -1,13 +1,13 @@
-import { RuleError, scheduleOf, type Account, type Posting, type StatementPeriod } from '@edloan/domain';
+import { RuleError, scheduleOf, type LoanEvent, type LoanFacts, type StatementPeriod } from '@edloan/domain';
 import type { About, FoundLoan } from '@edloan/domain/contract';
 import { and, between, eq } from 'drizzle-orm';
 import { businessDay } from '../../platform/clock';
 import type { Db } from '../../platform/database/database';
 import { refuseIfProblems } from '../../platform/refusal';
 import type { Services } from '../../platform/services';
-import { accountEvents } from '../ledger/tables';
+import { accountEvents } from '../loans/tables';
 import { presentLoan } from '../loans/present';
-import { accountOf, type LoanRecord } from '../loans/records';
+import { factsOf, type LoanRecord } from '../loans/records';
 
 /** PDFs are made one at a time, so a longer statement would keep everyone else waiting. */
 export const MAX_STATEMENT_EVENTS = 1000;
@@ -16,7 +16,7 @@ export const MAX_STATEMENT_EVENTS = 1000;
 export interface PrintJob {
   about: About;
   loan: FoundLoan;
-  account: Account<Posting & { narration?: string }>;
+  account: LoanFacts<LoanEvent & { narration?: string }>;
   /** A statement's range; null for the amortisation schedule. */
   period: StatementPeriod | null;
   at: Date;
@@ -37,9 +37,9 @@ export async function printJobFor(
   period: StatementPeriod | null,
   at: Date,
 ): Promise<PrintJob> {
-  const account = accountOf(record);
+  const account = factsOf(record);
   // A fee can be charged before anything is paid out, and then there is a statement to give.
-  if (period ? account.events.length === 0 : scheduleOf(account).length === 0) {
+  if (period ? account.events.length === 0 : scheduleOf(account).rows.length === 0) {
     const what = period ? 'statement' : 'schedule';
     throw new RuleError('no_schedule', `Nothing has been disbursed on this loan, so it has no ${what} yet`);
   }

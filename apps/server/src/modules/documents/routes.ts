@@ -19,7 +19,7 @@ import { notFound, refuseIfProblems } from '../../platform/refusal';
 import { spendAllowance } from '../../platform/rate-limit';
 import type { Services } from '../../platform/services';
 import { openWorkerPool } from '../../platform/worker-pool';
-import { reachLoan } from '../loans/access';
+import { findLoan } from '../loans/access';
 import { removeSurplusDocuments } from './expiry';
 import { printJobFor, type PrintJob } from './print-job';
 import { FOLDER, presentDocument, recordDocument } from './records';
@@ -50,7 +50,7 @@ export function documentRoutes(api: Api, services: Services): void {
       },
     },
     async ({ caller, params, query }) => {
-      const loan = await reachLoan(db, caller, params.id);
+      const loan = await findLoan(db, caller, params.id);
       const after = readSerialCursor(query.cursor);
       const rows = await db
         .select()
@@ -80,7 +80,7 @@ export function documentRoutes(api: Api, services: Services): void {
     },
     async (request, reply) => {
       const now = clock.now();
-      const loan = await reachLoan(db, request.caller, request.params.id);
+      const loan = await findLoan(db, request.caller, request.params.id);
       const period = periodOf(request.body, now);
       await spendAllowance(db, 'documents', request.caller.id, now);
       const bytes = await printer.run(request.caller.id, await printJobFor(services, loan, period, now));
@@ -102,7 +102,7 @@ export function documentRoutes(api: Api, services: Services): void {
     async ({ caller, params }, reply) => {
       const [row] = await db.select().from(documents).where(eq(documents.id, params.id));
       if (!row) throw notFound();
-      await reachLoan(db, caller, row.loan_id);
+      await findLoan(db, caller, row.loan_id);
       return sendStoredFile(reply, files, {
         ...row,
         file_name: documentFileName(presentDocument(row)),

@@ -1,10 +1,11 @@
-import { referenceKey, RuleError } from '@edloan/domain';
+import { RuleError } from '@edloan/domain';
 import { and, like } from 'drizzle-orm';
 import { isAnyOf } from '../../platform/database/bulk';
 import type { Db } from '../../platform/database/database';
 import { customers } from '../customers/tables';
-import { lockLoans, readLoans, writeLoans, type LoanWrite } from '../ledger/bulk';
-import type { LoanRecord } from '../loans/records';
+import type { LoanWrite } from '../loans/plan-write';
+import { lockLoans, readLoans, type LoanRecord } from '../loans/records';
+import { writeLoans } from '../loans/write';
 import { loans } from '../loans/tables';
 import { refuseColumn } from './checks';
 import type { Row } from './files/layouts';
@@ -80,9 +81,9 @@ const presentIn = (groups: LoanGroups) => LOAN_FILES.flatMap((kind) => groups[ki
 
 /** Finds the row that a broken rule is about. */
 function locate({ subject, message: cause }: RuleError, groups: LoanGroups): Problem[] {
-  const { field: column, reference = '', seq } = subject;
+  const { field: column, event: place = -1, seq } = subject;
   const { events, instalments } = groups;
-  const event = events?.rows.find((row) => referenceKey(row.reference) === referenceKey(reference));
+  const event = events?.rows[place];
   if (events && event) return [{ file: events.file, line: event.line, column, cause }];
   const instalment = instalments?.rows.find((row) => row.seq === seq);
   if (instalments && instalment) return [{ file: instalments.file, line: instalment.line, column, cause }];

@@ -1,10 +1,7 @@
-import { randomUUID } from 'node:crypto';
-import { compareDays, openAccount, sameRows, type Account, type Terms } from '@edloan/domain';
-import { businessDay } from '../../platform/clock';
-import type { LoanWrite } from '../ledger/bulk';
-import { planAmendment, type LoanDetails, type NewEvent } from '../ledger/ledger';
-import { accountOf, type LoanRecord } from '../loans/records';
-import { checkBalance, checkReferences, checkSequence } from './checks';
+import { refuseEvent, type Terms } from '@edloan/domain';
+import { planWrite, type LoanDetails, type NewEvent } from '../loans/plan-write';
+import type { LoanRecord } from '../loans/records';
+import { checkReferences, checkSequence, refuseColumn } from './checks';
 import type { Row } from './files/layouts';
 import type { Outcome } from './report';
 import { differs, givenOr, type Group } from './rows';
@@ -20,43 +17,29 @@ export interface LoanGroups {
 export type Parties = Pick<LoanDetails, 'customer_id' | 'co_applicant_id'>;
 
 function termsOf(row: Row<'loans'> | LoanRecord, stored?: LoanRecord): Terms {
+  const filed = stored?.filed_terms ?? stored;
   return {
     sanctioned_amount: row.sanctioned_amount,
     annual_rate: row.annual_rate,
     tenure_months: row.tenure_months,
     repayment_mode: row.repayment_mode,
     due_day: row.due_day,
-    moratorium_end: givenOr(row.moratorium_end, stored?.moratorium_end),
-    partial_amount: givenOr(row.partial_amount, stored?.partial_amount),
+    moratorium_end: givenOr(row.moratorium_end, filed?.moratorium_end),
+    partial_amount: givenOr(row.partial_amount, filed?.partial_amount),
+    day_count: filed?.day_count ?? 'monthly',
+    first_due_date: filed?.first_due_date ?? null,
   };
 }
 
-/** In date order, so that the order of a file's rows changes no figure. */
 function eventsOf(rows: Row<'events'>[]): NewEvent[] {
-  return rows
-    .map(({ reference, kind, date, amount, narration, reverses }) => ({
-      reference,
-      kind,
-      date,
-      amount,
-      narration: narration ?? '',
-      reverses: reverses ?? null,
-    }))
-    .sort((a, b) => compareDays(a.date, b.date));
-}
-
-/** A loan that came to us closed and bare can still take in its past. */
-function openToHistory(account: Account, events: NewEvent[]): Account {
-  const { closed_on } = account;
-  const isPast = closed_on !== null && events.length > 0 && events.every(({ date }) => date <= closed_on);
-  return isPast && account.events.length === 0 ? { ...account, closed_on: null } : account;
-}
-
-function worthAlerting(added: NewEvent[], stored?: LoanRecord): NewEvent[] {
-  if (!stored) return [];
-  if (stored.events?.length) return added;
-  const addedOn = businessDay(stored.created_at);
-  return added.filter(({ date }) => date >= addedOn);
+  return rows.map(({ reference, kind, date, amount, narration, reverses }) => ({
+    reference,
+    kind,
+    date,
+    amount,
+    narration: narration ?? '',
+    reverses: reverses ?? null,
+  }));
 }
 
 /**
@@ -76,29 +59,42 @@ export function planLoan(
     product: source.product,
     security: source.security,
     collateral_note: givenOr(source.collateral_note, stored?.collateral_note),
+    draw_until: stored?.draw_until ?? null,
+    draw_hold: stored?.draw_hold ?? null,
   };
-  const terms = termsOf(source, stored);
-  const events = eventsOf(groups.events?.rows ?? []);
-  const before = stored ? accountOf(stored) : openAccount(terms);
-  const wasClosed = before.closed_on !== null;
-  const closed = row?.status ? row.status === 'closed' : wasClosed;
-  const id = stored?.id ?? randomUUID();
-
-  const amendment = { terms, events, closed, lenderRows: groups.instalments?.rows };
-  const plan = planAmendment(id, openToHistory(before, events), amendment, now);
+  const principal = row?.outstanding_principal ?? undefined;
+  if (principal !== undefined && !row?.as_of)
+    refuseColumn('as_of', 'The outstanding_principal needs the date that it is for');
+  const amendment = {
+    source: 'import' as const,
+    events: eventsOf(groups.events?.rows ?? []),
+    closed: row?.status ? row.status === 'closed' : undefined,
+    lenderRows: groups.instalments?.rows,
+    balance: row?.as_of ? { as_of: row.as_of, outstanding_principal: principal } : undefined,
+  };
+  const write = stored
+    ? planWrite({ stored, details, amendment: { ...amendment, terms: row && termsOf(row, stored) } }, now)
+    : planWrite({ details, amendment: { ...amendment, terms: termsOf(source) } }, now);
+  const { before, amended } = write;
   checkSequence(groups.instalments?.rows ?? []);
-  checkReferences(plan.eventRows, before.events);
-  if (row) checkBalance(row, plan.account, businessDay(now));
+  checkReferences(amended.added, before.events);
+  amended.outcomes.forEach((told, place) => {
+    if (told.result === 'held') refuseEvent(place, 'reference', 'same_money', told.message);
+  });
 
-  const rowChanged = !stored || closed !== wasClosed || differs({ ...details, ...terms }, stored);
-  const write: LoanWrite = { id, stored, details, plan, alerting: worthAlerting(plan.eventRows, stored) };
+  const { terms, filed_terms, closing } = amended.facts;
+  const rowChanged =
+    !stored ||
+    differs(details, stored) ||
+    terms !== before.terms ||
+    filed_terms !== before.filed_terms ||
+    Boolean(closing) !== Boolean(before.closing);
   const outcome = (changed: boolean, isNew: boolean): Outcome =>
     !changed ? 'left' : isNew ? 'added' : 'changed';
-  const newRows = Boolean(groups.instalments) && !sameRows(plan.account.memory.rows, before.memory.rows);
   return {
-    write: rowChanged || plan.changed ? write : null,
+    write: write.changed ? write : null,
     loan: outcome(rowChanged, !stored),
-    instalments: outcome(newRows, before.events.length === 0),
-    eventsAdded: plan.eventRows.length,
+    instalments: outcome(amended.hasNewRows, before.events.length === 0),
+    eventsAdded: amended.added.length,
   };
 }

@@ -37,7 +37,7 @@ function lookupOn(db: Db) {
   return batchLookups(statement, (loan, id) => loan.id === id);
 }
 
-export async function reachLoan(db: Db, actor: Actor, id: string, need: Need = 'see'): Promise<LoanRecord> {
+export async function findLoan(db: Db, actor: Actor, id: string, need: Need = 'see'): Promise<LoanRecord> {
   const lookUp = lookups.get(db) ?? lookupOn(db);
   lookups.set(db, lookUp);
   const [loan] = await lookUp(id.toLowerCase());
@@ -48,5 +48,5 @@ export async function reachLoan(db: Db, actor: Actor, id: string, need: Need = '
 export async function lockLoan(tx: Db, actor: Actor, id: string, need: Need): Promise<LoanRecord> {
   // Two statements: one that had waited for the lock would read the events and requests from before the wait.
   await tx.select({ id: loans.id }).from(loans).where(eq(loans.id, id)).for('no key update');
-  return reachLoan(tx, actor, id, need);
+  return findLoan(tx, actor, id, need);
 }

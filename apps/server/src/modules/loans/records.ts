@@ -1,10 +1,19 @@
-import { isOpen, OPEN_STATUSES, type Account, type Posting } from '@edloan/domain';
+import {
+  isOpen,
+  OPEN_STATUSES,
+  type Day,
+  type LegacyState,
+  type LoanEvent,
+  type LoanFacts,
+  type TermChange,
+} from '@edloan/domain';
 import type { RequestBrief } from '@edloan/domain/contract';
 import { eq, getTableColumns, or, sql, type SQL } from 'drizzle-orm';
+import { isAnyOf } from '../../platform/database/bulk';
 import type { Db } from '../../platform/database/database';
 import { customers } from '../customers/tables';
-import { readMemory } from '../ledger/stored-memory';
-import { loans } from './tables';
+import { readRow, type StoredRow } from './stored-rows';
+import { loanNumberKey, loans } from './tables';
 
 type LiveRequest = RequestBrief & { dismissed_by: string[] };
 
@@ -17,11 +26,23 @@ export function selectLoans(db: Db) {
       ...getTableColumns(loans),
       borrower_name: customers.name,
       borrower_customer_id: customers.customer_id,
-      events: sql<Posting[] | null>`(
+      events: sql<LoanEvent[] | null>`(
         select json_agg(event) from (
-          select reference, kind, date, amount, reverses from account_events
-          where loan_id = ${loans.id} order by position
+          select coalesce(replaces, position) as entry, reference, kind, date, amount, reverses, lowers, source,
+            cancels, counts_from, legacy
+          from account_events where loan_id = ${loans.id} order by position
         ) event)`,
+      changes: sql<Partial<TermChange>[] | null>`(
+        select json_strip_nulls(json_agg(change)) from (
+          select effective_from, noticed_on, annual_rate, tenure_months, repayment_mode, due_day, moratorium_end,
+            partial_amount, day_count, first_due_date, emi, held_due_date
+          from loan_changes where loan_id = ${loans.id} order by position
+        ) change)`,
+      given: sql<{ position: number; rows: StoredRow[]; legacy: LegacyState | null } | null>`(
+        select to_json(latest) from (
+          select position, rows, legacy from given_schedules where loan_id = ${loans.id} order by position desc limit 1
+        ) latest)`,
+      book_counted_to: sql<Day | null>`(select counted_to::text from payment_feed)`,
       requests: sql<LiveRequest[] | null>`(
         select json_agg(request) from (
           select id, number, status, amount, purpose, payee_name, payee_account_ref, needed_by, remark, version, dismissed_by
@@ -42,29 +63,29 @@ export function partiesOf(loan: Pick<LoanParties, 'customer_id' | 'co_applicant_
   return loan.co_applicant_id === null ? [loan.customer_id] : [loan.customer_id, loan.co_applicant_id];
 }
 
-export function accountOf(loan: LoanRecord): Account {
-  const {
-    sanctioned_amount,
-    annual_rate,
-    tenure_months,
-    repayment_mode,
-    due_day,
-    moratorium_end,
-    partial_amount,
-  } = loan;
+export function factsOf(loan: LoanRecord): LoanFacts {
+  const { given, closed_on } = loan;
   return {
     terms: {
-      sanctioned_amount,
-      annual_rate,
-      tenure_months,
-      repayment_mode,
-      due_day,
-      moratorium_end,
-      partial_amount,
+      sanctioned_amount: loan.sanctioned_amount,
+      annual_rate: loan.annual_rate,
+      tenure_months: loan.tenure_months,
+      repayment_mode: loan.repayment_mode,
+      due_day: loan.due_day,
+      moratorium_end: loan.moratorium_end,
+      partial_amount: loan.partial_amount,
+      day_count: loan.day_count,
+      first_due_date: loan.first_due_date,
     },
+    filed_terms: loan.filed_terms,
+    changes: (loan.changes ?? []).map((change) => ({ effective_from: null, ...change })),
     events: loan.events ?? [],
-    memory: readMemory(loan.schedule_memory),
-    closed_on: loan.closed_on,
+    given_rows: given && {
+      rows: given.rows.map((row) => readRow(row, given.legacy !== null)),
+      legacy: given.legacy,
+    },
+    balances: loan.lender_balances ?? [],
+    closing: closed_on === null ? null : { on: closed_on, reported: loan.closing_reported },
   };
 }
 
@@ -76,4 +97,20 @@ export function requestsOf(loan: LoanRecord, viewerId: string) {
     else if (!dismissed_by.includes(viewerId)) returned.push(request);
   }
   return { open_requests: open, returned_requests: returned };
+}
+
+/** The loans with these upper-case numbers, as they stand, without a lock. */
+export const readLoans = (db: Db, numberKeys: string[]): Promise<LoanRecord[]> =>
+  selectLoans(db).where(isAnyOf(loanNumberKey, numberKeys));
+
+/** `lockLoan` for many. Every writer of several loans takes them in id order, so none waits in a circle. */
+export async function lockLoans(tx: Db, numberKeys: string[]): Promise<LoanRecord[]> {
+  const locked = await tx
+    .select({ id: loans.id })
+    .from(loans)
+    .where(isAnyOf(loanNumberKey, numberKeys))
+    .orderBy(loans.id)
+    .for('no key update');
+  const ids = locked.map(({ id }) => id);
+  return ids.length > 0 ? selectLoans(tx).where(isAnyOf(loans.id, ids)) : [];
 }

@@ -4,7 +4,7 @@ import { anyOfKeys, batchLookups } from '../../platform/database/batch';
 import type { Api } from '../../platform/http/api';
 import { wholeList } from '../../platform/http/paging';
 import type { Services } from '../../platform/services';
-import { reachLoan } from './access';
+import { findLoan } from './access';
 import { presentLoan, presentSchedule } from './present';
 import { hasParty, partiesOf, selectLoans } from './records';
 import { loans } from './tables';
@@ -36,12 +36,12 @@ export function loanRoutes(api: Api, { db, clock }: Services): void {
   api.get(
     '/loans/:id',
     { schema: { summary: 'One loan', params: idParams, response: { 200: loanReply } } },
-    async ({ caller, params }) => presentLoan(await reachLoan(db, caller, params.id), caller.id, today()),
+    async ({ caller, params }) => presentLoan(await findLoan(db, caller, params.id), caller.id, today()),
   );
 
   api.get(
     '/loans/:id/instalments',
     { schema: { summary: "A loan's whole schedule", params: idParams, response: { 200: scheduleReply } } },
-    async ({ caller, params }) => presentSchedule(await reachLoan(db, caller, params.id), today()),
+    async ({ caller, params }) => presentSchedule(await findLoan(db, caller, params.id), today()),
   );
 }

@@ -1,6 +1,21 @@
-import { PRODUCTS, REPAYMENT_MODES, SECURITIES } from '@edloan/domain';
+import {
+  DAY_COUNTS,
+  EVENT_KINDS,
+  EVENT_SOURCES,
+  LOWERS,
+  PRODUCTS,
+  REPAYMENT_MODES,
+  SECURITIES,
+  type Closing,
+  type LegacyState,
+  type RecordedBalance,
+  type ScheduleTerms,
+} from '@edloan/domain';
 import { sql, type SQLWrapper } from 'drizzle-orm';
 import {
+  boolean,
+  check,
+  primaryKey,
   date,
   index,
   integer,
@@ -14,12 +29,12 @@ import {
 } from 'drizzle-orm/pg-core';
 import { instant, paise, primaryId } from '../../platform/database/columns';
 import { customers } from '../customers/tables';
-import type { StoredMemory } from '../ledger/stored-memory';
+import type { StoredRow } from './stored-rows';
 
 const backwards = (loanNumber: SQLWrapper) =>
   sql<string>`(reverse(regexp_replace(upper(${loanNumber}) collate "C", '[^A-Z0-9]', '', 'g')))`;
 
-/** Balances are not stored: they are replayed from the terms and the account events. */
+/** No balance is stored. Every figure is worked out from the facts: this row, and the three tables below. */
 export const loans = pgTable(
   'loans',
   {
@@ -32,16 +47,25 @@ export const loans = pgTable(
     product: text({ enum: PRODUCTS }).notNull(),
     security: text({ enum: SECURITIES }).notNull(),
     collateral_note: text(),
-    // From here to remind_at, only the ledger writes.
+    draw_until: date(),
+    draw_hold: text(),
     sanctioned_amount: paise().notNull(),
+    // The terms as the loans file first gave them. Those in force follow from `loan_changes`.
     annual_rate: numeric().notNull(),
     tenure_months: smallint().notNull(),
     repayment_mode: text({ enum: REPAYMENT_MODES }).notNull(),
     due_day: smallint().notNull(),
     moratorium_end: date(),
     partial_amount: paise(),
-    schedule_memory: json().$type<StoredMemory>().notNull(),
+    day_count: text({ enum: DAY_COUNTS }).notNull().default('monthly'),
+    first_due_date: date(),
+    filed_terms: json().$type<ScheduleTerms>(),
+    /** Only those that differed from ours. */
+    lender_balances: json().$type<RecordedBalance[]>(),
     closed_on: date(),
+    closing_reported: json().$type<Closing['reported']>(),
+    /** Set while imports leave rows of this loan out, so that it is not said to be as current as the book. */
+    payments_counted_to: date(),
     /** No reminder falls due before this; the reminder job moves it on. */
     remind_at: instant(),
     /** When `remind_at` was set. If this is still to come, the clock was wrong then. */
@@ -60,6 +84,77 @@ export const loans = pgTable(
     index().on(table.remind_planned_at),
   ],
 );
+
+/** What each table of facts has. They are only ever appended to. */
+const factColumns = () => ({
+  loan_id: uuid()
+    .notNull()
+    .references(() => loans.id),
+  /** Counts from 0 on each loan. A writer that had missed another's fact would take the same position, and fail. */
+  position: integer().notNull(),
+  at: instant().notNull(),
+});
+
+export const accountEvents = pgTable(
+  'account_events',
+  {
+    id: uuid().notNull().defaultRandom(),
+    ...factColumns(),
+    reference: text().notNull(),
+    kind: text({ enum: EVENT_KINDS }).notNull(),
+    date: date().notNull(),
+    amount: paise().notNull(),
+    narration: text().notNull(),
+    reverses: text(),
+    lowers: text({ enum: LOWERS }),
+    source: text({ enum: EVENT_SOURCES }).notNull().default('import'),
+    /** The officer who entered it. */
+    recorded_by: uuid(),
+    /** The position of the staff entry that this event from the lender's file takes over. */
+    replaces: integer(),
+    cancels: integer(),
+    counts_from: date(),
+    legacy: boolean().notNull().default(false),
+  },
+  (table) => [
+    primaryKey({ columns: [table.loan_id, table.position] }),
+    check('amount_above_zero', sql`${table.amount} > 0`),
+  ],
+);
+
+/** Changes of terms, which only imports make. A term that is null stays as it was. */
+export const loanChanges = pgTable(
+  'loan_changes',
+  {
+    ...factColumns(),
+    effective_from: date(),
+    noticed_on: date(),
+    annual_rate: text(),
+    tenure_months: smallint(),
+    repayment_mode: text({ enum: REPAYMENT_MODES }),
+    due_day: smallint(),
+    moratorium_end: date(),
+    partial_amount: paise(),
+    day_count: text({ enum: DAY_COUNTS }),
+    first_due_date: date(),
+    emi: paise(),
+    held_due_date: date(),
+  },
+  (table) => [primaryKey({ columns: [table.loan_id, table.position] })],
+);
+
+/** The lender's schedules, and the rows that release 0.1 had fixed. The latest of a loan counts. */
+export const givenSchedules = pgTable(
+  'given_schedules',
+  { ...factColumns(), rows: json().$type<StoredRow[]>().notNull(), legacy: json().$type<LegacyState>() },
+  (table) => [primaryKey({ columns: [table.loan_id, table.position] })],
+);
+
+/** One row, once events have been imported: the last day that the lender's files have covered. */
+export const paymentFeed = pgTable('payment_feed', {
+  id: boolean().primaryKey().default(true),
+  counted_to: date().notNull(),
+});
 
 /** A loan number in any letter case names one loan. Queries must use this form to reach its index. */
 export const loanNumberKey = sql<string>`(upper(${loans.loan_number}) collate "C")`;

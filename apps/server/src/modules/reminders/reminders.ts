@@ -1,7 +1,8 @@
 import {
   addDays,
   indiaMidnight,
-  instalmentsOf,
+  positionOn,
+  rowProgressOf,
   REMINDER_HOUR,
   remindersFrom,
   type Day,
@@ -12,7 +13,7 @@ import { businessDay, dayIn, hourIn } from '../../platform/clock';
 import type { Db } from '../../platform/database/database';
 import { raiseAlerts, type NewAlert } from '../alerts/raise';
 import { customers, type CustomerRow } from '../customers/tables';
-import { accountOf, partiesOf, selectLoans, type LoanRecord } from '../loans/records';
+import { factsOf, partiesOf, selectLoans, type LoanRecord } from '../loans/records';
 import { loans } from '../loans/tables';
 import { reminderAlert } from './alerts';
 import { followPreferenceChanges, undoPlansFromTheFuture } from './replan';
@@ -28,10 +29,10 @@ function planReminders(loan: LoanRecord, readers: Reader[], now: Date) {
   const today = businessDay(now);
   // It may still be yesterday where the borrower is.
   const yesterday = addDays(today, -1);
-  const ahead = instalmentsOf(accountOf(loan), today, ({ due_date }, { left_to_pay }) => ({
-    due_date,
-    left_to_pay,
-  }))
+  const position = positionOn(factsOf(loan), today);
+  const progress = rowProgressOf(position);
+  const ahead = position.schedule.rows
+    .map(({ due_date }, index) => ({ due_date, left_to_pay: progress[index]?.left_to_pay ?? 0 }))
     .filter((row) => row.due_date >= yesterday)
     .slice(0, ROWS_AHEAD);
   if (!ahead[0]) return { due: [], lookAgainAt: null };

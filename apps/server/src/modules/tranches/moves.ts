@@ -4,11 +4,10 @@ import {
   formatRequestNumber,
   isLegible,
   submissionOf,
-  referenceKey,
   requestBlock,
   requestProblems,
   RuleError,
-  standingEvents,
+  journalOf,
   TRANCHE_STATUS_NAMES,
   type Day,
   type Mover,
@@ -23,7 +22,7 @@ import { Refusal, refuseIfProblems } from '../../platform/refusal';
 import { raiseAlerts } from '../alerts/raise';
 import { moveAlert } from './alerts';
 import { freshRate } from '../fx/rates';
-import { amendLoan } from '../ledger/ledger';
+import { postEvent } from '../loans/post-event';
 import { OPERATOR, type Actor } from '../loans/access';
 import { presentLoan } from '../loans/present';
 import { markChanged } from '../loans/revision';
@@ -110,7 +109,9 @@ export function decideRequest(tx: Db, actor: Actor, id: string, decision: Decisi
   return makeMove(tx, { actor, as: 'staff', id, to: status, version, now }, async (locked) => {
     refuseIfProblems(decisionProblems(decision, businessDay(now)));
     const payout =
-      status === 'disbursed' && utr && disbursed_on ? await payOut(tx, locked, utr, disbursed_on, now) : {};
+      status === 'disbursed' && utr && disbursed_on
+        ? await payOut(tx, actor, locked, utr, disbursed_on, now)
+        : {};
     return { ...payout, remark: decision.remark || null };
   });
 }
@@ -130,7 +131,14 @@ export function voidRequest(tx: Db, id: string, reason: string, now: Date) {
 const DECISION_FIELDS: Record<string, string> = { reference: 'utr', date: 'disbursed_on' };
 
 /** Posts the payout, or links to it if a posted event or an import brought the same UTR first. */
-async function payOut(tx: Db, { loan, request }: LockedRequest, utr: string, date: Day, now: Date) {
+async function payOut(
+  tx: Db,
+  actor: Actor,
+  { loan, request }: LockedRequest,
+  utr: string,
+  date: Day,
+  now: Date,
+) {
   const narration = `Tranche to ${request.payee_name}`;
   const payout = {
     kind: 'disbursement',
@@ -140,15 +148,17 @@ async function payOut(tx: Db, { loan, request }: LockedRequest, utr: string, dat
     reverses: null,
     narration,
   } as const;
-  await amendLoan(tx, loan, { events: [payout] }, now).catch((error: unknown) => {
+  const {
+    event: known,
+    repeat,
+    amended,
+  } = await postEvent(tx, loan, payout, actor.id, now).catch((error: unknown) => {
     if (!(error instanceof RuleError)) throw error;
     throw new RuleError(error.code, error.message, { field: DECISION_FIELDS[error.subject.field ?? ''] });
   });
 
-  const events = loan.events ?? [];
-  const known = events.find((event) => referenceKey(event.reference) === referenceKey(utr));
-  if (!known) return { utr, disbursed_on: date };
-  if (!standingEvents(events).includes(known))
+  if (!repeat) return { utr, disbursed_on: date };
+  if (journalOf(amended.facts.events).cancelledBy.has(known))
     refuseIfProblems({ utr: 'The payout with this UTR was cancelled' });
   if (await tx.$count(tranches, and(eq(tranches.loan_id, loan.id), eq(tranches.utr, known.reference)))) {
     refuseIfProblems({ utr: 'This UTR has already paid out another request' });

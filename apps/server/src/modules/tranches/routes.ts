@@ -18,7 +18,7 @@ import { writeOnce } from '../../platform/http/idempotency';
 import { wholeList } from '../../platform/http/paging';
 import { discardFiles } from '../../platform/files/stored-files';
 import type { Services } from '../../platform/services';
-import { reachLoan } from '../loans/access';
+import { findLoan } from '../loans/access';
 import { reachRequest } from './access';
 import { createDraft, deleteDraft, dismissReturned, editRequest } from './drafts';
 import { pageOfRequests } from './list';
@@ -46,7 +46,7 @@ export function trancheRoutes(api: Api, services: Services): void {
       },
     },
     async ({ caller, params, query }) => {
-      const loan = await reachLoan(db, caller, params.id);
+      const loan = await findLoan(db, caller, params.id);
       return pageOfRequests(db, caller, loan.id, query);
     },
   );
@@ -61,7 +61,7 @@ export function trancheRoutes(api: Api, services: Services): void {
       },
     },
     async ({ caller, params }) =>
-      wholeList(await earlierPayees(db, await reachLoan(db, caller, params.id, 'borrow'), caller.id)),
+      wholeList(await earlierPayees(db, await findLoan(db, caller, params.id, 'borrow'), caller.id)),
   );
 
   api.post(

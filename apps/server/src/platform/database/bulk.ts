@@ -50,17 +50,12 @@ function* copyText(rows: Record<string, unknown>[], names: string[]): Generator<
   if (chunk) yield chunk;
 }
 
-function batchOn(client: pg.PoolClient, tx: Db): Batch {
+/** A few rows, in a transaction that is already open. */
+export function batchWithin(tx: Db): Batch {
   return {
     tx,
     async insert(table, rows) {
-      if (!rows[0]) return;
-      const names = Object.keys(rows[0]);
-      const target = `${pg.escapeIdentifier(getTableName(table))} (${names.map(pg.escapeIdentifier).join(', ')})`;
-      await pipeline(
-        Readable.from(copyText(rows, names)),
-        client.query(copyFrom(`copy ${target} from stdin`)),
-      );
+      if (rows.length > 0) await tx.insert(table).values(rows);
     },
     async update(table, rows) {
       if (!rows[0]) return;
@@ -71,6 +66,21 @@ function batchOn(client: pg.PoolClient, tx: Db): Batch {
         update ${table} set ${sql.join(assignments, sql`, `)}
         from json_populate_recordset(null::${table}, ${JSON.stringify(rows)}::text::json) as given
         where ${table}.id = given.id and ${isAnyOf(sql`${table}.id`, ids)}`);
+    },
+  };
+}
+
+function batchOn(client: pg.PoolClient, tx: Db): Batch {
+  return {
+    ...batchWithin(tx),
+    async insert(table, rows) {
+      if (!rows[0]) return;
+      const names = Object.keys(rows[0]);
+      const target = `${pg.escapeIdentifier(getTableName(table))} (${names.map(pg.escapeIdentifier).join(', ')})`;
+      await pipeline(
+        Readable.from(copyText(rows, names)),
+        client.query(copyFrom(`copy ${target} from stdin`)),
+      );
     },
   };
 }

@@ -12,6 +12,7 @@ const STATUS_BY_CODE: Record<string, number> = {
   id_taken: 409,
   key_reused: 409,
   rate_far_off: 409,
+  same_money: 409,
   several_matches: 409,
   stale_version: 409,
   wrong_state: 409,

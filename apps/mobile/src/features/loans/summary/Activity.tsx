@@ -1,4 +1,4 @@
-import { describeEvent, formatDay, standingEvents } from '@edloan/domain';
+import { EVENT_NAMES, formatDay } from '@edloan/domain';
 import type { AccountEvent } from '@edloan/domain/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,11 +15,19 @@ import { Section } from '../Section';
 
 const FIRST_SHOWN = 5;
 const MORE_SHOWN = 12;
-const tones = { credit: 'success', debit: 'error', charge: 'ink', disbursement: 'navy' } as const;
+const tones = {
+  credit: 'success',
+  debit: 'error',
+  charge: 'ink',
+  disbursement: 'navy',
+  prepayment: 'success',
+  waiver: 'success',
+  correction: 'ink',
+} as const;
 
 function Entry({ event, undone }: { event: AccountEvent; undone: boolean }) {
   const { t } = useTranslation('loans');
-  const title = describeEvent(event);
+  const title = EVENT_NAMES[event.meaning];
   const details = [
     formatDay(event.date),
     event.narration !== title && event.narration,
@@ -50,7 +58,6 @@ export function Activity({ loanId }: { loanId: string }) {
     useAccountEvents(loanId);
   const [count, setCount] = useState(FIRST_SHOWN);
   const events = data ?? [];
-  const standing = new Set(standingEvents(events));
   const showMore = () => {
     setCount(count + MORE_SHOWN);
     if (hasNextPage && count + MORE_SHOWN > events.length) void fetchNextPage();
@@ -61,7 +68,7 @@ export function Activity({ loanId }: { loanId: string }) {
       {!data && !error && <Spinner />}
       {data?.length === 0 && <Text tone="muted">{t('activity.empty')}</Text>}
       {events.slice(0, count).map((event) => (
-        <Entry key={event.id} event={event} undone={event.reverses === null && !standing.has(event)} />
+        <Entry key={event.id} event={event} undone={event.cancelled_by !== null} />
       ))}
       {error && (!data || isFetchNextPageError) && (
         <Notice

@@ -61,7 +61,7 @@ const Figures = memo(function Figures({
   const { data: schedule } = useSchedule(loan.id);
   // West of India, her today can be a business day that is already over.
   const paidOutOn = laterDay(neededBy, loan.as_of);
-  const { first, following, fullEmi } = (schedule && previewTranche(loan, schedule, amount, paidOutOn)) ?? {};
+  const { first, following, fullEmi } = (schedule && previewTranche(schedule.facts, amount, paidOutOn)) ?? {};
   const regular = following?.due_date === fullEmi?.due_date ? null : following;
 
   return (

@@ -1,8 +1,8 @@
 import {
-  disbursementsOf,
   formatDay,
   formatRupees,
-  instalmentsOf,
+  positionOn,
+  rowProgressOf,
   sumOf,
   type InstalmentStatus,
   type RepaymentMode,
@@ -21,7 +21,12 @@ const COLUMNS: Column[] = [
   })),
   { title: 'Status', width: 61, holds: 'figure' },
 ];
-const STATUSES: Record<InstalmentStatus, string> = { paid: 'Paid', due: 'Due', overdue: 'Overdue' };
+const STATUSES: Record<InstalmentStatus, string> = {
+  paid: 'Paid',
+  due: 'Due',
+  overdue: 'Overdue',
+  settled: 'Settled',
+};
 const MODES: Record<RepaymentMode, string> = {
   full_emi: 'Full EMI',
   simple_interest: 'Simple interest during study',
@@ -29,8 +34,13 @@ const MODES: Record<RepaymentMode, string> = {
 };
 
 export function writeAmortisation(paper: Paper, { account, loan }: PrintJob): void {
-  const instalments = instalmentsOf(account, loan.as_of, (row, { status }) => ({ ...row, status }));
-  const payouts = disbursementsOf(account);
+  const position = positionOn(account, loan.as_of);
+  const progress = rowProgressOf(position);
+  const instalments = position.schedule.rows.map((row, index) => ({
+    ...row,
+    status: progress[index]?.status ?? 'due',
+  }));
+  const payouts = position.plan.facts.movements.filter(({ amount }) => amount > 0);
   const total = (figure: 'amount' | 'interest' | 'principal') =>
     formatRupees(sumOf(instalments, (row) => row[figure]));
 
@@ -40,7 +50,8 @@ export function writeAmortisation(paper: Paper, { account, loan }: PrintJob): vo
     const rises = payouts
       .filter(({ counts_from }) => counts_from >= since && counts_from < row.due_date)
       .map(({ amount, date }) => `${formatRupees(amount)} paid out on ${formatDay(date)}`);
-    if (row.joined > 0) rises.push(`${formatRupees(row.joined)} of deferred interest joins the principal`);
+    if (row.capitalised > 0)
+      rises.push(`${formatRupees(row.capitalised)} of deferred interest joins the principal`);
     const figures = [row.amount, row.interest, row.principal, row.closing_balance].map(formatRupees);
     return [
       ...rises.map((band) => ({ band })),
@@ -58,7 +69,7 @@ export function writeAmortisation(paper: Paper, { account, loan }: PrintJob): vo
     { bold: true, cells: ['Total', '', total('amount'), total('interest'), total('principal')] },
   ]);
 
-  const joined = sumOf(instalments, (row) => row.joined);
+  const joined = sumOf(instalments, (row) => row.capitalised);
   const notes = [
     joined > 0 &&
       `The ${formatRupees(joined)} of deferred interest is counted under Interest when it falls due, and under Principal when it is repaid. You pay it once.`,

@@ -17,25 +17,27 @@ const COLUMNS: Column[] = [
   { title: 'Balance', width: 85, holds: 'figure' },
 ];
 
-function rowOf({ date, kind, description, narration, reference, amount, balance }: StatementLine): Row {
+function rowOf({ date, description, narration, reference, change, balance }: StatementLine): Row {
   const details = [description, narration, reference && `Ref. ${reference}`].filter(Boolean).join(' · ');
-  const sides = kind === 'credit' ? ['', formatRupees(amount)] : [formatRupees(amount), ''];
+  const sides = change < 0 ? ['', formatRupees(-change)] : [formatRupees(change), ''];
   return { cells: [formatDay(date), details, ...sides, formatRupees(balance)] };
 }
 
 export function writeStatement(paper: Paper, { account }: PrintJob, period: StatementPeriod): void {
   const { opening, closing, totals, lines, interestPaid } = buildStatement(account, period);
+  const sideOf = (sign: number) => lines.reduce((sum, { change }) => sum + Math.max(sign * change, 0), 0);
+  const [debits, credits] = [sideOf(1), sideOf(-1)];
+  const otherDebits = debits - totals.disbursement - totals.interest - totals.charge;
   facts(paper, [
     ['Opening balance', formatRupees(opening)],
     ['+ Money paid out', formatRupees(totals.disbursement)],
     ['+ Interest fallen due', formatRupees(totals.interest)],
     ['+ Charges', formatRupees(totals.charge)],
-    ['+ Bounced payments and other debits', formatRupees(totals.debit)],
-    ['− Payments and other credits', formatRupees(totals.credit)],
+    ['+ Bounced payments and other debits', formatRupees(otherDebits)],
+    ['− Payments and other credits', formatRupees(credits)],
     ['= Closing balance', formatRupees(closing)],
     ['Interest paid in this period', formatRupees(interestPaid)],
   ]);
-  const debits = totals.disbursement + totals.interest + totals.charge + totals.debit;
   table(paper, COLUMNS, [
     { bold: true, cells: [formatDay(period.period_from), 'Opening balance', '', '', formatRupees(opening)] },
     ...(lines.length > 0 ? lines.map(rowOf) : [{ band: 'There were no entries in this period.' }]),
@@ -44,7 +46,7 @@ export function writeStatement(paper: Paper, { account }: PrintJob, period: Stat
       cells: [
         formatDay(period.period_to),
         'Totals and closing balance',
-        ...[debits, totals.credit, closing].map(formatRupees),
+        ...[debits, credits, closing].map(formatRupees),
       ],
     },
   ]);

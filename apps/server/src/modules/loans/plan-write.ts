@@ -1,0 +1,73 @@
+import { randomUUID } from 'node:crypto';
+import {
+  amendLoan,
+  newLoan,
+  type Amended,
+  type Amendment,
+  type LoanFacts,
+  type Terms,
+  type ToldEvent,
+} from '@edloan/domain';
+import { businessDay } from '../../platform/clock';
+import type { NewAlert } from '../alerts/raise';
+import { alertsFor } from './alerts';
+import { factsOf, type LoanRecord } from './records';
+
+export type NewEvent = ToldEvent & { narration: string };
+
+const DETAILS = [
+  'loan_number',
+  'customer_id',
+  'co_applicant_id',
+  'product',
+  'security',
+  'collateral_note',
+  'draw_until',
+  'draw_hold',
+] as const;
+
+/** What a loan has besides its facts. The latest word on each stands, and no figure depends on it. */
+export type LoanDetails = Pick<LoanRecord, (typeof DETAILS)[number]>;
+
+export const detailsOf = (loan: LoanDetails): LoanDetails =>
+  Object.fromEntries(DETAILS.map((name) => [name, loan[name]])) as LoanDetails;
+
+export interface LoanWrite {
+  id: string;
+  /** Left out for a new loan; otherwise as it was read under the lock. */
+  stored?: LoanRecord;
+  details: LoanDetails;
+  before: LoanFacts;
+  amended: Amended;
+  told: readonly NewEvent[];
+  /** The officer, for a staff entry. */
+  recordedBy: string | null;
+  alerts: NewAlert[];
+  /** False where there is nothing to write. */
+  changed: boolean;
+}
+
+export type WriteRequest = { details: LoanDetails; recordedBy?: string | null } & (
+  | { stored: LoanRecord; amendment: Amendment<NewEvent> }
+  | { stored?: undefined; amendment: Amendment<NewEvent> & { terms: Terms } }
+);
+
+/** What an amendment would write. It touches no database, and throws a RuleError if a rule is broken. */
+export function planWrite(request: WriteRequest, now: Date): LoanWrite {
+  const { stored, details, amendment, recordedBy = null } = request;
+  const today = businessDay(now);
+  const id = stored?.id ?? randomUUID();
+  const before = request.stored ? factsOf(request.stored) : newLoan(request.amendment.terms);
+  const amended = amendLoan(before, amendment, today);
+  const told = amendment.events ?? [];
+  const changed = !stored || amended.changed || DETAILS.some((name) => details[name] !== stored[name]);
+
+  // A loan's history is no news, whether it comes with the loan or in a later file.
+  const isHistory = amendment.source === 'import' && before.events.length === 0;
+  const newsFrom = stored && isHistory ? businessDay(stored.created_at) : null;
+  const alerts =
+    stored && amended.changed
+      ? alertsFor({ id, ...details }, { before, amended, told }, today, newsFrom)
+      : [];
+  return { id, stored, details, before, amended, told, recordedBy, alerts, changed };
+}

@@ -1,0 +1,33 @@
+import type { Day, GivenRow, Paise, PrintedRow } from '@edloan/domain';
+
+/**
+ * The format of `given_schedules.rows`: a change to it needs a migration. Names would triple the size of what each
+ * read of the loan parses. Only the rows that release 0.1 fixed have the last three.
+ */
+export type StoredRow = [
+  seq: number,
+  due_date: Day,
+  amount: Paise,
+  interest: Paise,
+  principal: Paise,
+  closing_balance: Paise,
+  emi?: Paise | null,
+  capitalised?: Paise,
+  capitalised_on?: Day | null,
+];
+
+export const storeRow = (row: PrintedRow): StoredRow => [
+  row.seq,
+  row.due_date,
+  row.amount,
+  row.interest,
+  row.principal,
+  row.closing_balance,
+];
+
+export function readRow(stored: StoredRow, isLegacy: boolean): GivenRow {
+  const [seq, due_date, amount, interest, principal, closing_balance, emi, capitalised, capitalised_on] =
+    stored;
+  const printed = { seq, due_date, amount, interest, principal, closing_balance };
+  return isLegacy ? { ...printed, emi, capitalised, capitalised_on } : printed;
+}

@@ -1,0 +1,137 @@
+import { dayInMonth, daysBetween, monthOf, type Day } from '../../money/days';
+import { RUPEE } from '../../money/money';
+import { RATE_SCALE } from '../../money/rate';
+import type { TermSpan, Timeline } from '../facts/changes';
+import { inStudyPeriod, studyEnd, type ScheduleTerms } from '../facts/terms';
+import { isMonthly, type ScheduleRow } from '../schedule/rows';
+import type { Movement } from '../schedule/schedule-facts';
+import { PRINT_TOLERANCE, printedDeferral } from './printed-rows';
+
+/** How many rows after a change are looked at. A lender may apply it a row late. */
+const ROWS_JUDGED = 5;
+/** A tenth of a percentage point, in millionths. */
+const RATE_TOLERANCE = 1000;
+
+interface Evidence {
+  before: TermSpan;
+  after: TermSpan;
+  /** The monthly rows from the change until that term next changes, each with the row before it. */
+  rows: { row: ScheduleRow; previous: ScheduleRow | undefined }[];
+  isLatest: boolean;
+  all: readonly ScheduleRow[];
+}
+
+/** Whether the rows show the new value. Null where they cannot tell. */
+type Judge = (evidence: Evidence) => boolean | null;
+
+const showsRate: Judge = ({ before, after, rows, isLatest }) => {
+  let votes = 0;
+  let voters = 0;
+  for (const { row, previous } of rows) {
+    const printsAllInterest = row.kind === 'emi' || row.deferred === Math.max(printedDeferral(row), 0);
+    const isCapped = row.kind === 'study' && row.interest === after.partial_amount;
+    const isPlain = previous && isMonthly(previous) && row.disbursed === 0 && row.prepaid === 0;
+    if (!isPlain || !printsAllInterest || isCapped || (after.from && previous.due_date < after.from))
+      continue;
+    const balance = previous.closing_balance + (row.kind === 'emi' ? row.capitalised : 0);
+    if (balance === 0) continue;
+
+    const share = (row.interest * RATE_SCALE) / balance;
+    const implied = [share * 12, (share * 365) / Math.max(daysBetween(previous.due_date, row.due_date), 1)];
+    const distanceTo = (rate: number) => Math.min(...implied.map((each) => Math.abs(each - rate)));
+    const tolerance = RATE_TOLERANCE + (12 * RUPEE * RATE_SCALE) / balance;
+    const fits =
+      distanceTo(after.rate) < distanceTo(before.rate) && (!isLatest || distanceTo(after.rate) <= tolerance);
+    votes += fits ? 1 : -1;
+    if (++voters === ROWS_JUDGED) break;
+  }
+  return voters === 0 ? null : votes >= 0;
+};
+
+const showsTenure: Judge = ({ after, all, isLatest }) => {
+  const last = all.at(-1);
+  if (!isLatest) return null;
+  if (last?.closing_balance !== 0) return false;
+  const spare = after.tenure_months - all.filter(isMonthly).length;
+  const wasShortened =
+    after.change?.emi !== undefined ||
+    all.some(
+      (row) => (row.prepaid > 0 || row.kind === 'prepayment') && row.due_date > (after.from ?? row.due_date),
+    );
+  return Math.abs(spare) <= 1 || (spare > 0 && wasShortened);
+};
+
+const showsEmi: Judge = ({ after, rows }) => {
+  const emi = after.change?.emi ?? 0;
+  if (rows[0]?.row.kind === 'study') return true;
+  const judged = rows.slice(0, ROWS_JUDGED);
+  return judged.length === 0 ? null : judged.some(({ row }) => Math.abs(row.amount - emi) <= PRINT_TOLERANCE);
+};
+
+const showsDueDay: Judge = ({ after, rows }) =>
+  rows.length === 0
+    ? null
+    : rows
+        .slice(0, ROWS_JUDGED)
+        .some(({ row }) => row.due_date === dayInMonth(monthOf(row.due_date), after.due_day));
+
+function fitsStudyTerms(row: ScheduleRow, terms: ScheduleTerms): boolean {
+  if (!inStudyPeriod(terms, row.due_date)) return row.principal > 0 || row.amount === 0;
+  if (row.principal > 0) return false;
+  if (terms.repayment_mode === 'simple_interest') return row.deferred === 0;
+  const overCap = row.amount - (terms.partial_amount ?? 0);
+  return Math.abs(overCap) <= PRINT_TOLERANCE || (overCap < 0 && row.deferred === 0);
+}
+
+/** Lenders differ on which side of the study's end a row near it falls, so one row may be out. */
+const showsStudyTerms: Judge = ({ before, after, rows }) => {
+  const misfits = (terms: ScheduleTerms) => rows.filter(({ row }) => !fitsStudyTerms(row, terms)).length;
+  return rows.length === 0 ? null : misfits(after) === 0 || (misfits(after) === 1 && misfits(before) > 1);
+};
+
+const JUDGES: [changes: (before: TermSpan, after: TermSpan) => boolean, Judge][] = [
+  [(before, after) => before.rate !== after.rate, showsRate],
+  [(before, after) => before.tenure_months !== after.tenure_months, showsTenure],
+  [(_, after) => after.change?.emi !== undefined, showsEmi],
+  [(before, after) => before.due_day !== after.due_day, showsDueDay],
+  [
+    (before, after) =>
+      before.repayment_mode !== after.repayment_mode ||
+      studyEnd(before) !== studyEnd(after) ||
+      (after.repayment_mode === 'partial_interest' && before.partial_amount !== after.partial_amount),
+    showsStudyTerms,
+  ],
+];
+
+/** The date of the first change of terms that these rows do not show. */
+export function firstUnshownChange(
+  all: readonly ScheduleRow[],
+  timeline: Timeline,
+  movements: readonly Movement[],
+): Day | null {
+  if (timeline.length === 1) return null;
+  const openedOn = movements.map((movement) => movement.date).sort()[0];
+  if (!openedOn) return null;
+  const monthly = all.flatMap((row, index) => (isMonthly(row) ? { row, previous: all[index - 1] } : []));
+  let first: Day | null = null;
+
+  for (const [changes, judge] of JUDGES) {
+    let end = monthly.length;
+    // Latest first: where the rows cannot tell, they show a change if they show the one after it.
+    let isShown: boolean | null = null;
+    for (let index = timeline.length - 1; index > 0; index--) {
+      const [before, after] = [timeline[index - 1], timeline[index]];
+      if (!before || !after || !changes(before, after)) continue;
+      // One dated on or before the first payout gives the opening terms, unless it came undated, after the rows.
+      const from = after.from !== null && after.from > openedOn ? after.from : null;
+      if (!from && !after.change?.noticed_on) break;
+      let start = end;
+      while (start > 0 && (!from || (monthly[start - 1]?.row.due_date ?? from) > from)) start--;
+      const rows = monthly.slice(start, end);
+      isShown = judge({ before, after, rows, isLatest: isShown === null, all }) ?? isShown ?? false;
+      if (!isShown && (first === null || (from ?? openedOn) < first)) first = from ?? openedOn;
+      end = start;
+    }
+  }
+  return first;
+}

@@ -1,0 +1,43 @@
+import type { Day } from '../money/days';
+import type { Paise } from '../money/money';
+import { termsOn, type TermSpan } from './facts/changes';
+import type { LoanEvent } from './facts/events';
+import { adjustmentsOf, type LoanFacts } from './facts/facts';
+import { journalOf, type Journal } from './facts/journal';
+import type { Ledger } from './payments/ledger';
+import { replay } from './payments/replay';
+import { foldSchedule, planOf, type LoanSchedule, type Plan } from './schedule/schedule';
+import { scheduleFactsOf } from './schedule/schedule-facts';
+
+/** A loan at the end of a day. The dashboard, the schedule and the statement all read this. */
+export interface LoanPosition<Event extends LoanEvent = LoanEvent> {
+  facts: LoanFacts<Event>;
+  today: Day;
+  journal: Journal<Event>;
+  plan: Plan;
+  /** Those in force today. */
+  terms: TermSpan;
+  schedule: LoanSchedule;
+  ledger: Ledger;
+}
+
+/** The one function from a loan's facts to its figures. No job has to have run for them to be true. */
+export function positionOn<Event extends LoanEvent>(
+  facts: LoanFacts<Event>,
+  today: Day,
+): LoanPosition<Event> {
+  const journal = journalOf(facts.events);
+  const plan = planOf(scheduleFactsOf(facts, journal));
+  const schedule = foldSchedule(plan);
+  const ledger = replay(schedule, journal.live, adjustmentsOf(facts), today);
+  return { facts, today, journal, plan, terms: termsOn(plan.timeline, today), schedule, ledger };
+}
+
+export const scheduleOf = (facts: LoanFacts): LoanSchedule => foldSchedule(planOf(scheduleFactsOf(facts)));
+
+/** All that would be owed if the whole balance were prepaid today. */
+export function payoffOf({ facts, plan, ledger, today }: LoanPosition): Paise {
+  if (facts.closing) return 0;
+  const last = foldSchedule(plan, { on: today, legacy: false }).rows.at(-1);
+  return Math.max(ledger.totalOwed + (last?.kind === 'closing' ? last.interest : 0), 0);
+}

@@ -1,0 +1,83 @@
+import type { Day } from '../../money/days';
+import type { Paise } from '../../money/money';
+import type { DatedAmount } from './interest';
+import type { Movement, ScheduleFacts } from './schedule-facts';
+
+/** A movement that no row has taken in yet. */
+export interface WaitingMovement extends Movement {
+  /** A prepayment that the lender printed as a row of its own, which stays a row when those around it are reworked. */
+  isOwnRow?: boolean;
+}
+
+/** The facts that one period takes in. */
+export interface Intake {
+  /** Each prepayment is cut down to the balance that there was to repay. */
+  movements: readonly WaitingMovement[];
+  disbursed: Paise;
+  /** All that the movements took off the balance, and the part of it that has no row of its own. */
+  repaid: Paise;
+  prepaid: Paise;
+  lowersEmi: boolean;
+  /** What the lender's balance moved the principal by, and the part of that which was deferred interest. */
+  adjusted: Paise;
+  capitalised: Paise;
+  lenderEmi: Paise | null;
+}
+
+export const NO_INTAKE: Intake = {
+  movements: [],
+  disbursed: 0,
+  repaid: 0,
+  prepaid: 0,
+  lowersEmi: false,
+  adjusted: 0,
+  capitalised: 0,
+  lenderEmi: null,
+};
+
+/** The facts still to come. Each list has its earliest last. */
+export interface Waiting {
+  movements: WaitingMovement[];
+  adjustments: ScheduleFacts['adjustments'][number][];
+  /** Money meant for the principal that found none to repay. It counts as an ordinary payment. */
+  surplus: DatedAmount[];
+}
+
+/** Takes what is dated before `until` off `waiting`. */
+export function takeIn(
+  waiting: Waiting,
+  until: Day,
+  lenderEmi: Paise | null,
+  before: { balance: Paise; deferred: Paise },
+): Intake {
+  const isDue = (day: Day | undefined) => day !== undefined && day < until;
+  const hasMovement = () => isDue(waiting.movements.at(-1)?.counts_from);
+  const hasAdjustment = () => isDue(waiting.adjustments.at(-1)?.date);
+  if (lenderEmi === null && !hasMovement() && !hasAdjustment()) return NO_INTAKE;
+
+  const movements: WaitingMovement[] = [];
+  const intake = { ...NO_INTAKE, movements, lenderEmi };
+  let { balance } = before;
+  /** As much of a signed amount as the balance can bear. */
+  function apply(date: Day, amount: Paise, keepsSurplus = true): Paise {
+    const applied = Math.max(amount, -balance);
+    if (applied !== amount && keepsSurplus) waiting.surplus.push({ date, amount: applied - amount });
+    balance += applied;
+    return applied + 0;
+  }
+
+  for (let next; (next = hasMovement() && waiting.movements.pop());) {
+    const amount = apply(next.date, next.amount, !next.isOwnRow);
+    if (amount === 0) continue;
+    movements.push(amount === next.amount ? next : { ...next, amount });
+    if (amount > 0) intake.disbursed += amount;
+    else intake.repaid -= amount;
+    if (amount < 0 && !next.isOwnRow) intake.prepaid -= amount;
+    intake.lowersEmi ||= next.lowers === 'emi';
+  }
+  for (let next; (next = hasAdjustment() && waiting.adjustments.pop());) {
+    intake.adjusted += apply(next.date, next.principal);
+    intake.capitalised = Math.min(intake.capitalised + next.capitalised, before.deferred);
+  }
+  return intake;
+}

@@ -1,0 +1,70 @@
+import { dayInMonth, monthOf, type Day, type Month } from '../../money/days';
+import { startsAfter, startsBefore, termsOn, type TermSpan, type Timeline } from '../facts/changes';
+import type { Movement } from './schedule-facts';
+
+export function monthDueAfter(day: Day, dueDay: number): Month {
+  const month = monthOf(day);
+  return dayInMonth(month, dueDay) > day ? month : month + 1;
+}
+
+/** A period's dates. */
+export interface PeriodDates {
+  start: Day;
+  due: Day;
+  month: Month;
+  isBroken: boolean;
+}
+
+/** The date that a change of due day has kept for the coming row, if that row is the one after `day`. */
+function heldDate(timeline: Timeline, day: Day, latestMonth: Month): Day | undefined {
+  const held = timeline.findLast((span) => span.change?.held_due_date && !startsAfter(span, day))?.change
+    ?.held_due_date;
+  return held !== undefined && held > day && monthOf(held) <= latestMonth ? held : undefined;
+}
+
+/** `printedDue` is the date of the lender's own first row, where all of its rows are being reworked. */
+export function firstPeriod(payout: Movement, timeline: Timeline, printedDue?: Day): PeriodDates {
+  const { date, counts_from } = payout;
+  const { due_day, first_due_date } = termsOn(timeline, counts_from);
+  const due =
+    [printedDue, heldDate(timeline, counts_from, Infinity), first_due_date].find(
+      (day) => day && day > counts_from,
+    ) ?? dayInMonth(monthDueAfter(counts_from, due_day), due_day);
+  const month = monthOf(due);
+  const monthBefore = dayInMonth(month - 1, due_day);
+  // A back-dated payout pays its own days, on a period of the usual length.
+  const start = counts_from > date ? monthBefore : date;
+  return { start, due, month, isBroken: start !== monthBefore };
+}
+
+/** The period that starts on a due date and ends in `month`. `dueDay` is the one in force at its start. */
+export function periodFrom(start: Day, month: Month, dueDay: number, timeline: Timeline | null): PeriodDates {
+  const due = (timeline && heldDate(timeline, start, month)) ?? dayInMonth(month, dueDay);
+  return { start, due, month, isBroken: false };
+}
+
+/** Walks a timeline forwards, a period at a time. */
+export class TermsCursor {
+  private index = 0;
+  terms: TermSpan;
+
+  constructor(private readonly timeline: Timeline) {
+    this.terms = timeline[0];
+  }
+
+  /** Moves on to the terms in force on the day before `due`, and gives the lender's EMI if one came on the way. */
+  advance(due: Day): number | null {
+    let lenderEmi = null;
+    for (let next; (next = this.timeline[this.index + 1]) && startsBefore(next, due); this.index++) {
+      this.terms = next;
+      lenderEmi = next.change?.emi ?? lenderEmi;
+    }
+    return lenderEmi;
+  }
+
+  /** The due day in force on `day`, which is the day after those passed so far. */
+  dueDayOn(day: Day): number {
+    const next = this.timeline[this.index + 1];
+    return next && !startsAfter(next, day) ? termsOn(this.timeline, day).due_day : this.terms.due_day;
+  }
+}

@@ -1,0 +1,162 @@
+import { addDays, compareDays, dayInMonth, monthOf, type Day, type Month } from '../../money/days';
+import { latestTerms, timelineOf, type Timeline } from '../facts/changes';
+import { readGivenRows } from '../given/read-given-rows';
+import type { Reading } from '../given/reading';
+import { resumeAfter } from '../given/resume';
+import { takeIn, type Intake, type Waiting } from './intake';
+import type { DatedAmount, Period } from './interest';
+import { firstPeriod, periodFrom, TermsCursor, type PeriodDates } from './periods';
+import { isMonthly, plainRow, type ScheduleRow } from './rows';
+import { inCountingOrder, type ScheduleFacts } from './schedule-facts';
+import { closingRow, nextRow, tenureEnd, type FoldState } from './step';
+
+export interface LoanSchedule {
+  rows: ScheduleRow[];
+  /** Prepayments, or parts of them, that lowered no balance and count as ordinary payments. */
+  surplus: DatedAmount[];
+  /** The month of row 1. Null before the first payout. */
+  firstMonth: Month | null;
+  /** The last due date that the tenure allows. Payouts never move it. */
+  maturity: Day | null;
+}
+
+/** The facts, read once for any number of folds. */
+export interface Plan {
+  facts: ScheduleFacts;
+  timeline: Timeline;
+  given: Reading | null;
+}
+
+/** Where the fold begins: at the first payout, or after the given rows that still hold. */
+export interface FoldStart {
+  rows: ScheduleRow[];
+  state: FoldState;
+  period: PeriodDates;
+}
+
+export function planOf(facts: ScheduleFacts): Plan {
+  const timeline = timelineOf(facts.terms, facts.changes);
+  return { facts, timeline, given: facts.given_rows && readGivenRows(facts.given_rows, facts, timeline) };
+}
+
+function startAfresh({ timeline, given }: Plan, waiting: Waiting): FoldStart | null {
+  const payout = waiting.movements.findLast((movement) => movement.amount > 0);
+  if (!payout) return null;
+  const period = firstPeriod(
+    payout,
+    timeline,
+    given?.isLenders ? given.rows.find(isMonthly)?.due_date : undefined,
+  );
+  const [terms] = timeline;
+  const state: FoldState = {
+    seq: 0,
+    balance: 0,
+    deferred: 0,
+    emi: null,
+    firstMonth: period.month,
+    endMonth: tenureEnd(period.month, terms),
+    terms,
+    estimated: given?.isLenders ?? false,
+  };
+  return { rows: [], state, period };
+}
+
+function pushOwnRows(rows: ScheduleRow[], state: FoldState, intake: Intake, { terms }: Period): void {
+  for (const { isOwnRow, date, amount } of intake.movements) {
+    if (!isOwnRow) continue;
+    const closing_balance = Math.max((rows.at(-1)?.closing_balance ?? 0) + amount, 0);
+    const printed = {
+      seq: ++state.seq,
+      due_date: date,
+      amount: -amount,
+      interest: 0,
+      principal: -amount,
+      closing_balance,
+    };
+    rows.push(plainRow(printed, 'prepayment', terms.annual_rate));
+  }
+}
+
+function maturityOf({ timeline, given }: Plan, rows: readonly ScheduleRow[], firstMonth: Month): Day {
+  const terms = latestTerms(timeline);
+  const lastMonth = tenureEnd(firstMonth, terms);
+  const lastGiven = given?.reworkFrom === null ? given.rows.at(-1)?.due_date : undefined;
+  if (lastGiven && monthOf(lastGiven) >= lastMonth) return lastGiven;
+  const last = rows.findLast((row) => isMonthly(row) && monthOf(row.due_date) <= lastMonth);
+  return last && monthOf(last.due_date) === lastMonth ? last.due_date : dayInMonth(lastMonth, terms.due_day);
+}
+
+/** Folds the facts into rows, a period at a time. With a `closing`, the rows end on its day. */
+export function foldSchedule(
+  plan: Plan,
+  closing: ScheduleFacts['closing'] = plan.facts.closing,
+): LoanSchedule {
+  const { facts, timeline } = plan;
+  const resumed = resumeAfter(plan, closing);
+  const waiting: Waiting = {
+    movements: [...(resumed?.movements ?? facts.movements)].sort(inCountingOrder).reverse(),
+    adjustments: [...facts.adjustments].sort((a, b) => compareDays(b.date, a.date)),
+    surplus: [...(plan.given?.surplus ?? [])],
+  };
+  const start = resumed?.start ?? startAfresh(plan, waiting);
+  const rows = start?.rows ?? [];
+  if (start) foldFrom(start, waiting, timeline, closing, resumed?.isFinal ?? false);
+
+  for (const { date, amount, isOwnRow } of waiting.movements) {
+    if (amount < 0 && !isOwnRow) waiting.surplus.push({ date, amount: -amount });
+  }
+  for (const { date, principal } of waiting.adjustments) {
+    if (principal < 0) waiting.surplus.push({ date, amount: -principal });
+  }
+  const firstMonth = start?.state.firstMonth ?? null;
+  const maturity = firstMonth === null ? null : maturityOf(plan, rows, firstMonth);
+  return { rows, surplus: waiting.surplus, firstMonth, maturity };
+}
+
+function foldFrom(
+  { rows, state, period: first }: FoldStart,
+  waiting: Waiting,
+  timeline: Timeline,
+  closing: ScheduleFacts['closing'],
+  closesAtOnce: boolean,
+): void {
+  const cursor = new TermsCursor(timeline);
+  const lastDue = rows.findLast(isMonthly)?.due_date;
+  if (lastDue) cursor.advance(lastDue);
+  const withHeldDates = timeline.some((span) => span.change?.held_due_date) ? timeline : null;
+  const isMoreToCome = () =>
+    waiting.movements.some(({ amount }) => amount > 0) ||
+    waiting.adjustments.some(({ principal }) => principal > 0);
+
+  for (let dates = first; state.balance > 0 || state.deferred > 0 || isMoreToCome();) {
+    const lenderEmi = cursor.advance(dates.due);
+    const period = {
+      start: dates.start,
+      due: dates.due,
+      month: dates.month,
+      isBroken: dates.isBroken,
+      terms: cursor.terms,
+    };
+    const closesOn = closing && (closesAtOnce || period.due > closing.on) ? closing.on : null;
+    // A closing takes in all up to its day, however late staff recorded it.
+    if (closesOn) waiting.movements = countingFromTheirDates(waiting.movements);
+    const intake = takeIn(waiting, closesOn ? addDays(closesOn, 1) : period.due, lenderEmi, state);
+    state.estimated ||= intake.adjusted !== 0;
+    pushOwnRows(rows, state, intake, period);
+    if (closesOn) {
+      const row = closingRow(state, intake, period, timeline, closesOn);
+      if (row.amount > 0 || row.prepaid > 0 || row.adjusted !== 0) rows.push(row);
+      return;
+    }
+    rows.push(nextRow(state, intake, period, timeline));
+    dates = periodFrom(period.due, period.month + 1, cursor.dueDayOn(period.due), withHeldDates);
+  }
+}
+
+const countingFromTheirDates = (movements: Waiting['movements']) =>
+  movements
+    .map((movement) => ({ ...movement, counts_from: movement.date }))
+    .sort(inCountingOrder)
+    .reverse();
+
+export const buildSchedule = (facts: ScheduleFacts): LoanSchedule => foldSchedule(planOf(facts));
