@@ -37,10 +37,18 @@ test('new alerts raise the badge, and a tap marks one read and opens what it is 
   await expect(alertsTab(page)).toHaveAccessibleName(/2 unread/);
 
   await button(page, /^New statement/).click();
-  await expect(page.getByRole('tab', { name: 'Documents', selected: true })).toBeVisible();
-  await alertsTab(page).click();
+  await expect(page.getByRole('group', { name: /Page 1/ })).toBeInViewport();
+  await button(page, 'Close').click();
+
   await button(page, /^Charge ₹590/).click();
-  await expect(page.getByRole('tab', { name: 'Summary', selected: true })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Charge' })).toBeInViewport();
+  await expect(page.getByText('Unpaid charges')).toBeInViewport();
+  await expectAccessible(page);
+  await button(page, 'Open the loan').click();
+  await page.getByRole('tab', { name: 'Schedule' }).click();
+  await button(page, 'Back').click();
+  await button(page, 'Back').click();
+  await expect(page).toHaveURL('/app/alerts');
   await expect(alertsTab(page)).not.toHaveAccessibleName(/unread/);
 });
 
@@ -75,7 +83,7 @@ test('alerts are marked read singly or all at once, and older ones load on scrol
   }).toPass();
 });
 
-test('settings are saved through quick taps, and one that fails to save is put back', async ({
+test('settings are saved through quick taps, undo no other device, and say so if one fails', async ({
   page,
   demo,
 }) => {
@@ -84,7 +92,7 @@ test('settings are saved through quick taps, and one that fails to save is put b
   await signIn(page, BORROWER);
   await alertsTab(page).click();
   await button(page, 'Alert settings').click();
-  await expect(page.getByText('In a browser, alerts reach your inbox only')).toBeVisible();
+  await expect(page.getByText('In a browser, reminders reach your inbox only')).toBeVisible();
   await expectAccessible(page);
 
   for (const name of ['1 day before', '3 days before', '7 days before', 'Account activity'])
@@ -96,10 +104,62 @@ test('settings are saved through quick taps, and one that fails to save is put b
   await expect(toggle(page, '7 days before')).toBeChecked();
   await expect(toggle(page, '3 days before')).not.toBeChecked();
 
-  await page.route('**/alert-prefs', (call) => call.abort());
+  // Another device changes two settings, and this one, unaware, a third.
+  await borrower.put('/alert-prefs', { due_days: [1, 3, 7], activity: true, tranche: true });
+  await toggle(page, '1 day before').click();
+  await expect.poll(() => borrower.get('/alert-prefs')).toMatchObject({ due_days: [3, 7], activity: true });
+
+  let cutOff;
+  const wentBack = new Promise((resolve) => (cutOff = resolve));
+  await page.route('**/alert-prefs', (call) => wentBack.then(() => call.abort()));
   await toggle(page, 'Tranche status').click();
-  await expect(page.getByRole('alert')).toContainText('Your change was not saved');
+  await button(page, 'Back').click();
+  cutOff();
+  await expect(page.getByRole('alert')).toContainText("We couldn't save your alert setting: Tranche status");
+  await button(page, 'Alert settings').click();
   await expect(toggle(page, 'Tranche status')).toBeChecked();
+  await page.unroute('**/alert-prefs');
+  await page.getByRole('alert').getByRole('button', { name: 'Try again' }).click();
+  await expect.poll(() => borrower.get('/alert-prefs')).toMatchObject({ tranche: false });
+  await expect(page.getByRole('alert')).toHaveCount(0);
+});
+
+test('offline, an inbox that was never opened can be read, and what is read there stays read', async ({
+  page,
+  context,
+  demo,
+}) => {
+  const [borrower, staff] = [await demo.api(MEERA), await demo.api(STAFF)];
+  const [loan] = (await borrower.get('/loans')).items;
+  await borrower.post('/alerts/read', {});
+  const saved = page.waitForResponse((reply) => new URL(reply.url()).pathname === '/alerts');
+  await signIn(page, MEERA);
+  await (await saved).finished();
+  // From here on, only the live feed can bring the alert.
+  await page.route(
+    (url) => url.pathname === '/alerts',
+    (call) => call.abort(),
+  );
+  await staff.post('/staff/account-events', {
+    loan_id: loan.id,
+    kind: 'charge',
+    amount: 590_00,
+    date: loan.as_of,
+  });
+  await expect(alertsTab(page)).toHaveAccessibleName(/1 unread/);
+
+  await context.setOffline(true);
+  await alertsTab(page).click();
+  await button(page, /^Charge ₹590/).click();
+  await button(page, 'Back').click();
+  await expect(button(page, /^Charge ₹590/)).toBeVisible();
+  await expect(button(page, /^Mark as read/)).toHaveCount(0);
+  await expect(alertsTab(page)).not.toHaveAccessibleName(/unread/);
+
+  await page.unrouteAll();
+  await context.setOffline(false);
+  await expect.poll(async () => (await borrower.get('/alerts')).unread_count).toBe(0);
+  await expect(button(page, /^Mark as read/)).toHaveCount(0);
 });
 
 test('an empty inbox says what will appear in it', async ({ page }) => {

@@ -12,7 +12,7 @@ interface TestFixtures {
   faults: string[];
 }
 
-const CHANGES_DEMO = /^(POST|PUT|DELETE) \/(loans|tranches|attachments|staff|alert|auth\/logout)/;
+const CHANGES_DEMO = /^(POST|PUT|PATCH|DELETE) \/(loans|tranches|attachments|staff|alert|auth\/logout)/;
 
 export const test = base.extend<TestFixtures, { demos: ReturnType<typeof openDemos> }>({
   readOnly: [false, { option: true }],

@@ -1,43 +1,30 @@
 import type { InboxAlert } from '@edloan/domain/contract';
-import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Check from 'lucide-react-native/icons/check';
-import Send from 'lucide-react-native/icons/send';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { formatTimestamp } from '@/shared/lib/display/time';
+import { markRead } from '@/shared/lib/queries/inbox';
 import { Card } from '@/shared/ui/components/Card';
 import { IconButton } from '@/shared/ui/components/IconButton';
 import { ListRow } from '@/shared/ui/components/ListRow';
 import { Text } from '@/shared/ui/components/Text';
 
-import { openAlert } from './openAlert';
+import { alertIcon } from './alertIcon';
+import { useOpenAlert } from './useOpenAlert';
 
-const icons = { due_reminder: CalendarClock, activity: ArrowLeftRight, tranche_status: Send };
-
-interface AlertCardProps {
-  alert: InboxAlert;
-  /** Absent while nothing can be sent. */
-  markRead?: (ids: string[]) => void;
-}
-
-export function AlertCard({ alert, markRead }: AlertCardProps) {
+export function AlertCard({ alert }: { alert: InboxAlert }) {
   const { t } = useTranslation('alerts');
-  const mark = () => alert.read || markRead?.([alert.id]);
-  function open() {
-    mark();
-    openAlert(alert);
-  }
+  const open = useOpenAlert();
 
   return (
     <Card flush>
       <ListRow
-        icon={icons[alert.kind]}
+        icon={alertIcon(alert)}
         tone={alert.read ? 'neutral' : 'info'}
         title={alert.title}
         detail={alert.body}
-        onPress={open}
+        onPress={() => open(alert)}
       >
         <Text variant="small" tone="muted">
           {formatTimestamp(alert.created_at)}
@@ -51,8 +38,7 @@ export function AlertCard({ alert, markRead }: AlertCardProps) {
           <IconButton
             icon={Check}
             label={t('markRead', { title: alert.title })}
-            disabled={!markRead}
-            onPress={mark}
+            onPress={() => markRead(alert)}
           />
         </View>
       )}

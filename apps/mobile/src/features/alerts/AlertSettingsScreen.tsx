@@ -1,14 +1,11 @@
 import { REMINDER_DAYS } from '@edloan/domain';
-import { type AlertPrefs, alertPrefsReply } from '@edloan/domain/contract';
-import { useMutation } from '@tanstack/react-query';
+import { type AlertPrefs, type AlertPrefsChange, withPrefsChange } from '@edloan/domain/contract';
 import { useTranslation } from 'react-i18next';
 
-import { api, newKey } from '@/shared/lib/api';
-import { queryClient, queryKeys, useAlertPrefs } from '@/shared/lib/queries';
+import { useAlertPrefs } from '@/shared/lib/queries';
 import { useOnline } from '@/shared/lib/session';
 import { ErrorState } from '@/shared/ui/components/ErrorState';
 import { LoadingState } from '@/shared/ui/components/LoadingState';
-import { Notice } from '@/shared/ui/components/Notice';
 import { RowGroup } from '@/shared/ui/components/RowGroup';
 import { Screen } from '@/shared/ui/components/Screen';
 import { ScrollBody } from '@/shared/ui/components/ScrollBody';
@@ -18,6 +15,8 @@ import { Text } from '@/shared/ui/components/Text';
 import { StaleDataNotice } from '@/shared/ui/connected/StaleDataNotice';
 
 import { PermissionNotice } from './PermissionNotice';
+import { useChangePrefs, usePendingChanges } from './prefsChanges';
+import { UnsavedSettingsNotice } from './UnsavedSettingsNotice';
 
 export function AlertSettingsScreen() {
   const { t } = useTranslation('alerts');
@@ -27,6 +26,7 @@ export function AlertSettingsScreen() {
       <ScrollBody>
         <StaleDataNotice query={prefs} />
         <PermissionNotice />
+        <UnsavedSettingsNotice />
         {prefs.data && <Switches saved={prefs.data} />}
         {prefs.isPending && <LoadingState />}
         {prefs.isLoadingError && <ErrorState message={prefs.error.message} onRetry={prefs.refetch} />}
@@ -38,35 +38,25 @@ export function AlertSettingsScreen() {
 function Switches({ saved }: { saved: AlertPrefs }) {
   const { t } = useTranslation('alerts');
   const disabled = !useOnline();
-  const saving = useMutation({
-    // Quick taps are sent one after another, so the last one wins.
-    scope: { id: 'alert-prefs' },
-    mutationFn: ({ due_days, activity, tranche }: AlertPrefs) =>
-      api.put('/alert-prefs', alertPrefsReply, { due_days, activity, tranche }, { idempotencyKey: newKey() }),
-    async onSuccess(reply) {
-      await queryClient.cancelQueries({ queryKey: queryKeys.alertPrefs });
-      queryClient.setQueryData(queryKeys.alertPrefs, reply);
-    },
+  const changePrefs = useChangePrefs();
+  const shown = usePendingChanges().reduce((prefs, { change }) => withPrefsChange(prefs, change), saved);
+  const switchFor = (label: string, changeTo: (on: boolean) => AlertPrefsChange) => ({
+    label,
+    disabled,
+    onChange: (on: boolean) => changePrefs({ label, change: changeTo(on) }),
   });
-  const shown = saving.isPending ? saving.variables : saved;
-  const change = (part: Partial<AlertPrefs>) => saving.mutate({ ...shown, ...part });
-  const setDay = (day: number, on: boolean) =>
-    change({ due_days: REMINDER_DAYS.filter((each) => (each === day ? on : shown.due_days.includes(each))) });
 
   return (
     <>
-      {saving.error && (
-        <Notice tone="error" title={t('settings.saveFailed')} message={saving.error.message} />
-      )}
       <SectionLabel>{t('settings.reminders')}</SectionLabel>
       <RowGroup>
         {REMINDER_DAYS.map((day) => (
           <SwitchRow
             key={day}
-            label={t('settings.daysBefore', { count: day })}
             value={shown.due_days.includes(day)}
-            disabled={disabled}
-            onChange={(on) => setDay(day, on)}
+            {...switchFor(t('settings.daysBefore', { count: day }), (on) =>
+              on ? { due_days_on: [day] } : { due_days_off: [day] },
+            )}
           />
         ))}
       </RowGroup>
@@ -78,11 +68,9 @@ function Switches({ saved }: { saved: AlertPrefs }) {
         {(['activity', 'tranche'] as const).map((name) => (
           <SwitchRow
             key={name}
-            label={t(`settings.${name}`)}
             hint={t(`settings.${name}Hint`)}
             value={shown[name]}
-            disabled={disabled}
-            onChange={(on) => change({ [name]: on })}
+            {...switchFor(t(`settings.${name}`), (on) => ({ [name]: on }))}
           />
         ))}
       </RowGroup>

@@ -1,10 +1,11 @@
+import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
 import Settings from 'lucide-react-native/icons/settings';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useUnreadCount } from '@/shared/lib/queries';
+import { sendReadMarks, useInbox, useUnreadCount } from '@/shared/lib/queries/inbox';
 import { useRefresh } from '@/shared/lib/queries/useRefresh';
 import { useOnline } from '@/shared/lib/session';
 import { Button } from '@/shared/ui/components/Button';
@@ -16,20 +17,21 @@ import { Text } from '@/shared/ui/components/Text';
 import { PagedList } from '@/shared/ui/connected/PagedList';
 
 import { AlertCard } from './AlertCard';
-import { useInbox, useMarkRead } from './useInbox';
+import { UnsavedSettingsNotice } from './UnsavedSettingsNotice';
 
 export function InboxScreen() {
   const { t } = useTranslation('alerts');
-  const inbox = useInbox();
-  const marking = useMarkRead();
+  const { query, alerts } = useInbox();
+  const marking = useMutation({ mutationFn: () => sendReadMarks() });
   const unread = useUnreadCount();
   const online = useOnline();
   const refresh = useRefresh();
 
   const header = (
     <View className="gap-3">
+      <UnsavedSettingsNotice />
       {marking.error && <Notice tone="error" title={t('markFailed')} message={marking.error.message} />}
-      {unread > 0 && (
+      {alerts && unread > 0 && (
         <View className="flex-row flex-wrap items-center justify-between gap-2">
           <Text tone="muted">{t('unreadCount', { count: unread })}</Text>
           <Button
@@ -37,8 +39,8 @@ export function InboxScreen() {
             variant="secondary"
             label={t('markAllRead')}
             disabled={!online}
-            busy={marking.isPending && !marking.variables}
-            onPress={() => marking.mutate(undefined)}
+            busy={marking.isPending}
+            onPress={() => marking.mutate()}
           />
         </View>
       )}
@@ -58,9 +60,10 @@ export function InboxScreen() {
       }
     >
       <PagedList
-        query={inbox}
+        query={query}
+        items={alerts}
         header={header}
-        renderItem={(alert) => <AlertCard alert={alert} markRead={online ? marking.mutate : undefined} />}
+        renderItem={(alert) => <AlertCard alert={alert} />}
         empty={<EmptyState icon={Bell} title={t('emptyTitle')} message={t('emptyMessage')} />}
       />
     </Screen>

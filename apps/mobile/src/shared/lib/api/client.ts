@@ -93,7 +93,7 @@ const withoutBody =
     exchange({ method, url, ...options }, ({ data }) => shape.parse(data));
 
 const withBody =
-  (method: 'post' | 'put') =>
+  (method: 'post' | 'put' | 'patch') =>
   <Reply>(url: string, shape: ZodType<Reply>, body: object = {}, options?: CallOptions) =>
     exchange({ method, url, data: body, ...options }, ({ data }) => shape.parse(data));
 
@@ -103,6 +103,7 @@ export const api = {
   delete: withoutBody('delete'),
   post: withBody('post'),
   put: withBody('put'),
+  patch: withBody('patch'),
 };
 
 /** Outlives the session. If it fails, the server ends the idle session by itself. */

@@ -1,12 +1,5 @@
 import { loanEnding } from '@edloan/domain';
-import {
-  aboutReply,
-  documentListReply,
-  fxListReply,
-  liveReply,
-  type Loan,
-  loanReply,
-} from '@edloan/domain/contract';
+import { aboutReply, documentListReply, fxListReply, type Loan, loanReply } from '@edloan/domain/contract';
 import { useInfiniteQuery, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { api } from '../api/client';
@@ -56,14 +49,6 @@ export function useLoanEnding(loan: Pick<Loan, 'loan_number'> | undefined): stri
 /** With its attachments and timeline. It waits while there is no id. */
 export const useTranche = (trancheId: string | undefined) =>
   useQuery({ ...trancheQuery(trancheId ?? ''), enabled: Boolean(trancheId) });
-
-/** The live feed keeps it current. */
-export const useUnreadCount = (): number =>
-  useQuery({
-    queryKey: queryKeys.unread,
-    queryFn: async () => (await api.get('/live', liveReply)).unread_count,
-    staleTime: Infinity,
-  }).data ?? 0;
 
 export const useAbout = () =>
   useQuery({ queryKey: queryKeys.about, queryFn: () => api.get('/about', aboutReply), staleTime: Infinity });

@@ -1,5 +1,6 @@
 export { queryClient, queryKeys, savedKey } from './client';
 export { pagedQuery, pathOf } from './definitions';
 export * from './hooks';
-export { refreshServerData, rememberTranche, setUnreadCount } from './updates';
+export { useUnreadCount } from './inbox';
+export { refreshServerData, rememberTranche } from './updates';
 export { useKeyedWrite, writeFailure } from './useKeyedWrite';

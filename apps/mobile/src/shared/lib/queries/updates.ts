@@ -28,7 +28,3 @@ export function rememberTranche(changed: Tranche | TrancheDetail): Promise<void>
   );
   return refreshServerData();
 }
-
-export function setUnreadCount(count: number): void {
-  queryClient.setQueryData(queryKeys.unread, count);
-}

@@ -4,8 +4,10 @@ import { useEffect } from 'react';
 import { Platform } from 'react-native';
 
 import { api } from '../../api/client';
+import { reachable } from '../../api/connection';
 import { alertPrefsQuery, isBorrower, loansQuery } from '../../queries/definitions';
-import { refreshServerData, setUnreadCount } from '../../queries/updates';
+import { receiveAlerts, saveInbox, sendWaitingMarks } from '../../queries/inbox';
+import { refreshServerData } from '../../queries/updates';
 import { deviceId } from '../../device/deviceId';
 import { pushChannel } from '.';
 import { rescheduleReminders } from './reminders';
@@ -36,12 +38,14 @@ export function useLiveSession(): void {
   useQuery({ ...alertPrefsQuery, enabled: isBorrower(), notifyOnChangeProps: [] });
   useRegistration();
 
-  useEffect(
-    () =>
-      pushChannel.onMessage(({ changed, unreadCount }) => {
-        setUnreadCount(unreadCount);
-        if (changed) void refreshServerData();
-      }),
-    [],
-  );
+  useEffect(() => reachable.subscribe((back) => back && void sendWaitingMarks()), []);
+
+  useEffect(() => {
+    const startedAt = Date.now();
+    return pushChannel.onMessage(({ changed, unreadCount, alerts }) => {
+      receiveAlerts(alerts, unreadCount);
+      if (changed) void refreshServerData();
+      if (isBorrower()) void saveInbox(startedAt);
+    });
+  }, []);
 }
