@@ -50,6 +50,7 @@ export async function raiseAlerts(tx: Db, raised: NewAlert[], now: Date): Promis
     insert into outbox (customer_id, loan_id, channel, urgent, subject, text, send_at)
     select reader, loan_id, channel, kind = 'tranche_status', subject, text, ${at}
     from wanted, lateral (values ('email', email), ('mobile', mobile)) as contact (channel, address)
-    where subject is not null and not muted and address is not null and id in (select id from written)
+    where subject is not null and not muted and address is not null
+      and (once_key is null or id in (select id from written))
     order by rank`);
 }
