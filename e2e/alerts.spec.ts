@@ -42,7 +42,7 @@ test('new alerts raise the badge, and a tap marks one read and opens what it is 
 
   await button(page, /^Charge ₹590/).click();
   await expect(page.getByRole('heading', { name: 'Charge' })).toBeInViewport();
-  await expect(page.getByText('Unpaid charges')).toBeInViewport();
+  await expect(page.getByRole('main').getByText('Unpaid charges')).toBeInViewport();
   await expectAccessible(page);
   await button(page, 'Open the loan').click();
   await page.getByRole('tab', { name: 'Schedule' }).click();
