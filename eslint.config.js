@@ -15,6 +15,25 @@ const APP_LAYERS = ['storage', 'device', 'api', 'session', 'queries', 'forms', '
 const APP_LIB = /^apps\/mobile\/src\/shared\/lib\/([^/.]+)/;
 const appLayerOf = (file) => APP_LAYERS.indexOf(APP_LIB.exec(file)?.[1]);
 
+/** The server's modules, from the bottom up. */
+const SERVER_LAYERS = [
+  ['customers'],
+  ['auth'],
+  ['alerts'],
+  ['loans', 'fx'],
+  ['tranches', 'documents', 'reminders', 'live'],
+  ['import', 'search'],
+];
+const SERVER = 'apps/server/src';
+const moduleOf = (file) => /^apps\/server\/src\/modules\/([^/]+)/.exec(file)?.[1];
+const serverLayerOf = (file) => SERVER_LAYERS.findIndex((layer) => layer.includes(moduleOf(file)));
+const isInPlatform = (file) => within(file, `${SERVER}/platform`);
+
+function mayModuleUse(from, to) {
+  if (!within(to, SERVER) || isInPlatform(to) || moduleOf(to) === moduleOf(from)) return true;
+  return serverLayerOf(to) >= 0 && serverLayerOf(to) < serverLayerOf(from);
+}
+
 /** Both ends are paths from the repository's root, except that a package keeps its name. */
 const boundaries = [
   {
@@ -44,8 +63,12 @@ const boundaries = [
     message: 'The app knows the server only through the contract in the domain package.',
   },
   {
-    crossed: (from, to) => within(from, 'apps/server/src/platform') && within(to, 'apps/server/src/modules'),
-    message: 'The platform does not import a module.',
+    crossed: (from, to) => isInPlatform(from) && within(to, SERVER) && !isInPlatform(to),
+    message: 'The platform imports nothing else of the server.',
+  },
+  {
+    crossed: (from, to) => moduleOf(from) && !mayModuleUse(from, to),
+    message: `A module uses only the platform and the modules below it: ${SERVER_LAYERS.map((layer) => layer.join(', ')).join(' < ')}.`,
   },
   {
     crossed: (from, to) =>
