@@ -40,5 +40,8 @@ axios.defaults.adapter = async (request) => {
   failIfOffline();
   const reply = overHttp(request).finally(failIfOffline);
   if (request.url === '/auth/logout') logout = reply.catch(() => undefined);
-  return reply;
+  return reply.then((answer) => {
+    if (typeof answer.data !== 'string' || !/json/.test(answer.headers['content-type'])) return answer;
+    return { ...answer, data: JSON.stringify(phone.alterReply(request.url, JSON.parse(answer.data))) };
+  });
 };

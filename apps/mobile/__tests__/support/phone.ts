@@ -20,6 +20,8 @@ const fresh = () => ({
   lastNotificationTap: null as object | null,
   blursInSwitcher: false,
   blocksCapture: false,
+  /** Stands between the server and the app: it may change a reply's body, or throw to lose the reply. */
+  alterReply: (_path: string, body: unknown) => body,
   /** Every call that the app has tried, as `GET /loans`. */
   calls: [] as string[],
   listeners: { network: new Set<Listener>(), appState: new Set<Listener>(), tap: new Set<Listener>() },

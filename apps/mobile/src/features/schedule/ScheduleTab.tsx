@@ -4,13 +4,11 @@ import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useLoan, useSchedule } from '@/shared/lib/queries';
-import { useOnline } from '@/shared/lib/session';
+import { useSchedule } from '@/shared/lib/queries';
 import { EmptyState } from '@/shared/ui/components/EmptyState';
 import { ErrorState } from '@/shared/ui/components/ErrorState';
 import { LoadingState } from '@/shared/ui/components/LoadingState';
 import { ScrollBody } from '@/shared/ui/components/ScrollBody';
-import { StaleDataNotice } from '@/shared/ui/connected/StaleDataNotice';
 
 import { linesOf } from './lines';
 import { ScheduleTable } from './ScheduleTable';
@@ -19,15 +17,11 @@ import { useLineSizes } from './useLineSizes';
 export function ScheduleTab({ loan, requestButton }: { loan: Loan; requestButton: ReactNode }) {
   const { t } = useTranslation('schedule');
   const schedule = useSchedule(loan.id);
-  const listed = useLoan(loan.id);
   const { data, error } = schedule;
-  // The frame's notice speaks for the loan. This one is for a loan that refreshed when its schedule did not.
-  const stale = useOnline() && !listed.error && error && <StaleDataNotice query={schedule} />;
 
   if (data?.items.length) {
     return (
       <View className="w-full max-w-column flex-1 self-center">
-        {stale && <View className="px-4 pb-1">{stale}</View>}
         <MeasuredTable loan={loan} schedule={data} />
       </View>
     );
@@ -37,7 +31,6 @@ export function ScheduleTab({ loan, requestButton }: { loan: Loan; requestButton
     <ScrollBody>
       {data ? (
         <>
-          {stale}
           <EmptyState icon={CalendarDays} title={t(empty)} message={t(`${empty}Help`)} />
           {loan.status !== 'closed' && requestButton}
         </>

@@ -3,6 +3,7 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { identifyCallsWith } from './api/caller';
 import { reachable, recheckConnection, watchConnection } from './api/connection';
 import { inForeground, watchForeground } from './device/foreground';
+import { resumeFetchingAhead } from './queries/fetchAhead';
 import { keepCacheSaved } from './queries/savedCache';
 import { pushChannel } from './services/push';
 import { keepRemindersCurrent } from './services/push/reminders';
@@ -29,6 +30,7 @@ export function startApp(): void {
   onlineManager.setEventListener((setOnline) => reachable.subscribe((online) => setOnline(online)));
   stops.push(
     inForeground.subscribe((inFront) => inFront && recheckConnection()),
+    resumeFetchingAhead(),
     watchForeground(),
     watchIdleTime(),
     watchConnection(),

@@ -5,7 +5,7 @@ import type { ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useLoan, useLoanEnding } from '@/shared/lib/queries';
+import { queryKeys, savedKey, useLoan, useLoanEnding } from '@/shared/lib/queries';
 import { useRefresh } from '@/shared/lib/queries/useRefresh';
 import { EmptyState } from '@/shared/ui/components/EmptyState';
 import { ErrorState } from '@/shared/ui/components/ErrorState';
@@ -22,6 +22,14 @@ type TabName = (typeof TABS)[number];
 
 /** Each tab draws its own scrolling body. The route brings them, since most belong to other features. */
 export type LoanTabs = Record<TabName, ComponentType<{ loan: Loan }>>;
+
+/** What each tab shows besides the loan itself, which may be older than it. */
+const shownWithLoan = (id: string) => ({
+  summary: [queryKeys.schedule(id), queryKeys.accountEvents(id)],
+  schedule: [queryKeys.schedule(id)],
+  tranches: [queryKeys.tranches(id)],
+  documents: [savedKey('documents', id)],
+});
 
 export function LoanScreen({ tabs }: { tabs: LoanTabs }) {
   const { t } = useTranslation('loans');
@@ -70,7 +78,7 @@ export function LoanScreen({ tabs }: { tabs: LoanTabs }) {
       }
     >
       <View className="w-full max-w-column self-center px-4 pb-1">
-        <StaleDataNotice query={query} />
+        <StaleDataNotice query={query} others={shownWithLoan(loan.id)[current]} />
       </View>
       <SwipeArea onSwipe={(step) => show(TABS[TABS.indexOf(current) + step])}>
         <Body key={loan.id} loan={loan} />

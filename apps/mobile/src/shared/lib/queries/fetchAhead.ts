@@ -2,11 +2,14 @@ import { DAY_MS, isOpen } from '@edloan/domain';
 import type { Loan } from '@edloan/domain/contract';
 import pLimit from 'p-limit';
 
-import { sessionSignal } from '../session/state';
+import { reachable } from '../api/connection';
+import { inForeground } from '../device/foreground';
+import { session, sessionSignal } from '../session/state';
 import { customerStore } from '../storage/customerStore';
 import { queryClient, queryKeys } from './client';
 import {
   accountEventsQuery,
+  isBorrower,
   lenderQuery,
   loansQuery,
   scheduleQuery,
@@ -27,10 +30,11 @@ const timelinesWanted = (loanId: string) =>
     return saved ? saved.version < version : isOpen(status) || status === 'returned';
   });
 
+/** Resolves to whether all of them are saved. */
 async function fetchParts({ id, revision, as_of }: Loan, signal: AbortSignal) {
   const stamp = `${revision} ${as_of}`;
   const whole = partsOf(id).every((key) => queryClient.getQueryData(key) !== undefined);
-  if (whole && customerStore.get(STAMPS + id) === stamp) return;
+  if (whole && customerStore.get(STAMPS + id) === stamp) return true;
 
   for (const queryKey of partsOf(id)) {
     // A call already under way may have been answered before the change.
@@ -46,7 +50,9 @@ async function fetchParts({ id, revision, as_of }: Loan, signal: AbortSignal) {
     if (!signal.aborted) await queryClient.prefetchQuery({ ...trancheQuery(request.id), staleTime: 0 });
   }
   const arrived = partsOf(id).every((key) => queryClient.getQueryState(key)?.status === 'success');
-  if (arrived && timelinesWanted(id).length === 0 && !signal.aborted) customerStore.set(STAMPS + id, stamp);
+  const complete = arrived && timelinesWanted(id).length === 0 && !signal.aborted;
+  if (complete) customerStore.set(STAMPS + id, stamp);
+  return complete;
 }
 
 function forgetUnlisted(loans: Loan[]) {
@@ -59,16 +65,40 @@ function forgetUnlisted(loans: Loan[]) {
   }
 }
 
+const FIRST_PAUSE_MS = 2000;
+const LONGEST_PAUSE_MS = 60_000;
 const oneAtATime = pLimit(1);
+let retry: ReturnType<typeof setTimeout> | undefined;
 
-/** Brings each changed loan's schedule, requests and activity, one loan at a time to spare a poor line. */
-export function fetchAhead(): void {
+/**
+ * Brings each changed loan's schedule, requests and activity, one loan at a time to spare a poor line.
+ * What fails is tried again after a pause that doubles, as nothing else will ask until the loan next changes.
+ */
+export function fetchAhead(pauseMs = FIRST_PAUSE_MS): void {
   const signal = sessionSignal();
   void oneAtATime(async () => {
+    clearTimeout(retry);
     const loans = queryClient.getQueryData(loansQuery.queryKey);
     if (!loans || signal.aborted) return;
     forgetUnlisted(loans);
     await queryClient.prefetchQuery({ ...lenderQuery, staleTime: DAY_MS });
-    for (const loan of loans) if (!signal.aborted) await fetchParts(loan, signal);
+    let complete = true;
+    for (const loan of loans) if (signal.aborted || !(await fetchParts(loan, signal))) complete = false;
+    if (complete || signal.aborted) return;
+    retry = setTimeout(() => signal.aborted || fetchAheadIfAble(Math.min(2 * pauseMs, LONGEST_PAUSE_MS)), pauseMs);
   });
+}
+
+function fetchAheadIfAble(pauseMs?: number) {
+  const able = isBorrower() && session.getState().state === 'active' && reachable.getState() && inForeground.getState();
+  if (able) fetchAhead(pauseMs);
+}
+
+/** The retries rest while the app is offline or in the background. This takes them up again. */
+export function resumeFetchingAhead(): () => void {
+  const stops = [reachable, inForeground].map((store) => store.subscribe(() => fetchAheadIfAble()));
+  return () => {
+    clearTimeout(retry);
+    for (const stop of stops) stop();
+  };
 }

@@ -25,6 +25,8 @@ export function rememberTranche(changed: Tranche | TrancheDetail): Promise<void>
     queryKeys.tranches(changed.loan_id),
     (list) =>
       list && { ...list, pages: list.pages.map((page) => ({ ...page, items: page.items.map(newest) })) },
+    // The rest of the list is no newer for this.
+    { updatedAt: queryClient.getQueryState(queryKeys.tranches(changed.loan_id))?.dataUpdatedAt },
   );
   return refreshServerData();
 }

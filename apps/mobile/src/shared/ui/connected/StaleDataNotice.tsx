@@ -1,10 +1,11 @@
-import type { UseQueryResult } from '@tanstack/react-query';
+import type { QueryKey } from '@tanstack/react-query';
 import Lock from 'lucide-react-native/icons/lock';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { formatTimestamp } from '@/shared/lib/display/time';
+import { type Freshness, useOldest } from '@/shared/lib/queries/useOldest';
 import { useSession } from '@/shared/lib/session';
 import { reachable } from '@/shared/lib/api/connection';
 import { lockSession } from '@/shared/lib/session/state';
@@ -13,11 +14,14 @@ import { Notice } from '../components/Notice';
 
 interface StaleDataNoticeProps {
   /** The query whose data the screen shows. */
-  query: Pick<UseQueryResult, 'dataUpdatedAt' | 'error'> & { refetch: () => unknown };
+  query: Freshness;
+  /** The keys of any others that it shows beside it. */
+  others?: QueryKey[];
 }
 
 /** Says why the screen shows saved data, and from when. It draws nothing while the data is current. */
-export function StaleDataNotice({ query: { dataUpdatedAt, error, refetch } }: StaleDataNoticeProps) {
+export function StaleDataNotice({ query, others = [] }: StaleDataNoticeProps) {
+  const { dataUpdatedAt, error, refetch } = useOldest(query, others);
   const { t } = useTranslation(['common', 'auth']);
   const { state } = useSession();
   const connected = useStore(reachable);
