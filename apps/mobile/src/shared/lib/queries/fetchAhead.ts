@@ -85,12 +85,16 @@ export function fetchAhead(pauseMs = FIRST_PAUSE_MS): void {
     let complete = true;
     for (const loan of loans) if (signal.aborted || !(await fetchParts(loan, signal))) complete = false;
     if (complete || signal.aborted) return;
-    retry = setTimeout(() => signal.aborted || fetchAheadIfAble(Math.min(2 * pauseMs, LONGEST_PAUSE_MS)), pauseMs);
+    retry = setTimeout(
+      () => signal.aborted || fetchAheadIfAble(Math.min(2 * pauseMs, LONGEST_PAUSE_MS)),
+      pauseMs,
+    );
   });
 }
 
 function fetchAheadIfAble(pauseMs?: number) {
-  const able = isBorrower() && session.getState().state === 'active' && reachable.getState() && inForeground.getState();
+  const able =
+    isBorrower() && session.getState().state === 'active' && reachable.getState() && inForeground.getState();
   if (able) fetchAhead(pauseMs);
 }
 

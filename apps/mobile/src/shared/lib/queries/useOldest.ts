@@ -16,7 +16,11 @@ export function useOldest(main: Freshness, others: QueryKey[]): Freshness {
     dataUpdatedAt: useSyncExternalStore(onCacheChange, () =>
       Math.min(main.dataUpdatedAt, ...shown().map(({ dataUpdatedAt }) => dataUpdatedAt)),
     ),
-    error: useSyncExternalStore(onCacheChange, () => main.error ?? shown().find(({ error }) => error)?.error ?? null),
-    refetch: () => Promise.all([main.refetch(), ...others.map((queryKey) => queryClient.refetchQueries({ queryKey }))]),
+    error: useSyncExternalStore(
+      onCacheChange,
+      () => main.error ?? shown().find(({ error }) => error)?.error ?? null,
+    ),
+    refetch: () =>
+      Promise.all([main.refetch(), ...others.map((queryKey) => queryClient.refetchQueries({ queryKey }))]),
   };
 }
