@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { LAKH, type Terms } from '@edloan/domain';
+import { LAKH, type Amendment, type EventKind, type Terms } from '@edloan/domain';
 import { eq } from 'drizzle-orm';
 import { buildApp, type AppOptions } from '../../src/app';
 import { DEMO_CODE, openMemoryDatabase, standInServices } from '../../src/demo/stand-in';
 import { customers } from '../../src/modules/customers/tables';
-import type { LoanDetails } from '../../src/modules/loans/plan-write';
-import { openLoan } from '../../src/modules/loans/write';
+import { lockLoan, OPERATOR } from '../../src/modules/loans/access';
+import type { LoanDetails, NewEvent } from '../../src/modules/loans/plan-write';
+import { openLoan, writeAmendment } from '../../src/modules/loans/write';
 import { openPostgres } from '../../src/platform/database/postgres';
 import type { Services } from '../../src/platform/services';
 import { createTestDatabase, hasPostgres } from './postgres';
@@ -141,6 +142,26 @@ export async function startApp(overrides: Partial<Services> = {}, options: AppOp
         ...details,
       };
       return openLoan(database.db, loan, { ...TERMS, ...terms }, clock.now());
+    },
+    /** As a night's file would bring them, so that each counts from its own date. Amounts are in rupees. */
+    importEvents(
+      loanId: string,
+      ...events: [kind: EventKind, date: string, rupees: number, reference?: string][]
+    ) {
+      const told = events.map(([kind, date, rupees, reference = `${kind}-${date}-${rupees}`]) => {
+        return { kind, date, amount: Math.round(rupees * 100), reference, narration: '' };
+      });
+      return this.importFacts(loanId, { events: told });
+    },
+    importFacts(loanId: string, facts: Omit<Amendment<NewEvent>, 'source'>) {
+      return database.db.transaction(async (tx) =>
+        writeAmendment(
+          tx,
+          await lockLoan(tx, OPERATOR, loanId, 'decide'),
+          { ...facts, source: 'import' },
+          clock.now(),
+        ),
+      );
     },
     async stop() {
       await api.close();
