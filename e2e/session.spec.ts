@@ -30,9 +30,12 @@ async function signOut(page: Page) {
   await expect(page).toHaveURL('/app/welcome');
 }
 
-async function expectNothingStored(page: Page) {
-  const names = JSON.parse(await storedText(page)).flatMap(Object.keys);
-  expect(names).toEqual(['edloan/device-id']);
+async function expectNothingStored(page: Page, besides: string[] = []) {
+  const names = async () =>
+    JSON.parse(await storedText(page))
+      .flatMap(Object.keys)
+      .sort();
+  await expect.poll(names).toEqual(['edloan/browser-id', 'edloan/device-id', ...besides]);
 }
 
 const startsOfStoredFiles = (page: Page) =>
@@ -184,7 +187,7 @@ test('a downloaded PDF is stored encrypted, and sign-out erases it with the rest
   await page.goBack();
   await context.setOffline(true);
   await signOut(page);
-  await expectNothingStored(page);
+  await expectNothingStored(page, ['edloan/unreported-sign-outs']);
   await expect.poll(() => startsOfStoredFiles(page)).toEqual([]);
 });
 

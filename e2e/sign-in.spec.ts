@@ -85,6 +85,7 @@ test.describe(() => {
     for (const [typed, kind] of [
       ['00123456', 'a customer ID'],
       ['+91 98765-43210', 'a mobile number'],
+      ['+1 (416) 555-0123', 'a mobile number'],
       ['9876543210', 'a mobile number or a customer ID'],
       [' Ananya@Example.org', 'an e-mail address'],
     ] as const) {
@@ -109,13 +110,16 @@ test('the code screen masks its destinations, opens resend after 30 s, and takes
   await page.getByRole('button', { name: 'Send code' }).click();
   await expect(code(page)).toBeVisible();
 
+  await page.reload();
+  await expect(code(page)).toBeVisible();
   await page.clock.fastForward(30_000);
   await expect(page.getByRole('button', { name: 'Resend code', exact: true })).toBeEnabled();
   await code(page).fill('123 456');
   await expect(page).toHaveURL('/app/loans');
 });
 
-test('five wrong codes lock sign-in for 15 minutes', async ({ page }) => {
+test('five wrong codes lock sign-in for 15 minutes, and end the code', async ({ page }) => {
+  await page.clock.install();
   await askForCode(page, BORROWER);
   for (const left of ['4 tries', '3 tries', '2 tries', '1 try']) {
     await code(page).fill('000000');
@@ -126,6 +130,12 @@ test('five wrong codes lock sign-in for 15 minutes', async ({ page }) => {
   await expect(code(page)).toBeHidden();
   await expectAccessible(page);
 
+  await page.clock.fastForward('15:00');
+  await expect(page.getByText('That code no longer works')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Resend code', exact: true })).toBeEnabled();
+  await expect(code(page)).toBeHidden();
+
+  // The server's clock has not moved.
   await askForCode(page, 'ananya@example.org');
   await expect(page.getByText(/Too many wrong codes/)).toBeVisible();
 });

@@ -47,6 +47,25 @@ describe('finding the customer', () => {
     expect((await identify('hello')).status).toBe(422);
   });
 
+  test('a mobile of another country works as people type it, and gets the code', async () => {
+    await app.addCustomer({ mobile: '+4915123456789' });
+    for (const typed of ['+49 151 23456789', '0049 151 2345-6789', '+49 (0)151 23456789']) {
+      app.clock.advance(30_000);
+      expect((await identify(typed)).body.sent_to, typed).toEqual(['••••••6789']);
+    }
+    expect(sent.map(({ mobile }) => mobile)).toEqual(Array(3).fill('+4915123456789'));
+    expect((await identify('+49 151 23456780')).status).toBe(404);
+  });
+
+  test('someone with only an e-mail signs in by it', async () => {
+    await app.addCustomer({ mobile: null, email: 'lena@example.org' });
+    channels = ['email'];
+    const { challenge_id, sent_to } = (await identify('Lena@example.org')).body;
+    expect(sent_to).toEqual(['l•••@example.org']);
+    const { body } = await verify(challenge_id, '123456');
+    expect(body.customer).toMatchObject({ mobile: null, email: 'l•••@example.org' });
+  });
+
   test('when the readings find two customers, nothing is sent and nobody is named', async () => {
     await app.addCustomer({ customer_id: '9000000102', name: 'Elder' });
     await app.addCustomer({ mobile: '9000000102', name: 'Younger' });

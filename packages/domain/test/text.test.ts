@@ -74,15 +74,20 @@ test.each([
   ['+91 98765-43210', { mobile: '9876543210', customerId: null }],
   ['09876543210', { mobile: '9876543210', customerId: '09876543210' }],
   ['9123456789', { mobile: '9123456789', customerId: '9123456789' }],
+  ['+1 (416) 555-0123', { mobile: '+14165550123', customerId: null }],
+  ['0049 151 23456789', { mobile: '+4915123456789', customerId: null }],
   ['0001 0000', { mobile: null, customerId: '00010000' }],
   [' A.B@Example.ORG', { email: 'a.b@example.org', mobile: null, customerId: null }],
 ])('%j is read in every way that it can be', (typed, readings) => {
   expect(domain.readIdentifier(typed)).toMatchObject(readings);
 });
 
-test.each(['', '1234567', '1234567890123', 'a@b', 'a@b.org,c@d.org'])('%j is no identifier', (typed) => {
-  expect(domain.readIdentifier(typed)).toBeNull();
-});
+test.each(['', '1234567', '1234567890123', '+91 12345 67890', 'a@b', 'a@b.org,c@d.org'])(
+  '%j is no identifier',
+  (typed) => {
+    expect(domain.readIdentifier(typed)).toBeNull();
+  },
+);
 
 test.each([
   ['2026-04-01', '2027-03-31', true],

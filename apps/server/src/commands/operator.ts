@@ -4,10 +4,10 @@ import {
   MAX_REMARK_LENGTH,
   parseCustomerId,
   parseEmail,
-  parseMobile,
 } from '@edloan/domain';
 import { textInput } from '@edloan/domain/contract';
 import { addStaff, liftLock, removeStaff } from '../modules/auth/operator';
+import { parseAnyMobile } from '../modules/customers/mobiles';
 import { findRequestId } from '../modules/tranches/access';
 import { voidRequest } from '../modules/tranches/moves';
 import type { Db } from '../platform/database/database';
@@ -38,7 +38,10 @@ export async function staffAdd(given: {
   const staff = {
     customer_id: customerId(given.id),
     name: plainText(given.name, '--name', MAX_NAME_LENGTH),
-    mobile: required(parseMobile(given.mobile), '--mobile must be a 10-digit Indian mobile'),
+    mobile: required(
+      parseAnyMobile(given.mobile),
+      '--mobile must be a 10-digit Indian mobile, or start with + and its country code',
+    ),
     email:
       given.email === undefined
         ? null

@@ -1,5 +1,6 @@
 export const MAX_NAME_LENGTH = 200;
-export const IDENTIFIER_HELP = 'Enter your customer ID (8 to 12 digits), 10-digit mobile or e-mail';
+export const IDENTIFIER_HELP =
+  'Enter your customer ID (8 to 12 digits), mobile or e-mail. Start a mobile outside India with + and its country code';
 
 const withoutSeparators = (text: string) =>
   text.replace(/[\s().\u2010-\u2015\u200e\u200f\u202a-\u202e-]/g, '');
@@ -13,6 +14,12 @@ export function parseCustomerId(text: string): string | null {
 /** The ten digits of an Indian mobile, written with or without 0, 91 or +91. */
 export function parseMobile(text: string): string | null {
   return /^(?:\+91|0091|91)?0?([6-9]\d{9})$/.exec(withoutSeparators(text))?.[1] ?? null;
+}
+
+/** Only the shape of a number in another country, as `+14165550123`. The server knows which are real. */
+function readForeignNumber(text: string): string | null {
+  const digits = /^(?:\+|00)(?!91)([1-9]\d{6,15})$/.exec(withoutSeparators(text))?.[1];
+  return digits ? `+${digits}` : null;
 }
 
 export function parseEmail(text: string): string | null {
@@ -29,7 +36,11 @@ export interface IdentifierReadings {
 }
 
 export function readIdentifier(text: string): IdentifierReadings | null {
-  const readings = { customerId: parseCustomerId(text), mobile: parseMobile(text), email: parseEmail(text) };
+  const readings = {
+    customerId: parseCustomerId(text),
+    mobile: parseMobile(text) ?? readForeignNumber(text),
+    email: parseEmail(text),
+  };
   return Object.values(readings).some((reading) => reading !== null) ? readings : null;
 }
 

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@edloan/domain';
 import { Redirect } from 'expo-router';
 import Mail from 'lucide-react-native/icons/mail';
 import Smartphone from 'lucide-react-native/icons/smartphone';
@@ -14,17 +15,23 @@ import { Notice } from '@/shared/ui/components/Notice';
 import { Text } from '@/shared/ui/components/Text';
 import { TextField } from '@/shared/ui/components/TextField';
 
-import { type SentCode, sentCode } from './challenge';
 import { DemoNotice } from './DemoNotice';
+import { type PendingCode, pendingCode } from './pendingCode';
 import { useCodeEntry } from './useCodeEntry';
 
 const isEmail = (destination: string) => destination.includes('@');
 
-function CodeForm({ sent }: { sent: SentCode }) {
+function CodeForm({ pending }: { pending: PendingCode }) {
   const { t } = useTranslation('auth');
-  const entry = useCodeEntry(sent);
+  const entry = useCodeEntry(pending);
   const { lock, resendIn } = entry;
-  const minutes = Math.round(sent.expires_in_seconds / 60);
+  const minutes = Math.round((pending.expiresAt - pending.sentAt) / MINUTE_MS);
+  const resend = {
+    label: resendIn > 0 ? t('code.resendIn', { seconds: resendIn }) : t('code.resend'),
+    disabled: resendIn > 0,
+    busy: entry.resending,
+    onPress: entry.resend,
+  };
 
   if (lock) {
     return (
@@ -34,6 +41,14 @@ function CodeForm({ sent }: { sent: SentCode }) {
           title={lock.message}
           message={t('code.lockedUntil', { when: formatTimestamp(lock.until) })}
         />
+      </FormScreen>
+    );
+  }
+  if (entry.expired) {
+    return (
+      <FormScreen title={t('code.title')} leave="back" actions={<Button {...resend} />}>
+        <Notice tone="warning" title={t('code.expired')} message={t('code.askAgain')} />
+        {entry.error ? <Notice tone="error" message={entry.error} /> : null}
       </FormScreen>
     );
   }
@@ -47,17 +62,16 @@ function CodeForm({ sent }: { sent: SentCode }) {
         <View className="gap-2">
           <Text tone="muted">{t('code.sentTo')}</Text>
           <View className="flex-row flex-wrap gap-2">
-            {sent.sent_to.map((each) => (
+            {pending.sentTo.map((each) => (
               <Chip key={each} label={each} tone="info" icon={isEmail(each) ? Mail : Smartphone} />
             ))}
           </View>
         </View>
         <TextField
           label={t('code.field')}
-          hint={t(sent.sent_to.some(isEmail) ? 'code.hint' : 'code.hintMobileOnly', { minutes })}
+          hint={t(pending.sentTo.some(isEmail) ? 'code.hint' : 'code.hintMobileOnly', { minutes })}
           value={entry.code}
           error={entry.error}
-
           onChange={entry.type}
           onSubmitEditing={() => entry.verify()}
           autoFocus
@@ -65,14 +79,7 @@ function CodeForm({ sent }: { sent: SentCode }) {
           inputMode="numeric"
         />
         {entry.resent && <Notice tone="success" message={t('code.resent')} />}
-        <Button
-          variant="secondary"
-          compact
-          label={resendIn > 0 ? t('code.resendIn', { seconds: resendIn }) : t('code.resend')}
-          disabled={resendIn > 0}
-          busy={entry.resending}
-          onPress={entry.resend}
-        />
+        <Button variant="secondary" compact {...resend} />
       </Card>
       <DemoNotice about="code" />
     </FormScreen>
@@ -80,6 +87,6 @@ function CodeForm({ sent }: { sent: SentCode }) {
 }
 
 export function CodeScreen() {
-  const sent = useStore(sentCode);
-  return sent ? <CodeForm sent={sent} /> : <Redirect href="/sign-in" />;
+  const pending = useStore(pendingCode);
+  return pending ? <CodeForm pending={pending} /> : <Redirect href="/sign-in" />;
 }

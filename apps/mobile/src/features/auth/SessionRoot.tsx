@@ -8,6 +8,7 @@ import { ActivitySurface } from '@/shared/lib/device/ActivitySurface';
 import { hideFromAppSwitcher } from '@/shared/lib/device/privacy';
 import { queryClient } from '@/shared/lib/queries';
 import { useLiveSession } from '@/shared/lib/services/push/useLiveSession';
+import { keepCheckingIn } from '@/shared/lib/session/checkIn';
 import { noteActivity } from '@/shared/lib/session/idle';
 import { session, showsLoans } from '@/shared/lib/session/state';
 import { startApp } from '@/shared/lib/start';
@@ -16,6 +17,7 @@ import { Screen } from '@/shared/ui/components/Screen';
 import { ScrollBody } from '@/shared/ui/components/ScrollBody';
 
 import { firstScreenDrawn } from './firstScreen';
+import { forgetCodeAtSignOut, restorePendingCode } from './pendingCode';
 
 function LiveSession() {
   useLiveSession();
@@ -24,10 +26,13 @@ function LiveSession() {
 
 function Running({ children }: PropsWithChildren) {
   useState(startApp);
+  useState(restorePendingCode);
   const current = useStore(session);
   const drawn = useStore(firstScreenDrawn);
   const sensitive = showsLoans(current);
   useEffect(() => (sensitive ? hideFromAppSwitcher() : undefined), [sensitive]);
+  useEffect(() => (drawn ? keepCheckingIn() : undefined), [drawn]);
+  useEffect(() => forgetCodeAtSignOut(), []);
 
   return (
     <QueryClientProvider client={queryClient}>

@@ -1,11 +1,10 @@
 import { readIdentifier } from '@edloan/domain';
-import { identifyBody } from '@edloan/domain/contract';
-import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { rulesResolver } from '@/shared/lib/forms/resolver';
 import { useAbout } from '@/shared/lib/queries';
 import { useOnline, useSession } from '@/shared/lib/session';
 import { Button } from '@/shared/ui/components/Button';
@@ -18,6 +17,7 @@ import { TextField } from '@/shared/ui/components/TextField';
 
 import { sendCodeUnlessWaiting } from './challenge';
 import { DemoNotice } from './DemoNotice';
+import { ErasedNotice } from './ErasedNotice';
 import { LockedNotice } from './LockedNotice';
 
 function hintFor(text: string) {
@@ -33,7 +33,12 @@ export function SignInScreen() {
   const locked = useSession().state === 'locked';
   const online = useOnline();
   const about = useAbout().data;
-  const form = useForm({ resolver: zodResolver(identifyBody), defaultValues: { identifier: '' } });
+  const form = useForm({
+    defaultValues: { identifier: '' },
+    resolver: rulesResolver<{ identifier: string }>(({ identifier }) =>
+      readIdentifier(identifier) ? {} : { identifier: t('signIn.unreadable') },
+    ),
+  });
   const { isSubmitting } = form.formState;
 
   const send = form.handleSubmit(async ({ identifier }) => {
@@ -61,6 +66,7 @@ export function SignInScreen() {
         />
       )}
       {locked && <LockedNotice />}
+      <ErasedNotice />
       <Card className="gap-4">
         {!locked && <Text tone="muted">{t('signIn.intro')}</Text>}
         <FormField control={form.control} name="identifier">

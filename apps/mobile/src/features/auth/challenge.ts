@@ -1,36 +1,42 @@
-import { type Challenge, challengeReply, sessionReply } from '@edloan/domain/contract';
-import { createStore } from 'zustand';
+import { challengeReply, HEADERS, sessionReply } from '@edloan/domain/contract';
+import { Platform } from 'react-native';
 
 import { api, ApiError } from '@/shared/lib/api';
+import { deviceId } from '@/shared/lib/device/deviceId';
 import { beginSession } from '@/shared/lib/session/state';
 
-export interface SentCode extends Challenge {
-  identifier: string;
-  sentAt: number;
-}
+import { type PendingCode, pendingCode, setPendingCode, stillWorks } from './pendingCode';
+import { signInDeviceId } from './signInDeviceId';
 
-/** The code that the user is waiting for. It stays in memory, out of the address bar. */
-export const sentCode = createStore<SentCode | undefined>(() => undefined);
+const asThisDevice = () => ({ headers: { [HEADERS.deviceId]: signInDeviceId() } });
 
 export async function sendCode(identifier: string): Promise<void> {
-  const challenge = await api.post('/auth/identify', challengeReply, { identifier });
-  sentCode.setState({ ...challenge, identifier, sentAt: Date.now() }, true);
+  const challenge = await api.post('/auth/identify', challengeReply, { identifier }, asThisDevice());
+  const sentAt = Date.now();
+  setPendingCode({
+    identifier,
+    challengeId: challenge.challenge_id,
+    sentTo: challenge.sent_to,
+    sentAt,
+    resendAt: sentAt + challenge.resend_in_seconds * 1000,
+    expiresAt: sentAt + challenge.expires_in_seconds * 1000,
+  });
 }
 
-/** Going back and sending again too soon leads on to the code that is already on its way. */
+/** Where no new code can be had yet, going back and sending again leads on to the one that is on its way. */
 export async function sendCodeUnlessWaiting(identifier: string): Promise<void> {
   try {
     await sendCode(identifier);
   } catch (error) {
-    const sent = sentCode.getState();
-    const waiting = sent?.identifier === identifier && Date.now() < resendOpensAt(sent);
+    const pending = pendingCode.getState();
+    const waiting = stillWorks(pending) && pending.identifier === identifier;
     if (!(waiting && error instanceof ApiError && error.status === 429)) throw error;
   }
 }
 
-export const resendOpensAt = (sent: SentCode) => sent.sentAt + sent.resend_in_seconds * 1000;
-
-export async function verifyCode({ challenge_id }: SentCode, code: string): Promise<void> {
-  beginSession(await api.post('/auth/verify', sessionReply, { challenge_id, code }));
-  sentCode.setState(undefined);
+export async function verifyCode(pending: PendingCode, code: string): Promise<void> {
+  const device = { device_id: deviceId(), platform: Platform.OS };
+  const body = { challenge_id: pending.challengeId, code, device };
+  beginSession(await api.post('/auth/verify', sessionReply, body, asThisDevice()));
+  setPendingCode(undefined);
 }

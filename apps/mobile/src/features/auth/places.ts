@@ -1,6 +1,8 @@
 import { type Session, showsLoans } from '@/shared/lib/session/state';
 import { customerStore } from '@/shared/lib/storage';
 
+import { pendingCode, stillWorks } from './pendingCode';
+
 /** A navigator's screens, reduced to what can be saved and opened again. */
 export interface Place {
   index?: number;
@@ -9,6 +11,7 @@ export interface Place {
 
 const PLACE = 'session/place';
 const TABS = '(tabs)';
+/** In the order in which they lead to one another. */
 const SIGNED_OUT_ONLY = ['welcome', 'sign-in', 'code'];
 const WRITES = /^request\//;
 
@@ -33,10 +36,17 @@ export function rememberPlace(place: Place): void {
   customerStore.set(PLACE, outline(place));
 }
 
+/** Sign-in says why the user is there, if she did not choose to leave. */
+function signInPlace(session: Session): Place {
+  const choseToLeave = session.state === 'signedOut' && !session.erasedBecause;
+  const last = stillWorks(pendingCode.getState()) ? 'code' : choseToLeave ? 'welcome' : 'sign-in';
+  const index = SIGNED_OUT_ONLY.indexOf(last);
+  return { index, routes: SIGNED_OUT_ONLY.slice(0, index + 1).map((name) => ({ name })) };
+}
+
 /** Where to send someone who is on a route that they may not open. */
 export function takeNextPlace(session: Session): Place {
-  if (session.state === 'signedOut') return { routes: [{ name: 'welcome' }] };
-  if (session.state === 'locked') return { index: 1, routes: [{ name: 'welcome' }, { name: 'sign-in' }] };
+  if (session.state === 'signedOut' || session.state === 'locked') return signInPlace(session);
 
   const saved = customerStore.get<Place>(PLACE)?.routes ?? [];
   customerStore.remove(PLACE);

@@ -1,40 +1,46 @@
 import { CODE_LENGTH } from '@edloan/domain';
-import { verifyBody } from '@edloan/domain/contract';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import type { ApiError } from '@/shared/lib/api';
 
-import { resendOpensAt, sendCode, type SentCode, verifyCode } from './challenge';
+import { sendCode, verifyCode } from './challenge';
+import { type PendingCode, setPendingCode } from './pendingCode';
 import { useSecondsUntil } from './useSecondsUntil';
 
-export function useCodeEntry(sent: SentCode) {
+export function useCodeEntry(pending: PendingCode) {
+  const { t } = useTranslation('auth');
   const [code, setCode] = useState('');
   const [error, setError] = useState<string>();
   const [lock, setLock] = useState({ message: '', until: 0 });
   const locked = useSecondsUntil(lock.until) > 0;
-  const resendIn = useSecondsUntil(resendOpensAt(sent));
+  const resendIn = useSecondsUntil(pending.resendAt);
+  const expired = useSecondsUntil(pending.expiresAt) === 0;
 
-  const showFailure = ({ status, message, retryAfterSeconds, outcomeUnknown }: ApiError) => {
+  const showFailure = (failure: ApiError) => {
     // A code that the server never judged stays in the field, to be sent again.
-    if (!outcomeUnknown) setCode('');
-    if (status === 423 && retryAfterSeconds)
-      setLock({ message, until: Date.now() + retryAfterSeconds * 1000 });
-    else setError(message);
+    if (!failure.outcomeUnknown) setCode('');
+    const locks = failure.status === 423;
+    if (locks)
+      setLock({ message: failure.message, until: Date.now() + (failure.retryAfterSeconds ?? 0) * 1000 });
+    // A lock ends the code too.
+    if (locks || failure.code === 'code_expired') setPendingCode({ ...pending, expiresAt: Date.now() });
+    else setError(failure.message);
   };
   const verifying = useMutation({
-    mutationFn: (digits: string) => verifyCode(sent, digits),
+    mutationFn: (digits: string) => verifyCode(pending, digits),
     onError: showFailure,
   });
   const resending = useMutation({
-    mutationFn: () => sendCode(sent.identifier),
+    mutationFn: () => sendCode(pending.identifier),
     onMutate: () => setError(undefined),
     onSuccess: () => setCode(''),
     onError: showFailure,
   });
 
   function verify(digits = code) {
-    const fault = verifyBody.shape.code.safeParse(digits).error?.issues[0]?.message;
+    const fault = digits.length < CODE_LENGTH ? t('code.incomplete') : undefined;
     setError(fault);
     if (!fault && !verifying.isPending) verifying.mutate(digits);
   }
@@ -52,6 +58,7 @@ export function useCodeEntry(sent: SentCode) {
     code,
     error,
     lock: locked ? lock : undefined,
+    expired: expired && !verifying.isPending,
     type,
     verify,
     verifying: verifying.isPending,

@@ -19,7 +19,7 @@ import { RowGroup } from '@/shared/ui/components/RowGroup';
 
 const PLATFORMS = ['ios', 'android', 'web'] as const;
 
-async function endSession({ id }: Device) {
+async function signOutDevice({ id }: Device) {
   await api.delete(pathOf('devices', id), doneReply).catch((error: ApiError) => {
     // It has signed out by itself, which is what was asked for.
     if (error.status !== 404) throw error;
@@ -38,7 +38,7 @@ export function Devices() {
     staleTime: 0,
   });
   const ending = useMutation({
-    mutationFn: endSession,
+    mutationFn: signOutDevice,
     async onSuccess() {
       await devices.refetch();
       setChosen(undefined);

@@ -1,9 +1,14 @@
+import { customerReply } from '@edloan/domain/contract';
+import { useQuery } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { api } from '@/shared/lib/api';
 import { useAbout } from '@/shared/lib/queries';
-import { useSession } from '@/shared/lib/session';
+import { useOnline, useSession } from '@/shared/lib/session';
+import { updateCustomer } from '@/shared/lib/session/state';
 import { Button } from '@/shared/ui/components/Button';
 import { Card } from '@/shared/ui/components/Card';
 import { FactRow } from '@/shared/ui/components/FactRow';
@@ -16,11 +21,20 @@ import { SignOutDialog } from '@/shared/ui/connected/SignOutDialog';
 
 import { Devices } from './Devices';
 
+async function refreshCustomer() {
+  const customer = await api.get('/me', customerReply);
+  updateCustomer(customer);
+  return customer;
+}
+
 export function ProfileScreen() {
   const { t } = useTranslation('profile');
   const { customer } = useSession();
   const about = useAbout().data;
   const [asking, setAsking] = useState(false);
+  const online = useOnline();
+  // An import may change her name, so it is asked for each time that the tab is shown.
+  useQuery({ queryKey: ['me'], queryFn: refreshCustomer, enabled: useIsFocused() && online, staleTime: 0 });
   if (!customer) return null;
 
   return (
@@ -30,8 +44,8 @@ export function ProfileScreen() {
         <Card className="gap-3">
           <Heading level={3}>{customer.name}</Heading>
           <FactRow label={t('customerId')} value={customer.customer_id} />
-          {customer.mobile && <FactRow label={t('mobile')} value={customer.mobile} />}
-          <FactRow label={t('email')} value={customer.email ?? t('noEmail')} />
+          {customer.mobile && <FactRow label={t('mobile')} value={customer.mobile ?? t('notRegistered')} />}
+          <FactRow label={t('email')} value={customer.email ?? t('notRegistered')} />
         </Card>
 
         <SectionLabel>{t('devices.title')}</SectionLabel>

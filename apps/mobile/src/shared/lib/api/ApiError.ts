@@ -18,6 +18,8 @@ export class ApiError extends Error {
   readonly code?: string;
   readonly fields: Record<string, string>;
   readonly retryAfterSeconds?: number;
+  /** On a 401: why this device must erase the customer's data. */
+  readonly erase?: string;
 
   constructor(failure: Exclude<FailureKind, 'refused'> | (ErrorReply & { status: number })) {
     super(typeof failure === 'string' ? i18n.t(`common:errors.${failure}`) : failure.message);
@@ -27,6 +29,7 @@ export class ApiError extends Error {
     this.code = refusal?.code;
     this.fields = refusal?.fields ?? {};
     this.retryAfterSeconds = refusal?.retry_after_seconds;
+    this.erase = refusal?.erase;
   }
 
   /** The write may have gone through: repeat it only with the same idempotency key. */

@@ -6,7 +6,7 @@ import type { ZodType } from 'zod';
 import { deviceZone } from '../display/time';
 import { serverAddress } from './address';
 import { ApiError } from './ApiError';
-import { currentCaller } from './caller';
+import { type Caller, currentCaller } from './caller';
 import { reachable, recheckConnection } from './connection';
 
 const CALL_TIMEOUT_MS = 10_000;
@@ -18,6 +18,9 @@ export interface CallOptions {
   idempotencyKey?: string;
   signal?: AbortSignal;
   timeout?: number;
+  headers?: Record<string, string>;
+  /** For a call that is not the session's. */
+  caller?: Caller;
 }
 
 const timedOut = (error: AxiosError) => error.code === 'ETIMEDOUT';
@@ -52,10 +55,14 @@ function explain(error: unknown, outOfTime: boolean): ApiError {
 
 /** One exchange with the server. `read` throws on a reply that is not ours. */
 export async function exchange<Reply>(
-  { idempotencyKey, signal, ...request }: CallOptions & Omit<AxiosRequestConfig, 'signal'>,
+  {
+    idempotencyKey,
+    signal,
+    caller = currentCaller(),
+    ...request
+  }: CallOptions & Omit<AxiosRequestConfig, 'signal'>,
   read: (reply: AxiosResponse<unknown>) => Reply,
 ): Promise<Reply> {
-  const caller = currentCaller();
   const call = new AbortController();
   const abort = () => call.abort();
   const stoppers = [caller.signal, signal].filter((stopper) => stopper !== undefined);
@@ -105,9 +112,3 @@ export const api = {
   put: withBody('put'),
   patch: withBody('patch'),
 };
-
-/** Outlives the session. If it fails, the server ends the idle session by itself. */
-export function tellServerOfSignOut(token: string): void {
-  const headers = { authorization: `Bearer ${token}` };
-  http.post('/auth/logout', {}, { baseURL: serverAddress(), headers }).catch(() => undefined);
-}

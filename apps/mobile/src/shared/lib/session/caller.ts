@@ -2,7 +2,7 @@ import { HEADERS } from '@edloan/domain/contract';
 
 import { ApiError } from '../api/ApiError';
 import type { Caller } from '../api/caller';
-import { lastTouchAt, lockIfIdle, lockSession, session, sessionSignal } from './state';
+import { eraseSession, lastTouchAt, lockIfIdle, lockSession, session, sessionSignal } from './state';
 
 let touchReported = 0;
 /** The latest touch that the server is known to have heard of. */
@@ -23,8 +23,10 @@ export function sessionCaller(): Caller {
     onReply() {
       if (token) touchReported = Math.max(touchReported, touch);
     },
-    onFailure({ status }) {
-      if (status === 401) lockSession();
+    onFailure({ status, erase }) {
+      if (status !== 401) return;
+      if (erase) void eraseSession(erase);
+      else lockSession();
     },
   };
 }

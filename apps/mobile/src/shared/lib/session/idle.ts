@@ -5,7 +5,7 @@ import { api } from '../api/client';
 import { reachable } from '../api/connection';
 import { inForeground } from '../device/foreground';
 import { lastTouchReported } from './caller';
-import { lastTouchAt, lockIfIdle, recordTouch, session } from './state';
+import { lastTouchAt, lockIfIdle, recordTouch, session, updateCustomer } from './state';
 
 let reporting = false;
 
@@ -17,6 +17,7 @@ export function noteActivity(): void {
   reporting = true;
   api
     .get('/me', customerReply)
+    .then(updateCustomer)
     .catch(() => undefined)
     .finally(() => (reporting = false));
 }

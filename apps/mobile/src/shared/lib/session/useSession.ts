@@ -1,19 +1,27 @@
+import { doneReply } from '@edloan/domain/contract';
 import { useStore } from 'zustand';
 
-import { tellServerOfSignOut } from '../api/client';
+import { api } from '../api/client';
 import { reachable } from '../api/connection';
 import { DRAFT_PREFIX, useStoredValues } from '../storage/customerStore';
-import { eraseSession, session } from './state';
+import { unreportedSignOuts } from './customerLists';
+import { eraseSession, latestCustomer, session } from './state';
 
 /** Erases the token, cache, files, drafts and reminders at once, whether or not the server can be told. */
 export async function signOut(): Promise<void> {
-  const { token } = session.getState();
-  if (token) tellServerOfSignOut(token);
+  const { token, customer } = session.getState();
+  if (token) {
+    const caller = { headers: { authorization: `Bearer ${token}` } };
+    api.post('/auth/logout', doneReply, {}, { caller }).catch(() => undefined);
+  }
+  // A locked or offline app cannot make that call, so the next check-in reports it too.
+  if (customer) unreportedSignOuts.add(customer.id);
   await eraseSession();
 }
 
 export function useSession() {
-  const { state, customer } = useStore(session);
+  const { state } = useStore(session);
+  const customer = useStore(latestCustomer);
   return { state, customer, role: customer?.role, signOut };
 }
 

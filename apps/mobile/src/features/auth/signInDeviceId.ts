@@ -1,0 +1,1 @@
+export { deviceId as signInDeviceId } from '@/shared/lib/device/deviceId';
