@@ -3,13 +3,14 @@ import {
   indiaMidnight,
   positionOn,
   rowProgressOf,
+  REMINDER_DAYS,
   REMINDER_HOUR,
   remindersFrom,
   type Day,
 } from '@edloan/domain';
 import { inArray, lte, sql } from 'drizzle-orm';
 import { announceChange } from '../../platform/changes';
-import { businessDay, dayIn, hourIn } from '../../platform/clock';
+import { businessDay, dayIn, hourIn, isImpossiblyLate } from '../../platform/clock';
 import type { Db } from '../../platform/database/database';
 import { raiseAlerts, type NewAlert } from '../alerts/raise';
 import { customers, type CustomerRow } from '../customers/tables';
@@ -38,14 +39,15 @@ function planReminders(loan: LoanRecord, readers: Reader[], now: Date) {
   if (!ahead[0]) return { due: [], lookAgainAt: null };
 
   // None from before the loan was loaded, unless the clock was wrong then.
-  const since = loan.created_at <= now ? loan.created_at.getTime() : -Infinity;
+  const since = isImpossiblyLate(loan.created_at, now) ? -Infinity : loan.created_at.getTime();
+  const earliest = addDays(ahead[0].due_date, -Math.max(...REMINDER_DAYS));
   let lookAgainAt = indiaMidnight(addDays(ahead[0].due_date, 2));
   const due: NewAlert[] = [];
   for (const { id, time_zone, remind_days } of readers) {
     // After an outage, only the latest of an instalment's missed reminders is worth sending.
     const latest = new Map<Day, NewAlert>();
     const localToday = dayIn(time_zone, now);
-    for (const reminder of remindersFrom(ahead, remind_days, '')) {
+    for (const reminder of remindersFrom(ahead, remind_days, earliest)) {
       const { due_date } = reminder.instalment;
       const at = hourIn(time_zone, reminder.on, REMINDER_HOUR);
       if (at > now.getTime()) lookAgainAt = Math.min(lookAgainAt, at);
