@@ -1,6 +1,6 @@
 import { buffer } from 'node:stream/consumers';
-import PDFDocument from 'pdfkit';
-import { FONTS } from './fonts';
+import { fontFor } from './fonts';
+import { MultiScriptDocument } from './multi-script-document';
 
 export type Paper = PDFKit.PDFDocument;
 
@@ -24,7 +24,7 @@ export interface Style {
 }
 
 export const withStyle = (paper: Paper, { size = 8.5, bold = false, colour = INK.text }: Style = {}): Paper =>
-  paper.font(bold ? 'bold' : 'regular', size).fillColor(colour);
+  paper.font(fontFor('Plain', bold ? 'bold' : 'regular'), size).fillColor(colour);
 
 /** People's text as one paragraph, with accents joined to their letters. */
 export const tidy = (text: string): string => text.normalize().replace(/\s+/g, ' ').trim();
@@ -54,15 +54,16 @@ export function printPages(
   about: { title: string; author: string; footer: string; at: Date },
   write: (paper: Paper) => void,
 ): Promise<Buffer> {
-  const paper = new PDFDocument({
+  const paper = new MultiScriptDocument({
     size: 'A4',
     margins: { top: MARGIN, left: MARGIN, right: MARGIN, bottom: MARGIN + FOOTER_ROOM },
-    font: FONTS.regular,
+    font: fontFor('Plain', 'regular') as string,
     bufferPages: true,
     lang: 'en-IN',
     info: { Title: about.title, Author: about.author, CreationDate: about.at },
   });
-  paper.registerFont('regular', FONTS.regular).registerFont('bold', FONTS.bold);
+  // A table copies its cells' options deeply, so it is given the font's name.
+  paper.registerFont('bold', fontFor('Plain', 'bold'));
   write(paper);
 
   const { count } = paper.bufferedPageRange();
