@@ -21,21 +21,46 @@ const EMI = 28_694 * RUPEE;
 const statement = (period_from: string, period_to: string) => ({ kind: 'statement', period_from, period_to });
 
 /** ₹20 lakh at 12% over 120 months unless told, paid out on a due day, so that the first month is whole. */
-async function drawnLoan({ name = 'Asha Verma', amount = 20 * LAKH, terms = {}, date = '2026-09-05' } = {}) {
+async function drawnLoan({ name = 'Asha Verma', amount = 20 * LAKH, terms = {}, details = {} } = {}) {
   const user = await app.newUser({ name });
-  const id = await app.addLoan(user, { sanctioned_amount: amount, ...terms });
-  async function post(kind: string, date: string, amount: number, more = {}) {
-    const posted = await staff.post('/staff/account-events', { loan_id: id, kind, date, amount, ...more });
-    expect(posted.status, posted.body.message).toBe(201);
-  }
-  await post('disbursement', date, amount, { reference: 'UTR1' });
+  const id = await app.addLoan(user, { sanctioned_amount: amount, ...terms }, details);
+  const load = (amendment: object) =>
+    app.db.transaction(async (tx) =>
+      writeAmendment(
+        tx,
+        await lockLoan(tx, OPERATOR, id, 'decide'),
+        { source: 'import', ...amendment },
+        app.clock.now(),
+      ),
+    );
+  let count = 0;
+  const post = (kind: string, date: string, amount: number, more = {}) =>
+    load({
+      events: [{ kind, date, amount, reference: `R${++count}`, narration: '', reverses: null, ...more }],
+    });
+  await post('disbursement', '2026-09-05', amount, { reference: 'UTR1' });
   const ask = (body: object, headers = {}) => user.post(`/loans/${id}/documents`, body, headers);
   async function read(body: object) {
     const made = await ask(body);
     expect(made.status, made.body.message).toBe(201);
     return pagesOf((await user.get(`/documents/${made.body.id}/file`)).bytes);
   }
-  return { id, user, post, ask, read };
+  return { id, user, load, post, ask, read };
+}
+
+/** Two instalments and ₹2 lakh prepaid, one charge waived and one cancelled, and the lender's balance ₹1,000 higher. */
+async function eventfulLoan() {
+  const parent = await app.addCustomer({ name: 'Mohan Verma' });
+  const loan = await drawnLoan({ details: { co_applicant_id: parent.id } });
+  await loan.post('credit', '2026-10-05', EMI, { reference: 'MANDATE', narration: 'October' });
+  await loan.post('prepayment', '2026-10-05', 2 * LAKH);
+  await loan.post('charge', '2026-10-10', 500 * RUPEE);
+  await loan.post('waiver', '2026-10-11', 500 * RUPEE);
+  await loan.post('charge', '2026-10-12', 700 * RUPEE, { reference: 'FEE' });
+  await loan.post('correction', '2026-10-13', 700 * RUPEE, { reverses: 'FEE' });
+  await loan.post('credit', '2026-11-05', EMI, { reference: 'MANDATE', narration: 'November' });
+  await loan.load({ balance: { as_of: '2026-11-30', outstanding_principal: 17_81_525 * RUPEE } });
+  return loan;
 }
 
 describe('the amortisation schedule', () => {
@@ -75,7 +100,26 @@ describe('the amortisation schedule', () => {
     const text = (await (await drawnLoan({ terms })).read(SCHEDULE)).join(' ');
     // Six months of ₹20,000, less ₹5,000 paid in each.
     expect(text).toContain(
-      '6 5 Mar 2027 ₹5,000 ₹20,000 ₹0 ₹20,00,000 Due ₹90,000 of deferred interest joins the principal 7 5 Apr 2027',
+      '6 5 Mar 2027 ₹5,000 ₹5,000 ₹0 ₹15,000 ₹20,00,000 Due + ₹90,000 of deferred interest joins the principal 7 5 Apr 2027',
+    );
+    expect(text).toContain('₹20,00,000 paid out + ₹90,000 of capitalised interest = ₹20,90,000 of principal');
+  });
+
+  test("shows a prepayment and the lender's adjustment, marks estimates, and adds up", async () => {
+    const text = (await (await eventfulLoan()).read(SCHEDULE)).join(' ');
+    expect(text).toContain(
+      "₹19,91,306 Paid − ₹2,00,000 prepaid on 5 Oct 2026 2 5 Nov 2026 ₹28,694 ₹17,913 ₹10,781 ₹17,80,525 Paid + ₹1,000 to agree with the lender's balance 3* 5 Dec 2026",
+    );
+    expect(text).toContain('₹20,00,000 paid out − ₹2,00,000 prepaid + ₹1,000 of adjustments = ₹18,01,000');
+    expect(text).toContain('* An estimate');
+  });
+
+  test('ends a closed loan on its closing row', async () => {
+    const loan = await drawnLoan();
+    await loan.post('credit', '2026-10-05', EMI);
+    await loan.load({ closed: true, balance: { as_of: '2026-10-05' } });
+    expect((await loan.read(SCHEDULE))[0]).toMatch(
+      /The loan closed\..* ₹0 Settled Total ₹20,20,000 ₹20,000 ₹20,00,000/,
     );
   });
 });
@@ -109,6 +153,26 @@ describe('a statement', () => {
     expect(next).toContain('Opening balance ₹20,02,940.50 There were no entries in this period.');
   });
 
+  test('names both parties, and has every kind of entry in its lines and its totals', async () => {
+    const [page] = await (await eventfulLoan()).read(statement('2026-10-01', '2026-11-30'));
+    for (const line of [
+      'Borrower Asha Verma',
+      'Co-applicant Mohan Verma',
+      '+ Interest fallen due ₹37,913 + Charges ₹1,200 − Payments and other credits ₹57,388',
+      "− Prepayments ₹2,00,000 − Waivers ₹500 − Corrections ₹700 + Adjustments to the lender's balance ₹1,000",
+      '= Closing balance ₹17,81,525',
+      'Interest rate on 30 Nov 2026 12% a year EMI on 30 Nov 2026 ₹28,694',
+      // ₹17,81,525 at 1% a month takes 97.5 payments of ₹28,694.
+      'Instalments after 30 Nov 2026 98',
+      'Interest paid in this period ₹37,913 Principal paid in this period ₹2,19,475',
+      'October · Ref. MANDATE',
+      'November · Ref. MANDATE',
+      'Totals and closing balance ₹40,113 ₹2,58,588 ₹17,81,525',
+    ]) {
+      expect(page).toContain(line);
+    }
+  });
+
   test('keeps every word of long narrations, and repeats its header', async () => {
     const loan = await drawnLoan();
     const narration = `${'a long remark\n'.repeat(15)}${'W'.repeat(80)} end`;
@@ -140,14 +204,7 @@ describe('a statement', () => {
       narration: '',
       reverses: null,
     }));
-    await app.db.transaction(async (tx) =>
-      writeAmendment(
-        tx,
-        await lockLoan(tx, OPERATOR, loan.id, 'decide'),
-        { source: 'import', events },
-        app.clock.now(),
-      ),
-    );
+    await loan.load({ events });
 
     expect(await loan.ask(statement('2026-12-01', '2026-12-31'))).toMatchObject({
       status: 422,

@@ -6,7 +6,9 @@ import { table } from '../src/modules/documents/pdf/table';
 import { pagesOf } from './support/pdf-text';
 
 async function textOf(write) {
-  const pages = await pagesOf(await printPages({ title: '', author: '', footer: '', at: new Date(0) }, write));
+  const pages = await pagesOf(
+    await printPages({ title: '', author: '', footer: '', at: new Date(0) }, write),
+  );
   return pages.map((page) => page.replace(/Page \d+ of \d+$/, '')).join(' ');
 }
 /** Shaping reorders letters. One that the font lacks is drawn as a box, and read back as NUL. */
@@ -39,7 +41,11 @@ test("Urdu's words stand from right to left, within a line that runs from left t
 });
 
 test('a table cuts no text short, however it wraps', async () => {
-  const words = fc.array(fc.stringMatching(/^[A-Za-z0-9₹,.]{1,14}$/), { minLength: 1, maxLength: 20, size: 'max' });
+  const words = fc.array(fc.stringMatching(/^[A-Za-z0-9₹,.]{1,14}$/), {
+    minLength: 1,
+    maxLength: 20,
+    size: 'max',
+  });
   const texts = fc.sample(words, { seed: 1, numRuns: 150 }).map((line) => line.join(' '));
   const columns = [
     { title: '', width: 198 },
@@ -47,5 +53,10 @@ test('a table cuts no text short, however it wraps', async () => {
   ];
   const rows = texts.map((text, index) => ({ cells: [text, `₹${index ** 4}.50`], bold: index % 3 === 0 }));
   const printed = await textOf((paper) => table(paper, columns, rows));
-  expect(printed.replace(/\s/g, '')).toBe(rows.flatMap(({ cells }) => cells).join('').replace(/\s/g, ''));
+  expect(printed.replace(/\s/g, '')).toBe(
+    rows
+      .flatMap(({ cells }) => cells)
+      .join('')
+      .replace(/\s/g, ''),
+  );
 });

@@ -2,9 +2,10 @@ import { RuleError, scheduleOf, type LoanEvent, type LoanFacts, type StatementPe
 import type { About, FoundLoan } from '@edloan/domain/contract';
 import { and, between, eq } from 'drizzle-orm';
 import { businessDay } from '../../platform/clock';
-import type { Db } from '../../platform/database/database';
+import { onlyRow, type Db } from '../../platform/database/database';
 import { refuseIfProblems } from '../../platform/refusal';
 import type { Services } from '../../platform/services';
+import { customers } from '../customers/tables';
 import { accountEvents } from '../loans/tables';
 import { presentLoan } from '../loans/present';
 import { factsOf, type LoanRecord } from '../loans/records';
@@ -16,18 +17,27 @@ export const MAX_STATEMENT_EVENTS = 1000;
 export interface PrintJob {
   about: About;
   loan: FoundLoan;
-  account: LoanFacts<LoanEvent & { narration?: string }>;
+  coApplicantName: string | null;
+  loanFacts: LoanFacts<LoanEvent & { narration?: string }>;
   /** A statement's range; null for the amortisation schedule. */
   period: StatementPeriod | null;
   at: Date;
 }
 
+/** By position, which is an event's place among the loan's facts. A reference may be used more than once. */
 async function narrationsIn(db: Db, loanId: string, { period_from, period_to }: StatementPeriod) {
   const rows = await db
-    .select({ reference: accountEvents.reference, narration: accountEvents.narration })
+    .select({ position: accountEvents.position, narration: accountEvents.narration })
     .from(accountEvents)
     .where(and(eq(accountEvents.loan_id, loanId), between(accountEvents.date, period_from, period_to)));
-  return new Map(rows.map(({ reference, narration }) => [reference, narration]));
+  return new Map(rows.map(({ position, narration }) => [position, narration]));
+}
+
+async function nameOf(db: Db, customerId: string | null): Promise<string | null> {
+  if (customerId === null) return null;
+  return onlyRow(
+    await db.select({ name: customers.name }).from(customers).where(eq(customers.id, customerId)),
+  ).name;
 }
 
 /** Every figure comes from `record`, which was read at one moment. An event's narration never changes. */
@@ -37,9 +47,9 @@ export async function printJobFor(
   period: StatementPeriod | null,
   at: Date,
 ): Promise<PrintJob> {
-  const account = factsOf(record);
+  const facts = factsOf(record);
   // A fee can be charged before anything is paid out, and then there is a statement to give.
-  if (period ? account.events.length === 0 : scheduleOf(account).rows.length === 0) {
+  if (period ? facts.events.length === 0 : scheduleOf(facts).rows.length === 0) {
     const what = period ? 'statement' : 'schedule';
     throw new RuleError('no_schedule', `Nothing has been disbursed on this loan, so it has no ${what} yet`);
   }
@@ -49,10 +59,11 @@ export async function printJobFor(
       period_to: `A statement can list ${MAX_STATEMENT_EVENTS} entries, and these dates have ${narrations.size}. Choose a shorter period`,
     });
   }
-  const events = account.events.map((event) => ({ ...event, narration: narrations?.get(event.reference) }));
+  const events = facts.events.map((event, position) => ({ ...event, narration: narrations?.get(position) }));
   const loan = {
     ...presentLoan(record, record.customer_id, businessDay(at)),
     borrower_customer_id: record.borrower_customer_id,
   };
-  return { about, loan, account: { ...account, events }, period, at };
+  const coApplicantName = await nameOf(db, record.co_applicant_id);
+  return { about, loan, coApplicantName, loanFacts: { ...facts, events }, period, at };
 }

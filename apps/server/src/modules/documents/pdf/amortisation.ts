@@ -1,26 +1,20 @@
 import {
   formatDay,
   formatRupees,
+  payoutsByRow,
   positionOn,
   rowProgressOf,
   sumOf,
+  type Disbursement,
   type InstalmentStatus,
+  type Paise,
   type RepaymentMode,
+  type ScheduleRow,
 } from '@edloan/domain';
 import type { PrintJob } from '../print-job';
-import { facts, INK, paragraph, type Paper } from './paper';
+import { facts, notes, signOf, type Paper } from './paper';
 import { table, type Column, type Row } from './table';
 
-const COLUMNS: Column[] = [
-  { title: 'No.', width: 32 },
-  { title: 'Due date', width: 62 },
-  ...['Instalment', 'Interest', 'Principal', 'Balance'].map((title): Column => ({
-    title,
-    width: 90,
-    holds: 'figure',
-  })),
-  { title: 'Status', width: 61, holds: 'figure' },
-];
 const STATUSES: Record<InstalmentStatus, string> = {
   paid: 'Paid',
   due: 'Due',
@@ -33,48 +27,104 @@ const MODES: Record<RepaymentMode, string> = {
   partial_interest: 'Partial interest during study',
 };
 
-export function writeAmortisation(paper: Paper, { account, loan }: PrintJob): void {
-  const position = positionOn(account, loan.as_of);
-  const progress = rowProgressOf(position);
-  const instalments = position.schedule.rows.map((row, index) => ({
-    ...row,
-    status: progress[index]?.status ?? 'due',
-  }));
-  const payouts = position.plan.facts.movements.filter(({ amount }) => amount > 0);
-  const total = (figure: 'amount' | 'interest' | 'principal') =>
-    formatRupees(sumOf(instalments, (row) => row[figure]));
+/** Interest is what the instalment asks for, so that on every row it and the principal add up to the instalment. */
+const FIGURES = {
+  Instalment: (row: ScheduleRow) => row.amount,
+  Interest: (row: ScheduleRow) => row.amount - row.principal,
+  Principal: (row: ScheduleRow) => row.principal,
+  Deferred: (row: ScheduleRow) => row.deferred,
+};
 
-  // Each rise in the balance is explained above the row that takes it in.
-  const rows = instalments.flatMap((row, index): Row[] => {
-    const since = instalments[index - 1]?.due_date ?? '';
-    const rises = payouts
-      .filter(({ counts_from }) => counts_from >= since && counts_from < row.due_date)
-      .map(({ amount, date }) => `${formatRupees(amount)} paid out on ${formatDay(date)}`);
-    if (row.capitalised > 0)
-      rises.push(`${formatRupees(row.capitalised)} of deferred interest joins the principal`);
-    const figures = [row.amount, row.interest, row.principal, row.closing_balance].map(formatRupees);
-    return [
-      ...rises.map((band) => ({ band })),
-      { cells: [String(row.seq), formatDay(row.due_date), ...figures, STATUSES[row.status]] },
-    ];
-  });
+type Move = [amount: Paise, what: string];
+
+const worded = (moves: Move[]): string[] =>
+  moves
+    .filter(([amount]) => amount !== 0)
+    .map(([amount, what]) => `${signOf(amount)} ${formatRupees(Math.abs(amount))} ${what}`);
+
+/** One line for each payout or prepayment, unless the lender's rows take them in at other dates than ours would. */
+function datedMoves(total: Paise, movements: Disbursement[], what: string): Move[] {
+  const ofThisKind = movements.filter(({ amount }) => Math.sign(amount) === Math.sign(total));
+  return sumOf(ofThisKind, ({ amount }) => amount) === total
+    ? ofThisKind.map(({ amount, date }) => [amount, `${what} on ${formatDay(date)}`])
+    : [[total, what]];
+}
+
+/** All that moves the balance in a row, other than its own principal. */
+function remarksOn(row: ScheduleRow, movements: Disbursement[] = []): string[] {
+  const moves: Move[] = [
+    ...datedMoves(row.disbursed, movements, 'paid out'),
+    [row.capitalised, 'of deferred interest joins the principal'],
+    ...datedMoves(-row.prepaid, movements, 'prepaid'),
+    [row.adjusted, "to agree with the lender's balance"],
+    [row.rounding, "of rounding in the lender's schedule"],
+  ];
+  const remarks = worded(moves);
+  if (row.kind === 'prepayment') remarks.push('The next row is a prepayment.');
+  if (row.kind === 'closing')
+    remarks.push('The loan closed. The last row is the whole balance, with interest to that day.');
+  return remarks;
+}
+
+/** How the Principal column's total comes about, where it is not simply what was paid out. */
+function principalSum(rows: readonly ScheduleRow[]): string | false {
+  const parts: Move[] = [
+    [sumOf(rows, (row) => row.capitalised), 'of capitalised interest'],
+    [-sumOf(rows, (row) => row.prepaid), 'prepaid'],
+    [sumOf(rows, (row) => row.adjusted + row.rounding), 'of adjustments'],
+    [-(rows.at(-1)?.closing_balance ?? 0), 'left after the last row'],
+  ];
+  const terms = worded(parts);
+  const [paidOut, principal] = [sumOf(rows, (row) => row.disbursed), sumOf(rows, FIGURES.Principal)];
+  return (
+    terms.length > 0 &&
+    `${formatRupees(paidOut)} paid out ${terms.join(' ')} = ${formatRupees(principal)} of principal in the instalments.`
+  );
+}
+
+export function writeAmortisation(paper: Paper, { loanFacts, loan }: PrintJob): void {
+  const position = positionOn(loanFacts, loan.as_of);
+  const { rows } = position.schedule;
+  const progress = rowProgressOf(position);
+  const movements = payoutsByRow(rows, position.plan.facts.movements);
+  const defers = rows.some((row) => row.deferred !== 0);
+  const figures = Object.entries(FIGURES).filter(([title]) => defers || title !== 'Deferred');
+
+  const columns: Column[] = [
+    { title: 'No.', width: 34 },
+    { title: 'Due date', width: 64 },
+    ...[...figures.map(([title]) => title), 'Balance'].map((title): Column => ({ title, holds: 'figure' })),
+    { title: 'Status', width: 48, holds: 'figure' },
+  ];
+  const lines = rows.flatMap((row, index): Row[] => [
+    ...remarksOn(row, movements.get(row.seq)).map((band) => ({ band })),
+    {
+      cells: [
+        row.estimated ? `${row.seq}*` : String(row.seq),
+        formatDay(row.due_date),
+        ...figures.map(([, figureOf]) => formatRupees(figureOf(row))),
+        formatRupees(row.closing_balance),
+        STATUSES[progress[index]?.status ?? 'due'],
+      ],
+    },
+  ]);
+  const totals = figures.map(([, figureOf]) => formatRupees(sumOf(rows, figureOf)));
 
   facts(paper, [
     ['Disbursed', formatRupees(loan.disbursed_amount)],
     ['Outstanding principal', formatRupees(loan.outstanding_principal)],
     ['Repayment', MODES[loan.repayment_mode]],
+    ['Current interest rate', `${loan.annual_rate}% a year`],
+    ['Tenure', `${loan.tenure_months} months`],
+    ['Instalments left', String(loan.instalments_left)],
   ]);
-  table(paper, COLUMNS, [
-    ...rows,
-    { bold: true, cells: ['Total', '', total('amount'), total('interest'), total('principal')] },
-  ]);
-
-  const joined = sumOf(instalments, (row) => row.capitalised);
-  const notes = [
-    joined > 0 &&
-      `The ${formatRupees(joined)} of deferred interest is counted under Interest when it falls due, and under Principal when it is repaid. You pay it once.`,
+  table(paper, columns, [...lines, { bold: true, cells: ['Total', '', ...totals, '', ''] }]);
+  notes(paper, [
+    principalSum(rows),
+    defers &&
+      'Deferred interest is not part of its instalment. It joins the principal later, and is repaid as principal.',
+    rows.some((row) => row.estimated) && "* An estimate, until the lender's own schedule arrives.",
     loan.status !== 'closed' &&
-      'A further disbursement or a new rate changes the instalments that are not yet due.',
-  ];
-  for (const note of notes) if (note) paragraph(paper, note, { colour: INK.muted });
+      'A further disbursement, a prepayment or a new rate changes the instalments that are not yet due.',
+  ]);
 }

@@ -26,7 +26,12 @@ export type Weight = keyof typeof WEIGHTS;
 /** Shaping is most of the cost of a page, and text with no combining marks looks right without it. */
 function setLetterByLetter(font: Font, text: string) {
   const glyphs = font.glyphsForString(text);
-  const positions = glyphs.map((glyph) => ({ xAdvance: glyph.advanceWidth, yAdvance: 0, xOffset: 0, yOffset: 0 }));
+  const positions = glyphs.map((glyph) => ({
+    xAdvance: glyph.advanceWidth,
+    yAdvance: 0,
+    xOffset: 0,
+    yOffset: 0,
+  }));
   return {
     glyphs,
     positions,

@@ -14,7 +14,7 @@ export const INK = {
 };
 export const MARGIN = 40;
 /** Of A4, between the margins. */
-export const WIDTH = 515;
+const WIDTH = 515;
 const FOOTER_ROOM = 20;
 
 export interface Style {
@@ -34,9 +34,17 @@ export function paragraph(paper: Paper, text: string, style: Style = {}, spaceAf
   paper.y += spaceAfter;
 }
 
+/** Small print, a paragraph each. */
+export function notes(paper: Paper, texts: (string | false)[]): void {
+  for (const text of texts) if (text) paragraph(paper, text, { colour: INK.muted });
+}
+
+export const signOf = (amount: number): string => (amount < 0 ? '−' : '+');
+
 /** Labelled values, three to a line. */
 export function facts(paper: Paper, entries: [label: string, value: string][]): void {
   const column = WIDTH / 3;
+  paper.rect(MARGIN, paper.y - 5, WIDTH, 0.5).fill(INK.band);
   for (let first = 0; first < entries.length; first += 3) {
     const top = paper.y;
     const bottoms = entries.slice(first, first + 3).map(([label, value], index) => {

@@ -1,14 +1,14 @@
-import { formatDay, formatPeriod, formatRupees, lastDigits } from '@edloan/domain';
+import { formatDay, formatPeriod, formatRupees } from '@edloan/domain';
 import type { PrintJob } from '../print-job';
 import { writeAmortisation } from './amortisation';
-import { facts, INK, paragraph, printPages } from './paper';
+import { facts, INK, notes, paragraph, printPages } from './paper';
 import { writeStatement } from './statement';
 
 export function print(job: PrintJob): Promise<Buffer> {
   const { about, loan, period, at } = job;
   const title = period ? 'Account statement' : 'Amortisation schedule';
   const madeOn = formatDay(loan.as_of);
-  const footer = `${title} · loan ending ${lastDigits(loan.loan_number)} · made on ${madeOn}${about.demo ? ' · sample data' : ''}`;
+  const footer = `${title} · loan ${loan.loan_number} · made on ${madeOn}${about.demo ? ' · sample data' : ''}`;
 
   return printPages({ title, author: about.lender_name, footer, at }, (paper) => {
     paragraph(paper, about.lender_name, { size: 11, bold: true, colour: INK.muted }, 0);
@@ -18,13 +18,11 @@ export function print(job: PrintJob): Promise<Buffer> {
       ['Borrower', loan.borrower_name],
       ['Customer ID', loan.borrower_customer_id],
       ['Loan number', loan.loan_number],
+      ['Co-applicant', job.coApplicantName ?? 'None'],
       ['Sanctioned', formatRupees(loan.sanctioned_amount)],
-      ['Current interest rate', `${loan.annual_rate}% a year`],
-      ['Tenure', `${loan.tenure_months} months`],
     ]);
     if (period) writeStatement(paper, job, period);
     else writeAmortisation(paper, job);
-    if (about.support_contact)
-      paragraph(paper, `Questions? Contact ${about.support_contact}`, { colour: INK.muted });
+    notes(paper, [about.support_contact !== null && `Questions? Contact ${about.support_contact}`]);
   });
 }

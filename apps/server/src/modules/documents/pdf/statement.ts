@@ -2,20 +2,37 @@ import {
   buildStatement,
   formatDay,
   formatRupees,
+  sumOf,
   type StatementLine,
+  type StatementLineKind,
   type StatementPeriod,
 } from '@edloan/domain';
 import type { PrintJob } from '../print-job';
-import { facts, INK, paragraph, type Paper } from './paper';
+import { facts, notes, signOf, type Paper } from './paper';
 import { table, type Column, type Row } from './table';
 
 const COLUMNS: Column[] = [
-  { title: 'Date', width: 62 },
-  { title: 'Details', width: 198, holds: 'prose' },
-  { title: 'Debit', width: 85, holds: 'figure' },
-  { title: 'Credit', width: 85, holds: 'figure' },
-  { title: 'Balance', width: 85, holds: 'figure' },
+  { title: 'Date', width: 66 },
+  { title: 'Details', width: 209 },
+  { title: 'Debit', width: 80, holds: 'figure' },
+  { title: 'Credit', width: 80, holds: 'figure' },
+  { title: 'Balance', width: 80, holds: 'figure' },
 ];
+
+/** In the order of the sum from the opening balance to the closing one. */
+const TOTALS: Record<StatementLineKind, string> = {
+  disbursement: 'Money paid out',
+  interest: 'Interest fallen due',
+  charge: 'Charges',
+  debit: 'Bounced payments and other debits',
+  credit: 'Payments and other credits',
+  prepayment: 'Prepayments',
+  waiver: 'Waivers',
+  correction: 'Corrections',
+  adjustment: "Adjustments to the lender's balance",
+  settlement: 'Settled at closing',
+};
+const ALWAYS_SHOWN: StatementLineKind[] = ['disbursement', 'interest', 'charge', 'credit'];
 
 function rowOf({ date, description, narration, reference, change, balance }: StatementLine): Row {
   const details = [description, narration, reference && `Ref. ${reference}`].filter(Boolean).join(' · ');
@@ -23,36 +40,40 @@ function rowOf({ date, description, narration, reference, change, balance }: Sta
   return { cells: [formatDay(date), details, ...sides, formatRupees(balance)] };
 }
 
-export function writeStatement(paper: Paper, { account }: PrintJob, period: StatementPeriod): void {
-  const { opening, closing, totals, lines, interestPaid } = buildStatement(account, period);
-  const sideOf = (sign: number) => lines.reduce((sum, { change }) => sum + Math.max(sign * change, 0), 0);
-  const [debits, credits] = [sideOf(1), sideOf(-1)];
-  const otherDebits = debits - totals.disbursement - totals.interest - totals.charge;
+export function writeStatement(paper: Paper, { loanFacts }: PrintJob, period: StatementPeriod): void {
+  const statement = buildStatement(loanFacts, period);
+  const { opening, closing, totals, lines, emi } = statement;
+  const sums = (Object.keys(TOTALS) as StatementLineKind[])
+    .filter((kind) => totals[kind] !== 0 || ALWAYS_SHOWN.includes(kind))
+    .map((kind): [string, string] => [
+      `${signOf(totals[kind] || (kind === 'credit' ? -1 : 1))} ${TOTALS[kind]}`,
+      formatRupees(Math.abs(totals[kind])),
+    ]);
+  const lastDay = formatDay(period.period_to);
   facts(paper, [
     ['Opening balance', formatRupees(opening)],
-    ['+ Money paid out', formatRupees(totals.disbursement)],
-    ['+ Interest fallen due', formatRupees(totals.interest)],
-    ['+ Charges', formatRupees(totals.charge)],
-    ['+ Bounced payments and other debits', formatRupees(otherDebits)],
-    ['− Payments and other credits', formatRupees(credits)],
+    ...sums,
     ['= Closing balance', formatRupees(closing)],
-    ['Interest paid in this period', formatRupees(interestPaid)],
   ]);
+  facts(paper, [
+    [`Interest rate on ${lastDay}`, `${statement.annualRate}% a year`],
+    [`EMI on ${lastDay}`, emi === null ? 'None' : formatRupees(emi)],
+    [`Instalments after ${lastDay}`, String(statement.instalmentsLeft)],
+    ['Interest paid in this period', formatRupees(statement.interestPaid)],
+    ['Principal paid in this period', formatRupees(statement.principalPaid)],
+  ]);
+
+  const debits = sumOf(lines, ({ change }) => Math.max(change, 0));
+  const credits = sumOf(lines, ({ change }) => Math.max(-change, 0));
   table(paper, COLUMNS, [
     { bold: true, cells: [formatDay(period.period_from), 'Opening balance', '', '', formatRupees(opening)] },
     ...(lines.length > 0 ? lines.map(rowOf) : [{ band: 'There were no entries in this period.' }]),
     {
       bold: true,
-      cells: [
-        formatDay(period.period_to),
-        'Totals and closing balance',
-        ...[debits, credits, closing].map(formatRupees),
-      ],
+      cells: [lastDay, 'Totals and closing balance', ...[debits, credits, closing].map(formatRupees)],
     },
   ]);
-  paragraph(
-    paper,
+  notes(paper, [
     'The balance is the principal plus any interest and charges not yet paid, less anything paid in advance. Interest is entered on the day that its instalment falls due.',
-    { colour: INK.muted },
-  );
+  ]);
 }

@@ -2,7 +2,8 @@ import { INK, MARGIN, tidy, withStyle, type Paper } from './paper';
 
 export interface Column {
   title: string;
-  width: number;
+  /** Columns without one share what is left. */
+  width?: number;
   /** A figure is set right. */
   holds?: 'figure';
 }
@@ -13,7 +14,12 @@ export type Row = { cells: string[]; bold?: boolean } | { band: string };
 /** The header is repeated on each page, and no row is split across two. */
 export function table(paper: Paper, columns: Column[], rows: Row[]): void {
   const font = { src: 'bold' };
-  const header = columns.map(({ title }) => ({ text: title, font, textColor: INK.white, backgroundColor: INK.navy }));
+  const header = columns.map(({ title }) => ({
+    text: title,
+    font,
+    textColor: INK.white,
+    backgroundColor: INK.navy,
+  }));
   const body = rows.map((row, index) =>
     'band' in row
       ? [{ text: row.band, colSpan: columns.length, textColor: INK.navy, backgroundColor: INK.band }]
@@ -28,7 +34,7 @@ export function table(paper: Paper, columns: Column[], rows: Row[]): void {
     headerRows: 1,
     columnStyles: columns.map(({ width, holds }) => ({ width, align: { x: holds ? 'right' : 'left' } })),
     // A cell clips its text, so the room for letters that hang low is a gap under each line, and not padding.
-    defaultStyle: { border: 0, padding: [3, 5, 0], textColor: INK.text, textOptions: { lineGap: 3 } },
+    defaultStyle: { border: 0, padding: [2, 5, 0, 5], textColor: INK.text, textOptions: { lineGap: 3 } },
     data: [header, ...body],
   });
   paper.y += 10;
