@@ -65,8 +65,8 @@ test('a downloaded schedule is listed once and opens offline, where downloads ar
   await expect(button(page, 'Get schedule')).toBeDisabled();
   await downloaded.click();
   await expectDrawn(page, 'Amortisation schedule');
-  await sheet(page, 5).scrollIntoViewIfNeeded();
-  await expectDrawn(page, /204 \d+ \w{3} \d{4}/, 5);
+  await sheet(page, 6).scrollIntoViewIfNeeded();
+  await expectDrawn(page, /204 \d+ \w{3} \d{4}/, 6);
 });
 
 test('a download that fails says so, and trying again makes no second document', async ({ page, demo }) => {

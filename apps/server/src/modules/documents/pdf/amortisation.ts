@@ -1,11 +1,12 @@
 import {
   formatDay,
   formatRupees,
-  payoutsByRow,
+  groupBy,
   positionOn,
   rowProgressOf,
+  rowTakingIn,
   sumOf,
-  type Disbursement,
+  type Movement,
   type InstalmentStatus,
   type Paise,
   type RepaymentMode,
@@ -43,7 +44,7 @@ const worded = (moves: Move[]): string[] =>
     .map(([amount, what]) => `${signOf(amount)} ${formatRupees(Math.abs(amount))} ${what}`);
 
 /** One line for each payout or prepayment, unless the lender's rows take them in at other dates than ours would. */
-function datedMoves(total: Paise, movements: Disbursement[], what: string): Move[] {
+function datedMoves(total: Paise, movements: Movement[], what: string): Move[] {
   const ofThisKind = movements.filter(({ amount }) => Math.sign(amount) === Math.sign(total));
   return sumOf(ofThisKind, ({ amount }) => amount) === total
     ? ofThisKind.map(({ amount, date }) => [amount, `${what} on ${formatDay(date)}`])
@@ -51,7 +52,7 @@ function datedMoves(total: Paise, movements: Disbursement[], what: string): Move
 }
 
 /** All that moves the balance in a row, other than its own principal. */
-function remarksOn(row: ScheduleRow, movements: Disbursement[] = []): string[] {
+function remarksOn(row: ScheduleRow, movements: Movement[] = []): string[] {
   const moves: Move[] = [
     ...datedMoves(row.disbursed, movements, 'paid out'),
     [row.capitalised, 'of deferred interest joins the principal'],
@@ -86,7 +87,7 @@ export function writeAmortisation(paper: Paper, { loanFacts, loan }: PrintJob): 
   const position = positionOn(loanFacts, loan.as_of);
   const { rows } = position.schedule;
   const progress = rowProgressOf(position);
-  const movements = payoutsByRow(rows, position.plan.facts.movements);
+  const movements = groupBy(position.plan.facts.movements, (movement) => rowTakingIn(rows, movement));
   const defers = rows.some((row) => row.deferred !== 0);
   const figures = Object.entries(FIGURES).filter(([title]) => defers || title !== 'Deferred');
 
@@ -97,7 +98,7 @@ export function writeAmortisation(paper: Paper, { loanFacts, loan }: PrintJob): 
     { title: 'Status', width: 48, holds: 'figure' },
   ];
   const lines = rows.flatMap((row, index): Row[] => [
-    ...remarksOn(row, movements.get(row.seq)).map((band) => ({ band })),
+    ...remarksOn(row, movements.get(row)).map((band) => ({ band })),
     {
       cells: [
         row.estimated ? `${row.seq}*` : String(row.seq),

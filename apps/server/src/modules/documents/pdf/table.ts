@@ -31,7 +31,8 @@ export function table(paper: Paper, columns: Column[], rows: Row[]): void {
   );
   withStyle(paper).table({
     position: { x: MARGIN },
-    headerRows: 1,
+    // pdfkit's types lack this option.
+    ...{ headerRows: 1 },
     columnStyles: columns.map(({ width, holds }) => ({ width, align: { x: holds ? 'right' : 'left' } })),
     // A cell clips its text, so the room for letters that hang low is a gap under each line, and not padding.
     defaultStyle: { border: 0, padding: [2, 5, 0, 5], textColor: INK.text, textOptions: { lineGap: 3 } },
