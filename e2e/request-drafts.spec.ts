@@ -1,6 +1,6 @@
 import type { Page, Route } from '@playwright/test';
 import { type Demo, expect, expectAccessible, pdfFile, signIn, test } from './support';
-import { inDays, openRequestForm, requestForm } from './support/request-form';
+import { inDays, MEERA, openRequestForm, requestForm } from './support/request-form';
 
 const SUBMIT = '**/tranches/*/submit';
 const dropReply = (route: Route) => route.fetch().then(() => route.abort());
@@ -36,6 +36,49 @@ test('a reload in mid-form keeps every key and the file that had not gone yet', 
     attachments: [{ size_bytes: 300_000 }],
   });
   expect(await requests()).toHaveLength(1);
+});
+
+test('what she types reaches the server by itself, and is there in a new tab', async ({
+  page,
+  demo,
+  newPage,
+}) => {
+  const { form, loan, requests } = await openRequestForm(page, demo);
+  await form.field('Amount').fill('1,20,000');
+  await expect.poll(requests).toMatchObject([{ status: 'draft', amount: 120_000_00 }]);
+  await form.fill('1,50,000');
+  await expect.poll(requests).toMatchObject([{ amount: 150_000_00, payee_account_ref: 'CMC-2027-114' }]);
+  await page.close();
+
+  const next = await newPage();
+  await signIn(next, MEERA);
+  await next.goto(`/app/loans/${loan.id}?tab=tranches`);
+  await requestForm(next)
+    .button(/^₹1,50,000 Coastal Medical College/)
+    .click();
+  await expect(requestForm(next).field('Payee account reference')).toHaveValue('CMC-2027-114');
+});
+
+test('a Submit that fails after the form was closed is reported, and goes at the next tap', async ({
+  page,
+  demo,
+}) => {
+  const { form, requests } = await openRequestForm(page, demo);
+  await form.fill('150000');
+  const held = new Promise<Route>((hold) => page.route(SUBMIT, hold, { times: 1 }));
+  await form.submit();
+  const route = await held;
+  await form.button('Close').click();
+  await route.fulfill({ status: 500, json: { code: 'server_error', message: 'Something went wrong' } });
+  await expect(page.getByRole('dialog', { name: 'Not submitted' })).toBeVisible();
+  await form.button('Open draft').click();
+
+  // Submitted with the amount still in focus, so that it is regrouped just after the tap.
+  await form.declaration.check();
+  await form.field('Amount').fill('150000');
+  await form.submitButton.dispatchEvent('click');
+  const id = await form.sentId();
+  expect(await requests()).toMatchObject([{ id, status: 'submitted', amount: 150_000_00 }]);
 });
 
 test('offline, a draft saves, opens and takes a file, and is sent only by a tap', async ({
@@ -101,7 +144,7 @@ test('a submit that cannot be confirmed says so, and is settled after a reload w
   await page.route(/\/tranches\/[\w-]+$/, (route) => route.abort());
   await form.fill();
   await form.submit();
-  await expect(form.text('We could not confirm that it arrived')).toBeVisible();
+  await expect(form.text('We could not confirm that your request arrived')).toBeVisible();
   // The app is left first, or it might settle the submit just before the reload.
   const address = page.url();
   await page.goto('/health');
@@ -149,17 +192,38 @@ async function openRohans(page: Page, demo: Demo, status: 'draft' | 'returned') 
   return { form, api, request, read: () => api.get(`/tranches/${request.id}`) };
 }
 
-test('a Returned request opens under its remark, and is edited and resubmitted', async ({ page, demo }) => {
-  const { form, request, read } = await openRohans(page, demo, 'returned');
-  await expect(form.text("Please attach this semester's fee invoice.")).toBeInViewport();
+test("a Returned request's edits, files and answer take effect together at Resubmit", async ({
+  page,
+  demo,
+}) => {
+  const { form, api, request, read } = await openRohans(page, demo, 'returned');
+  await expect(form.text(/^Please attach this semester's fee invoice.$/)).toBeInViewport();
   await expectAccessible(page);
+  const body = new FormData();
+  body.append('file', new Blob([(await pdfFile('', 10_000)).buffer]), 'Semester 3.pdf');
+  await api.post(`/tranches/${request.id}/attachments`, body);
+  await page.reload();
+  const before = await read();
+
   await form.field('Amount').fill('2,80,000');
+  await form.field('Your answer to the lender').fill('The new invoice is attached.');
+  await form.button('Remove Semester 3.pdf').click();
   await form.attach(await pdfFile('Semester 4.pdf', 20_000));
+  await page.route(SUBMIT, (route) => route.abort());
+  await form.submit();
+  await expect(form.text('Not submitted')).toBeVisible();
+  expect(await read()).toEqual(before);
+
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
   await form.submit();
   expect(await form.sentId()).toBe(request.id);
   const resubmitted = await read();
-  expect(resubmitted).toMatchObject({ status: 'submitted', amount: 280_000_00 });
-  expect(resubmitted.attachments).toContainEqual(expect.objectContaining({ file_name: 'Semester 4.pdf' }));
+  expect(resubmitted).toMatchObject({
+    status: 'submitted',
+    amount: 280_000_00,
+    attachments: [{ file_name: 'Semester 4.pdf' }],
+  });
+  expect(resubmitted.events.at(-1).note).toBe('The new invoice is attached.');
 });
 
 test('when the co-applicant resubmits first, she is told that her changes were not sent', async ({
@@ -184,8 +248,12 @@ test('a draft from another device opens, and a payee changed there is shown befo
 }) => {
   const { form, api, request, read } = await openRohans(page, demo, 'draft');
   await form.field('Amount').fill('65,000');
+  await expect.poll(read).toMatchObject({ amount: 65_000_00 });
   await form.declaration.check();
-  await api.put(`/tranches/${request.id}`, { payee_account_ref: 'HOSTEL-77', version: request.version });
+  await api.put(`/tranches/${request.id}`, {
+    payee_account_ref: 'HOSTEL-77',
+    version: (await read()).version,
+  });
   await form.submitButton.click();
   await expect(form.text('This request was changed on another device')).toBeVisible();
   await expect(form.field('Payee account reference')).toHaveValue('HOSTEL-77');

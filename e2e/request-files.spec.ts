@@ -35,7 +35,7 @@ test('with the camera denied, the app explains and offers the file picker, and t
   });
 });
 
-test("a photo from the browser's camera is attached", async ({ page, demo }) => {
+test("a photo from the browser's camera is attached, also by a double tap", async ({ page, demo }) => {
   const { form } = await openRequestForm(page, demo);
   await page.evaluate(() => {
     const scene = Object.assign(document.createElement('canvas'), { width: 600, height: 800 });
@@ -45,8 +45,17 @@ test("a photo from the browser's camera is attached", async ({ page, demo }) => 
   await form.button('Camera').click();
   await expect(page.locator('video')).toHaveJSProperty('readyState', 4);
   await expectAccessible(page);
-  await form.button('Take photo').click();
+  await expect(form.button('Take photo')).toBeEnabled();
+  // Timed in the page, where a busy machine cannot stretch it. Save draft lies under this part of the shutter.
+  await form.button('Take photo').evaluate(async (shutter) => {
+    const { x, y, width, height } = shutter.getBoundingClientRect();
+    const tap = () => (document.elementFromPoint(x + width / 4, y + height / 2) as HTMLElement).click();
+    tap();
+    await new Promise((resolve) => setTimeout(resolve, 400));
+    tap();
+  });
   await expect(form.button(/^Photo 1.jpg Uploaded/)).toBeVisible();
+  await expect(page).toHaveURL(/\/request\//);
 });
 
 test('a wrong type, an empty file, one over 10 MB and a sixth are each refused before any upload', async ({

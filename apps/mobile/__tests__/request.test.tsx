@@ -3,8 +3,9 @@ import { File, Paths } from 'expo-file-system';
 import { Linking } from 'react-native';
 
 import { fittedSize } from '@/shared/lib/services/photo/limits';
-import { customerStore, DRAFT_PREFIX, openFile } from '@/shared/lib/storage';
+import { customerStore, DRAFT_PREFIX, openFile, saveFile } from '@/shared/lib/storage';
 
+import format1 from '../test/fixtures/drafts-format-1.json';
 import { currentPath, openApp, openAppAs, phone, press, setOnline, withDemo } from './support';
 
 const PDF = Buffer.from(
@@ -24,7 +25,17 @@ const mockDevice = { cameraAllowed: true, picked: [], conversions: [] };
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: async () => ({ assets: mockDevice.picked }) }));
 jest.mock('expo-image-picker', () => ({
-  launchImageLibraryAsync: async () => ({ assets: mockDevice.picked }),
+  launchImageLibraryAsync: async () => {
+    if (!mockDevice.killsApp) return { canceled: false, assets: mockDevice.picked };
+    // As on Android: the call that opened the picker is never answered, and the next run can ask once.
+    mockDevice.pending = { canceled: false, assets: mockDevice.picked };
+    return new Promise(() => undefined);
+  },
+  getPendingResultAsync: async () => {
+    const { pending } = mockDevice;
+    mockDevice.pending = null;
+    return pending;
+  },
 }));
 jest.mock('expo-camera', () => ({
   Camera: { requestCameraPermissionsAsync: async () => ({ granted: mockDevice.cameraAllowed }) },
@@ -45,7 +56,10 @@ jest.mock('expo-image-manipulator', () => ({
       };
       const context = {
         resize: (fitted) => (size = fitted) && context,
-        renderAsync: async () => ({ ...size, saveAsync, release: jest.fn() }),
+        renderAsync: async () => {
+          await mockDevice.decoding;
+          return { ...size, saveAsync, release: jest.fn() };
+        },
         release: jest.fn(),
       };
       return context;
@@ -54,7 +68,15 @@ jest.mock('expo-image-manipulator', () => ({
 }));
 
 const demo = withDemo();
-beforeEach(() => Object.assign(mockDevice, { cameraAllowed: true, picked: [], conversions: [] }));
+beforeEach(() =>
+  Object.assign(mockDevice, {
+    cameraAllowed: true,
+    picked: [],
+    conversions: [],
+    killsApp: false,
+    pending: null,
+  }),
+);
 
 const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
 const choose = (name) => fireEvent.press(screen.getByRole('radio', { name }));
@@ -66,11 +88,16 @@ function offerInvoice() {
   return new File(uri);
 }
 
-async function startRequest(customer = '10000003') {
+async function openForm(customer = '10000003') {
   const api = await demo.api(customer);
   const [loan] = (await api.get('/loans')).items;
   await openAppAs(demo, customer, `/request/new?loan=${loan.id}`);
   await screen.findByText('Available limit');
+  return { api, loan };
+}
+
+async function startRequest() {
+  const { api, loan } = await openForm();
   type('Amount', '₹ 1,00,000');
   choose('Tuition');
   choose('In 7 days');
@@ -130,7 +157,7 @@ test.each([
   expect(mockDevice.conversions).toEqual([
     { source: uri, width: 1650, height: 2200, format: 'jpeg', compress: 0.7 },
   ]);
-  const { attachments } = await api.get(`/tranches/${onlyDraft().server.id}`);
+  const { attachments } = await api.get(`/tranches/${onlyDraft().sync.server.id}`);
   expect(attachments).toMatchObject([
     { file_name: 'IMG_7.jpg', mime: 'image/jpeg', size_bytes: JPEG.length },
   ]);
@@ -159,43 +186,53 @@ test("a file attached offline outlives a kill and the picker's own copy, and is 
   expect(ourCopy.exists).toBe(false);
 });
 
-test('a draft stored in format 1 opens', async () => {
-  const { loan } = await startRequest();
-  customerStore.set('drafts/first-release', {
-    format: 1,
-    id: 'first-release',
-    loanId: loan.id,
-    editedAt: 1_799_000_000_000,
-    typed: {
-      amount: '75,000',
-      purpose: 'living',
-      payee_type: 'borrower',
-      payee_name: 'Meera Nair',
-      payee_account_ref: '',
-      fee_currency: 'CHF',
-      fee_foreign_amount: '700',
-      needed_by: '',
-    },
-    files: [
-      {
-        key: 'k',
-        name: 'Lease.pdf',
-        mime: 'application/pdf',
-        size: 2048,
-        onPhone: false,
-        tried: true,
-        attachmentId: 'a',
-      },
-    ],
-    removedFiles: [],
-    server: null,
-    pending: null,
-    unconfirmed: false,
+test('a draft stored by the first release opens, and its file is uploaded', async () => {
+  const { api, loan } = await openForm();
+  const { key } = await saveFile(new Uint8Array(PDF), format1.offline.files[0]);
+  const old = { ...format1.offline, loanId: loan.id, files: [{ ...format1.offline.files[0], key }] };
+  customerStore.set(DRAFT_PREFIX + old.id, old);
+  openApp(demo, `/request/${old.id}?loan=${loan.id}`);
+  await screen.findByText(/^Uploaded/);
+  expect(screen.getByText('1 lakh rupees')).toBeTruthy();
+  expect(await api.get(`/tranches/${onlyDraft().sync.server.id}`)).toMatchObject({
+    status: 'draft',
+    payee_account_ref: 'CMC-2027-114',
+    attachments: [{ file_name: 'Invoice.pdf' }],
   });
-  openApp(demo, `/request/first-release?loan=${loan.id}`);
-  await screen.findByText('75 thousand rupees');
-  for (const text of ['Meera Nair', 'CHF', '700']) expect(screen.getByDisplayValue(text)).toBeTruthy();
-  expect(screen.getByText('Uploaded, 2 KB')).toBeTruthy();
+});
+
+const photos = (...names) => names.map((fileName) => ({ uri: mockCached(fileName, JPEG), fileName }));
+
+test('photos still being prepared at Save draft reach the draft, each under a name of its own', async () => {
+  const { api } = await openForm();
+  let finish;
+  mockDevice.decoding = new Promise((resolve) => (finish = resolve));
+  mockDevice.picked = photos('image.jpg', 'image.jpg');
+  await press('Photos');
+  await screen.findByText('Preparing your files');
+  await press('Save draft');
+  await waitFor(() => expect(currentPath()).toMatch(/^\/loans/));
+  finish();
+  await waitFor(() =>
+    expect(onlyDraft().files).toMatchObject([{ state: 'attached' }, { state: 'attached' }]),
+  );
+  const { attachments } = await api.get(`/tranches/${onlyDraft().sync.server.id}`);
+  expect(attachments).toMatchObject([{ file_name: 'image.jpg' }, { file_name: 'image (2).jpg' }]);
+});
+
+test('a photo picked while Android ends the app lands in the draft that it was picked for', async () => {
+  await startRequest();
+  const other = onlyDraft().id;
+  await openForm();
+  Object.assign(mockDevice, { killsApp: true, picked: photos('Lease.jpg') });
+  await press('Photos');
+
+  openApp(demo);
+  await screen.findByText('Your photos were kept');
+  await press('Open draft');
+  await screen.findByText('Lease.jpg');
+  expect(currentPath()).not.toContain(other);
+  expect(customerStore.get(DRAFT_PREFIX + other).files).toEqual([]);
 });
 
 test('when the phone is full, the form says so and keeps what was typed', async () => {

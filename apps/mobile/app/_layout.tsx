@@ -4,6 +4,7 @@ import { Stack } from 'expo-router';
 
 import { RouteGate } from '@/features/auth/RouteGate';
 import { SessionRoot } from '@/features/auth/SessionRoot';
+import { DraftKeeper } from '@/features/tranches/drafts/DraftKeeper';
 import { UiRoot } from '@/shared/ui/components/UiRoot';
 import { stackOptions } from '@/shared/ui/connected/TabStack';
 
@@ -14,6 +15,7 @@ export default function AppLayout() {
     <UiRoot>
       <SessionRoot>
         <Stack screenOptions={stackOptions} screenLayout={(screen) => <RouteGate {...screen} />} />
+        <DraftKeeper />
       </SessionRoot>
     </UiRoot>
   );

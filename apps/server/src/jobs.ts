@@ -5,6 +5,7 @@ import { clearOldSignIns } from './modules/auth/expiry';
 import { removeOldDocuments } from './modules/documents/expiry';
 import { isPartyToLoan } from './modules/loans/party';
 import { writeDueReminders } from './modules/reminders/reminders';
+import { expireStagedFiles } from './modules/tranches/staging';
 import { sweepUnnamedFiles } from './platform/files/sweep';
 import type { Api } from './platform/http/api';
 import { forgetOldKeys } from './platform/http/idempotency';
@@ -39,6 +40,11 @@ const JOBS: Job[] = [
 
   { name: 'Removing old documents', everyMs: HOUR_MS, run: removeOldDocuments },
   { name: 'Sweeping files that nothing names', everyMs: HOUR_MS, run: sweepUnnamedFiles },
+  {
+    name: 'Letting staged files go',
+    everyMs: HOUR_MS,
+    run: ({ db, clock }) => expireStagedFiles(db, clock.now()),
+  },
 ];
 
 /** Runs the timed work until the app closes. */

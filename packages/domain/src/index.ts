@@ -35,6 +35,7 @@ export * from './people/sign-in';
 export * from './rule-error';
 export * from './tranche/attachments';
 export * from './tranche/decision-rules';
+export * from './tranche/foreign-fee';
 export * from './tranche/payee';
 export * from './tranche/problems';
 export * from './tranche/request-number';

@@ -16,22 +16,36 @@ import { RowGroup } from '@/shared/ui/components/RowGroup';
 import { SectionLabel } from '@/shared/ui/components/SectionLabel';
 import { Text } from '@/shared/ui/components/Text';
 
+import { useActivity } from './activity';
 import { deleteDraft } from './deletion';
-import type { Draft } from './draft';
+import { type Draft, isRevision, isUploaded, needsSync } from './draft';
 import { readTyped } from './typedFields';
 import { useDrafts } from './useDrafts';
 
-function kindOf({ unconfirmed, server }: Draft) {
-  if (unconfirmed) return 'unconfirmed';
-  return server && server.status !== 'draft' ? 'changes' : 'draft';
+function kindOf(draft: Draft) {
+  if (draft.sync.state === 'unconfirmed') return 'unconfirmed';
+  return isRevision(draft) ? 'changes' : 'draft';
+}
+
+/** What still stands between the draft and the server, so that "saved" never says more than is so. */
+function useCaveat(draft: Draft) {
+  const preparing = useActivity(draft.id, 'preparing');
+  const refusals = useActivity(draft.id, 'refusals');
+  if (preparing) return 'preparing';
+  if (kindOf(draft) === 'unconfirmed') return undefined;
+  if (draft.notice?.kind === 'notSent' || draft.notice?.kind === 'refused') return 'notSubmitted';
+  if (refusals.length > 0 || draft.files.some(({ state }) => state === 'refused')) return 'fileRefused';
+  if (needsSync(draft)) return 'onlyHere';
+  return draft.files.every(isUploaded) ? undefined : 'filesWaiting';
 }
 
 function DraftRow({ draft, onDelete }: { draft: Draft; onDelete: () => void }) {
   const { t } = useTranslation('request');
   const locked = useSession().state !== 'active';
-  const { amount, payee_name } = readTyped(draft.typed).fields;
+  const { amount, payee_name } = readTyped(draft.typed);
   const title = amount === null ? t('drafts.noAmount') : formatRupees(amount);
   const kind = kindOf(draft);
+  const caveat = useCaveat(draft);
   return (
     <View className="flex-row items-center pr-2">
       <Pressable
@@ -47,6 +61,11 @@ function DraftRow({ draft, onDelete }: { draft: Draft; onDelete: () => void }) {
           <Text variant="small" tone={kind === 'unconfirmed' ? 'warning' : 'muted'}>
             {t(`drafts.${kind}.state`, { when: formatTimestamp(draft.editedAt ?? 0) })}
           </Text>
+          {caveat && (
+            <Text variant="small" tone="warning">
+              {t(`drafts.caveats.${caveat}`)}
+            </Text>
+          )}
         </View>
       </Pressable>
       <IconButton

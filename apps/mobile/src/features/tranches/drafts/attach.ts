@@ -1,43 +1,58 @@
-import { FILE_PROBLEMS, fileProblem } from '@edloan/domain';
+import { fileProblem, type FileProblem, MAX_ATTACHMENTS } from '@edloan/domain';
 
 import { i18n } from '@/shared/lib/i18n';
 import { compressPhoto } from '@/shared/lib/services/photo';
 import type { PickedFile } from '@/shared/lib/services/picker';
 import { removeFile, saveFile, type StoredFile } from '@/shared/lib/storage';
 
+import { type FileRefusal, setActivity } from './activity';
 import { editDraft, readDraft } from './store';
 
 /** From the file picker, these are photos too. A PNG there is a screenshot or a scan, and stays sharp as it is. */
 export const PHOTO_TYPES = ['image/jpeg', 'image/heic', 'image/heif'];
 
-export interface Refusal {
-  name: string;
-  reason: string;
-}
+export const fileProblemText = (problem: FileProblem) =>
+  i18n.t(`request:files.problems.${problem}`, { most: MAX_ATTACHMENTS });
 
-const countOf = (id: string) => readDraft(id)?.files.length ?? 0;
+const filesOf = (id: string) => readDraft(id)?.files ?? [];
 
 function check(id: string, file: { size?: number; mime?: string }): void {
-  const problem = fileProblem(file, countOf(id));
-  if (problem) throw new Error(FILE_PROBLEMS[problem]);
+  const problem = fileProblem(file, filesOf(id).length);
+  if (problem) throw new Error(fileProblemText(problem));
 }
 
-async function keepPhoto(id: string, { uri, name, size }: PickedFile): Promise<StoredFile> {
+/** A camera gives a photo no name, and an iPhone's browser calls every one `image.jpg`. */
+function freeName(id: string, stem: string, extension: string): string {
+  for (let number = 1; ; number++) {
+    const numbered = stem ? `${stem} (${number})` : i18n.t('request:files.photoName', { number });
+    const name = (stem && number === 1 ? stem : numbered) + extension;
+    if (!filesOf(id).some((file) => file.name === name)) return name;
+  }
+}
+
+async function keep(
+  id: string,
+  { uri, name, size, mime }: PickedFile,
+  isPhoto: boolean,
+): Promise<StoredFile> {
+  const stem = name.replace(/\.\w+$/, '');
+  if (!isPhoto) {
+    check(id, { size, mime });
+    return saveFile(uri, {
+      name: freeName(id, stem, name.slice(stem.length)),
+      mime: mime ?? 'application/octet-stream',
+    });
+  }
   // A large photo is no problem, since it is about to shrink.
   check(id, size === 0 ? { size } : {});
   const jpeg = await compressPhoto(uri).catch((cause: unknown) => {
     throw new Error(i18n.t('request:files.unreadablePhoto'), { cause });
   });
-  return saveFile(jpeg, { name: `${name.replace(/\.\w+$/, '')}.jpg`, mime: 'image/jpeg' });
-}
-
-function keepDocument(id: string, file: PickedFile): Promise<StoredFile> {
-  check(id, file);
-  return saveFile(file.uri, { name: file.name, mime: file.mime ?? 'application/octet-stream' });
+  return saveFile(jpeg, { name: freeName(id, stem, '.jpg'), mime: 'image/jpeg' });
 }
 
 async function attach(id: string, picked: PickedFile, isPhoto: boolean): Promise<void> {
-  const file = await (isPhoto ? keepPhoto : keepDocument)(id, picked);
+  const file = await keep(id, picked, isPhoto);
   try {
     if (!readDraft(id)) throw new Error(i18n.t('request:notices.missingTitle'));
     // Only now is its size certain.
@@ -46,24 +61,20 @@ async function attach(id: string, picked: PickedFile, isPhoto: boolean): Promise
     await removeFile(file);
     throw error;
   }
-  editDraft(id, ({ files }) => ({
-    files: [...files, { ...file, onPhone: true, tried: false, attachmentId: null }],
-  }));
+  editDraft(id, { type: 'fileAdded', file });
 }
 
-/** Copies the files into the draft, and says why of each one that it turns away. */
-export async function attachFiles(
-  id: string,
-  picked: PickedFile[],
-  kind: 'photos' | 'files',
-): Promise<Refusal[]> {
-  const refusals: Refusal[] = [];
+/** Copies the files into the draft, and carries on if the form is closed. Its activity says which it turned away. */
+export async function attachFiles(id: string, picked: PickedFile[], kind: 'photos' | 'files'): Promise<void> {
+  // A draft that is still untouched would be dropped with its form.
+  editDraft(id, { type: 'touched' });
+  setActivity(id, { preparing: true, refusals: [] });
+  const refusals: FileRefusal[] = [];
   for (const file of picked) {
-    const name = file.name || i18n.t('request:files.photoName', { number: countOf(id) + 1 });
     const isPhoto = kind === 'photos' || PHOTO_TYPES.includes(file.mime ?? '');
-    await attach(id, { ...file, name }, isPhoto).catch((error: Error) =>
-      refusals.push({ name, reason: error.message }),
+    await attach(id, file, isPhoto).catch(({ message }: Error) =>
+      refusals.push({ name: file.name, reason: message }),
     );
   }
-  return refusals;
+  setActivity(id, { preparing: false, refusals });
 }

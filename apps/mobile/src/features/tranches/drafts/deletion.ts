@@ -4,14 +4,19 @@ import { api } from '@/shared/lib/api';
 import { pathOf, refreshServerData } from '@/shared/lib/queries';
 import { customerStore, useStoredValues } from '@/shared/lib/storage';
 
-import type { Draft } from './draft';
+import { type Draft, isRevision, type PendingWrite } from './draft';
 import { forgetDraft } from './store';
-import { createOnServer, inTurn, wasRefused } from './sync';
+import { createOnServer, enqueue, wasRefused } from './sync';
+import { abortUploads } from './uploads';
 
 const PREFIX = 'deleted-drafts/';
 
 /** A draft that is gone from this phone, kept until the server has been told. */
-type Deletion = Pick<Draft, 'format' | 'id' | 'loanId' | 'pending'> & { serverId: string | null };
+interface Deletion {
+  loanId: string;
+  serverId: string | null;
+  pending: PendingWrite | null;
+}
 
 async function tellServer(name: string): Promise<void> {
   const deletion = customerStore.get<Deletion>(name);
@@ -31,21 +36,18 @@ async function tellServer(name: string): Promise<void> {
 
 export function sendDeletions(): void {
   for (const name of customerStore.names(PREFIX)) {
-    inTurn(PREFIX, () => tellServer(name)).catch(() => undefined);
+    enqueue(PREFIX, () => tellServer(name)).catch(() => undefined);
   }
 }
 
 /** Works offline too. Of a Returned request, it drops only the changes that were not sent. */
-export function deleteDraft({ format, id, loanId, pending, server }: Draft): void {
-  if (server ? server.status === 'draft' : pending) {
-    customerStore.set(PREFIX + id, {
-      format,
-      id,
-      loanId,
-      pending,
-      serverId: server?.id ?? null,
-    } satisfies Deletion);
+export function deleteDraft(draft: Draft): void {
+  const { id, loanId, sync, files } = draft;
+  if (sync.state !== 'local' && !isRevision(draft)) {
+    const pending = sync.state === 'creating' ? sync.write : null;
+    customerStore.set(PREFIX + id, { loanId, serverId: sync.server?.id ?? null, pending } satisfies Deletion);
   }
+  abortUploads(files.map(({ key }) => key));
   forgetDraft(id);
   sendDeletions();
 }

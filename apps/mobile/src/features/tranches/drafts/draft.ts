@@ -5,16 +5,18 @@ import type { StoredFile } from '@/shared/lib/storage';
 
 import { changedFields, fieldsOf, readTyped, type TypedFields, typedFrom } from './typedFields';
 
-/** Drafts outlive an update of the app. To change their shape, raise this and convert the old ones on reading. */
-export const DRAFT_FORMAT = 1;
+/** Drafts outlive an update of the app. To change their shape, raise this and convert the old ones in upgrade.ts. */
+export const DRAFT_FORMAT = 2;
 
-/** Its `key` is also the idempotency key of its upload. */
 export interface DraftFile extends StoredFile {
   /** False for one that was attached on another device. */
   onPhone: boolean;
-  /** An upload was begun, so the server may hold it even with no `attachmentId`. */
-  tried: boolean;
-  attachmentId: string | null;
+  /** Chosen here before the upload, so the file can be named exactly even if the reply is lost. */
+  attachmentId: string;
+  /** `staged`: uploaded for a Returned request, which takes it in at Resubmit. */
+  state: 'waiting' | 'refused' | 'staged' | 'attached';
+  /** What the server has against a refused file. */
+  refusal?: string;
 }
 
 /** The request as the server last showed it. */
@@ -32,6 +34,30 @@ export interface PendingWrite {
   fields: RequestFields;
 }
 
+/** How a draft stands with the server. transition.ts has the moves between these states. */
+export type Sync =
+  /** Only this phone has it. */
+  | { state: 'local'; server?: undefined }
+  /** The write that creates the server's copy has had no answer yet. */
+  | { state: 'creating'; server?: undefined; write: PendingWrite }
+  /** The server has a copy, and no write is in doubt. */
+  | { state: 'linked'; server: ServerCopy }
+  /** An edit of the server's copy has had no answer yet. */
+  | { state: 'saving'; server: ServerCopy; write: PendingWrite }
+  /** Submit has had no answer yet. */
+  | { state: 'unconfirmed'; server: ServerCopy }
+  /** It was submitted without changes that were made here. */
+  | { state: 'overtaken'; server: ServerCopy };
+
+/** Something that she must be told, kept with the draft in case the form is closed or the app is killed. */
+export interface DraftNotice {
+  kind: 'notSent' | 'refused' | 'unconfirmed' | 'changed' | 'filesLost' | 'overtaken' | 'photosRecovered';
+  seen: boolean;
+  /** The server's words for a refusal, whole and by field. */
+  message?: string;
+  fields?: Record<string, string>;
+}
+
 export interface Draft {
   format: typeof DRAFT_FORMAT;
   /** Made on this phone, or the server's id where the request began elsewhere. */
@@ -40,13 +66,13 @@ export interface Draft {
   /** Null until the user changes something. Such a draft is not stored. */
   editedAt: number | null;
   typed: TypedFields;
+  /** Goes to the lender with the submit. */
+  note: string;
   files: DraftFile[];
-  /** Removed here, and perhaps still on the server. */
-  removedFiles: DraftFile[];
-  server: ServerCopy | null;
-  pending: PendingWrite | null;
-  /** Submit was sent, and no answer came. */
-  unconfirmed: boolean;
+  /** By attachment id. `due`: the server may still have it. An upload can land late, so none is forgotten. */
+  removals: Record<string, 'due' | 'done'>;
+  sync: Sync;
+  notice: DraftNotice | null;
 }
 
 export const blankDraft = (id: string, loanId: string): Draft => ({
@@ -55,16 +81,16 @@ export const blankDraft = (id: string, loanId: string): Draft => ({
   loanId,
   editedAt: null,
   typed: typedFrom({ payee_type: 'institution' }),
+  note: '',
   files: [],
-  removedFiles: [],
-  server: null,
-  pending: null,
-  unconfirmed: false,
+  removals: {},
+  sync: { state: 'local' },
+  notice: null,
 });
 
-export function copyOf(request: Tranche): ServerCopy {
-  const { id, version, status, remark } = request;
-  return { id, version, status, remark, fields: fieldsOf(request) };
+export function copyOf(tranche: Tranche): ServerCopy {
+  const { id, version, status, remark } = tranche;
+  return { id, version, status, remark, fields: fieldsOf(tranche) };
 }
 
 export const fileOf = ({ id, file_name, mime, size_bytes }: Attachment): DraftFile => ({
@@ -73,18 +99,32 @@ export const fileOf = ({ id, file_name, mime, size_bytes }: Attachment): DraftFi
   mime,
   size: size_bytes,
   onPhone: false,
-  tried: true,
   attachmentId: id,
+  state: 'attached',
 });
 
-export const draftOf = (request: Tranche & { attachments?: Attachment[] }): Draft => ({
-  ...blankDraft(request.id, request.loan_id),
-  typed: typedFrom(request),
-  files: request.attachments?.map(fileOf) ?? [],
-  server: copyOf(request),
+export const draftOf = (tranche: Tranche & { attachments?: Attachment[] }): Draft => ({
+  ...blankDraft(tranche.id, tranche.loan_id),
+  typed: typedFrom(tranche),
+  files: tranche.attachments?.map(fileOf) ?? [],
+  sync: { state: 'linked', server: copyOf(tranche) },
 });
 
-export const unsentFields = ({ server, typed }: Draft) =>
-  server ? changedFields(readTyped(typed).fields, server.fields) : [];
+/** It holds edits to a request that the lender has seen. Those reach the request only with a Resubmit. */
+export const isRevision = ({ sync }: Draft) => sync.server !== undefined && sync.server.status !== 'draft';
 
-export const unsentFiles = ({ files }: Pick<Draft, 'files'>) => files.filter((file) => !file.attachmentId);
+export const isUploaded = ({ state }: DraftFile) => state === 'staged' || state === 'attached';
+
+export const dueRemovals = ({ removals }: Draft) =>
+  Object.keys(removals).filter((id) => removals[id] === 'due');
+
+export const unsentFields = ({ sync, typed }: Draft) =>
+  changedFields(readTyped(typed), sync.server?.fields ?? fieldsOf({}));
+
+/** Whether the server has something to be told or asked. Uploads go their own way. */
+export function needsSync(draft: Draft): boolean {
+  const { state } = draft.sync;
+  if (draft.editedAt === null || state === 'overtaken') return false;
+  if (state !== 'linked') return true;
+  return !isRevision(draft) && unsentFields(draft).length + dueRemovals(draft).length > 0;
+}

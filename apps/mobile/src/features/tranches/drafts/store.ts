@@ -1,81 +1,81 @@
-import { useMemo, useSyncExternalStore } from 'react';
+import { createStore, useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
-import { observable } from '@/shared/lib/observable';
-import { onSessionEnd } from '@/shared/lib/session';
-import { customerStore, DRAFT_PREFIX, removeFile, useStoredValues } from '@/shared/lib/storage';
+import { session, sessionSignal } from '@/shared/lib/session/state';
+import { customerStore, DRAFT_PREFIX, removeFile } from '@/shared/lib/storage';
 
-import { type Draft, DRAFT_FORMAT } from './draft';
+import type { Draft } from './draft';
+import { type DraftEvent, transition, type UserEvent } from './transition';
+import { type StoredDraft, upgradeDraft } from './upgrade';
 
-/** Drafts that are open but untouched, and any that the phone had no room for. */
-const unstored = observable<Record<string, Draft | undefined>>({});
-onSessionEnd(() => unstored.set({}));
-
-const hold = (id: string, draft: Draft | undefined) => {
-  if (unstored.get()[id] !== draft) unstored.set({ ...unstored.get(), [id]: draft });
-};
-
-/** One written by a later release is left alone. */
-const isReadable = (draft: Draft | undefined): draft is Draft => draft?.format === DRAFT_FORMAT;
-
-export function readDraft(id: string): Draft | undefined {
-  const draft = unstored.get()[id] ?? customerStore.get<Draft>(DRAFT_PREFIX + id);
-  return isReadable(draft) ? draft : undefined;
+interface Drafts {
+  /** Those on the phone's storage, with any that is open but untouched. */
+  byId: Record<string, Draft>;
+  /** The ids of those that the phone had no room for. */
+  unstored: string[];
 }
 
-export const storedDrafts = (): Draft[] =>
-  customerStore
+function load(): Drafts {
+  const stored = customerStore
     .names(DRAFT_PREFIX)
-    .map((name) => customerStore.get<Draft>(name))
-    .filter(isReadable);
+    .flatMap((name) => upgradeDraft(customerStore.get<StoredDraft>(name)) ?? []);
+  return { byId: Object.fromEntries(stored.map((draft) => [draft.id, draft])), unstored: [] };
+}
 
-function dropUnusedFiles(before: Draft | undefined, after: Draft | undefined) {
+/** Read from storage once a session, and written through at each change. */
+export const drafts = createStore<Drafts>(load);
+let loadedIn = sessionSignal();
+session.subscribe(() => {
+  if (loadedIn === sessionSignal()) return;
+  loadedIn = sessionSignal();
+  drafts.setState(load());
+});
+
+export const allDrafts = (): Draft[] => Object.values(drafts.getState().byId);
+export const readDraft = (id: string): Draft | undefined => drafts.getState().byId[id];
+export const failedToStore = (id: string) => drafts.getState().unstored.includes(id);
+
+function replace(id: string, draft: Draft | null, stored: boolean): void {
+  const {
+    byId: { [id]: before, ...others },
+    unstored,
+  } = drafts.getState();
+  drafts.setState({
+    byId: draft ? { ...others, [id]: draft } : others,
+    unstored: [...unstored.filter((each) => each !== id), ...(stored ? [] : [id])],
+  });
   for (const file of before?.files ?? []) {
-    const unused = file.onPhone && !after?.files.some(({ key }) => key === file.key);
+    const unused = file.onPhone && !draft?.files.some(({ key }) => key === file.key);
     if (unused) removeFile(file).catch(() => undefined);
   }
 }
 
 export function writeDraft(draft: Draft): void {
-  dropUnusedFiles(readDraft(draft.id), draft);
-  // First, or those who hear of the write below would still read the old one from memory.
-  if (unstored.get()[draft.id]) hold(draft.id, draft);
-  const stored = draft.editedAt !== null && customerStore.set(DRAFT_PREFIX + draft.id, draft);
-  hold(draft.id, stored ? undefined : draft);
+  replace(draft.id, draft, draft.editedAt === null || customerStore.set(DRAFT_PREFIX + draft.id, draft));
 }
-
-/** Does nothing once the draft is gone, so a late reply cannot bring it back. */
-export function updateDraft(id: string, change: (draft: Draft) => Partial<Draft>): void {
-  const draft = readDraft(id);
-  if (draft) writeDraft({ ...draft, ...change(draft) });
-}
-
-/** A change made by the user, which makes the draft worth storing. */
-export const editDraft = (id: string, change: (draft: Draft) => Partial<Draft>) =>
-  updateDraft(id, (draft) => ({ ...change(draft), editedAt: Date.now() }));
-
-export const failedToStore = (draft: Draft | undefined) =>
-  draft !== undefined && draft.editedAt !== null && unstored.get()[draft.id] !== undefined;
 
 /** Takes it off this phone, with its files. */
 export function forgetDraft(id: string): void {
-  dropUnusedFiles(readDraft(id), undefined);
   customerStore.remove(DRAFT_PREFIX + id);
-  hold(id, undefined);
+  replace(id, null, true);
 }
 
-export function watchDrafts(listener: () => void): () => void {
-  const stops = [customerStore.subscribe(listener), unstored.subscribe(listener)];
-  return () => stops.forEach((stop) => stop());
+/** Does nothing once the draft is gone, so a late reply cannot bring it back. */
+export function dispatch(id: string, event: DraftEvent): void {
+  const draft = readDraft(id);
+  if (!draft) return;
+  const next = transition(draft, event);
+  if (!next) forgetDraft(id);
+  else if (next !== draft) writeDraft(next);
 }
 
-/** Draws again only when the part changes, and not at every key. The part must be plain JSON. */
-export function useDraftPart<Part>(id: string, select: (draft: Draft) => Part): Part | undefined {
-  const text = useSyncExternalStore(watchDrafts, () => {
-    const draft = readDraft(id);
-    return draft && JSON.stringify(select(draft));
-  });
-  return useMemo(() => (text === undefined ? undefined : (JSON.parse(text) as Part)), [text]);
-}
+export const editDraft = (id: string, event: UserEvent) => dispatch(id, { ...event, at: Date.now() });
 
-export const useStoredDrafts = (loanId: string): Draft[] =>
-  useStoredValues<Draft>(DRAFT_PREFIX).filter((draft) => isReadable(draft) && draft.loanId === loanId);
+/** Draws again only when the part or one of its members changes, and not at every key. */
+export const useDraftPart = <Part>(id: string, select: (draft: Draft) => Part): Part | undefined =>
+  useStore(
+    drafts,
+    useShallow(({ byId }) => byId[id] && select(byId[id])),
+  );
+
+export const useFailedToStore = (id: string) => useStore(drafts, ({ unstored }) => unstored.includes(id));

@@ -1,69 +1,92 @@
-import { isEditable } from '@edloan/domain';
-import { trancheDetailReply } from '@edloan/domain/contract';
+import { type SubmitBody, trancheDetailReply } from '@edloan/domain/contract';
 
-import { api } from '@/shared/lib/api';
-import { pathOf } from '@/shared/lib/queries';
+import { api, ApiError, newKey } from '@/shared/lib/api';
+import { pathOf, refreshServerData, rememberTranche } from '@/shared/lib/queries';
 
-import type { Draft } from './draft';
-import { editDraft, readDraft, updateDraft } from './store';
-import { currentDraft, finishDraft, hasStatus, inTurn, sendFields, settleDraft, wasRefused } from './sync';
+import { setActivity } from './activity';
+import { type Draft, type DraftNotice, isUploaded } from './draft';
+import { dispatch, editDraft, readDraft } from './store';
+import { catchUp, currentDraft, enqueue, hasStatus, saveFields, wasRefused } from './sync';
+import { FIELD_NAMES, readTyped } from './typedFields';
 
-/** All that the user vouched for with her tap. */
-const asShown = ({ typed, files, server }: Draft) =>
-  JSON.stringify([typed, files.map((file) => file.attachmentId), server?.remark ?? null]);
+const raise = (id: string, notice: Omit<DraftNotice, 'seen'>) =>
+  dispatch(id, { type: 'noticeRaised', notice });
 
-const isStillDraft = (id: string) => {
-  const draft = readDraft(id);
-  return draft !== undefined && (!draft.server || isEditable(draft.server.status));
-};
+/** All that she vouched for with her tap. Fields count by their meaning, since a blur regroups the amount. */
+const vouchedFor = ({ typed, files, sync }: Draft) =>
+  JSON.stringify([readTyped(typed), files.map(({ key }) => key), sync.server?.remark ?? null]);
 
-async function sendForReview(id: string): Promise<void> {
-  const { id: serverId, version } = await sendFields(id);
-  updateDraft(id, () => ({ unconfirmed: true }));
-  try {
-    const request = await api.post(
-      pathOf('tranches', serverId, '/submit'),
-      trancheDetailReply,
-      { declaration: true, version },
-      { idempotencyKey: `submit-${serverId}-${version}` },
-    );
-    finishDraft(id, request);
-  } catch (error) {
-    if (wasRefused(error)) updateDraft(id, () => ({ unconfirmed: false }));
-    throw error;
+async function send({ id, typed, note, files, removals, sync: { server } }: Draft): Promise<void> {
+  if (!server) throw new ApiError('cancelled');
+  const body: SubmitBody = {
+    declaration: true,
+    version: server.version,
+    note: note.trim() || null,
+    changes: {
+      fields: readTyped(typed),
+      attach: files.map(({ attachmentId }) => attachmentId),
+      detach: Object.keys(removals),
+    },
+  };
+  dispatch(id, { type: 'submitBegan' });
+  const tranche = await api.post(pathOf('tranches', server.id, '/submit'), trancheDetailReply, body, {
+    idempotencyKey: `submit-${server.id}-${server.version}`,
+  });
+  void rememberTranche(tranche);
+  dispatch(id, { type: 'submitAccepted' });
+}
+
+function restage(id: string): void {
+  const staged = readDraft(id)?.files.filter(({ state }) => state === 'staged') ?? [];
+  dispatch(id, { type: 'stagingLost', newIds: Object.fromEntries(staged.map(({ key }) => [key, newKey()])) });
+  raise(id, { kind: staged.length > 0 ? 'filesLost' : 'changed' });
+}
+
+/** Finds out what became of a submit that failed, and leaves that with the draft. */
+async function recover(id: string, error: unknown): Promise<void> {
+  if (wasRefused(error)) dispatch(id, { type: 'submitRefused' });
+
+  if (readDraft(id)?.sync.state === 'unconfirmed') {
+    await catchUp(id).catch(() => raise(id, { kind: 'unconfirmed' }));
+  } else if (hasStatus(error, 404, 409)) {
+    await catchUp(id).catch(() => undefined);
+    if (error.code === 'attachment_gone') restage(id);
+    else if (error.status === 409) raise(id, { kind: 'changed' });
+    else raise(id, { kind: 'refused', message: error.message });
+  } else if (wasRefused(error)) {
+    // The limit or the open requests on this phone were out of date.
+    void refreshServerData();
+    const { message, fields } = error;
+    raise(id, { kind: 'refused', message, ...(FIELD_NAMES.some((name) => fields[name]) && { fields }) });
+  } else {
+    raise(id, { kind: 'notSent' });
   }
+}
+
+async function submitAsVouched(id: string, vouched: string): Promise<void> {
+  await catchUp(id);
+  if (readDraft(id)?.sync.state === 'local') await saveFields(id);
+  const draft = readDraft(id);
+  if (draft?.sync.state !== 'linked') return;
+  if (vouchedFor(draft) !== vouched) raise(id, { kind: 'changed' });
+  else if (!draft.files.every(isUploaded)) raise(id, { kind: 'filesLost' });
+  else await send(draft);
 }
 
 /**
  * Submits exactly what is on screen. Every try goes to the same request on the server, so there is never a second.
- * `changed`: another device got there first, and the draft now shows what it did.
+ * Afterwards the draft is gone, or its `notice` says why not.
  */
-export function submitDraft(id: string): Promise<'done' | 'changed'> {
-  editDraft(id, () => ({}));
-  const shown = asShown(currentDraft(id));
-
-  return inTurn(id, async () => {
-    await settleDraft(id);
-    if (!isStillDraft(id)) return 'done';
-    if (asShown(currentDraft(id)) !== shown) return 'changed';
-    try {
-      await sendForReview(id);
-      return 'done';
-    } catch (error) {
-      const overtaken = hasStatus(error, 404, 409);
-      if (overtaken || readDraft(id)?.unconfirmed) await settleDraft(id).catch(() => undefined);
-      if (!isStillDraft(id)) return 'done';
-      if (overtaken) return 'changed';
-      throw error;
-    }
-  });
-}
-
-/** On leaving the form: a draft that the server already holds is brought up to date for her other devices. */
-export function shareDraft(id: string): void {
-  inTurn(id, async () => {
-    if (readDraft(id)?.server?.status !== 'draft') return;
-    await settleDraft(id);
-    if (readDraft(id)?.server?.status === 'draft') await sendFields(id);
-  }).catch(() => undefined);
+export async function submitDraft(id: string): Promise<void> {
+  const vouched = vouchedFor(currentDraft(id));
+  setActivity(id, { submitting: true });
+  editDraft(id, { type: 'submitTapped' });
+  try {
+    await enqueue(id, () => submitAsVouched(id, vouched).catch((error: unknown) => recover(id, error)));
+  } catch (error) {
+    // The session ended first. The draft already says that it was not submitted.
+    if (!(error instanceof ApiError)) throw error;
+  } finally {
+    setActivity(id, { submitting: false });
+  }
 }

@@ -1,29 +1,23 @@
-import { isEditable } from '@edloan/domain';
-import { doneReply, type TrancheDetail, trancheDetailReply } from '@edloan/domain/contract';
+import { doneReply, trancheDetailReply } from '@edloan/domain/contract';
+import pLimit, { type Limit } from 'p-limit';
 
 import { api, ApiError, newKey } from '@/shared/lib/api';
 import { pathOf, rememberTranche } from '@/shared/lib/queries';
 import { session, sessionSignal } from '@/shared/lib/session/state';
 
-import { copyOf, type Draft, type PendingWrite, type ServerCopy, unsentFields, unsentFiles } from './draft';
-import { leftovers, mergeDraft } from './merge';
-import { forgetDraft, readDraft, updateDraft } from './store';
-import { readTyped } from './typedFields';
+import { activityOf } from './activity';
+import { type Draft, dueRemovals, isRevision, type PendingWrite, unsentFields } from './draft';
+import { dispatch, readDraft } from './store';
 
-const queues = new Map<string, Promise<unknown>>();
+const queues: Record<string, Limit> = {};
 
 /** A draft's calls run one at a time, so that no reply can overtake another. */
-export function inTurn<Result>(id: string, work: () => Promise<Result>): Promise<Result> {
+export function enqueue<Result>(id: string, work: () => Result | Promise<Result>): Promise<Result> {
   const lifetime = sessionSignal();
-  const result = (queues.get(id) ?? Promise.resolve()).then(() => {
+  return (queues[id] ??= pLimit(1))(() => {
     if (lifetime.aborted || session.getState().state !== 'active') throw new ApiError('cancelled');
     return work();
   });
-  queues.set(
-    id,
-    result.catch(() => undefined),
-  );
-  return result;
 }
 
 export function currentDraft(id: string): Draft {
@@ -32,7 +26,7 @@ export function currentDraft(id: string): Draft {
   return draft;
 }
 
-export const hasStatus = (error: unknown, ...statuses: number[]) =>
+export const hasStatus = (error: unknown, ...statuses: number[]): error is ApiError =>
   error instanceof ApiError && statuses.some((status) => status === error.status);
 
 /** The server looked at the write and will not take it. A 401 says nothing of an earlier try. */
@@ -41,92 +35,87 @@ export const wasRefused = (error: unknown) => hasStatus(error, 403, 404, 409, 41
 export const createOnServer = (loanId: string, { key, fields }: PendingWrite) =>
   api.post(pathOf('loans', loanId, '/tranches'), trancheDetailReply, fields, { idempotencyKey: key });
 
-/** Sends the saved write, if there is one. Neither kind submits anything. */
-async function finishPendingWrite(id: string): Promise<void> {
-  const { loanId, server, pending } = currentDraft(id);
-  if (!pending) return;
+async function finishWrite(id: string): Promise<void> {
+  const { loanId, sync } = currentDraft(id);
+  if (!('write' in sync)) return;
+  const { server, write } = sync;
   try {
-    const saved = server
+    const tranche = server
       ? await api.put(
           pathOf('tranches', server.id),
           trancheDetailReply,
-          { ...pending.fields, version: server.version },
-          { idempotencyKey: pending.key },
+          { ...write.fields, version: server.version },
+          { idempotencyKey: write.key },
         )
-      : await createOnServer(loanId, pending);
-    updateDraft(id, () => ({ server: copyOf(saved), pending: null }));
+      : await createOnServer(loanId, write);
+    dispatch(id, { type: 'writeAccepted', tranche });
   } catch (error) {
-    if (wasRefused(error)) updateDraft(id, () => ({ pending: null }));
+    if (wasRefused(error)) dispatch(id, { type: 'writeRefused' });
     throw error;
   }
 }
 
-/** Brings the server's copy up to what is typed, making one if there is none. */
-export async function sendFields(id: string): Promise<ServerCopy> {
-  await finishPendingWrite(id);
-  const draft = currentDraft(id);
-  if (!draft.server || unsentFields(draft).length > 0) {
-    updateDraft(id, () => ({ pending: { key: newKey(), fields: readTyped(draft.typed).fields } }));
-    await finishPendingWrite(id);
-  }
-  const { server } = currentDraft(id);
-  if (!server) throw new ApiError('cancelled');
-  return server;
-}
-
-/** The server's copy was deleted on another device. What is on this phone starts afresh. */
-const detach = ({ files }: Draft): Partial<Draft> => ({
-  server: null,
-  unconfirmed: false,
-  removedFiles: [],
-  files: files.filter((file) => file.onPhone).map((file) => ({ ...file, tried: false, attachmentId: null })),
-});
-
 /** Settles any write that went unanswered, then reads the server's copy into the draft. */
-async function catchUp(id: string): Promise<TrancheDetail | null> {
-  await finishPendingWrite(id).catch((error: unknown) => {
+export async function catchUp(id: string): Promise<void> {
+  await finishWrite(id).catch((error: unknown) => {
     if (!wasRefused(error)) throw error;
   });
-  const { server } = currentDraft(id);
-  if (!server) return null;
-
-  let latest: TrancheDetail;
+  const { server } = currentDraft(id).sync;
+  if (!server) return;
   try {
-    latest = await api.get(pathOf('tranches', server.id), trancheDetailReply);
+    const tranche = await api.get(pathOf('tranches', server.id), trancheDetailReply);
+    if (tranche.status !== server.status) void rememberTranche(tranche);
+    dispatch(id, { type: 'fetched', tranche });
   } catch (error) {
     if (!hasStatus(error, 404)) throw error;
-    updateDraft(id, detach);
-    return null;
+    const { formOpen, submitting, preparing } = activityOf(id);
+    dispatch(id, { type: 'vanished', inUse: formOpen || submitting || preparing });
   }
-  if (!isEditable(latest.status)) {
-    updateDraft(id, () => ({ server: { ...server, status: latest.status }, unconfirmed: false }));
-    return latest;
-  }
+}
 
-  updateDraft(id, (draft) => ({ ...mergeDraft(draft, latest), unconfirmed: false }));
-  for (const attachment of leftovers(currentDraft(id), latest.attachments)) {
-    await api.delete(pathOf('attachments', attachment.id), doneReply, {
-      idempotencyKey: `remove-${attachment.id}`,
+/** Brings the server's draft up to what is typed, making one if there is none. */
+export async function saveFields(id: string): Promise<void> {
+  const draft = currentDraft(id);
+  if (draft.sync.server && unsentFields(draft).length === 0) return;
+  dispatch(id, { type: 'writeBegan', key: newKey() });
+  await finishWrite(id);
+}
+
+async function removeFiles(id: string, attachmentIds: string[]): Promise<void> {
+  for (const attachmentId of attachmentIds) {
+    const options = { idempotencyKey: `remove-${attachmentId}` };
+    await api.delete(pathOf('attachments', attachmentId), doneReply, options).catch((error: unknown) => {
+      if (!hasStatus(error, 404)) throw error;
     });
+    dispatch(id, { type: 'removalDone', attachmentId });
   }
-  return latest;
 }
 
-const hasUnsentChanges = (draft: Draft) => unsentFields(draft).length + unsentFiles(draft).length > 0;
-
-/** Ends the draft's life on this phone, now that the lender has the request. */
-export function finishDraft(id: string, request: TrancheDetail): void {
-  void rememberTranche(request);
-  forgetDraft(id);
+/** Takes in what the server has, then gives it what it lacks. It never submits, nor changes a Returned request. */
+export async function reconcile(id: string): Promise<void> {
+  await catchUp(id);
+  const draft = readDraft(id);
+  if (!draft || draft.editedAt === null || isRevision(draft)) return;
+  await saveFields(id);
+  await removeFiles(id, dueRemovals(draft));
 }
 
-/** Catches up, and drops the draft if it turns out to have been submitted just as it stands. */
-export async function settleDraft(id: string): Promise<void> {
-  const latest = await catchUp(id);
-  if (latest && !isEditable(latest.status) && !hasUnsentChanges(currentDraft(id))) finishDraft(id, latest);
+/** As `reconcile`, but typing alone costs one call: the version stops it from undoing another device's edit. */
+export async function sendChanges(id: string): Promise<void> {
+  const draft = currentDraft(id);
+  if (draft.sync.state !== 'linked' || dueRemovals(draft).length > 0) return reconcile(id);
+  await saveFields(id).catch((error: unknown) => {
+    if (!hasStatus(error, 404, 409)) throw error;
+    return reconcile(id);
+  });
 }
 
-/** The same in the background. A failure leaves the draft as it was, for the next try. */
-export function tidyDraft(id: string): void {
-  inTurn(id, () => settleDraft(id)).catch(() => undefined);
+/** Reconciles in the background. A failure leaves the draft as it was, for the next try. */
+export function refreshDraft(id: string): void {
+  enqueue(id, () => reconcile(id)).catch(() => undefined);
+}
+
+/** Sends what is typed without waiting for the autosave, which takes over if this fails. */
+export function saveNow(id: string): void {
+  enqueue(id, () => sendChanges(id)).catch(() => undefined);
 }

@@ -1,35 +1,44 @@
 import type { Tranche } from '@edloan/domain/contract';
 import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
 import { useOnline } from '@/shared/lib/session';
 
 import { sendDeletions, useDeletedIds } from './deletion';
 import { type Draft, draftOf } from './draft';
-import { useStoredDrafts } from './store';
-import { tidyDraft } from './sync';
+import { drafts } from './store';
+import { refreshDraft } from './sync';
 
 /** This phone's drafts on a loan with those that only the server has, the latest first. */
 export function useDrafts(loanId: string, serverDrafts: Tranche[]): Draft[] {
-  const local = useStoredDrafts(loanId);
-  const hidden = [...useDeletedIds(), ...local.map((draft) => draft.server?.id)];
-  const online = useOnline();
-  const looking = useIsFocused() && online;
+  const focused = useIsFocused();
+  // Under the open form, the list would otherwise be drawn again at every key.
+  const local = useStore(
+    drafts,
+    useShallow(({ byId }) =>
+      Object.values(byId).filter((draft) => focused && draft.loanId === loanId && draft.editedAt !== null),
+    ),
+  );
+  const hidden = [...useDeletedIds(), ...local.map(({ sync }) => sync.server?.id)];
+  const looking = useOnline() && focused;
 
-  const inDoubt = local
-    .filter(({ server, pending, unconfirmed }) => {
-      return pending || unconfirmed || (server && !serverDrafts.some(({ id }) => id === server.id));
+  const outOfDate = local
+    .filter(({ sync: { server } }) => {
+      return server && !serverDrafts.some(({ id, version }) => id === server.id && version <= server.version);
     })
-    .map((draft) => draft.id)
+    .map(({ id }) => id)
+    .sort()
     .join();
   useEffect(() => {
     if (!looking) return;
     sendDeletions();
-    for (const id of inDoubt.split(',').filter(Boolean)) tidyDraft(id);
-  }, [looking, inDoubt]);
+    for (const id of outOfDate.split(',').filter(Boolean)) refreshDraft(id);
+  }, [looking, outOfDate]);
 
   const elsewhere = serverDrafts
-    .filter(({ id }) => !hidden.includes(id))
-    .map((request) => ({ ...draftOf(request), editedAt: Date.parse(request.updated_at) }));
+    .filter(({ id }) => focused && !hidden.includes(id))
+    .map((tranche) => ({ ...draftOf(tranche), editedAt: Date.parse(tranche.updated_at) }));
   return [...local, ...elsewhere].sort((a, b) => (b.editedAt ?? 0) - (a.editedAt ?? 0));
 }

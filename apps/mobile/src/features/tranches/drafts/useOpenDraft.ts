@@ -4,11 +4,14 @@ import type { InfiniteData } from '@tanstack/react-query';
 import { router, useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
 
+import { reachable } from '@/shared/lib/api/connection';
 import { queryClient, queryKeys, useTranche } from '@/shared/lib/queries';
 
-import { blankDraft, draftOf } from './draft';
-import { forgetDraft, readDraft, storedDrafts, useDraftPart, writeDraft } from './store';
-import { shareDraft } from './submit';
+import { setActivity } from './activity';
+import { blankDraft, draftOf, needsSync } from './draft';
+import { allDrafts, dispatch, forgetDraft, readDraft, useDraftPart, writeDraft } from './store';
+import { saveNow } from './sync';
+import { uploadWaitingFiles } from './uploads';
 
 const listedRequest = (loanId: string, id: string) =>
   queryClient
@@ -16,17 +19,28 @@ const listedRequest = (loanId: string, id: string) =>
     ?.pages.flatMap((page) => page.items)
     .find((request) => request.id === id);
 
+function leaveDraft(id: string): void {
+  setActivity(id, { formOpen: false });
+  const draft = readDraft(id);
+  if (draft?.editedAt === null) return forgetDraft(id);
+  // These have been dealt with on the form. That a submit failed stays true, and the list says so.
+  if (draft?.notice?.seen && ['changed', 'photosRecovered'].includes(draft.notice.kind)) {
+    dispatch(id, { type: 'noticeCleared' });
+  }
+  if (draft && needsSync(draft)) saveNow(id);
+}
+
 /** Finds the draft on the phone or the server, or starts it, and moves on to the request once it has been sent. */
 export function useOpenDraft(id: string, loanId: string, isNew: boolean) {
-  const draft = useDraftPart(id, ({ loanId, editedAt, server }) => ({
+  const draft = useDraftPart(id, ({ loanId, editedAt, sync }) => ({
     loanId,
     edited: editedAt !== null,
-    serverId: server?.id,
+    serverId: sync.server?.id,
   }));
   const [lastSeen, setLastSeen] = useState(draft);
   if (draft && draft !== lastSeen) setLastSeen(draft);
   const [tooMany] = useState(
-    () => isNew && storedDrafts().filter((each) => each.loanId === loanId).length >= MAX_DRAFTS_PER_LOAN,
+    () => isNew && allDrafts().filter((each) => each.loanId === loanId).length >= MAX_DRAFTS_PER_LOAN,
   );
 
   const opened = lastSeen !== undefined;
@@ -39,13 +53,11 @@ export function useOpenDraft(id: string, loanId: string, isNew: boolean) {
     else if (request) writeDraft(draftOf(request));
   }, [id, loanId, isNew, opened, tooMany, onServer.data]);
 
-  useEffect(
-    () => () => {
-      if (readDraft(id)?.editedAt === null) forgetDraft(id);
-      else shareDraft(id);
-    },
-    [id],
-  );
+  useEffect(() => {
+    setActivity(id, { formOpen: true });
+    if (reachable.getState()) uploadWaitingFiles({ again: true });
+    return () => leaveDraft(id);
+  }, [id]);
 
   // From its first change the address names the draft, so a reload or a new sign-in comes back to it.
   const needsAddress = isNew && draft?.edited;

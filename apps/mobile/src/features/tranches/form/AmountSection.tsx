@@ -1,7 +1,8 @@
-import { addDays, isDay, parseRupees, purposesFor, requestProblems, spokenRupees } from '@edloan/domain';
+import { addDays, checkRequest, isDay, parseRupees, purposesFor, spokenRupees } from '@edloan/domain';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { problemText } from '@/shared/lib/display/problems';
 import { useLocalToday } from '@/shared/lib/display/time';
 import { Card } from '@/shared/ui/components/Card';
 import { Choices } from '@/shared/ui/components/Choices';
@@ -12,7 +13,7 @@ import { Heading } from '@/shared/ui/components/Heading';
 import { RupeeField } from '@/shared/ui/components/RupeeField';
 
 import { daysLeft, purposeName } from '../display';
-import { readTyped } from '../drafts/typedFields';
+import { fieldsOf, readField } from '../drafts/typedFields';
 import { ForeignFee } from './ForeignFee';
 import type { SectionProps } from './useRequestForm';
 
@@ -31,8 +32,9 @@ export function AmountSection({ form, loan, disabled }: SectionProps) {
   function problemWith(name: 'amount' | 'needed_by', text: string) {
     // While it is being sent, the limit may already count this very request.
     if (disabled) return undefined;
-    const { fields } = readTyped({ ...form.getValues(), [name]: text });
-    return fields[name] === null ? undefined : requestProblems(fields, loan, today)[name];
+    const value = readField(name, text);
+    const problem = value && checkRequest(fieldsOf({ [name]: value }), loan, today)[name];
+    return problem ? problemText(problem) : undefined;
   }
 
   return (

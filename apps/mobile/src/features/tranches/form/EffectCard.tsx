@@ -1,4 +1,5 @@
 import {
+  checkRequest,
   type Day,
   formatDay,
   formatRupees,
@@ -6,11 +7,9 @@ import {
   laterDay,
   type Paise,
   previewTranche,
-  requestProblems,
 } from '@edloan/domain';
 import type { Loan } from '@edloan/domain/contract';
 import { memo, useDeferredValue } from 'react';
-import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -23,8 +22,8 @@ import { FactRow } from '@/shared/ui/components/FactRow';
 import { Heading } from '@/shared/ui/components/Heading';
 import { Text } from '@/shared/ui/components/Text';
 
-import { readTyped, typedFrom } from '../drafts/typedFields';
-import type { SectionProps } from './useRequestForm';
+import { fieldsOf } from '../drafts/typedFields';
+import { type SectionProps, useFieldValue } from './useRequestForm';
 
 interface ChangeProps {
   kind: 'instalment' | 'onlyInstalment' | 'fullEmi';
@@ -89,11 +88,9 @@ const Figures = memo(function Figures({
 export function EffectCard({ form, loan }: Omit<SectionProps, 'disabled'>) {
   const { t } = useTranslation('request');
   const today = useLocalToday();
-  const [amount, needed_by] = useDeferredValue(
-    useWatch({ control: form.control, name: ['amount', 'needed_by'] }),
-  );
-  const { fields } = readTyped({ ...typedFrom({}), amount, needed_by });
-  const problems = requestProblems(fields, loan, today);
+  const amount = useDeferredValue(useFieldValue(form, 'amount'));
+  const neededBy = useDeferredValue(useFieldValue(form, 'needed_by'));
+  const problems = checkRequest(fieldsOf({ amount, needed_by: neededBy }), loan, today);
 
   return (
     <Card variant="tinted" className="gap-3">
@@ -101,8 +98,8 @@ export function EffectCard({ form, loan }: Omit<SectionProps, 'disabled'>) {
         <Heading className="max-w-full">{t('preview.heading')}</Heading>
         <Chip label={t('preview.estimate')} tone="info" />
       </View>
-      {fields.amount && fields.needed_by && !problems.amount && !problems.needed_by ? (
-        <Figures loan={loan} amount={fields.amount} neededBy={fields.needed_by} />
+      {amount && neededBy && !problems.amount && !problems.needed_by ? (
+        <Figures loan={loan} amount={amount} neededBy={neededBy} />
       ) : (
         <Text variant="small" tone="muted">
           {t('preview.empty')}

@@ -1,9 +1,10 @@
 import FileText from 'lucide-react-native/icons/file-text';
 import ImageIcon from 'lucide-react-native/icons/image';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useState, useSyncExternalStore } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, Pressable, View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { pathOf } from '@/shared/lib/queries';
 import { useOnline } from '@/shared/lib/session';
@@ -17,7 +18,7 @@ import { Text } from '@/shared/ui/components/Text';
 import { useAnnouncement } from '@/shared/ui/components/useAnnouncement';
 
 import { attachmentSize } from '../display';
-import type { DraftFile } from '../drafts/draft';
+import { type DraftFile, isUploaded } from '../drafts/draft';
 import { removeAttachment, transfers, uploadFile } from '../drafts/uploads';
 
 function Thumbnail({ file }: { file: DraftFile }) {
@@ -45,21 +46,23 @@ export function FileRow({
   const { t } = useTranslation('request');
   const viewer = useFileViewer();
   const online = useOnline();
-  const transfer = useSyncExternalStore(transfers.subscribe, () => transfers.get()[file.key]);
-  const failure = transfer?.state === 'failed' && (online || transfer.final) ? transfer : undefined;
+  const transfer = useStore(transfers, (byKey) => (file.state === 'waiting' ? byKey[file.key] : undefined));
+  const canRetry = transfer?.state === 'failed' && online;
+  const failure = canRetry ? transfer.reason : file.refusal;
+  const uploaded = isUploaded(file);
   const { name, attachmentId } = file;
-  useAnnouncement(failure?.reason);
+  useAnnouncement(failure);
 
   function status() {
-    if (attachmentId) return t('files.uploaded', { size: attachmentSize(file.size) });
-    if (failure) return failure.reason;
+    if (uploaded) return t('files.uploaded', { size: attachmentSize(file.size) });
+    if (failure) return failure;
     if (transfer?.state === 'sending')
       return t('files.uploading', { percent: Math.floor(transfer.fraction * 100) });
     return t(online ? 'files.queued' : 'files.offline');
   }
-  const restingTone = attachmentId ? 'success' : 'muted';
+  const restingTone = uploaded ? 'success' : 'muted';
   const preview = () =>
-    viewer.open(file.onPhone ? file : { name, path: pathOf('attachments', attachmentId ?? '', '/file') });
+    viewer.open(file.onPhone ? file : { name, path: pathOf('attachments', attachmentId, '/file') });
 
   return (
     <View className="gap-2 border-t border-line pt-3">
@@ -88,14 +91,14 @@ export function FileRow({
       {transfer?.state === 'sending' && (
         <ProgressBar label={t('files.progress', { name })} fraction={transfer.fraction} />
       )}
-      {failure && !failure.final && (
+      {canRetry && (
         <Button
           compact
           variant="secondary"
           label={t('files.retry')}
           aria-label={t('files.retryOne', { name })}
           disabled={disabled}
-          onPress={() => uploadFile(draftId, file)}
+          onPress={() => uploadFile(draftId, file.key)}
         />
       )}
     </View>

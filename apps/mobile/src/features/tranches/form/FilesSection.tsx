@@ -1,4 +1,4 @@
-import { ATTACHMENT_TYPES, FILE_PROBLEMS, fileProblem, MAX_ATTACHMENTS } from '@edloan/domain';
+import { ATTACHMENT_TYPES, fileProblem, MAX_ATTACHMENTS } from '@edloan/domain';
 import Camera from 'lucide-react-native/icons/camera';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import Images from 'lucide-react-native/icons/images';
@@ -7,7 +7,6 @@ import { useTranslation } from 'react-i18next';
 import { Linking, Platform, Pressable, View } from 'react-native';
 
 import { type CameraLibrary, loadCamera } from '@/shared/lib/services/camera';
-import { pickPhotos } from '@/shared/lib/services/photo';
 import { type PickedFile, pickFiles } from '@/shared/lib/services/picker';
 import { Card } from '@/shared/ui/components/Card';
 import { Heading } from '@/shared/ui/components/Heading';
@@ -16,7 +15,9 @@ import { Notice } from '@/shared/ui/components/Notice';
 import { Spinner } from '@/shared/ui/components/Spinner';
 import { Text } from '@/shared/ui/components/Text';
 
-import { attachFiles, PHOTO_TYPES, type Refusal } from '../drafts/attach';
+import { type FileRefusal, setActivity, useActivity } from '../drafts/activity';
+import { attachFiles, fileProblemText, PHOTO_TYPES } from '../drafts/attach';
+import { pickPhotosFor } from '../drafts/photoRecovery';
 import { useDraftPart } from '../drafts/store';
 import { FileRow } from './FileRow';
 import { Viewfinder } from './Viewfinder';
@@ -48,18 +49,12 @@ function Source({
   );
 }
 
-interface FilesSectionProps {
-  id: string;
-  disabled: boolean;
-  /** Files have been chosen, and are being converted and copied. */
-  preparing: boolean;
-  onPreparing: (preparing: boolean) => void;
-}
-
-export function FilesSection({ id, disabled, preparing, onPreparing }: FilesSectionProps) {
+export function FilesSection({ id, disabled }: { id: string; disabled: boolean }) {
   const { t } = useTranslation('request');
   const files = useDraftPart(id, (draft) => draft.files) ?? [];
-  const [refusals, setRefusals] = useState<Partial<Refusal>[]>([]);
+  const preparing = useActivity(id, 'preparing');
+  const refusals = useActivity(id, 'refusals');
+  const setRefusals = (next: FileRefusal[]) => setActivity(id, { refusals: next });
   const [camera, setCamera] = useState<CameraLibrary | 'denied' | 'unavailable'>();
 
   async function add(kind: 'photos' | 'files', pick: () => Promise<PickedFile[]>) {
@@ -68,12 +63,9 @@ export function FilesSection({ id, disabled, preparing, onPreparing }: FilesSect
       const picked = await pick();
       if (picked.length === 0) return;
       setCamera(undefined);
-      onPreparing(true);
-      setRefusals(await attachFiles(id, picked, kind));
+      await attachFiles(id, picked, kind);
     } catch {
       setRefusals([{ reason: t('files.pickerFailed') }]);
-    } finally {
-      onPreparing(false);
     }
   }
 
@@ -90,7 +82,7 @@ export function FilesSection({ id, disabled, preparing, onPreparing }: FilesSect
 
   const ifRoom = (open: () => unknown) => () => {
     const problem = fileProblem({}, files.length);
-    if (problem) setRefusals([{ reason: FILE_PROBLEMS[problem] }]);
+    if (problem) setRefusals([{ reason: fileProblemText(problem) }]);
     else open();
   };
   const browse = ifRoom(() => add('files', pickDocuments));
@@ -111,7 +103,7 @@ export function FilesSection({ id, disabled, preparing, onPreparing }: FilesSect
           icon={Images}
           label={t('files.photos')}
           disabled={busy}
-          onPress={ifRoom(() => add('photos', pickPhotos))}
+          onPress={ifRoom(() => add('photos', () => pickPhotosFor(id)))}
         />
         <Source icon={FolderOpen} label={t('files.browse')} disabled={busy} onPress={browse} />
       </View>
@@ -127,12 +119,12 @@ export function FilesSection({ id, disabled, preparing, onPreparing }: FilesSect
       {typeof camera === 'object' && (
         <Viewfinder
           library={camera}
-          onPhoto={(uri) => add('photos', async () => [{ uri, name: '' }])}
+          onPhoto={(uri) => void attachFiles(id, [{ uri, name: '' }], 'photos')}
           onFault={() => setCamera('unavailable')}
           onClose={() => setCamera(undefined)}
         />
       )}
-      {refusals.map(({ name, reason = '' }, index) => (
+      {refusals.map(({ name, reason }, index) => (
         <Notice key={index} tone="error" title={name && t('files.refused', { name })} message={reason} />
       ))}
       {files.map((file) => (

@@ -1,12 +1,4 @@
-import {
-  currencyChoices,
-  estimateInRupees,
-  formatDay,
-  formatFigure,
-  parseForeignAmount,
-} from '@edloan/domain';
-import { currency as currencyCode, fxReply } from '@edloan/domain/contract';
-import { useQuery } from '@tanstack/react-query';
+import { currencyChoices } from '@edloan/domain';
 import Globe from 'lucide-react-native/icons/globe';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
@@ -14,57 +6,18 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { api } from '@/shared/lib/api';
-import { decimalFigure } from '@/shared/lib/display/decimal';
-import { localDay } from '@/shared/lib/display/time';
 import { useFxRates } from '@/shared/lib/queries';
 import { Button } from '@/shared/ui/components/Button';
 import { Choices } from '@/shared/ui/components/Choices';
-import { Fact } from '@/shared/ui/components/Fact';
 import { FormField } from '@/shared/ui/components/FormField';
 import { TextField } from '@/shared/ui/components/TextField';
 
+import { FeeFigure } from './FeeFigure';
 import { fillIn, type SectionProps } from './useRequestForm';
 
 type ForeignFeeProps = Omit<SectionProps, 'loan'>;
 
 const OTHER = 'other';
-
-/** With no rate, it draws nothing and the request goes as it is. */
-function RupeeEstimate({ form, disabled }: ForeignFeeProps) {
-  const { t } = useTranslation('request');
-  const [code, typedFee] = useWatch({ control: form.control, name: ['fee_currency', 'fee_foreign_amount'] });
-  const currency = currencyCode.safeParse(code).data;
-  const { data: fx, isError } = useQuery({
-    queryKey: ['fx-rate', currency],
-    queryFn: () => api.get('/fx-rate', fxReply, { params: { currency } }),
-    enabled: currency !== undefined,
-  });
-  const fee = parseForeignAmount(typedFee);
-  const estimate = fx && fee && !isError ? estimateInRupees(fee, fx.rate) : null;
-  if (!fx || !estimate) return null;
-
-  return (
-    <View className="gap-3 rounded-field bg-tint p-3">
-      <Fact
-        label={t('foreign.estimate')}
-        paise={estimate}
-        note={t('foreign.rate', {
-          rate: decimalFigure(fx.rate),
-          currency,
-          date: formatDay(localDay(fx.as_of)),
-        })}
-      />
-      <Button
-        compact
-        variant="secondary"
-        label={t('foreign.use')}
-        disabled={disabled}
-        onPress={() => fillIn(form, { amount: formatFigure(estimate) })}
-      />
-    </View>
-  );
-}
 
 function CurrencyChoice({ form, disabled }: ForeignFeeProps) {
   const { t } = useTranslation('request');
@@ -139,18 +92,7 @@ export function ForeignFee({ form, disabled }: ForeignFeeProps) {
       {unfolded && (
         <View className="gap-4 border-b border-line pb-4">
           <CurrencyChoice form={form} disabled={disabled} />
-          <FormField control={form.control} name="fee_foreign_amount">
-            {(field) => (
-              <TextField
-                {...field}
-                label={t('foreign.amount')}
-                inputMode="decimal"
-                autoComplete="off"
-                disabled={disabled}
-              />
-            )}
-          </FormField>
-          <RupeeEstimate form={form} disabled={disabled} />
+          <FeeFigure form={form} disabled={disabled} />
         </View>
       )}
     </View>

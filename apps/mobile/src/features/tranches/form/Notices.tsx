@@ -1,22 +1,22 @@
-import { isEditable } from '@edloan/domain';
 import Undo from 'lucide-react-native/icons/undo-2';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { ApiError } from '@/shared/lib/api';
 import { useOnline } from '@/shared/lib/session';
 import { Notice } from '@/shared/ui/components/Notice';
 
-import { failedToStore, forgetDraft, useDraftPart } from '../drafts/store';
+import type { DraftNotice } from '../drafts/draft';
+import { dispatch, forgetDraft, useDraftPart, useFailedToStore } from '../drafts/store';
 
-/** Why the last tap on Submit did not go through. */
-export type Setback = ApiError | 'changed';
+export const useRemark = (id: string) =>
+  useDraftPart(id, ({ sync: { server } }) => (server?.status === 'returned' ? server.remark : null));
 
 /** Above the form: the lender's remark, and what being offline means for the draft. */
 export function OpeningNotices({ id }: { id: string }) {
   const { t } = useTranslation('request');
   const online = useOnline();
-  const remark = useDraftPart(id, ({ server }) => (server?.status === 'returned' ? server.remark : null));
+  const remark = useRemark(id);
   return (
     <>
       {remark ? <Notice tone="warning" icon={Undo} title={t('notices.returned')} message={remark} /> : null}
@@ -25,28 +25,43 @@ export function OpeningNotices({ id }: { id: string }) {
   );
 }
 
-/** Beside the buttons, where it is seen however far the form has been scrolled. */
-export function OutcomeNotice({ id, setback, sending }: { id: string; setback?: Setback; sending: boolean }) {
-  const { t } = useTranslation('request');
-  const state = useDraftPart(id, (draft) => ({
-    sent: draft.server !== null && !isEditable(draft.server.status),
-    unconfirmed: draft.unconfirmed,
-    notStored: failedToStore(draft),
-  }));
-  if (!state || sending) return null;
+const TONES = {
+  notSent: 'error',
+  refused: 'error',
+  filesLost: 'warning',
+  unconfirmed: 'warning',
+  changed: 'warning',
+  overtaken: 'warning',
+  photosRecovered: 'success',
+} as const satisfies Record<DraftNotice['kind'], string>;
 
-  if (state.sent) {
-    const action = { label: t('notices.viewRequest'), onPress: () => forgetDraft(id) };
-    return (
-      <Notice tone="warning" title={t('notices.goneTitle')} message={t('notices.gone')} action={action} />
-    );
-  }
-  if (state.unconfirmed) {
-    return <Notice tone="warning" title={t('notices.unconfirmedTitle')} message={t('notices.unconfirmed')} />;
-  }
-  if (state.notStored) return <Notice tone="error" message={t('notices.notStored')} />;
-  if (!setback) return null;
-  if (setback === 'changed') return <Notice tone="warning" message={t('notices.changed')} />;
-  const message = setback.outcomeUnknown ? t('notices.notSent') : setback.message;
-  return <Notice tone="error" title={t('notices.notSentTitle')} message={message} />;
+/** Beside the buttons, where it is seen however far the form has been scrolled. */
+export function OutcomeNotice({ id, onNews }: { id: string; onNews: () => void }) {
+  const { t } = useTranslation('request');
+  const notice = useDraftPart(id, (draft) => draft.notice);
+  const unconfirmed = useDraftPart(id, ({ sync }) => sync.state === 'unconfirmed');
+  const notStored = useFailedToStore(id);
+
+  useEffect(() => {
+    if (notice?.seen !== false) return;
+    dispatch(id, { type: 'noticeSeen' });
+    onNews();
+  }, [id, notice, onNews]);
+
+  const kind = unconfirmed ? 'unconfirmed' : notice?.kind;
+  const viewRequest = { label: t('notices.viewRequest'), onPress: () => forgetDraft(id) };
+  return (
+    <>
+      {notStored && <Notice tone="error" message={t('notices.notStored')} />}
+      {/* A refusal by field shows at its field, for as long as it holds. */}
+      {kind && !notice?.fields && (
+        <Notice
+          tone={TONES[kind]}
+          title={t(`outcome.${kind}.title`)}
+          message={notice?.message ?? t(`outcome.${kind}.message`)}
+          action={kind === 'overtaken' ? viewRequest : undefined}
+        />
+      )}
+    </>
+  );
 }

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
-import { useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 
 import { useOnline } from '@/shared/lib/session';
 import { Button } from '@/shared/ui/components/Button';
@@ -8,7 +8,8 @@ import { ButtonRow } from '@/shared/ui/components/ButtonRow';
 import { Text } from '@/shared/ui/components/Text';
 import { leaveScreen } from '@/shared/ui/components/TitleBar';
 
-import { unsentFiles } from '../drafts/draft';
+import { useActivity } from '../drafts/activity';
+import { isUploaded } from '../drafts/draft';
 import { editDraft, failedToStore, readDraft, useDraftPart } from '../drafts/store';
 import { transfers } from '../drafts/uploads';
 
@@ -18,31 +19,31 @@ interface RequestActionsProps {
   again: boolean;
   /** Why the loan can take no request. */
   blockedBy: string | undefined;
-  preparing: boolean;
   sending: boolean;
   onSubmit: () => void;
 }
 
-export function RequestActions({ id, again, blockedBy, preparing, sending, onSubmit }: RequestActionsProps) {
+export function RequestActions({ id, again, blockedBy, sending, onSubmit }: RequestActionsProps) {
   const { t } = useTranslation('request');
   const online = useOnline();
-  const waiting = useDraftPart(id, unsentFiles) ?? [];
-  const anyFailed = useSyncExternalStore(transfers.subscribe, () =>
-    waiting.some(({ key }) => transfers.get()[key]?.state === 'failed'),
+  const preparing = useActivity(id, 'preparing');
+  const waiting = useDraftPart(id, ({ files }) => files.filter((file) => !isUploaded(file))) ?? [];
+  const anyFailed = useStore(transfers, (byKey) =>
+    waiting.some(({ key, state }) => state === 'refused' || byKey[key]?.state === 'failed'),
   );
 
   function holdUp() {
     if (!online) return t('actions.offline');
+    if (blockedBy) return blockedBy;
     if (anyFailed) return t('actions.uploadFailed');
-    return preparing || waiting.length > 0 ? t('actions.uploading') : blockedBy;
+    return preparing || waiting.length > 0 ? t('actions.uploading') : undefined;
   }
   const reason = sending ? undefined : holdUp();
 
   // Every key has been saved already, unless the phone was full.
   function save() {
-    const isAtRisk = () => failedToStore(readDraft(id));
-    if (isAtRisk()) editDraft(id, () => ({}));
-    if (isAtRisk()) return;
+    if (failedToStore(id)) editDraft(id, { type: 'touched' });
+    if (failedToStore(id)) return;
     const draft = readDraft(id);
     leaveScreen();
     // She is shown where it will be waiting.

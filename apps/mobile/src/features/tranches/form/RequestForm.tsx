@@ -1,21 +1,23 @@
-import { isEditable, requestBlock } from '@edloan/domain';
+import { checkLoan } from '@edloan/domain';
 import type { Loan } from '@edloan/domain/contract';
-import { memo, useCallback, useEffect, useState } from 'react';
+import { memo, useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform, View } from 'react-native';
 
-import { ApiError } from '@/shared/lib/api';
 import { maskedLoanNumber } from '@/shared/lib/display/loan';
-import { refreshServerData } from '@/shared/lib/queries';
+import { problemText } from '@/shared/lib/display/problems';
+import { useOnline } from '@/shared/lib/session';
 import { FormScreen } from '@/shared/ui/components/FormScreen';
 
-import { useDraftPart } from '../drafts/store';
+import { activityOf, useActivity } from '../drafts/activity';
+import { isRevision } from '../drafts/draft';
+import { dispatch, readDraft, useDraftPart } from '../drafts/store';
 import { submitDraft } from '../drafts/submit';
+import { refreshDraft } from '../drafts/sync';
 import { FIELD_NAMES } from '../drafts/typedFields';
-import { useDraftSync } from '../drafts/useDraftSync';
 import { AmountSection } from './AmountSection';
 import { FilesSection } from './FilesSection';
-import { OpeningNotices, OutcomeNotice, type Setback } from './Notices';
+import { OpeningNotices, OutcomeNotice } from './Notices';
 import { PayeeSection } from './PayeeSection';
 import { RequestActions } from './RequestActions';
 import { ReviewSection } from './ReviewSection';
@@ -33,56 +35,49 @@ function firstStepWith(problems: object): Step {
 /** Each card follows only the values that it shows, so a key press never draws the whole form. */
 export const RequestForm = memo(function RequestForm({ id, loan }: { id: string; loan: Loan }) {
   const { t } = useTranslation('request');
-  const status = useDraftPart(id, ({ server }) => server?.status ?? 'draft') ?? 'draft';
-  const [setback, setSetback] = useState<Setback>();
-  const [sending, setSending] = useState(false);
-  const [preparing, setPreparing] = useState(false);
-  const noteChange = useCallback(() => setSetback('changed'), []);
-  const form = useRequestForm(id, loan, noteChange);
+  const again = useDraftPart(id, isRevision) ?? false;
+  const closed = useDraftPart(id, ({ sync }) => sync.state === 'overtaken') ?? false;
+  const sending = useActivity(id, 'submitting');
+  const online = useOnline();
+  const form = useRequestForm(id, loan);
   const { current, scroller, measure, follow, goTo } = useSteps();
   const { pinned, measureBar } = usePinning();
-  useDraftSync(id, loan.revision);
 
-  // Unpinned, the reason is at the foot of the form.
   useEffect(() => {
-    if (setback && !pinned) scroller.current?.scrollToEnd();
-  }, [setback, pinned, scroller]);
+    if (online) refreshDraft(id);
+  }, [id, online, loan.revision]);
+
+  // Unpinned, the notice is at the foot of the form.
+  const showNotice = useCallback(() => {
+    if (!pinned) scroller.current?.scrollToEnd();
+  }, [pinned, scroller]);
 
   async function send() {
     Keyboard.dismiss();
-    setSetback(undefined);
-    setSending(true);
-    try {
-      if ((await submitDraft(id)) === 'done') return;
-      form.setValue('declaration', false);
-      setSetback('changed');
-    } catch (error) {
-      if (!(error instanceof ApiError)) throw error;
-      // The limit or the open requests on this phone were out of date.
-      if (!error.outcomeUnknown) void refreshServerData();
-      const refused = FIELD_NAMES.filter((name) => name in error.fields);
-      for (const name of refused) form.setError(name, { message: error.fields[name] });
-      if (refused.length > 0) goTo(firstStepWith(error.fields));
-      else if (error.kind !== 'cancelled') setSetback(error);
-    } finally {
-      setSending(false);
-    }
+    await submitDraft(id);
+    const notice = readDraft(id)?.notice;
+    if (!notice || !activityOf(id).formOpen) return;
+    if (notice.kind === 'changed') form.setValue('declaration', false);
+    if (!notice.fields) return;
+    for (const name of FIELD_NAMES)
+      if (notice.fields[name]) form.setError(name, { message: notice.fields[name] });
+    goTo(firstStepWith(notice.fields));
+    dispatch(id, { type: 'noticeCleared' });
   }
 
   // The first field at fault takes the focus. A browser scrolls to it; a phone does so only for a text field.
   const submit = () =>
     form.handleSubmit(send, (errors) => Platform.OS !== 'web' && goTo(firstStepWith(errors)))();
-  const closed = !isEditable(status);
+  const block = checkLoan(loan, loan.as_of);
   const section = { form, loan, disabled: sending || closed };
   const actions = (
     <View className="gap-2" onLayout={measureBar('actions')}>
-      <OutcomeNotice id={id} setback={setback} sending={sending} />
+      {!sending && <OutcomeNotice id={id} onNews={showNotice} />}
       {!closed && (
         <RequestActions
           id={id}
-          again={status === 'returned'}
-          blockedBy={requestBlock(loan, loan.as_of)?.message}
-          preparing={preparing}
+          again={again}
+          blockedBy={block ? problemText(block) : undefined}
           sending={sending}
           onSubmit={submit}
         />
@@ -92,7 +87,7 @@ export const RequestForm = memo(function RequestForm({ id, loan }: { id: string;
 
   return (
     <FormScreen
-      title={t(status === 'draft' ? 'title' : 'editTitle')}
+      title={t(again ? 'editTitle' : 'title')}
       subtitle={t('subtitle', { number: maskedLoanNumber(loan.loan_number) })}
       leave="close"
       scrollRef={scroller}
@@ -114,10 +109,10 @@ export const RequestForm = memo(function RequestForm({ id, loan }: { id: string;
         <PayeeSection {...section} />
       </View>
       <View onLayout={measure('files')}>
-        <FilesSection id={id} disabled={section.disabled} preparing={preparing} onPreparing={setPreparing} />
+        <FilesSection id={id} disabled={section.disabled} />
       </View>
       <View className="gap-4" onLayout={measure('review')}>
-        <ReviewSection {...section} />
+        <ReviewSection id={id} {...section} />
         {!pinned && actions}
       </View>
     </FormScreen>

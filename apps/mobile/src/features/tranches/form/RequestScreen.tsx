@@ -12,7 +12,7 @@ import { LoadingState } from '@/shared/ui/components/LoadingState';
 import { Screen } from '@/shared/ui/components/Screen';
 import { ScrollBody } from '@/shared/ui/components/ScrollBody';
 
-import { storedDrafts } from '../drafts/store';
+import { allDrafts } from '../drafts/store';
 import { useOpenDraft } from '../drafts/useOpenDraft';
 import { RequestForm } from './RequestForm';
 
@@ -64,7 +64,7 @@ export function RequestScreen() {
   const [freshId] = useState(newKey);
   const isNew = draft === 'new';
   const id = useMemo(
-    () => (isNew ? freshId : (storedDrafts().find(({ server }) => server?.id === draft)?.id ?? draft)),
+    () => (isNew ? freshId : (allDrafts().find(({ sync }) => sync.server?.id === draft)?.id ?? draft)),
     [isNew, freshId, draft],
   );
 

@@ -1,25 +1,28 @@
 import { findLikelyRepeat, formatDay, formatRupees } from '@edloan/domain';
 import { router } from 'expo-router';
-import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
+import { decimalFigure } from '@/shared/lib/display/decimal';
 import { Card } from '@/shared/ui/components/Card';
 import { Checkbox } from '@/shared/ui/components/Checkbox';
 import { FormField } from '@/shared/ui/components/FormField';
 import { Notice } from '@/shared/ui/components/Notice';
 import { Text } from '@/shared/ui/components/Text';
+import { TextField } from '@/shared/ui/components/TextField';
 
-import { readTyped } from '../drafts/typedFields';
 import { EffectCard } from './EffectCard';
-import type { RequestFormState, SectionProps } from './useRequestForm';
-
-const useFields = ({ control }: RequestFormState) =>
-  useWatch({ control, compute: (values) => readTyped(values).fields });
+import { useRemark } from './Notices';
+import { type SectionProps, useFieldValue } from './useRequestForm';
 
 function RepeatWarning({ form, loan }: Omit<SectionProps, 'disabled'>) {
   const { t } = useTranslation('request');
-  const fields = useFields(form);
-  const repeat = findLikelyRepeat(fields, loan.open_requests);
+  const payment = {
+    amount: useFieldValue(form, 'amount'),
+    payee_name: useFieldValue(form, 'payee_name'),
+    payee_account_ref: useFieldValue(form, 'payee_account_ref'),
+  };
+  const repeat = findLikelyRepeat(payment, loan.open_requests);
   if (!repeat) return null;
   return (
     <Notice
@@ -34,20 +37,51 @@ function RepeatWarning({ form, loan }: Omit<SectionProps, 'disabled'>) {
 /** What she is about to vouch for, since the fields have scrolled away by now. */
 function Recap({ form }: Pick<SectionProps, 'form'>) {
   const { t } = useTranslation('request');
-  const { amount, payee_name: payee, needed_by } = useFields(form);
-  if (!amount || !payee || !needed_by) return null;
+  const amount = useFieldValue(form, 'amount');
+  const payee = useFieldValue(form, 'payee_name');
+  const account = useFieldValue(form, 'payee_account_ref');
+  const neededBy = useFieldValue(form, 'needed_by');
+  const currency = useFieldValue(form, 'fee_currency');
+  const fee = useFieldValue(form, 'fee_foreign_amount');
+  if (!amount || !payee || !neededBy) return null;
+
+  const details = [
+    account && t('review.account', { account }),
+    currency && fee && t('review.fee', { currency, fee: decimalFigure(fee) }),
+  ].filter(Boolean);
   return (
-    <Text variant="strong" tone="navy">
-      {t('review.recap', { amount: formatRupees(amount), payee, date: formatDay(needed_by) })}
-    </Text>
+    <View className="gap-0.5">
+      <Text variant="strong" tone="navy">
+        {t('review.recap', { amount: formatRupees(amount), payee, date: formatDay(neededBy) })}
+      </Text>
+      {details.length > 0 && (
+        <Text variant="small" tone="muted">
+          {details.join(' · ')}
+        </Text>
+      )}
+    </View>
   );
 }
 
-export function ReviewSection({ form, loan, disabled }: SectionProps) {
+export function ReviewSection({ id, form, loan, disabled }: SectionProps & { id: string }) {
   const { t } = useTranslation('request');
+  const remark = useRemark(id);
   return (
     <>
       <EffectCard form={form} loan={loan} />
+      <Card>
+        <FormField control={form.control} name="note">
+          {(field) => (
+            <TextField
+              {...field}
+              multiline
+              label={t(remark ? 'review.answer' : 'review.note')}
+              hint={remark ? t('review.answerHint', { remark }) : t('review.noteHint')}
+              disabled={disabled}
+            />
+          )}
+        </FormField>
+      </Card>
       {/* While it is being sent, the open request that matches is this very one. */}
       {!disabled && <RepeatWarning form={form} loan={loan} />}
       <Card className="gap-1">

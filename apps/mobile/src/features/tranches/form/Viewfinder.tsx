@@ -10,6 +10,9 @@ import { Notice } from '@/shared/ui/components/Notice';
 import { Sheet } from '@/shared/ui/components/Sheet';
 import { Text } from '@/shared/ui/components/Text';
 
+/** The form's own buttons lie under the shutter, so the sheet outstays a double tap. */
+const DOUBLE_TAP_MS = 600;
+
 interface ViewfinderProps {
   library: CameraLibrary;
   onPhoto: (uri: string) => void;
@@ -27,8 +30,9 @@ export function Viewfinder({ library: { CameraView }, onPhoto, onFault, onClose 
   async function take() {
     setState('taking');
     const photo = await camera.current?.takePictureAsync().catch(() => undefined);
-    if (photo) onPhoto(photo.uri);
-    else setState('failed');
+    if (!photo) return setState('failed');
+    onPhoto(photo.uri);
+    setTimeout(onClose, DOUBLE_TAP_MS);
   }
 
   return (

@@ -1,16 +1,19 @@
-import { DECLARATION_NEEDED, type LoanRoom, requestProblems } from '@edloan/domain';
 import type { Loan } from '@edloan/domain/contract';
 import { useEffect, useState } from 'react';
-import { useForm, type UseFormReturn } from 'react-hook-form';
+import { useForm, type UseFormReturn, useWatch } from 'react-hook-form';
 
-import { localDay } from '@/shared/lib/display/time';
 import { rulesResolver } from '@/shared/lib/forms/resolver';
 
-import { editDraft, readDraft, watchDrafts } from '../drafts/store';
-import { FIELD_NAMES, readTyped, type TypedFields } from '../drafts/typedFields';
+import { drafts, editDraft, readDraft } from '../drafts/store';
+import {
+  changedFields,
+  FIELD_NAMES,
+  type FieldName,
+  readField,
+  type TypedFields,
+} from '../drafts/typedFields';
+import { formProblems, type RequestValues } from './problems';
 
-/** The declaration is not part of the draft: it is made afresh for what is about to be sent. */
-export type RequestValues = TypedFields & { declaration: boolean };
 export type RequestFormState = UseFormReturn<RequestValues>;
 
 /** What each card of the form is given. */
@@ -20,53 +23,69 @@ export interface SectionProps {
   disabled: boolean;
 }
 
-const checkAgainst = (loan: LoanRoom) =>
-  rulesResolver<RequestValues>((values) => {
-    const { fields, unreadable } = readTyped(values);
-    return {
-      ...requestProblems(fields, loan, localDay()),
-      ...unreadable,
-      ...(!values.declaration && { declaration: DECLARATION_NEEDED }),
-    };
-  });
+const SAVED_NAMES = [...FIELD_NAMES, 'note'] as const;
 
-const isSame = (a: TypedFields, b: TypedFields) => FIELD_NAMES.every((name) => a[name] === b[name]);
+/** Keeps the form and its draft the same. Whichever has moved from what they last agreed on has the news. */
+function bindToDraft(form: RequestFormState, id: string): () => void {
+  let agreed = form.getValues();
+
+  function agreeOn(next: RequestValues): boolean {
+    const before = agreed;
+    if (SAVED_NAMES.every((name) => before[name] === next[name])) return false;
+    agreed = next;
+    // She vouched for the old details. A blur that only regroups the amount changes none of them.
+    const hasNewMeaning = (name: FieldName) => readField(name, before[name]) !== readField(name, next[name]);
+    if (form.getValues('declaration') && changedFields(before, next).some(hasNewMeaning)) {
+      form.setValue('declaration', false);
+    }
+    return true;
+  }
+
+  function showDraft() {
+    const draft = readDraft(id);
+    if (!draft) return;
+    const next = { ...draft.typed, note: draft.note, declaration: false };
+    if (agreeOn(next)) form.reset(next, { keepIsSubmitted: true });
+  }
+
+  function saveForm() {
+    const values = form.getValues();
+    const { declaration: _, note, ...typed } = values;
+    if (agreeOn(values)) editDraft(id, { type: 'typed', typed, note });
+  }
+
+  showDraft();
+  const stops = [
+    form.subscribe({ formState: { values: true }, callback: saveForm }),
+    drafts.subscribe(showDraft),
+  ];
+  return () => stops.forEach((stop) => stop());
+}
 
 /** A form that is the draft: each key is saved at once, and a change from another device shows in its field. */
-export function useRequestForm(id: string, loan: LoanRoom, onChangedElsewhere: () => void): RequestFormState {
-  const [defaultValues] = useState(() => ({ ...readDraft(id)?.typed, declaration: false }));
-  const form = useForm<RequestValues>({ defaultValues, resolver: checkAgainst(loan) });
+export function useRequestForm(id: string, loan: Loan): RequestFormState {
+  const [defaultValues] = useState(() => {
+    const draft = readDraft(id);
+    return { ...draft?.typed, note: draft?.note, declaration: false };
+  });
+  const form = useForm<RequestValues>({
+    defaultValues,
+    resolver: rulesResolver((values) => formProblems(values, loan)),
+  });
+  useEffect(() => bindToDraft(form, id), [form, id]);
 
+  // An error about the limit must not outlive it.
   useEffect(() => {
-    // What the form and the draft last agreed on. Whichever has moved from it has the news.
-    let agreed: TypedFields = form.getValues();
-    const stopSaving = form.subscribe({
-      formState: { values: true },
-      callback() {
-        const { declaration: _, ...typed } = form.getValues();
-        if (isSame(typed, agreed)) return;
-        agreed = typed;
-        editDraft(id, () => ({ typed }));
-      },
-    });
-
-    const showDraft = () => {
-      const draft = readDraft(id);
-      if (!draft || isSame(draft.typed, agreed)) return;
-      agreed = draft.typed;
-      form.reset({ ...draft.typed, declaration: false });
-      if (draft.editedAt !== null) onChangedElsewhere();
-    };
-    showDraft();
-    const stopFollowing = watchDrafts(showDraft);
-    return () => {
-      stopSaving();
-      stopFollowing();
-    };
-  }, [id, form, onChangedElsewhere]);
+    const faulty = FIELD_NAMES.filter((name) => form.getFieldState(name).invalid);
+    if (faulty.length > 0) void form.trigger(faulty);
+  }, [form, loan]);
 
   return form;
 }
+
+/** What one field means. It draws again only when that changes, and reads no other field. */
+export const useFieldValue = <Name extends FieldName>({ control }: RequestFormState, name: Name) =>
+  readField(name, useWatch({ control, name: name as FieldName, exact: true }));
 
 /** Fills fields for the user, and clears any error that this mends. */
 export function fillIn(form: RequestFormState, values: Partial<TypedFields>): void {

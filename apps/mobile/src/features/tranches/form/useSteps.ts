@@ -1,7 +1,7 @@
 import { useMemo, useRef } from 'react';
 import type { LayoutChangeEvent, NativeScrollEvent } from 'react-native';
+import { createStore } from 'zustand';
 
-import { observable } from '@/shared/lib/observable';
 import type { FormScroller } from '@/shared/ui/components/FormScreen';
 import { gutter } from '@/shared/ui/theme';
 
@@ -12,7 +12,7 @@ export type Step = (typeof STEPS)[number];
 const GLIDE_MS = 700;
 
 function createSteps() {
-  const current = observable<Step>('amount');
+  const current = createStore<Step>(() => 'amount');
   // Heights, since a browser reports a card's new size but not that it has moved.
   const heights = new Map<Step, number>();
   const topOf = (step: Step) =>
@@ -25,7 +25,7 @@ function createSteps() {
       void heights.set(step, event.nativeEvent.layout.height),
     choose(step: Step): number {
       glidingUntil = Date.now() + GLIDE_MS;
-      current.set(step);
+      current.setState(step);
       return topOf(step);
     },
     follow({
@@ -37,7 +37,7 @@ function createSteps() {
       // The reading line moves down the screen as the form scrolls, so that the last cards get their turn.
       const progress = contentOffset.y / Math.max(1, contentSize.height - layoutMeasurement.height);
       const line = contentOffset.y + layoutMeasurement.height * progress * 0.9;
-      current.set(STEPS.findLast((step) => topOf(step) <= line) ?? 'amount');
+      current.setState(STEPS.findLast((step) => topOf(step) <= line) ?? 'amount');
     },
   };
 }

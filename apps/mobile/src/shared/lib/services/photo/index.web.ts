@@ -1,8 +1,10 @@
 import type { FileSource } from '../../storage/files';
-import { pickFiles } from '../picker';
+import { type PickedFile, pickFiles } from '../picker';
 import { fittedSize, JPEG_QUALITY } from './limits';
 
 export const pickPhotos = () => pickFiles({ types: ['image/*'], multiple: true });
+
+export const takeInterruptedPhotos = async (): Promise<PickedFile[]> => [];
 
 // expo-image-manipulator resizes pixel by pixel in JavaScript here, which freezes the page for seconds.
 export async function compressPhoto(uri: string): Promise<FileSource> {
