@@ -234,10 +234,13 @@ test('a foreign fee shows its estimate and fills the amount; with no rate the re
   });
 });
 
-test('the preview equals the real schedule after a payout on that date', async ({ page, demo }) => {
+test('the preview equals the real schedule after a payout today, whenever the money is needed', async ({
+  page,
+  demo,
+}) => {
   const { form, api, loan } = await openRequestForm(page, demo);
   await form.fill('1,20,000');
-  await form.date.fill(inDays(0));
+  await form.date.fill(inDays(45));
   // 10.75% a year on ₹7,20,000 and on ₹6,00,000.
   await expect(form.text(/^₹6,450$/)).toBeVisible();
   await expect(form.text('₹5,375 without this tranche')).toBeVisible();
@@ -261,7 +264,7 @@ test('the preview equals the real schedule after a payout on that date', async (
   ).items;
   const [first, following] = rows.filter((row) => row.due_date > inDays(0));
   const emi = rows.find((row) => row.principal > 0)!;
-  expect(preview).toContain(`on ${formatDay(first!.due_date)}, is ${formatRupees(first!.amount)}:`);
+  expect(preview).toContain(`to change, on ${formatDay(first!.due_date)}\n${formatRupees(first!.amount)}\n`);
   expect(preview).toContain(
     `Instalment from ${formatDay(following!.due_date)}\n${formatRupees(following!.amount)}\n`,
   );

@@ -14,12 +14,14 @@ export const FILE_PROBLEMS = {
   too_complex_pdf: 'This PDF takes too much work to open. Print it to a new PDF, or send a photo',
 } as const;
 export type FileProblem = keyof typeof FILE_PROBLEMS;
+/** Those that show without opening the file. */
+export type PlainFileProblem = Exclude<FileProblem, `${string}_pdf`>;
 
 /** What is wrong with attaching a file. A size or type that is not known yet is left to the server. */
 export function fileProblem(
   file: { size?: number; mime?: string },
   alreadyAttached: number,
-): FileProblem | null {
+): PlainFileProblem | null {
   if (alreadyAttached >= MAX_ATTACHMENTS) return 'too_many_files';
   if (file.size === 0) return 'empty_file';
   if (file.size !== undefined && file.size > MAX_FILE_BYTES) return 'file_too_large';

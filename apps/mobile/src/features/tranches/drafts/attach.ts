@@ -1,4 +1,4 @@
-import { fileProblem, type FileProblem, MAX_ATTACHMENTS } from '@edloan/domain';
+import { fileProblem, MAX_ATTACHMENTS, type PlainFileProblem } from '@edloan/domain';
 
 import { i18n } from '@/shared/lib/i18n';
 import { compressPhoto } from '@/shared/lib/services/photo';
@@ -11,7 +11,7 @@ import { editDraft, readDraft } from './store';
 /** From the file picker, these are photos too. A PNG there is a screenshot or a scan, and stays sharp as it is. */
 export const PHOTO_TYPES = ['image/jpeg', 'image/heic', 'image/heif'];
 
-export const fileProblemText = (problem: FileProblem) =>
+export const fileProblemText = (problem: PlainFileProblem) =>
   i18n.t(`request:files.problems.${problem}`, { most: MAX_ATTACHMENTS });
 
 const filesOf = (id: string) => readDraft(id)?.files ?? [];

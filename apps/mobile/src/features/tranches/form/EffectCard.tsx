@@ -1,32 +1,30 @@
 import {
-  checkRequest,
-  type Day,
+  type Effect,
   formatDay,
   formatRupees,
   type InstalmentChange,
-  laterDay,
   type Paise,
   previewTranche,
 } from '@edloan/domain';
 import type { Loan } from '@edloan/domain/contract';
-import { memo, useDeferredValue } from 'react';
+import { memo, useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useLocalToday } from '@/shared/lib/display/time';
 import { useSchedule } from '@/shared/lib/queries';
+import { usableFacts } from '@/shared/lib/queries/estimates';
 import { Card } from '@/shared/ui/components/Card';
 import { Chip } from '@/shared/ui/components/Chip';
 import { Fact } from '@/shared/ui/components/Fact';
 import { FactRow } from '@/shared/ui/components/FactRow';
 import { Heading } from '@/shared/ui/components/Heading';
+import { Notice } from '@/shared/ui/components/Notice';
 import { Text } from '@/shared/ui/components/Text';
 
-import { fieldsOf } from '../drafts/typedFields';
 import { type SectionProps, useFieldValue } from './useRequestForm';
 
 interface ChangeProps {
-  kind: 'instalment' | 'onlyInstalment' | 'fullEmi';
+  kind: 'first' | 'following' | 'fullEmi';
   change: InstalmentChange;
 }
 
@@ -47,64 +45,66 @@ function Change({ kind, change: { due_date, amount, without } }: ChangeProps) {
   );
 }
 
-const Figures = memo(function Figures({
-  loan,
-  amount,
-  neededBy,
-}: {
-  loan: Loan;
-  amount: Paise;
-  neededBy: Day;
-}) {
+function Instalments({ effect: { first, following, fullEmi, end, monthsMore } }: { effect: Effect }) {
+  const { t } = useTranslation('request');
+  const isBeforeFullEmi = ({ due_date }: InstalmentChange) => !fullEmi || due_date < fullEmi.due_date;
+  return (
+    <>
+      {first && isBeforeFullEmi(first) && <Change kind="first" change={first} />}
+      {following && isBeforeFullEmi(following) && <Change kind="following" change={following} />}
+      {fullEmi && <Change kind="fullEmi" change={fullEmi} />}
+      {monthsMore > 0 && end.due_date && end.without && (
+        <Notice
+          tone="warning"
+          title={t('preview.longer', { count: monthsMore })}
+          message={t('preview.ends', { date: formatDay(end.due_date), without: formatDay(end.without) })}
+        />
+      )}
+    </>
+  );
+}
+
+function Footnote({ children }: { children: string }) {
+  return (
+    <Text variant="small" tone="muted">
+      {children}
+    </Text>
+  );
+}
+
+/** The lender may pay well before the needed-by date, so the payout is taken at its earliest: today. */
+const Figures = memo(function Figures({ loan, amount }: { loan: Loan; amount: Paise | null }) {
   const { t } = useTranslation('request');
   const { data: schedule } = useSchedule(loan.id);
-  // West of India, her today can be a business day that is already over.
-  const paidOutOn = laterDay(neededBy, loan.as_of);
-  const { first, following, fullEmi } = (schedule && previewTranche(schedule.facts, amount, paidOutOn)) ?? {};
-  const regular = following?.due_date === fullEmi?.due_date ? null : following;
+  const facts = useMemo(() => usableFacts(schedule), [schedule]);
+  if (!amount || amount > loan.available_limit) return <Footnote>{t('preview.empty')}</Footnote>;
 
   return (
     <>
-      {regular ? (
-        <Change kind="instalment" change={regular} />
-      ) : (
-        first && <Change kind="onlyInstalment" change={first} />
-      )}
-      {fullEmi && <Change kind="fullEmi" change={fullEmi} />}
+      {facts && <Instalments effect={previewTranche(facts, amount, loan.as_of)} />}
       <FactRow label={t('preview.limitLeft')} paise={loan.available_limit - amount} />
-      {first && (
-        <Text variant="small" tone="muted">
-          {t('preview.basis', { date: formatDay(paidOutOn) })}
-          {regular && first.amount !== regular.amount
-            ? ` ${t('preview.first', { date: formatDay(first.due_date), amount: formatRupees(first.amount) })}`
-            : ''}
-        </Text>
-      )}
+      <Footnote>
+        {facts ? t('preview.basis', { date: formatDay(loan.as_of) }) : t('preview.unknown')}
+      </Footnote>
     </>
   );
 });
 
-/** What the tranche does to her instalments, worked out on the phone by the function that makes the real schedule. */
-export function EffectCard({ form, loan }: Omit<SectionProps, 'disabled'>) {
-  const { t } = useTranslation('request');
-  const today = useLocalToday();
-  const amount = useDeferredValue(useFieldValue(form, 'amount'));
-  const neededBy = useDeferredValue(useFieldValue(form, 'needed_by'));
-  const problems = checkRequest(fieldsOf({ amount, needed_by: neededBy }), loan, today);
+/** The figures follow a key press, and do not hold it up. */
+function TypedFigures({ form, loan }: Omit<SectionProps, 'disabled'>) {
+  return <Figures loan={loan} amount={useDeferredValue(useFieldValue(form, 'amount'))} />;
+}
 
+/** What the tranche does to her instalments, worked out on the phone by the function that makes the real schedule. */
+export function EffectCard(section: Omit<SectionProps, 'disabled'>) {
+  const { t } = useTranslation('request');
   return (
     <Card variant="tinted" className="gap-3">
       <View className="flex-row flex-wrap items-center justify-between gap-2">
         <Heading className="max-w-full">{t('preview.heading')}</Heading>
         <Chip label={t('preview.estimate')} tone="info" />
       </View>
-      {amount && neededBy && !problems.amount && !problems.needed_by ? (
-        <Figures loan={loan} amount={amount} neededBy={neededBy} />
-      ) : (
-        <Text variant="small" tone="muted">
-          {t('preview.empty')}
-        </Text>
-      )}
+      <TypedFigures {...section} />
     </Card>
   );
 }

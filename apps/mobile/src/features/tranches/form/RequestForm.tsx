@@ -4,8 +4,8 @@ import { memo, useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform, View } from 'react-native';
 
-import { maskedLoanNumber } from '@/shared/lib/display/loan';
 import { problemText } from '@/shared/lib/display/problems';
+import { useLoanEnding } from '@/shared/lib/queries';
 import { useOnline } from '@/shared/lib/session';
 import { FormScreen } from '@/shared/ui/components/FormScreen';
 
@@ -38,6 +38,7 @@ export const RequestForm = memo(function RequestForm({ id, loan }: { id: string;
   const again = useDraftPart(id, isRevision) ?? false;
   const closed = useDraftPart(id, ({ sync }) => sync.state === 'overtaken') ?? false;
   const sending = useActivity(id, 'submitting');
+  const ending = useLoanEnding(loan);
   const online = useOnline();
   const form = useRequestForm(id, loan);
   const { current, scroller, measure, follow, goTo } = useSteps();
@@ -88,7 +89,7 @@ export const RequestForm = memo(function RequestForm({ id, loan }: { id: string;
   return (
     <FormScreen
       title={t(again ? 'editTitle' : 'title')}
-      subtitle={t('subtitle', { number: maskedLoanNumber(loan.loan_number) })}
+      subtitle={t('subtitle', { ending })}
       leave="close"
       scrollRef={scroller}
       onScroll={follow}
