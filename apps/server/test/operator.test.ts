@@ -17,7 +17,9 @@ describe.skipIf(!hasPostgres)("the operator's command line, beside a running app
   test('staff add makes an account that opens the queue, and staff remove ends it', async () => {
     const add = (mobile) =>
       edloan('staff', 'add', '--id', '09000001', '--name', 'Priya Menon', '--mobile', mobile);
-    expect(await add('12345')).toMatchObject(refusal('--mobile must be a 10-digit Indian mobile'));
+    expect(await add('12345')).toMatchObject(
+      refusal('--mobile must be a 10-digit Indian mobile, or start with + and its country code'),
+    );
     expect(await add('+91 98765-43210')).toMatchObject({
       status: 0,
       stdout: '09000001 can now sign in as staff.\n',

@@ -84,11 +84,12 @@ describe.skipIf(!hasPostgres)('a server whose', () => {
     },
   );
 
-  test('channels both hang counts the code as sent, since it may yet arrive', async () => {
+  test('channels give no answer counts the code as sent, and takes it when it arrives', async () => {
     const customer = await site.addCustomer();
-    channelsWill('hang', 'hang');
-    expect((await identify(customer)).status).toBe(200);
+    channelsWill('send in silence', 'hang');
+    const sent = await identify(customer);
     expect((await identify(customer)).body.code).toBe('resend_too_soon');
+    expect((await verify(sent, site.sms.codeFor(customer.mobile))).status).toBe(200);
   });
 
   test("channels are both down does not count the tries against the hour's 20 codes", async () => {

@@ -13,6 +13,7 @@ export async function startSmsGateway() {
     const [to, text] = [query.get('to'), query.get('text')];
     if (inbox.behaviour === 'refuse' || !to || !text) return reply.writeHead(503).end(`Cannot reach ${to}`);
     inbox.messages.push({ to, text });
+    if (inbox.behaviour === 'send in silence') return;
     return reply.writeHead(202).end('0: Accepted for delivery');
   });
   const url = `http://127.0.0.1:${await listenOnLoopback(server)}/cgi-bin/sendsms?to={to}&text={text}`;
