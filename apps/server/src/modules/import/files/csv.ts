@@ -1,7 +1,6 @@
 import { createReadStream } from 'node:fs';
-import { Writable } from 'node:stream';
 import { text as wholeText } from 'node:stream/consumers';
-import { pipeline } from 'node:stream/promises';
+import { finished, pipeline } from 'node:stream/promises';
 import { CsvError, parse, type Options } from 'csv-parse';
 import { parse as parseText } from 'csv-parse/sync';
 import iconv from 'iconv-lite';
@@ -65,6 +64,8 @@ export async function openCsv(file: string, kind: FileKind, size: number, encodi
     let taken = 0;
     let lengthWithoutRow = 0;
     let lastRowEnded = false;
+    // Only a quoted cell can span lines, and most large files have none to look through.
+    let hasQuotes = false;
 
     /** Lines that a quoted cell spans. One that holds whole rows is a stray quote, which would hide them. */
     function breaksIn(cell: string): number {
@@ -78,11 +79,12 @@ export async function openCsv(file: string, kind: FileKind, size: number, encodi
 
     function take(cells: string[]): void {
       let breaks = 0;
-      const trimmed = cells.map((cell) => {
-        if (cell.includes('\n') || cell.includes('\r')) breaks += breaksIn(cell);
-        return cell.trim();
-      });
-      if (taken++ > 0) visit(trimmed, line);
+      for (let at = 0; at < cells.length; at++) {
+        const cell = cells[at] as string;
+        if (hasQuotes && (cell.includes('\n') || cell.includes('\r'))) breaks += breaksIn(cell);
+        cells[at] = cell.trim();
+      }
+      if (taken++ > 0) visit(cells, line);
       line += breaks + 1;
       lengthWithoutRow = 0;
     }
@@ -94,6 +96,7 @@ export async function openCsv(file: string, kind: FileKind, size: number, encodi
         // The parser's own limit does not count delimiters.
         if (lengthWithoutRow > 8 * MAX_ROW_BYTES) throw new ImportError({ file, line, cause: TOO_LONG });
         lengthWithoutRow += text.length;
+        hasQuotes ||= text.includes('"');
         if (text) lastRowEnded = /[\r\n]/.test(text.slice(-1));
         yield text.slice(toSkip);
         toSkip = Math.max(toSkip - text.length, 0);
@@ -101,18 +104,14 @@ export async function openCsv(file: string, kind: FileKind, size: number, encodi
       }
     }
 
-    const rows = new Writable({
-      objectMode: true,
-      write(cells: string[], _, done) {
-        try {
-          take(cells);
-        } catch (error) {
-          return done(error as Error);
-        }
-        done();
-      },
+    parser.on('data', (cells: string[]) => {
+      try {
+        if (!parser.destroyed) take(cells);
+      } catch (error) {
+        parser.destroy(error as Error);
+      }
     });
-    await pipeline(fromHeader, parser, rows).catch((error: unknown) => {
+    await Promise.all([pipeline(fromHeader, parser), finished(parser)]).catch((error: unknown) => {
       if (!(error instanceof CsvError)) throw error;
       const cause = error.code === 'CSV_MAX_RECORD_SIZE' ? TOO_LONG : UNCLOSED;
       throw new ImportError({ file, line: line + parser.info.records - taken, cause });
