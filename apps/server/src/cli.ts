@@ -39,10 +39,18 @@ program
   .option(
     '--loans <file>',
     'loan_number, customer_id, co_applicant_id?, product, security, collateral_note?, sanctioned_amount, ' +
-      'annual_rate, tenure_months, repayment_mode, due_day, moratorium_end?, partial_amount?, status?, ' +
-      'outstanding_principal? with as_of?',
+      'annual_rate, tenure_months, repayment_mode, due_day, moratorium_end?, partial_amount?, day_count?, ' +
+      'first_due_date?, status?, draw_until?, draw_hold?; with as_of?: outstanding_principal?, ' +
+      'overdue_amount?, unpaid_charges?, advance?',
   )
-  .option('--events <file>', 'loan_number, reference, kind, date, amount, narration?, reverses?')
+  .option(
+    '--changes <file>',
+    'loan_number, effective_from, annual_rate?, tenure_months?, repayment_mode?, moratorium_end?, partial_amount?, emi?',
+  )
+  .option(
+    '--events <file>',
+    'loan_number, reference, kind, date, amount, narration?, reverses?, lowers?, request?, same_as?',
+  )
   .option('--instalments <file>', 'loan_number, seq, due_date, amount, interest, principal, closing_balance')
   .addOption(
     new Option('--dates <order>', 'how to read 05/09/2026, where nothing in the file settles it').choices([
@@ -61,12 +69,15 @@ Columns may come in any order; ? marks an optional one. Amounts are in rupees.
   product         student_international, student_domestic, institution
   security        secured, unsecured, rftl
   repayment_mode  full_emi, simple_interest, partial_interest
+  day_count       monthly, actual_365
   status          sanctioned, active, closed
-  kind            credit, debit, charge, disbursement
+  kind            credit, debit, charge, disbursement, prepayment, waiver, correction
+  lowers          tenure, emi
 
-A loan's first import carries its whole history of events; later ones carry what is new.
+A loan's first import carries its whole history of events and changes; later ones carry what is new.
 Running an import again changes nothing, and it is safe beside a running server.
 A bad row skips its loan and is reported; the rest loads, and the exit status is 1.
+It is 1 too when a row is held as perhaps the same money, or a balance differs from ours.
 
 Required setting: DATABASE_URL.
 

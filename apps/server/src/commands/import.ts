@@ -29,10 +29,11 @@ function openDisplay() {
   };
 }
 
-function printCounts({ counts, refused }: ImportResult, dryRun: boolean): void {
+function printCounts({ counts, refused, differences }: ImportResult, dryRun: boolean): void {
   for (const [kind, rows] of Object.entries(counts)) {
     console.log(`${kind}: ${OUTCOMES.map((outcome) => `${rows[outcome]} ${outcome}`).join(', ')}`);
   }
+  if (differences > 0) console.log(`balances: ${differences} differed from ours`);
   if (dryRun) console.log('This was a dry run: nothing was written.');
   else if (refused > 0)
     console.log('Mend the refused rows and run the import again. What has loaded will be left as it is.');
@@ -58,5 +59,5 @@ export async function runImport(options: ImportOptions): Promise<void> {
     return database.close();
   });
   printCounts(result, options.dryRun ?? false);
-  if (result.refused > 0) process.exitCode = 1;
+  if (result.refused > 0 || result.differences > 0) process.exitCode = 1;
 }

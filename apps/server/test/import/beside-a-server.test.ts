@@ -4,7 +4,7 @@ import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { changePreferences } from '../../src/modules/customers/preferences';
 import { followPreferenceChanges } from '../../src/modules/reminders/replan';
 import { LIVE_CHANNEL } from '../../src/platform/changes';
-import { createTestDatabase, hasPostgres } from '../support/postgres';
+import { createTestDatabase, execute, hasPostgres } from '../support/postgres';
 import { launchCli, runCli } from '../support/process';
 import { APPROVED, decide, postEvent, requestAt } from '../support/requests';
 import { scratchFolder } from '../support/scratch';
@@ -135,12 +135,12 @@ describe.skipIf(!hasPostgres)('an import beside other work', () => {
     const env = { DATABASE_URL: book.app().databaseUrl, TMPDIR: scratchFolder() };
     const states = () =>
       book.query(`
-        select annual_rate, revision, count(*)::int as loans,
+        select coalesce(filed_terms ->> 'annual_rate', annual_rate::text) as annual_rate, revision, count(*)::int as loans,
           (select count(*)::int from account_events where loan_id = loans.id) as events,
           (select count(*)::int from alerts where loan_id = loans.id) as alerts
         from loans group by 1, 2, 4, 5 order by 1`);
     const OLD = { annual_rate: '12', revision: 0, events: 1, alerts: 0 };
-    const NEW = { annual_rate: '13', revision: 1, events: 2, alerts: 1 };
+    const NEW = { annual_rate: '13', revision: 1, events: 2, alerts: 2 };
 
     // This customer's alert is their batch's last write, so the batch stops with its loans and events written.
     const release = await hold(`select from customers where customer_id = '${IDS[300]}' for update`);
@@ -177,11 +177,14 @@ describe.skipIf(!hasPostgres)('an import beside other work', () => {
     const run = (contents: Contents, ...more: string[]) =>
       runCli([...argsFor(contents), ...more], { DATABASE_URL: url });
 
-    expect(await run({ customers: customers(ASHA) }, '--dry-run')).toMatchObject({
+    expect(await run({ customers: customers(ASHA), loans: loans() }, '--dry-run')).toMatchObject({
       status: 0,
-      stdout: 'customers: 1 added, 0 changed, 0 left, 0 refused\nThis was a dry run: nothing was written.\n',
+      stdout:
+        'customers: 1 added, 0 changed, 0 left, 0 refused\nloans: 1 added, 0 changed, 0 left, 0 refused\n' +
+        'This was a dry run: nothing was written.\n',
       stderr: '',
     });
+    await expect(execute(url, 'select from customers')).rejects.toThrow('does not exist');
     const withDate = {
       customers: customers(ASHA, '7,Nobody,9800000007,,student'),
       loans: loans({ moratorium_end: '05/09/2028' }),
@@ -197,6 +200,22 @@ describe.skipIf(!hasPostgres)('an import beside other work', () => {
       status: 1,
       stdout: expect.stringContaining('customers: 1 added, 0 changed, 0 left, 1 refused\nloans: 1 added'),
       stderr: expect.stringMatching(/^\S+customers, line 3, column customer_id: "7" is not an ID[^\n]+\n$/),
+    });
+    const differing = loans({ as_of: '2026-01-05', unpaid_charges: '590' });
+    expect(await run({ loans: differing })).toMatchObject({
+      status: 1,
+      stdout: 'loans: 0 added, 1 changed, 0 left, 0 refused\nbalances: 1 differed from ours\n',
+    });
+
+    // As if the last migration were still to come.
+    await execute(
+      url,
+      'delete from drizzle.__drizzle_migrations where id = (select max(id) from drizzle.__drizzle_migrations)',
+    );
+    expect(await run(BOOK, '--dry-run')).toMatchObject({
+      status: 1,
+      stdout: '',
+      stderr: expect.stringContaining('a dry run never migrates it'),
     });
   });
 });

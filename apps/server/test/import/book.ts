@@ -11,6 +11,8 @@ export const lines = (...rows: string[]) => `${rows.join('\n')}\n`;
 export const customers = (...rows: string[]) => lines('customer_id,name,mobile,email,type', ...rows);
 export const events = (...rows: string[]) =>
   lines('loan_number,reference,kind,date,amount,narration,reverses', ...rows);
+export const changes = (...rows: string[]) =>
+  lines('loan_number,effective_from,annual_rate,tenure_months,emi', ...rows);
 export const instalments = (...rows: string[]) =>
   lines('loan_number,seq,due_date,amount,interest,principal,closing_balance', ...rows);
 
@@ -30,8 +32,8 @@ const LOAN = {
 };
 
 /** A loans file: each row is Asha's loan L1, but for what is given. */
-export function loans(...changes: Record<string, string>[]) {
-  const rows: Record<string, string>[] = (changes.length ? changes : [{}]).map((change) => ({
+export function loans(...given: Record<string, string>[]) {
+  const rows: Record<string, string>[] = (given.length ? given : [{}]).map((change) => ({
     ...LOAN,
     ...change,
   }));
@@ -63,6 +65,17 @@ export function writeFiles(contents: Contents) {
 }
 
 export const tally = (added = 0, changed = 0, left = 0, refused = 0) => ({ added, changed, left, refused });
+
+const WRITTEN_TABLES = [
+  'customers',
+  'loans',
+  'account_events',
+  'loan_changes',
+  'given_schedules',
+  'alerts',
+  'imported_rows',
+  'payment_feed',
+];
 
 /** The real app on PostgreSQL, emptied before each test, and the import beside it on the same clock. */
 export function useBook() {
@@ -124,7 +137,7 @@ export function useBook() {
     contents: async () => ({
       customers: await query('select customer_id, name, mobile, email, type from customers order by 1'),
       loans: await query(`
-        select to_jsonb(loans) - '{id,customer_id,co_applicant_id,created_at,updated_at,remind_at,remind_planned_at}'::text[] as loan,
+        select to_jsonb(loans) - '{id,customer_id,co_applicant_id,created_at,updated_at,payments_counted_to,remind_at,remind_planned_at}'::text[] as loan,
           (select customer_id from customers where id = loans.customer_id) as borrower,
           (select json_agg(json_build_array(reference, kind, date, amount, narration, reverses) order by position)
             from account_events where loan_id = loans.id) as events
@@ -134,9 +147,9 @@ export function useBook() {
     /** Every row's version: any write at all changes it. */
     versions: () =>
       query(
-        ['customers', 'loans', 'account_events', 'alerts']
-          .map((table) => `select id, xmin::text from ${table}`)
-          .join(' union all ') + ' order by 1',
+        WRITTEN_TABLES.map((table) => `select '${table}', ctid::text, xmin::text from ${table}`).join(
+          ' union all ',
+        ) + ' order by 1, 2',
       ),
   };
 }

@@ -46,14 +46,31 @@ describe.skipIf(!hasPostgres)('the customers file', () => {
 
   const OFFICER = { name: 'Officer', mobile: '9700000007', email: 'officer@example.org', on_book: false };
 
-  test("a row with an officer's ID and another mobile is refused", async () => {
+  test("a row with an officer's ID and another mobile is refused, and so is her loan", async () => {
     await book.app().addCustomer({ ...OFFICER, customer_id: '20000001', role: 'staff' });
-    const { problems, counts } = await book.load({ customers: customers(ASHA) });
+    const { problems, counts } = await book.load({ customers: customers(ASHA), loans: loans() });
     expect(problems).toEqual([
       expect.stringContaining('20000001 is the ID of a staff account with another mobile'),
+      expect.stringMatching(
+        /^loans, line 2, column customer_id: 20000001 is the ID of a staff account.*skipped$/,
+      ),
     ]);
     expect(counts.customers).toEqual(tally(0, 0, 0, 1));
     expect(await people()).toEqual([{ ...OFFICER, role: 'staff' }]);
+  });
+
+  test('a loan cannot name an officer, present or former, who is no customer', async () => {
+    await book.app().addCustomer({ ...OFFICER, customer_id: '20000007', role: 'staff' });
+    await book.app().addCustomer({ ...OFFICER, customer_id: '20000008' });
+    const { problems } = await book.load({
+      customers: customers(ASHA),
+      loans: loans({ co_applicant_id: '20000007' }, { loan_number: 'L2', customer_id: '20000008' }),
+    });
+    expect(problems).toEqual([
+      expect.stringContaining('column co_applicant_id: 20000007 is the ID of a staff account'),
+      expect.stringContaining('column customer_id: There is no customer 20000008'),
+    ]);
+    expect(await book.loanNumbers()).toEqual([]);
   });
 
   test('an officer who is a customer too joins the book, and stays as the operator made him', async () => {

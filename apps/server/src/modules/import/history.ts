@@ -1,4 +1,4 @@
-import { and, eq, max, sql } from 'drizzle-orm';
+import { and, eq, gt, max, min, sql } from 'drizzle-orm';
 import { isAnyOf } from '../../platform/database/bulk';
 import type { Db } from '../../platform/database/database';
 import { sha256 } from '../../platform/digest';
@@ -10,8 +10,8 @@ import { importedFiles, importedRows } from './tables';
 /** Where a file stands in the order of imports. One that came before keeps its old place. */
 export interface Place {
   position: number;
-  /** Other files have been imported since it first came. */
-  isOld: boolean;
+  /** When the first import after it began, if there has been one. */
+  overtakenAt: Date | null;
 }
 
 export const UNDONE_NOTE =
@@ -29,10 +29,14 @@ export async function placeFiles(run: Run, sources: Source[], again: boolean): P
         .from(importedFiles)
         .where(and(eq(importedFiles.kind, kind), eq(importedFiles.digest, digest)));
       if (known && !again) {
-        run.places[kind] = { position: known.position, isOld: known.position < next - 1 };
+        const [later] = await tx
+          .select({ at: min(importedFiles.imported_at) })
+          .from(importedFiles)
+          .where(gt(importedFiles.position, known.position));
+        run.places[kind] = { position: known.position, overtakenAt: later?.at ?? null };
         continue;
       }
-      run.places[kind] = { position: next, isOld: false };
+      run.places[kind] = { position: next, overtakenAt: null };
       if (run.dryRun) continue;
       const set = { position: next, imported_at: run.clock.now() };
       await tx
@@ -69,7 +73,7 @@ export async function findSuperseded(
   said: () => Said[],
 ): Promise<Set<string>> {
   const place = run.places[kind];
-  if (!place?.isOld) return new Set();
+  if (!place?.overtakenAt) return new Set();
   const digests = new Map(said());
   const lastSet = await readLastSet(tx, kind, [...digests.keys()]);
   const later = [...lastSet].filter(

@@ -2,16 +2,20 @@ import type { Clock } from '../../platform/clock';
 import { batchesOn } from '../../platform/database/bulk';
 import type { Postgres } from '../../platform/database/postgres';
 import { Refusal } from '../../platform/refusal';
+import { readCountedTo } from '../loans/payment-feed';
+import { Coverage } from './coverage';
 import type { DateOrder } from './files/dates';
 import { findSource, type Source } from './files/open';
 import { placeFiles } from './history';
 import { loadCustomers } from './load-customers';
 import { loadLoans } from './load-loans';
+import { LOAN_FILES } from './loan-groups';
+import type { PackedLoan } from './loan-history';
 import { FILE_KINDS, type Counts, type FileKind, type Problem } from './report';
 import { readGroup } from './rows';
 import type { Run } from './run';
 import { Spill } from './spill';
-import { stageFile, type StagedFile } from './stage';
+import { stageFile, type StagedFiles } from './stage';
 import { takePart } from './staged-rows';
 
 export interface ImportOptions extends Partial<Record<FileKind, string>> {
@@ -21,7 +25,7 @@ export interface ImportOptions extends Partial<Record<FileKind, string>> {
   /** Applies a file that was imported before as if it were new, over what later imports have set. */
   again?: boolean;
   dryRun?: boolean;
-  /** Hears why a row was refused. */
+  /** Hears why a row was refused or held, and of each balance that differs. */
   onProblem?(problem: Problem): void;
   /** Hears what is worth saying but is no fault. */
   onNote?(note: Problem): void;
@@ -33,10 +37,11 @@ export interface ImportOptions extends Partial<Record<FileKind, string>> {
 export interface ImportResult {
   /** For each file that was given. */
   counts: Partial<Record<FileKind, Counts>>;
+  /** With the rows that were held. */
   refused: number;
+  /** Loans whose balance in the file differed from ours, and replaced it. */
+  differences: number;
 }
-
-type Staged = { [Kind in FileKind]?: StagedFile<Kind> };
 
 const IMPORT_LOCK = 7_002;
 const PART_BYTES = 1024 * 1024;
@@ -53,7 +58,12 @@ function* slices<Item>(items: Item[], size: number): Generator<[slice: Item[], s
   }
 }
 
-function* customerBatches(run: Run, { customers }: Staged, parts: number, advance: (share: number) => void) {
+function* customerBatches(
+  run: Run,
+  { customers }: StagedFiles,
+  parts: number,
+  advance: (share: number) => void,
+) {
   for (let part = 0; part < parts; part++) {
     for (const [slice, done] of slices([...takePart(customers, part).values()], CUSTOMERS_PER_BATCH)) {
       yield () =>
@@ -66,22 +76,15 @@ function* customerBatches(run: Run, { customers }: Staged, parts: number, advanc
   }
 }
 
-function* loanBatches(run: Run, staged: Staged, parts: number, advance: (share: number) => void) {
+function* loanBatches(run: Run, staged: StagedFiles, parts: number, advance: (share: number) => void) {
   for (let part = 0; part < parts; part++) {
-    const loans = takePart(staged.loans, part);
-    const events = takePart(staged.events, part);
-    const instalments = takePart(staged.instalments, part);
-    const groupsOf = (key: string) => ({
-      key,
-      loans: readGroup(staged.loans, loans.get(key)),
-      events: readGroup(staged.events, events.get(key)),
-      instalments: readGroup(staged.instalments, instalments.get(key)),
-    });
-    const keys = [...new Set([...loans.keys(), ...events.keys(), ...instalments.keys()])];
-    for (const [slice, done] of slices(keys, LOANS_PER_BATCH)) {
-      const groups = slice.map(groupsOf);
-      groups.flatMap((group) => group.events?.notes ?? []).forEach((note) => run.note(note));
-      yield () => loadLoans(run, groups);
+    const byKey = new Map<string, PackedLoan>();
+    for (const kind of LOAN_FILES) {
+      for (const [key, rows] of takePart(staged[kind], part))
+        byKey.set(key, { ...byKey.get(key), key, [kind]: rows });
+    }
+    for (const [slice, done] of slices([...byKey.values()], LOANS_PER_BATCH)) {
+      yield () => loadLoans(run, staged, slice);
       advance((part + done) / parts);
     }
   }
@@ -147,6 +150,8 @@ export async function importBook(
     dryRun: options.dryRun ?? false,
     bookIsEmpty: schema === 'empty',
     places: {},
+    differences: 0,
+    coverage: new Coverage(),
     counts: {
       customers: noRows(),
       loans: noRows(),
@@ -164,7 +169,7 @@ export async function importBook(
 
   const spills: Spill[] = [];
   try {
-    const staged: Staged = {};
+    const staged: StagedFiles = {};
     let weightRead = 0;
     for (const source of sources) {
       const spill = new Spill(source.kind === 'customers' ? customerParts : loanParts);
@@ -182,7 +187,10 @@ export async function importBook(
       await runBatches(
         customerBatches(run, staged, customerParts, (share) => options.onProgress?.('customers', share)),
       );
+      const bringsEvents = staged.events && !run.dryRun;
+      if (bringsEvents) run.coverage.before = await run.inBatch(({ tx }) => readCountedTo(tx));
       await runBatches(loanBatches(run, staged, loanParts, (share) => options.onProgress?.('loans', share)));
+      if (bringsEvents) await run.inBatch(({ tx }) => run.coverage.finish(tx));
     };
     await (run.dryRun ? load() : alone(pool, options.onWait, load));
   } finally {
@@ -190,10 +198,11 @@ export async function importBook(
   }
   // Until autovacuum came round, the server would plan its queries for the tables as they were.
   if (!run.dryRun && total('added') >= ROWS_WORTH_ANALYSING)
-    await pool.query('analyze customers, loans, account_events');
+    await pool.query('analyze customers, loans, account_events, loan_changes, given_schedules');
 
   return {
     counts: Object.fromEntries(sources.map(({ kind }) => [kind, run.counts[kind]])),
     refused: total('refused'),
+    differences: run.differences,
   };
 }

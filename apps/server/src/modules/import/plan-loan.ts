@@ -1,22 +1,27 @@
-import { refuseEvent, type Terms } from '@edloan/domain';
-import { planWrite, type LoanDetails, type NewEvent } from '../loans/plan-write';
+import { BALANCE_FIGURES, type Amendment, type LenderBalance, type Terms } from '@edloan/domain';
+import { detailsOf, planWrite, type LoanDetails, type LoanWrite, type NewEvent } from '../loans/plan-write';
 import type { LoanRecord } from '../loans/records';
 import { checkReferences, checkSequence, refuseColumn } from './checks';
 import type { Row } from './files/layouts';
-import type { Outcome } from './report';
-import { differs, givenOr, type Group } from './rows';
+import type { LoanFile, LoanGroups } from './loan-groups';
+import type { Parties } from './parties';
+import type { Counts } from './report';
+import { differs, givenOr } from './rows';
 
-/** All that the files say about one loan. */
-export interface LoanGroups {
-  key: string;
-  loans?: Group<'loans'>;
-  events?: Group<'events'>;
-  instalments?: Group<'instalments'>;
+export interface PlannedLoan {
+  groups: LoanGroups;
+  write: LoanWrite;
+  /** The rows of the changes file that the loan did not have. */
+  newChanges: Row<'changes'>[];
+  /** Each file's rows that are not among these are left. */
+  counts: Record<LoanFile, Omit<Counts, 'left'>>;
 }
 
-export type Parties = Pick<LoanDetails, 'customer_id' | 'co_applicant_id'>;
+/** A loan is described by its row of the loans file, by what is stored, or by both. */
+export type LoanSource =
+  { row: Row<'loans'>; parties: Parties; stored?: LoanRecord } | { row?: undefined; stored: LoanRecord };
 
-function termsOf(row: Row<'loans'> | LoanRecord, stored?: LoanRecord): Terms {
+function termsOf(row: Row<'loans'>, stored: LoanRecord | undefined): Terms {
   const filed = stored?.filed_terms ?? stored;
   return {
     sanctioned_amount: row.sanctioned_amount,
@@ -26,75 +31,101 @@ function termsOf(row: Row<'loans'> | LoanRecord, stored?: LoanRecord): Terms {
     due_day: row.due_day,
     moratorium_end: givenOr(row.moratorium_end, filed?.moratorium_end),
     partial_amount: givenOr(row.partial_amount, filed?.partial_amount),
-    day_count: filed?.day_count ?? 'monthly',
-    first_due_date: filed?.first_due_date ?? null,
+    day_count: givenOr(row.day_count, filed?.day_count) ?? 'monthly',
+    first_due_date: givenOr(row.first_due_date, filed?.first_due_date),
   };
 }
 
-function eventsOf(rows: Row<'events'>[]): NewEvent[] {
-  return rows.map(({ reference, kind, date, amount, narration, reverses }) => ({
-    reference,
-    kind,
-    date,
-    amount,
-    narration: narration ?? '',
-    reverses: reverses ?? null,
-  }));
+const detailsIn = (row: Row<'loans'>, parties: Parties, stored: LoanRecord | undefined): LoanDetails => ({
+  loan_number: (stored ?? row).loan_number,
+  ...parties,
+  product: row.product,
+  security: row.security,
+  collateral_note: givenOr(row.collateral_note, stored?.collateral_note),
+  draw_until: givenOr(row.draw_until, stored?.draw_until),
+  draw_hold: givenOr(row.draw_hold, stored?.draw_hold),
+});
+
+function balanceIn(row: Row<'loans'>): LenderBalance | undefined {
+  const given = BALANCE_FIGURES.filter((name) => row[name] != null);
+  if (row.as_of) return { as_of: row.as_of, ...Object.fromEntries(given.map((name) => [name, row[name]])) };
+  if (given.length > 0) refuseColumn('as_of', `The ${given[0]} needs the date that it is for`);
+  return undefined;
 }
 
-/**
- * What the files would do to one loan: `source` is its row, or the stored loan where it has none. Throws a RuleError.
- */
-export function planLoan(
-  groups: LoanGroups,
-  source: Row<'loans'> | LoanRecord,
-  stored: LoanRecord | undefined,
-  parties: Parties,
-  now: Date,
-) {
-  const row = groups.loans?.rows[0];
-  const details: LoanDetails = {
-    loan_number: (stored ?? source).loan_number,
-    ...parties,
-    product: source.product,
-    security: source.security,
-    collateral_note: givenOr(source.collateral_note, stored?.collateral_note),
-    draw_until: stored?.draw_until ?? null,
-    draw_hold: stored?.draw_hold ?? null,
-  };
-  const principal = row?.outstanding_principal ?? undefined;
-  if (principal !== undefined && !row?.as_of)
-    refuseColumn('as_of', 'The outstanding_principal needs the date that it is for');
-  const amendment = {
-    source: 'import' as const,
-    events: eventsOf(groups.events?.rows ?? []),
-    closed: row?.status ? row.status === 'closed' : undefined,
-    lenderRows: groups.instalments?.rows,
-    balance: row?.as_of ? { as_of: row.as_of, outstanding_principal: principal } : undefined,
-  };
-  const write = stored
-    ? planWrite({ stored, details, amendment: { ...amendment, terms: row && termsOf(row, stored) } }, now)
-    : planWrite({ details, amendment: { ...amendment, terms: termsOf(source) } }, now);
-  const { before, amended } = write;
-  checkSequence(groups.instalments?.rows ?? []);
-  checkReferences(amended.added, before.events);
-  amended.outcomes.forEach((told, place) => {
-    if (told.result === 'held') refuseEvent(place, 'reference', 'same_money', told.message);
-  });
+const changeIn = (row: Row<'changes'>) => ({
+  effective_from: row.effective_from,
+  annual_rate: row.annual_rate ?? undefined,
+  tenure_months: row.tenure_months ?? undefined,
+  repayment_mode: row.repayment_mode ?? undefined,
+  moratorium_end: row.moratorium_end ?? undefined,
+  partial_amount: row.partial_amount ?? undefined,
+  emi: row.emi ?? undefined,
+});
 
+const eventIn = (row: Row<'events'>): NewEvent => ({
+  reference: row.reference,
+  kind: row.kind,
+  date: row.date,
+  amount: row.amount,
+  narration: row.narration ?? '',
+  reverses: row.reverses,
+  lowers: row.lowers,
+  same_as: row.same_as,
+});
+
+function writeFor({ changes, events, instalments }: LoanGroups, source: LoanSource, now: Date): LoanWrite {
+  const facts: Amendment<NewEvent> = {
+    source: 'import',
+    changes: changes?.rows.map(changeIn),
+    events: events?.rows.map(eventIn),
+    lenderRows: instalments?.rows,
+  };
+  if (!source.row)
+    return planWrite({ stored: source.stored, details: detailsOf(source.stored), amendment: facts }, now);
+  const { row, parties, stored } = source;
+  const details = detailsIn(row, parties, stored);
+  const closed = row.status ? row.status === 'closed' : undefined;
+  const amendment = { ...facts, terms: termsOf(row, stored), balance: balanceIn(row), closed };
+  return planWrite(stored ? { stored, details, amendment } : { details, amendment }, now);
+}
+
+function loanRowChanged({ stored, details, before, amended }: LoanWrite): boolean {
   const { terms, filed_terms, closing } = amended.facts;
-  const rowChanged =
-    !stored ||
-    differs(details, stored) ||
-    terms !== before.terms ||
-    filed_terms !== before.filed_terms ||
-    Boolean(closing) !== Boolean(before.closing);
-  const outcome = (changed: boolean, isNew: boolean): Outcome =>
-    !changed ? 'left' : isNew ? 'added' : 'changed';
+  return (
+    stored !== undefined &&
+    (differs(details, stored) ||
+      terms !== before.terms ||
+      filed_terms !== before.filed_terms ||
+      Boolean(closing) !== Boolean(before.closing) ||
+      amended.difference !== null)
+  );
+}
+
+/** What the files would do to one loan. Throws a RuleError. */
+export function planLoan(groups: LoanGroups, source: LoanSource, now: Date): PlannedLoan {
+  checkSequence(groups.instalments?.rows ?? []);
+  const write = writeFor(groups, source, now);
+  const { stored, before, amended } = write;
+  checkReferences(amended.added, before.events);
+
+  const datesOf = (changes: typeof before.changes) =>
+    changes.flatMap((change) => (change.noticed_on ? [] : change.effective_from));
+  const [knownDates, newDates] = [datesOf(before.changes), datesOf(amended.addedChanges)];
+  const newChanges = groups.changes?.rows.filter((row) => newDates.includes(row.effective_from)) ?? [];
+  const updates = newChanges.filter((row) => knownDates.includes(row.effective_from)).length;
+  const told = (result: string) => amended.outcomes.filter((outcome) => outcome.result === result).length;
+  const newRows = amended.hasNewRows ? (groups.instalments?.rows.length ?? 0) : 0;
+  const hadSchedule = before.events.length > 0;
   return {
-    write: write.changed ? write : null,
-    loan: outcome(rowChanged, !stored),
-    instalments: outcome(amended.hasNewRows, before.events.length === 0),
-    eventsAdded: amended.added.length,
+    groups,
+    write,
+    newChanges,
+    counts: {
+      loans: { added: Number(!stored), changed: Number(loanRowChanged(write)), refused: 0 },
+      changes: { added: newChanges.length - updates, changed: updates, refused: 0 },
+      events: { added: told('added'), changed: told('took_over'), refused: told('held') },
+      instalments: { added: hadSchedule ? 0 : newRows, changed: hadSchedule ? newRows : 0, refused: 0 },
+    },
   };
 }

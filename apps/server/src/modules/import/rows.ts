@@ -1,4 +1,4 @@
-import { referenceKey } from '@edloan/domain';
+import type { EventKind } from '@edloan/domain';
 import type { Sign } from './files/cells';
 import { ONE_NEEDED, readCell, type Cells, type Row } from './files/layouts';
 import { CellError, quoted, type FileKind, type Problem } from './report';
@@ -22,17 +22,17 @@ export interface Group<Kind extends FileKind> {
 type AnyRow = Record<string, unknown> & { line: number };
 type Findings = Pick<Group<FileKind>, 'file' | 'problems' | 'notes'>;
 
-/** What tells apart the rows of one owner. */
-const ROW_KEYS: Record<FileKind, { column: string; of(row: AnyRow): unknown }> = {
-  customers: { column: 'customer_id', of: () => null },
-  loans: { column: 'loan_number', of: () => null },
-  changes: { column: 'effective_from', of: (row) => row.effective_from },
-  events: { column: 'reference', of: (row) => referenceKey(String(row.reference)) },
-  instalments: { column: 'seq', of: (row) => row.seq },
+/** The column that tells apart the rows of one owner. Whether two events are one is a rule of the loan. */
+const ROW_KEYS: Record<FileKind, string | null> = {
+  customers: 'customer_id',
+  loans: 'loan_number',
+  changes: 'effective_from',
+  events: null,
+  instalments: 'seq',
 };
 
 /** A minus on a charge or a disbursement could as well mean its refund, so only a debit's is taken as its own. */
-const SIGNS: Record<string, Sign[]> = {
+const SIGNS: Record<EventKind, Sign[]> = {
   credit: ['+', 'Cr'],
   prepayment: ['+', 'Cr'],
   waiver: ['+', 'Cr'],
@@ -49,7 +49,7 @@ function settleEvent(cells: Cells<'events'>, { file, problems, notes }: Findings
     notes.push({ ...at, cause: 'The amount is zero, so the row was left' });
     return null;
   }
-  if (amount.sign && !SIGNS[kind]?.includes(amount.sign)) {
+  if (amount.sign && !SIGNS[kind].includes(amount.sign)) {
     const cause = `The sign "${amount.sign}" does not fit a ${kind}. To cancel an event, send a correction that names it`;
     problems.push({ ...at, cause });
     return null;
@@ -97,27 +97,34 @@ function readRows(
   return rowsOf(packed).flatMap((staged, index) => readRow(staged, lines[index] as number) ?? []);
 }
 
+function withoutRepeats(
+  { kind, columns }: StagedFile,
+  rows: AnyRow[],
+  { file, problems }: Findings,
+): AnyRow[] {
+  const key = ROW_KEYS[kind];
+  if (!key || rows.length < 2) return rows;
+  const byKey = new Map<unknown, AnyRow>();
+  for (const row of rows) {
+    const twin = byKey.get(row[key]);
+    if (!twin) byKey.set(row[key], row);
+    const differing = twin && columns.find(({ name }) => row[name] !== twin[name]);
+    if (differing) {
+      const cause = `Line ${twin.line} has the same ${key} with another ${differing.name}`;
+      problems.push({ file, line: row.line, column: differing.name, cause });
+    }
+  }
+  return [...byKey.values()];
+}
+
 export function readGroup<Kind extends FileKind>(
   staged: StagedFile<Kind> | undefined,
   packed: PackedRows | undefined,
 ): Group<Kind> | undefined {
   if (!staged || !packed) return undefined;
-  const { file, kind, columns } = staged;
-  const findings: Findings = { file, problems: [], notes: [] };
+  const findings: Findings = { file: staged.file, problems: [], notes: [] };
   const lines = linesOf(packed);
-  const key = ROW_KEYS[kind];
-  const byKey = new Map<unknown, AnyRow>();
-  for (const row of readRows(staged, packed, lines, findings)) {
-    const rowKey = key.of(row);
-    const twin = byKey.get(rowKey);
-    if (!twin) byKey.set(rowKey, row);
-    const differing = twin && columns.find(({ name }) => name !== key.column && row[name] !== twin[name]);
-    if (differing) {
-      const cause = `Line ${twin.line} has the same ${key.column} with another ${differing.name}`;
-      findings.problems.push({ file, line: row.line, column: differing.name, cause });
-    }
-  }
-  const rows = [...byKey.values()] as Row<Kind>[];
+  const rows = withoutRepeats(staged, readRows(staged, packed, lines, findings), findings) as Row<Kind>[];
   return { ...findings, owner: packed.owner, line: lines[0] as number, rows, count: lines.length };
 }
 

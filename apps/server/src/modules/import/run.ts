@@ -1,5 +1,6 @@
 import type { Clock } from '../../platform/clock';
 import type { InBatch } from '../../platform/database/bulk';
+import type { Coverage } from './coverage';
 import type { Place } from './history';
 import type { Counts, FileKind, Problem } from './report';
 
@@ -12,10 +13,13 @@ export interface Run {
   bookIsEmpty: boolean;
   places: Partial<Record<FileKind, Place>>;
   counts: Record<FileKind, Counts>;
+  /** Loans whose balance in the file differed from ours. */
+  differences: number;
+  coverage: Coverage;
   refuse(problem: Problem): void;
   note(problem: Problem): void;
   /** Customers whose rows were refused, to explain the loans that needed them. */
   refusedCustomers: Set<string>;
-  /** Customers that a dry run would have added, whose loans must pass as they would have. */
+  /** Customers that a dry run would have added or changed, whose loans must pass as they would have. */
   unwrittenCustomers: Set<string>;
 }

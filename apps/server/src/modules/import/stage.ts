@@ -21,6 +21,8 @@ export interface StagedFile<Kind extends FileKind = FileKind> {
   spill: Spill;
 }
 
+export type StagedFiles = { [Kind in FileKind]?: StagedFile<Kind> };
+
 // A part expects some 20,000 rows, so only one key on a vast number of rows can get it this far.
 const MAX_PART_ROWS = 30 * MAX_EVENTS_PER_LOAN;
 const MOST_ROWS_HELD = 1000;

@@ -1,0 +1,41 @@
+import { laterDay, type Day } from '@edloan/domain';
+import type { Db } from '../../platform/database/database';
+import { advanceCountedTo, setLoansCountedTo } from '../loans/payment-feed';
+import type { LoanRecord } from '../loans/records';
+import type { PlannedLoan } from './plan-loan';
+
+/** Works out up to which day payments are counted, which an overdue notice tells the borrower. */
+export class Coverage {
+  /** The book's day before this import. */
+  before: Day | null = null;
+  /** The latest `as_of` or event in this import's files. */
+  #latest: Day | null = null;
+
+  #see(day: Day): void {
+    this.#latest = laterDay(this.#latest ?? day, day);
+  }
+
+  /** Loans with events that did not load stay at the day that they had, until a later import takes theirs. */
+  async take(tx: Db, planned: PlannedLoan[], skippedWithEvents: LoanRecord[]): Promise<void> {
+    const behind = skippedWithEvents.flatMap((loan) => (loan.payments_counted_to ? [] : loan.id));
+    const caughtUp: string[] = [];
+    for (const { groups, write, counts } of planned) {
+      const asOf = groups.loans?.rows[0]?.as_of;
+      if (asOf) this.#see(asOf);
+      for (const { date } of write.told) this.#see(date);
+      const wasBehind = Boolean(write.stored?.payments_counted_to);
+      const hasHeldRow = counts.events.refused > 0;
+      if (hasHeldRow && !wasBehind) behind.push(write.id);
+      const isCounted = groups.events !== undefined || groups.loans?.rows[0]?.overdue_amount != null;
+      if (wasBehind && !hasHeldRow && isCounted) caughtUp.push(write.id);
+    }
+    if (this.before) await setLoansCountedTo(tx, behind, this.before);
+    await setLoansCountedTo(tx, caughtUp, null);
+  }
+
+  /** Moves the book's day on, once a file of events has loaded. */
+  async finish(tx: Db): Promise<void> {
+    const day = this.#latest;
+    if (day && (!this.before || day > this.before)) await advanceCountedTo(tx, day);
+  }
+}
