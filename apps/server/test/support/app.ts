@@ -9,7 +9,7 @@ import type { LoanDetails, NewEvent } from '../../src/modules/loans/plan-write';
 import { openLoan, writeAmendment } from '../../src/modules/loans/write';
 import { openPostgres } from '../../src/platform/database/postgres';
 import type { Services } from '../../src/platform/services';
-import { createTestDatabase, hasPostgres } from './postgres';
+import { createTestDatabase, execute, hasPostgres } from './postgres';
 
 export { PDF } from './pdfs';
 
@@ -53,9 +53,13 @@ export function multipart(bytes: Buffer, name = 'invoice.pdf', fields: Record<st
 export type TestApp = Awaited<ReturnType<typeof startApp>>;
 export type TestUser = Awaited<ReturnType<TestApp['newUser']>>;
 
-/** The real app on a fake clock (noon in India on 6 Jan 2027), on PostgreSQL where there is one. */
-export async function startApp(overrides: Partial<Services> = {}, options: AppOptions = {}) {
-  const postgres = hasPostgres ? await createTestDatabase() : null;
+/**
+ * The real app on a fake clock (noon in India on 6 Jan 2027), on PostgreSQL where there is one. `dump` is SQL that
+ * fills the database before it is migrated.
+ */
+export async function startApp(overrides: Partial<Services> = {}, options: AppOptions = {}, dump?: string) {
+  const postgres = hasPostgres || dump ? await createTestDatabase() : null;
+  if (postgres && dump) await execute(postgres.url, dump);
   const database = postgres ? await openPostgres(postgres.url) : await openMemoryDatabase();
   const clock = fakeClock('2027-01-06T06:30:00Z');
   const about = {
