@@ -2,6 +2,7 @@ import { addDays } from '@edloan/domain';
 import { BORROWER, expect, expectAccessible, signIn, test } from './support';
 import {
   expectNothingCutOff,
+  EVENTFUL,
   firstLoan,
   INSTITUTION,
   loanCard,
@@ -51,7 +52,8 @@ test.describe('the sample book', () => {
     const { unpaid } = await scheduleOf(demo, SIMPLE_INTEREST);
     await page.route('**/instalments', async (call) => {
       const schedule = await (await call.fetch()).json();
-      await call.fulfill({ json: { ...schedule, prepayments: [unpaid.seq] } });
+      schedule.items[unpaid.seq - 1].kind = 'prepayment';
+      await call.fulfill({ json: schedule });
     });
     await openLoan(page, SIMPLE_INTEREST, 'Schedule');
     await expect(list(page)).toContainText(`No. ${unpaid.seq} is a prepayment, not an EMI`);
@@ -109,11 +111,37 @@ test.describe('the sample book', () => {
     await expect(list(page)).toContainText(
       /₹11,00,000 paid out on [^₹]+stays at ₹5,000; the interest goes from ₹11,500 to/,
     );
+    await expect(row(page, 2)).toHaveText(/₹11,500Paid₹0₹5,000₹12,00,000₹6,500 of the interest is deferred$/);
 
     await jumpTo(page, items.find((each) => each.joined > 0).due_date.slice(0, 4));
     await expect(list(page)).toContainText(
       /RepaymentEach EMI[^₹]+₹[\d,]+ of deferred interest joins the principal here/,
     );
+  });
+
+  test('a new rate and a prepayment are marked with their effect, and reworked rows say that they are estimates', async ({
+    page,
+    demo,
+  }) => {
+    const { items } = await scheduleOf(demo, EVENTFUL);
+    await page.setViewportSize({ width: 390, height: 2400 });
+    await openLoan(page, EVENTFUL, 'Schedule', '4471/2024');
+    await jumpTo(page, items[0].due_date.slice(0, 4));
+    await expect(list(page)).toContainText(
+      /Rate up from 12% to 12\.5%[^₹]+The EMI goes from ₹28,694 to ₹29,241/,
+    );
+    await expect(list(page)).toContainText(
+      /₹5,00,000 prepaid on [^₹]+took 3 years 3 months off the loan.*?The EMI stays at ₹29,241/,
+    );
+
+    await button(page, 'Back').click();
+    await loanCard(page, '9902/2024').getByRole('button').first().click();
+    await tab(page, 'Schedule').click();
+    await expect(row(page, 13)).not.toContainText('≈');
+    await expect(row(page, 15)).toContainText('≈₹');
+    await expect(row(page, 15)).toHaveAccessibleName(/This is an estimate/);
+    await button(list(page), /How to pay/).click();
+    await expect(region(page, 'Total to pay')).toContainText('The instalment is an estimate');
   });
 
   test('an advance is shown against its row; an undrawn loan says why it has none; a closed one is all paid', async ({
@@ -134,7 +162,7 @@ test.describe('the sample book', () => {
     await open('0542');
     await expectAtTop(page, 1);
     await expect(list(page).getByRole('group', { name: 'Totals' })).toHaveText(
-      /^Paid so far(?<sum>₹[\d,]+)Left to pay₹0All instalments\k<sum>12 of 12/,
+      /^Instalments paid(?<sum>₹[\d,]+)Left to pay₹0In all\k<sum>12 of 12/,
     );
   });
 

@@ -1,6 +1,7 @@
 import { BORROWER, expect, expectAccessible, signIn, test, untilFetchedAhead } from './support';
 import {
   expectNothingCutOff,
+  EVENTFUL,
   INSTITUTION,
   loanCard,
   openLoan,
@@ -12,9 +13,9 @@ import {
   tab,
   THREE_LOANS,
 } from './support/loans';
-import { button } from './support/requests';
+import { button, field } from './support/requests';
 
-const standing = (page) => region(page, 'Where the loan stands');
+const balances = (page) => region(page, 'Where the loan stands');
 const picture = (page, name) => page.getByRole('img', { name });
 const balanceLine = (page) => picture(page, 'Balance over time').locator('path').first();
 
@@ -33,7 +34,7 @@ test.describe('the sample book', () => {
       'Sanctioned₹45,00,000− Disbursed₹23,00,000− Open requests₹2,40,000= Available₹19,60,000',
     );
     await expect(region(page, 'How you repay')).toHaveText(
-      /While you study.*up to ₹5,000.*deferred so far₹[\d,]+.*joins your principal.*Full EMIs from \d.*Monthly EMI₹[\d,]+.*Last instalment by/,
+      /While you study.*up to ₹5,000.*deferred so far₹[\d,]+.*joins your principal.*Full EMIs from \d.*Monthly EMI₹[\d,]+.*Last instalment on/,
     );
     await expect(balanceLine(page)).toBeAttached();
     await expectAccessible(page);
@@ -44,9 +45,37 @@ test.describe('the sample book', () => {
   }) => {
     await openLoan(page, THREE_LOANS, 'Summary', '3390');
     await expect(picture(page, /% of principal repaid/)).toBeVisible();
-    await expect(standing(page)).toHaveText(
+    await expect(balances(page)).toHaveText(
       /of interest deferred while you studied.*Paid in advance₹10,000\.50/,
     );
+  });
+
+  test("after new rates and a prepayment it shows today's EMI, the real end and each rate; a prepayment can be tried offline", async ({
+    page,
+    context,
+  }) => {
+    await openLoan(page, EVENTFUL, 'Summary', '4471/2024');
+    // The formula on about ₹12,37,000 at 11.75% over the 57 months that the prepayment left.
+    await expect(balances(page)).toContainText('Monthly EMI₹28,423at 11.75% a year');
+    await expect(region(page, 'How you repay')).toContainText('3 years 3 months before the tenure ends');
+    await expect(region(page, 'Rate and terms over time')).toHaveText(
+      /down from 12\.5% to 11\.75%Now.*up from 12% to 12\.5%.*Began at 12%/,
+    );
+    await expect(region(page, 'What you can still draw')).toHaveCount(0);
+    await expect(region(page, 'Recent activity')).toHaveText(
+      /Entry cancelled₹2,869.*Payment received₹2,869[^₹]*Cancelled on/,
+    );
+
+    await context.setOffline(true);
+    await button(page, 'What if I prepay?').click();
+    await field(page, 'Amount to prepay today').fill('500000');
+    // ₹7,20,729 at 11.75% takes 30 EMIs of ₹28,423 where 56 were left, or 56 of ₹16,781.
+    await expect(region(page, 'Keep the EMI, finish sooner')).toContainText('Time saved26 months');
+    await expect(region(page, 'Keep the end date, lower the EMI')).toContainText('New EMI₹16,781');
+    await expectAccessible(page);
+    await field(page, 'Amount to prepay today').fill('5000000');
+    await expect(page.getByRole('alert')).toHaveText('The most that you can prepay today is ₹12,20,729');
+    await expect(page.getByText('Interest saved')).toHaveCount(0);
   });
 
   test('each chart can be read as figures', async ({ page }) => {
@@ -118,14 +147,14 @@ test.describe('the sample book', () => {
 test('a charge and a bounced payment show in the figures and in the activity', async ({ page, demo }) => {
   await openLoan(page, SIMPLE_INTEREST, 'Summary');
   await postEvent(demo, SIMPLE_INTEREST, { kind: 'credit', amount: 1_000_00, reference: 'CHQ-1' });
-  await expect(standing(page)).toHaveText(/Next due₹4,375.*Paid in advance₹1,000/);
+  await expect(balances(page)).toHaveText(/Next due₹4,375.*Paid in advance₹1,000/);
 
   await postEvent(demo, SIMPLE_INTEREST, { kind: 'debit', amount: 1_000_00, reverses: 'CHQ-1' });
   await postEvent(demo, SIMPLE_INTEREST, { kind: 'charge', amount: 590_50, narration: 'Cheque return fee' });
-  await expect(standing(page)).toHaveText(/₹6,00,000.*Next due₹5,375.*Unpaid charges₹590\.50/);
+  await expect(balances(page)).toHaveText(/₹6,00,000.*Next due₹5,375.*Unpaid charges₹590\.50/);
   const activity = region(page, 'Recent activity');
   await expect(activity).toHaveText(
-    /Charge₹590\.50.*Cheque return fee.*Payment bounced₹1,000.*Payment received₹1,000[^₹]*Later reversed/,
+    /Charge₹590\.50.*Cheque return fee.*Payment bounced₹1,000.*Payment received₹1,000[^₹]*Bounced on/,
   );
 
   await expect(activity).not.toContainText('Money paid out');

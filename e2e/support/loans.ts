@@ -7,6 +7,7 @@ import { signIn } from './sign-in';
 export const SIMPLE_INTEREST = '10000003';
 export const OVERDUE = '10000005';
 export const THREE_LOANS = '10000006';
+export const EVENTFUL = '10000007';
 export const INSTITUTION = '20000001';
 
 export const loanCard = (page: Page, ending = '') =>

@@ -14,6 +14,7 @@ export * from './loan/overview';
 export * from './loan/position';
 export * from './loan/products';
 export * from './loan/reminders';
+export * from './loan/schedule-marks';
 export * from './loan/schedule-totals';
 export * from './loan/schedule/rows';
 export * from './loan/schedule/schedule';

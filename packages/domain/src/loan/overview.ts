@@ -121,7 +121,8 @@ export const isRepaid = (loan: Measured): boolean =>
 /** Whether the loan's limit still means anything. A student whose fee came back has repaid nothing, and may draw. */
 export function hasLimitToOffer(loan: Measured & { maturity_date: Day | null }): boolean {
   const matured = loan.maturity_date !== null && loan.as_of >= loan.maturity_date;
-  return loan.status !== 'closed' && !matured && !isRepaid(loan);
+  const isUndrawn = loan.disbursed_amount < loan.sanctioned_amount;
+  return isUndrawn && loan.status !== 'closed' && !matured && !isRepaid(loan);
 }
 
 /** sanctioned − disbursed − requested = available, unless `excess` says how far that would fall below zero. */

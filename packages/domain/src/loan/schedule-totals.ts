@@ -2,35 +2,43 @@ import { yearOf, type Day } from '../money/days';
 import { sumOf, type Paise } from '../money/money';
 import type { PrintedRow } from './facts/facts';
 import type { RowProgress } from './figures';
-import { rowTakingIn } from './schedule/rows';
-import type { Movement } from './schedule/schedule-facts';
 
-export type Disbursement = Pick<Movement, 'date' | 'amount' | 'counts_from'>;
+type TrackedRow = PrintedRow & RowProgress & { prepaid: Paise };
 
-type TrackedRow = PrintedRow & RowProgress;
+const neitherPaidNorOwed = (row: TrackedRow) => row.amount - row.paid_amount - row.left_to_pay;
 
 /** The part of a row that is waiting to be met from an advance. */
-export const paidAhead = (row: TrackedRow): Paise => row.amount - row.paid_amount - row.left_to_pay;
+export const paidAhead = (row: TrackedRow): Paise => (row.status === 'settled' ? 0 : neitherPaidNorOwed(row));
+
+/** The row that the dashboard calls next due: neither an overdue one, nor one that an advance covers. */
+export const nextToPay = <Row extends RowProgress>(rows: readonly Row[]): Row | undefined =>
+  rows.find((row) => row.status === 'due' && row.left_to_pay > 0);
 
 export interface ScheduleTotals {
-  /** paid + ahead + left = total */
+  /** paid + ahead + settled + left = total */
   paid: Paise;
   ahead: Paise;
+  /** What payments had not covered when the loan was closed. */
+  settled: Paise;
   left: Paise;
   total: Paise;
+  /** Apart from the instalments. */
+  prepaid: Paise;
   paidCount: number;
-  leftCount: number;
+  count: number;
 }
 
 export function totalsOf(rows: readonly TrackedRow[]): ScheduleTotals {
-  const paidCount = rows.filter((row) => row.status === 'paid').length;
+  const asked = rows.filter((row) => row.amount > 0);
   return {
     paid: sumOf(rows, (row) => row.paid_amount),
     ahead: sumOf(rows, paidAhead),
+    settled: sumOf(rows, (row) => (row.status === 'settled' ? neitherPaidNorOwed(row) : 0)),
     left: sumOf(rows, (row) => row.left_to_pay),
     total: sumOf(rows, (row) => row.amount),
-    paidCount,
-    leftCount: rows.length - paidCount,
+    prepaid: sumOf(rows, (row) => row.prepaid),
+    paidCount: asked.filter((row) => row.status === 'paid').length,
+    count: asked.length,
   };
 }
 
@@ -73,23 +81,10 @@ export interface BalancePoint {
 /** The principal owed at the first payout, and then after each instalment. */
 export function balancesOverTime(
   rows: readonly PrintedRow[],
-  payouts: readonly Disbursement[],
+  payouts: readonly { date: Day }[],
 ): BalancePoint[] {
   const points = rows.map((row) => ({ date: row.due_date, balance: row.closing_balance }));
   const [first] = rows;
   const date = payouts.map((payout) => payout.date).sort()[0];
   return first && date ? [{ date, balance: first.closing_balance + first.principal }, ...points] : points;
-}
-
-/** The payouts that each row takes in, by its `seq`. */
-export function payoutsByRow(
-  rows: readonly PrintedRow[],
-  payouts: readonly Disbursement[],
-): Map<number, Disbursement[]> {
-  const taken = new Map<number, Disbursement[]>();
-  for (const payout of payouts) {
-    const row = rowTakingIn(rows, payout);
-    if (row) taken.set(row.seq, [...(taken.get(row.seq) ?? []), payout]);
-  }
-  return taken;
 }

@@ -47,5 +47,3 @@ export function readIdentifier(text: string): IdentifierReadings | null {
 export const maskMobile = (mobile: string): string => `••••••${mobile.slice(-4)}`;
 export const maskEmail = (email: string): string =>
   `${[...email][0]}•••${email.slice(email.lastIndexOf('@'))}`;
-/** All that a borrower's screen or an alert shows of a loan's number. */
-export const lastDigits = (loanNumber: string): string => loanNumber.slice(-4);

@@ -25,7 +25,10 @@ export function LoanIdentity({ loan }: { loan: Loan }) {
   const textRoom = useRoomForText(120);
   return (
     <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-2">
-      <IconTile icon={productIcons[loan.product]} tone={loan.status === 'closed' ? 'neutral' : 'info'} />
+      <IconTile
+        icon={productIcons[loan.product] ?? GraduationCap}
+        tone={loan.status === 'closed' ? 'neutral' : 'info'}
+      />
       <View style={textRoom}>
         <Text variant="lead">{productName(loan.product)}</Text>
         <Text variant="small" tone="muted">

@@ -1,5 +1,5 @@
-import { inStudyPeriod, yearOf } from '@edloan/domain';
-import type { Instalment, Loan } from '@edloan/domain/contract';
+import { yearOf } from '@edloan/domain';
+import type { Instalment } from '@edloan/domain/contract';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,12 +11,18 @@ import { Icon } from '@/shared/ui/components/Icon';
 import { Sheet } from '@/shared/ui/components/Sheet';
 import { Text } from '@/shared/ui/components/Text';
 
+/** What the bar says of the rows in view. */
+export function stageOf({ kind, deferred, estimated }: Instalment) {
+  if (estimated) return 'estimated';
+  if (kind !== 'study') return 'full_emi';
+  return deferred > 0 ? 'partial_interest' : 'simple_interest';
+}
+
 interface JumpBarProps {
-  loan: Loan;
   rows: readonly Instalment[];
   /** The row at the top of the list. */
   top: Instalment;
-  oldestUnpaid?: Instalment;
+  next?: Instalment;
   /** With large text there is room for the buttons alone. */
   tight: boolean;
   onJump: (row: Instalment) => void;
@@ -24,7 +30,7 @@ interface JumpBarProps {
   children?: ReactNode;
 }
 
-export function JumpBar({ loan, rows, top, oldestUnpaid, tight, onJump, children }: JumpBarProps) {
+export function JumpBar({ rows, top, next, tight, onJump, children }: JumpBarProps) {
   const { t } = useTranslation('schedule');
   const [choosing, setChoosing] = useState(false);
   const yearName = (row: Instalment) => String(yearOf(row.due_date));
@@ -48,15 +54,15 @@ export function JumpBar({ loan, rows, top, oldestUnpaid, tight, onJump, children
         <Icon icon={ChevronDown} size={18} />
       </Pressable>
       <Text variant="small" tone="muted" className="grow">
-        {tight ? '' : t(`paying.${inStudyPeriod(loan, top.due_date) ? loan.repayment_mode : 'full_emi'}`)}
+        {tight ? '' : t(`paying.${stageOf(top)}`)}
       </Text>
-      {oldestUnpaid && (
+      {next && (
         <Button
           compact
           variant="quiet"
-          label={t('jump.unpaid')}
-          accessibilityHint={t('jump.unpaidHint')}
-          onPress={() => onJump(oldestUnpaid)}
+          label={t('jump.next')}
+          accessibilityHint={t('jump.nextHint')}
+          onPress={() => onJump(next)}
         />
       )}
       {choosing && (

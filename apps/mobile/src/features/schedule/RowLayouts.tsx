@@ -4,7 +4,7 @@ import { type TextStyle, View } from 'react-native';
 
 import { Text, type TextTone, type TextVariant } from '@/shared/ui/components/Text';
 
-import { type Cells, COLUMNS, type Field } from './cells';
+import { type Cells, COLUMNS, deferredNote, type Field } from './cells';
 
 const FIGURES: TextStyle = { fontVariant: ['tabular-nums'] };
 const statusTones = { paid: 'success', due: 'muted', overdue: 'error', settled: 'muted' } as const;
@@ -29,7 +29,7 @@ export function Cell({ field, cells, status }: RowProps & { field: Field }) {
   return (
     <Text
       variant={variant}
-      tone={!status ? 'white' : field === 'status' ? statusTones[status] : tone}
+      tone={!status ? 'white' : field === 'status' ? (statusTones[status] ?? 'muted') : tone}
       style={FIGURES}
     >
       {cells[field]}
@@ -58,6 +58,14 @@ export function FoldedRow({ widths, ...row }: RowProps & { widths?: readonly num
         </View>
       ))}
     </View>
+  );
+}
+
+export function DeferredNote({ deferred }: { deferred: number }) {
+  return (
+    <Text variant="small" tone="muted" className="pt-0.5 text-right" style={FIGURES}>
+      {deferredNote(deferred)}
+    </Text>
   );
 }
 

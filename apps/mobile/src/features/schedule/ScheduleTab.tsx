@@ -50,9 +50,7 @@ function MeasuredTable({ loan, schedule }: { loan: Loan; schedule: Schedule }) {
     <View className="flex-1">
       {ruler}
       {/* A new text size opens it afresh, since the old scroll position would now be another row. */}
-      {sizes && (
-        <ScheduleTable key={sizes.rowHeight} loan={loan} rows={schedule.items} lines={lines} sizes={sizes} />
-      )}
+      {sizes && <ScheduleTable key={sizes.rowHeight} rows={schedule.items} lines={lines} sizes={sizes} />}
     </View>
   );
 }

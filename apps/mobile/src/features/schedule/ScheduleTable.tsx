@@ -1,5 +1,5 @@
-import { inStudyPeriod, totalsOf, yearOf } from '@edloan/domain';
-import type { Instalment, Loan } from '@edloan/domain/contract';
+import { nextToPay, totalsOf, yearOf } from '@edloan/domain';
+import type { Instalment } from '@edloan/domain/contract';
 import { useCallback, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, useWindowDimensions, View } from 'react-native';
@@ -9,7 +9,7 @@ import type { FlatList } from '@/shared/ui/components/scrollers';
 
 import { columnNames } from './cells';
 import { InstalmentLine } from './InstalmentLine';
-import { JumpBar } from './JumpBar';
+import { JumpBar, stageOf } from './JumpBar';
 import type { Line } from './lines';
 import { RemarkLine } from './RemarkLine';
 import { FoldedRow, ROW_PADDING } from './RowLayouts';
@@ -21,32 +21,25 @@ const NO_PADDING = {};
 /** The share of the window's height that the list fills, at most. */
 const LIST_SHARE = 0.7;
 
-const placeOf = (loan: Loan, { due_date }: Instalment) =>
-  `${yearOf(due_date)} ${inStudyPeriod(loan, due_date)}`;
+const placeOf = (row: Instalment) => `${yearOf(row.due_date)} ${stageOf(row)}`;
 
 interface ScheduleTableProps {
-  loan: Loan;
   rows: readonly Instalment[];
   lines: Line[];
   sizes: LineSizes;
 }
 
-export function ScheduleTable({
-  loan,
-  rows,
-  lines,
-  sizes: { widths, rowHeight, offsets },
-}: ScheduleTableProps) {
+export function ScheduleTable({ rows, lines, sizes: { widths, rowHeight, offsets } }: ScheduleTableProps) {
   const { t } = useTranslation('schedule');
   const list = useRef<FlatList<Line>>(null);
   const totals = useMemo(() => totalsOf(rows), [rows]);
-  const oldestUnpaid = rows.find((row) => row.status !== 'paid');
+  const next = nextToPay(rows);
   const firstLineOf = (row?: Instalment) =>
     Math.max(
       lines.findIndex((line) => line.row === row),
       0,
     );
-  const [opensAt, setOpensAt] = useState(() => firstLineOf(oldestUnpaid));
+  const [opensAt, setOpensAt] = useState(() => firstLineOf(rows.find((row) => row.left_to_pay > 0)));
   const [topLine, setTopLine] = useState(opensAt);
   const [listHeight, setListHeight] = useState(0);
   const rowsInView = Math.ceil((useWindowDimensions().height * LIST_SHARE) / rowHeight);
@@ -61,11 +54,16 @@ export function ScheduleTable({
   const renderItem = useCallback(
     ({ item: { row, remark }, index }: { item: Line; index: number }) =>
       remark ? (
-        <RemarkLine remark={remark} height={getItemLayout(null, index).length} />
+        <RemarkLine remark={remark} loanId={row.loan_id} height={getItemLayout(null, index).length} />
       ) : (
-        <InstalmentLine row={row} height={rowHeight} widths={widths} oldestUnpaid={row === oldestUnpaid} />
+        <InstalmentLine
+          row={row}
+          height={getItemLayout(null, index).length}
+          widths={widths}
+          isNext={row === next}
+        />
       ),
-    [getItemLayout, rowHeight, widths, oldestUnpaid],
+    [getItemLayout, widths, next],
   );
   const footer = useMemo(
     () => (
@@ -83,7 +81,7 @@ export function ScheduleTable({
     if (Platform.OS === 'web' && scrolled <= 0) setOpensAt(0);
     const below = offsets.findIndex((offset) => offset > scrolled + 1);
     const index = below < 0 ? lines.length - 1 : Math.max(below - 1, 0);
-    const [seen, shown] = [lines[index]?.row, top].map((row) => row && placeOf(loan, row));
+    const [seen, shown] = [lines[index]?.row, top].map((row) => row && placeOf(row));
     // The bar names only the year and the period, so it is drawn again only when they change.
     if (seen !== shown) setTopLine(index);
   };
@@ -96,14 +94,7 @@ export function ScheduleTable({
     <>
       {widths && <TotalsStrip totals={totals} />}
       {top && (
-        <JumpBar
-          loan={loan}
-          rows={rows}
-          top={top}
-          oldestUnpaid={oldestUnpaid}
-          tight={!widths}
-          onJump={jumpTo}
-        >
+        <JumpBar rows={rows} top={top} next={next} tight={!widths} onJump={jumpTo}>
           {!widths && <TotalsCard totals={totals} />}
         </JumpBar>
       )}

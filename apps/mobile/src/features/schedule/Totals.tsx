@@ -10,19 +10,17 @@ import { Text } from '@/shared/ui/components/Text';
 
 export function TotalsStrip({ totals }: { totals: ScheduleTotals }) {
   const { t } = useTranslation('schedule');
+  const figures = [
+    { label: t('totals.paid'), paise: totals.paid + totals.prepaid + totals.ahead, tone: 'success' },
+    { label: t('totals.leftShort'), paise: totals.left, tone: 'navy' },
+  ] as const;
   return (
     <View className="flex-row flex-wrap gap-x-4 px-3 pb-1">
-      <View className="grow">
-        <Fact label={t('totals.paid')} paise={totals.paid} tone="success" />
-      </View>
-      {totals.ahead > 0 && (
-        <View className="grow">
-          <Fact label={t('totals.aheadShort')} paise={totals.ahead} tone="success" />
+      {figures.map((figure) => (
+        <View key={figure.label} className="grow">
+          <Fact {...figure} />
         </View>
-      )}
-      <View className="grow">
-        <Fact label={t('totals.leftShort')} paise={totals.left} tone="navy" />
-      </View>
+      ))}
     </View>
   );
 }
@@ -31,13 +29,15 @@ export function TotalsCard({ totals }: { totals: ScheduleTotals }) {
   const { t } = useTranslation('schedule');
   return (
     <Card variant="tinted" role="group" aria-label={t('totals.title')} className="gap-2">
-      <FactRow label={t('totals.paid')} paise={totals.paid} />
-      {totals.ahead > 0 && <FactRow label={t('totals.ahead')} paise={totals.ahead} />}
+      <FactRow label={t('totals.instalmentsPaid')} paise={totals.paid} />
+      {(['prepaid', 'ahead', 'settled'] as const).map(
+        (part) => totals[part] > 0 && <FactRow key={part} label={t(`totals.${part}`)} paise={totals[part]} />,
+      )}
       <FactRow label={t('totals.left')} paise={totals.left} />
       <Divider />
-      <FactRow label={t('totals.total')} paise={totals.total} tone="navy" />
+      <FactRow label={t('totals.total')} paise={totals.total + totals.prepaid} tone="navy" />
       <Text variant="small" tone="muted">
-        {t('totals.progress', { paid: totals.paidCount, all: totals.paidCount + totals.leftCount })}
+        {t('totals.progress', { paid: totals.paidCount, all: totals.count })}
       </Text>
     </Card>
   );

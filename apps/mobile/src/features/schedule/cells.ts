@@ -1,6 +1,7 @@
 import { formatDay, formatRupees, INSTALMENT_STATUSES, RUPEE } from '@edloan/domain';
 import type { Instalment } from '@edloan/domain/contract';
 
+import { sentences } from '@/shared/lib/display/sentences';
 import { i18n } from '@/shared/lib/i18n';
 
 /** The seven fields, folded into two lines: each column holds one over another. */
@@ -15,16 +16,31 @@ export type Cells = Record<Field, string>;
 
 const t = i18n.getFixedT(null, 'schedule');
 
+const amountCell = (amount: string, estimated: boolean) =>
+  estimated ? t('estimates.amount', { amount }) : amount;
+
 export function cellsOf(row: Instalment): Cells {
   return {
     seq: String(row.seq),
     date: formatDay(row.due_date),
     status: t(`status.${row.status}`),
-    amount: formatRupees(row.amount),
+    amount: amountCell(formatRupees(row.amount), row.estimated),
     interest: formatRupees(row.interest),
     principal: formatRupees(row.principal),
     balance: formatRupees(row.closing_balance),
   };
+}
+
+/** Under a row whose amount is less than its interest, so that its figures add up. */
+export const deferredNote = (deferred: number): string => t('deferred', { amount: formatRupees(deferred) });
+
+export function spokenRow(row: Instalment): string {
+  const cells = { ...cellsOf(row), amount: formatRupees(row.amount) };
+  return sentences(
+    t('spoken', cells),
+    row.deferred > 0 && `${deferredNote(row.deferred)}.`,
+    row.estimated && t('estimates.spoken'),
+  );
 }
 
 export const columnNames = (): Cells => t('columns', { returnObjects: true });
@@ -46,7 +62,10 @@ export function widestCells(rows: readonly Instalment[]): Cells {
     seq: String(rows.at(-1)?.seq ?? ''),
     date: formatDay('2000-05-30'),
     status: longest(INSTALMENT_STATUSES.map((status) => t(`status.${status}`))),
-    amount: widest('amount'),
+    amount: amountCell(
+      widest('amount'),
+      rows.some((row) => row.estimated),
+    ),
     interest: widest('interest'),
     principal: widest('principal'),
     balance: widest('closing_balance'),

@@ -5,7 +5,7 @@ import { type LayoutChangeEvent, View } from 'react-native';
 import { columnNames, COLUMNS, widestCells } from './cells';
 import type { Line } from './lines';
 import { RemarkLine } from './RemarkLine';
-import { Cell, COLUMN_GAP, FoldedRow, ROW_INSETS, ROW_PADDING, StackedRow } from './RowLayouts';
+import { Cell, COLUMN_GAP, DeferredNote, FoldedRow, ROW_INSETS, ROW_PADDING, StackedRow } from './RowLayouts';
 
 export interface LineSizes {
   /** Of the columns; none where they do not fit, and each row stacks its figures. */
@@ -18,9 +18,9 @@ export interface LineSizes {
 type Measured = Partial<Record<string, number>>;
 
 function sizesFrom(measured: Measured, lines: readonly Line[]): LineSizes | undefined {
-  const { width, folded, stacked } = measured;
+  const { width, folded, stacked, deferred } = measured;
   const widths = COLUMNS.flatMap((_, index) => measured[`column ${index}`] ?? []);
-  if (!width || !folded || !stacked || widths.length < COLUMNS.length) return undefined;
+  if (!width || !folded || !stacked || !deferred || widths.length < COLUMNS.length) return undefined;
 
   // A remark that arrives later is given a row's height for a moment, so that the list keeps its place.
   if (!lines.some((line) => measured[line.key])) return undefined;
@@ -29,8 +29,10 @@ function sizesFrom(measured: Measured, lines: readonly Line[]): LineSizes | unde
   const rowHeight = fits ? folded : stacked;
   const offsets = [0];
   let end = 0;
-  for (const line of lines)
-    offsets.push((end += line.remark ? (measured[line.key] ?? rowHeight) : rowHeight));
+  for (const { key, row, remark } of lines) {
+    end += remark ? (measured[key] ?? rowHeight) : rowHeight + (row.deferred > 0 ? deferred : 0);
+    offsets.push(end);
+  }
   return { widths: fits ? widths : undefined, rowHeight, offsets };
 }
 
@@ -76,11 +78,16 @@ export function useLineSizes(rows: readonly Instalment[], lines: readonly Line[]
           <View className={`border-b ${ROW_PADDING}`} onLayout={record('stacked', 'height')}>
             <StackedRow {...widest} />
           </View>
+          <View className={ROW_PADDING}>
+            <View onLayout={record('deferred', 'height')}>
+              <DeferredNote deferred={Math.max(...rows.map((row) => row.deferred))} />
+            </View>
+          </View>
           {lines.map(
-            ({ key, remark }) =>
+            ({ key, row, remark }) =>
               remark && (
                 <View key={key} onLayout={record(key, 'height')}>
-                  <RemarkLine remark={remark} />
+                  <RemarkLine remark={remark} loanId={row.loan_id} />
                 </View>
               ),
           )}

@@ -17,6 +17,7 @@ import { LoanFigures } from '@/shared/ui/connected/LoanFigures';
 import { PagedList } from '@/shared/ui/connected/PagedList';
 
 import { EntryRow } from './EntryRow';
+import { LenderDifference, LoanDues } from './LoanDues';
 import { LoanGate } from './LoanGate';
 
 function LoanTools({ loan }: { loan: Loan }) {
@@ -30,9 +31,14 @@ function LoanTools({ loan }: { loan: Loan }) {
         query={activity}
         header={
           <>
-            <LoanFigures loan={loan} />
+            <LenderDifference loan={loan} />
+            <LoanFigures loan={loan}>
+              <LoanDues loan={loan} />
+            </LoanFigures>
             <RowGroup>
-              <ListRow icon={ReceiptIndianRupee} title={t('post.title')} onPress={open('post')} />
+              {loan.status !== 'closed' && (
+                <ListRow icon={ReceiptIndianRupee} title={t('post.title')} onPress={open('post')} />
+              )}
               <ListRow icon={FileUp} title={t('publish:title')} onPress={open('publish')} />
             </RowGroup>
             <View className="pb-1">

@@ -19,11 +19,21 @@ interface ToolFormProps {
   failure?: string;
   /** What the last send did. It shows until more is typed. */
   done?: string;
+  doneTone?: 'success' | 'warning';
   children: ReactNode;
 }
 
 /** The frame of a staff tool: its button, the outcome beside it, and a question before typed text is lost. */
-export function ToolForm({ action, busy, unsent, failure, done, children, ...titles }: ToolFormProps) {
+export function ToolForm({
+  action,
+  busy,
+  unsent,
+  failure,
+  done,
+  doneTone = 'success',
+  children,
+  ...titles
+}: ToolFormProps) {
   const { t } = useTranslation(['staff', 'tranches']);
   const online = useOnline();
   const navigation = useNavigation();
@@ -38,7 +48,7 @@ export function ToolForm({ action, busy, unsent, failure, done, children, ...tit
       actions={
         <>
           {failure ? <Notice tone="error" message={failure} /> : null}
-          {done && !unsent ? <Notice tone="success" message={done} /> : null}
+          {done && !unsent ? <Notice tone={doneTone} message={done} /> : null}
           {!online && <Notice tone="warning" message={t('tranches:offline')} />}
           <Button {...action} busy={busy} disabled={!online} />
         </>

@@ -1,49 +1,50 @@
-import { type EventKind, type FieldProblems, parseRupees } from '@edloan/domain';
-import { type AccountEvent, type AccountEventBody, accountEventBody } from '@edloan/domain/contract';
+import { type EventKind, type FieldProblems, isDay, type Lowers, parseRupees } from '@edloan/domain';
+import type { AccountEvent, AccountEventBody } from '@edloan/domain/contract';
 
-import { problemsIn } from '@/shared/lib/forms/useCheckedForm';
 import { i18n } from '@/shared/lib/i18n';
 
 /** What staff say happened, and the kind of event that records it. */
 export const KIND_OF = {
   payment: 'credit',
   bounce: 'debit',
+  prepayment: 'prepayment',
   charge: 'charge',
+  waiver: 'waiver',
   payout: 'disbursement',
-  cancel: 'credit',
+  correction: 'correction',
 } as const satisfies Record<string, EventKind>;
 export type Happening = keyof typeof KIND_OF;
 
 /** These undo an earlier entry, for its whole amount. */
-export const undoes = (what: Happening) => what === 'bounce' || what === 'cancel';
+export const undoes = (what: Happening) => what === 'bounce' || what === 'correction';
 
 export interface PostingValues {
   what: Happening;
   reverses: AccountEvent | null;
   amount: string;
+  lowers: Lowers;
   date: string;
   reference: string;
   narration: string;
 }
 
-export function postingOf(loanId: string, values: PostingValues): AccountEventBody {
-  const { what, amount, reverses, ...rest } = values;
+export function postingOf(
+  loanId: string,
+  { what, amount, reverses, lowers, ...rest }: PostingValues,
+): AccountEventBody {
   const figures = undoes(what)
-    ? { amount: reverses?.amount ?? 0, reverses: reverses?.reference }
-    : { amount: parseRupees(amount) ?? 0 };
+    ? { amount: reverses?.amount ?? 0, reverses: reverses?.reference, cancels: reverses?.entry }
+    : { amount: parseRupees(amount) ?? 0, lowers: what === 'prepayment' ? lowers : undefined };
   return { loan_id: loanId, kind: KIND_OF[what], ...figures, ...rest };
 }
 
-export function postingProblems(loanId: string, values: PostingValues): FieldProblems {
-  const problems = problemsIn(accountEventBody, postingOf(loanId, values));
-  if (!values.date) problems.date = i18n.t('staff:noDate');
-  if (undoes(values.what)) {
-    return {
-      ...problems,
-      amount: undefined,
-      reverses: values.reverses ? undefined : i18n.t('staff:post.noTarget'),
-    };
-  }
-  if (parseRupees(values.amount) === null) problems.amount = i18n.t('staff:post.badAmount');
-  return problems;
+/** What is missing. The loan's own rules are the server's to check. */
+export function postingProblems({ what, amount, reverses, date, reference }: PostingValues): FieldProblems {
+  const t = i18n.getFixedT(null, 'staff');
+  return {
+    amount: undoes(what) || parseRupees(amount) ? undefined : t('post.badAmount'),
+    reverses: undoes(what) && !reverses ? t('post.noTarget') : undefined,
+    date: isDay(date) ? undefined : t('noDate'),
+    reference: what === 'payout' && !reference.trim() ? t('post.noUtr') : undefined,
+  };
 }

@@ -1,9 +1,9 @@
-import { formatPeriod, lastDigits, type StatementPeriod } from '@edloan/domain';
+import { formatPeriod, type StatementPeriod } from '@edloan/domain';
 import { and, eq, inArray } from 'drizzle-orm';
 import type { Db } from '../../platform/database/database';
 import type { NewAlert } from '../alerts/raise';
 import { alerts } from '../alerts/tables';
-import { partiesOf, type LoanParties } from '../loans/records';
+import { loanName, partiesOf, type LoanParties } from '../loans/records';
 
 export function statementAlert(loan: LoanParties, documentId: string, period: StatementPeriod): NewAlert {
   return {
@@ -12,7 +12,7 @@ export function statementAlert(loan: LoanParties, documentId: string, period: St
     ref_id: documentId,
     kind: 'activity',
     title: 'New statement',
-    body: `${formatPeriod(period)}, loan ending ${lastDigits(loan.loan_number)}.`,
+    body: `${formatPeriod(period)}, ${loanName(loan)}.`,
   };
 }
 

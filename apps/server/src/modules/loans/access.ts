@@ -14,7 +14,7 @@ export type Actor = Pick<Caller, 'id' | 'role'> | typeof OPERATOR;
 export type Need = 'see' | 'borrow' | 'decide';
 
 /** The one access check. Every route reaches its loan through it. */
-export function checkAccess<Loan extends LoanParties>(
+export function checkAccess<Loan extends Pick<LoanParties, 'customer_id' | 'co_applicant_id'>>(
   loan: Loan | undefined,
   actor: Actor,
   need: Need,

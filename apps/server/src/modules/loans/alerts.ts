@@ -4,7 +4,6 @@ import {
   formatDay,
   formatRupees,
   journalOf,
-  lastDigits,
   laterDay,
   meaningIn,
   scheduleOf,
@@ -17,15 +16,13 @@ import {
   type TermChange,
 } from '@edloan/domain';
 import type { NewAlert } from '../alerts/raise';
-import { partiesOf, type LoanParties } from './records';
+import { loanName, partiesOf, type LoanParties } from './records';
 
 interface Happened {
   before: LoanFacts;
   amended: Amended;
   told: readonly { narration: string }[];
 }
-
-const nameOf = (loan: LoanParties) => `loan ending ${lastDigits(loan.loan_number)}`;
 
 function activityAlert(loan: LoanParties, alert: Pick<NewAlert, 'title' | 'body' | 'news'>): NewAlert {
   return { to: partiesOf(loan), loan_id: loan.id, ref_id: loan.id, kind: 'activity', ...alert };
@@ -42,13 +39,13 @@ function eventAlerts(
     const staffEntry = before.events[event.entry];
     if (staffEntry?.amount === event.amount || (newsFrom && event.date < newsFrom)) return [];
     const meaning = meaningIn(journal, event);
-    const what = `${formatRupees(event.amount)} on ${formatDay(event.date)}, ${nameOf(loan)}.`;
+    const what = `${formatRupees(event.amount)} on ${formatDay(event.date)}, ${loanName(loan)}.`;
     const more = staffEntry
       ? `It was first entered as ${formatRupees(staffEntry.amount)}.`
       : told[place]?.narration;
     const news = {
       subject: 'A payment bounced',
-      text: `A payment on your ${nameOf(loan)} has bounced. Open the app to see what is due and how to pay.`,
+      text: `A payment on your ${loanName(loan)} has bounced. Open the app to see what is due and how to pay.`,
     };
     return activityAlert(loan, {
       title: staffEntry ? `${EVENT_NAMES[meaning]}: amount corrected` : EVENT_NAMES[meaning],
@@ -107,9 +104,9 @@ function changeAlerts(loan: LoanParties, { before, amended }: Happened, today: D
     if (!first) return [];
     const effect = effectOf(scheduleOf(before).rows, amended.schedule?.rows ?? [], day);
     const since = change.noticed_on ? 'From your next instalment' : `From ${formatDay(from)}`;
-    const what = `${since}, ${names.map((name) => TOLD_TERMS[name].say(change)).join(' and ')}, on ${nameOf(loan)}.`;
+    const what = `${since}, ${names.map((name) => TOLD_TERMS[name].say(change)).join(' and ')}, on ${loanName(loan)}.`;
     const { title } = TOLD_TERMS[first];
-    const text = `The terms of your ${nameOf(loan)} have changed. Open the app to see what this does to your instalments.`;
+    const text = `The terms of your ${loanName(loan)} have changed. Open the app to see what this does to your instalments.`;
     return activityAlert(loan, {
       title,
       body: [what, ...describeEffect(effect)].join(' '),

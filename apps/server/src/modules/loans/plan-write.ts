@@ -67,7 +67,12 @@ export function planWrite(request: WriteRequest, now: Date): LoanWrite {
   const newsFrom = stored && isHistory ? businessDay(stored.created_at) : null;
   const alerts =
     stored && amended.changed
-      ? alertsFor({ id, ...details }, { before, amended, told }, today, newsFrom)
+      ? alertsFor(
+          { id, ...details, other_numbers: stored.other_numbers },
+          { before, amended, told },
+          today,
+          newsFrom,
+        )
       : [];
   return { id, stored, details, before, amended, told, recordedBy, alerts, changed };
 }

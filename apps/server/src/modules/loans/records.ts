@@ -1,5 +1,6 @@
 import {
   isOpen,
+  loanEnding,
   OPEN_STATUSES,
   type Day,
   type LegacyState,
@@ -19,13 +20,22 @@ type LiveRequest = RequestBrief & { dismissed_by: string[] };
 
 const LIVE_STATUSES = sql.raw([...OPEN_STATUSES, 'returned'].map((status) => `'${status}'`).join(', '));
 
-/** Loans with all that their figures need, in one statement and so from one moment. */
-export function selectLoans(db: Db) {
+const OTHER_NUMBERS = sql<string[]>`array(
+  select other.loan_number from loans other
+  where other.id <> ${loans.id} and (other.customer_id in (${loans.customer_id}, ${loans.co_applicant_id})
+    or other.co_applicant_id in (${loans.customer_id}, ${loans.co_applicant_id})))`;
+
+/**
+ * Loans with all that their figures need, in one statement and so from one moment. Only an alert needs the
+ * numbers of the parties' other loans, and a list of all of one customer's would read each of them for each.
+ */
+export function selectLoans(db: Db, { withOtherNumbers = true } = {}) {
   return db
     .select({
       ...getTableColumns(loans),
       borrower_name: customers.name,
       borrower_customer_id: customers.customer_id,
+      other_numbers: withOtherNumbers ? OTHER_NUMBERS : sql<string[]>`'{}'::text[]`,
       events: sql<LoanEvent[] | null>`(
         select json_agg(event) from (
           select coalesce(replaces, position) as entry, reference, kind, date, amount, reverses, lowers, source,
@@ -54,7 +64,14 @@ export function selectLoans(db: Db) {
 }
 
 export type LoanRecord = Awaited<ReturnType<typeof selectLoans>>[number];
-export type LoanParties = Pick<LoanRecord, 'id' | 'loan_number' | 'customer_id' | 'co_applicant_id'>;
+export type LoanParties = Pick<
+  LoanRecord,
+  'id' | 'loan_number' | 'customer_id' | 'co_applicant_id' | 'other_numbers'
+>;
+
+/** `loan ending 4821`, for an alert. */
+export const loanName = (loan: LoanParties): string =>
+  `loan ending ${loanEnding(loan.loan_number, loan.other_numbers)}`;
 
 export const hasParty = (customerId: string | SQL) =>
   or(eq(loans.customer_id, customerId), eq(loans.co_applicant_id, customerId));

@@ -12,7 +12,7 @@ import { loans } from './tables';
 export function loanRoutes(api: Api, { db, clock }: Services): void {
   const today = () => businessDay(clock.now());
   const loansOfParty = batchLookups(
-    selectLoans(db)
+    selectLoans(db, { withOtherNumbers: false })
       .where(hasParty(anyOfKeys('uuid')))
       .orderBy(loans.loan_number)
       .prepare('loans_of_parties'),

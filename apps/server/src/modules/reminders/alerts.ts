@@ -1,6 +1,6 @@
-import { formatDay, formatRupees, lastDigits, type Day, type Paise, type Reminder } from '@edloan/domain';
+import { formatDay, formatRupees, type Day, type Paise, type Reminder } from '@edloan/domain';
 import type { NewAlert } from '../alerts/raise';
-import type { LoanParties } from '../loans/records';
+import { loanName, type LoanParties } from '../loans/records';
 
 export function reminderAlert(
   loan: LoanParties,
@@ -14,7 +14,7 @@ export function reminderAlert(
     ref_id: loan.id,
     kind: 'due_reminder',
     title: `Instalment due on ${formatDay(due_date)}`,
-    body: `${formatRupees(left_to_pay)} is to be paid on loan ending ${lastDigits(loan.loan_number)}.`,
+    body: `${formatRupees(left_to_pay)} is to be paid on ${loanName(loan)}.`,
     once_key: `${loan.id} ${due_date} ${reminder.daysBefore}`,
   };
 }

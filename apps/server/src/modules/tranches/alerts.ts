@@ -1,7 +1,7 @@
-import { formatRupees, lastDigits, TRANCHE_STATUS_NAMES, type TrancheStatus } from '@edloan/domain';
+import { formatRupees, TRANCHE_STATUS_NAMES, type TrancheStatus } from '@edloan/domain';
 import type { Tranche } from '@edloan/domain/contract';
 import type { NewAlert } from '../alerts/raise';
-import { partiesOf, type LoanParties } from '../loans/records';
+import { loanName, partiesOf, type LoanParties } from '../loans/records';
 import type { TrancheRow } from './tables';
 
 type Alerted = Pick<TrancheRow, 'id' | 'number' | 'status' | 'amount' | 'payee_name' | 'remark'> &
@@ -21,7 +21,7 @@ const about = (loan: LoanParties, tranche: Alerted) =>
 function summary(loan: LoanParties, { amount, disbursed_amount: paid, payee_name }: Alerted): string {
   const asked = amount ?? 0;
   const difference = paid && paid !== asked ? ` You asked for ${formatRupees(asked)}.` : '';
-  return `${formatRupees(paid ?? asked)} to ${payee_name}, loan ending ${lastDigits(loan.loan_number)}.${difference}`;
+  return `${formatRupees(paid ?? asked)} to ${payee_name}, ${loanName(loan)}.${difference}`;
 }
 
 export function moveAlert(loan: LoanParties, tranche: Alerted): NewAlert {

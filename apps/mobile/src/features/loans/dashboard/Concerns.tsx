@@ -8,6 +8,8 @@ import ReceiptIndianRupee from 'lucide-react-native/icons/receipt-indian-rupee';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { countedToNote } from '@/shared/lib/display/loan';
+import { sentences } from '@/shared/lib/display/sentences';
 import { i18n } from '@/shared/lib/i18n';
 import { pathOf } from '@/shared/lib/queries';
 import { ConcernCard } from '@/shared/ui/components/ConcernCard';
@@ -31,11 +33,12 @@ function wordsFor(owed: Exclude<Concern<Loan>, { kind: 'returned' }>) {
   const { kind, days, loan } = owed;
   const values = { amount, date: formatDay(owed.date), count: Math.abs(days) };
   if (kind === 'overdue') {
-    const detail = [
+    const detail = sentences(
       t('overdueDetail', values),
       loan.unpaid_charges > 0 && t('plusCharges', { amount: formatRupees(loan.unpaid_charges) }),
-    ];
-    return { title: t('overdue', values), detail: detail.filter(Boolean).join(' ') };
+      countedToNote(loan),
+    );
+    return { title: t('overdue', values), detail };
   }
   if (days < 0) return { title: t('wasDue', values), detail: t('wasDueDetail') };
   return { title: days === 0 ? t('dueToday', values) : t('dueIn', values), detail: t('dueDetail', values) };

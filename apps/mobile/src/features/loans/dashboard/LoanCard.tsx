@@ -7,6 +7,7 @@ import { Pressable, View } from 'react-native';
 
 import { loanStatusName, productName } from '@/shared/lib/display/loan';
 import { pathOf, useLoanEnding } from '@/shared/lib/queries';
+import { ButtonRow } from '@/shared/ui/components/ButtonRow';
 import { Card } from '@/shared/ui/components/Card';
 import { Fact, type NotedFactProps } from '@/shared/ui/components/Fact';
 import { FactGrid } from '@/shared/ui/components/FactGrid';
@@ -20,6 +21,7 @@ import { dueFacts, modeFact } from '../facts';
 import { LoanIdentity } from '../LoanIdentity';
 import { LoanStatusChip } from '../LoanStatusChip';
 import { HowToPayButton, owesAnything } from '../pay/HowToPayButton';
+import { Principal } from '../Principal';
 import type { DashboardSlots } from './slots';
 
 const speak = ({ label, paise, value, note }: NotedFactProps) =>
@@ -59,12 +61,7 @@ export function LoanCard({ loan, slots }: { loan: Loan; slots: DashboardSlots })
           <Icon icon={ChevronRight} tone="muted" />
         </View>
         <View className="gap-2 rounded-field bg-tint p-3">
-          <View className="flex-row flex-wrap items-end justify-between gap-x-4 gap-y-2">
-            <Fact {...outstanding} variant="display" tone="navy" />
-            {deferred.map((fact) => (
-              <Fact key={fact.label} {...fact} tone="navy" />
-            ))}
-          </View>
+          <Principal loan={loan} />
           <Progress loan={loan} />
         </View>
         <FactGrid>
@@ -77,9 +74,11 @@ export function LoanCard({ loan, slots }: { loan: Loan; slots: DashboardSlots })
         <slots.OpenRequest key={request.id} request={request} />
       ))}
       {(hasLimitToOffer(loan) || owesAnything(loan)) && (
-        <View className="gap-2 border-t border-line p-4">
-          {owesAnything(loan) && <HowToPayButton loan={loan} />}
-          {hasLimitToOffer(loan) && <slots.RequestButton loan={loan} />}
+        <View className="border-t border-line p-4">
+          <ButtonRow>
+            {owesAnything(loan) && <HowToPayButton loan={loan} />}
+            {hasLimitToOffer(loan) && <slots.RequestButton loan={loan} />}
+          </ButtonRow>
         </View>
       )}
     </Card>

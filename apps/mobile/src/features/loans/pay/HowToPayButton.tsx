@@ -1,7 +1,6 @@
 import { amountToPay } from '@edloan/domain';
 import type { Loan } from '@edloan/domain/contract';
 import { router } from 'expo-router';
-import IndianRupee from 'lucide-react-native/icons/indian-rupee';
 import { useTranslation } from 'react-i18next';
 
 import { pathOf } from '@/shared/lib/queries';
@@ -14,7 +13,6 @@ export function HowToPayButton({ loan }: { loan: Loan }) {
   return (
     <Button
       variant="secondary"
-      icon={IndianRupee}
       label={t('pay.title')}
       onPress={() => router.navigate(pathOf('pay', loan.id))}
     />

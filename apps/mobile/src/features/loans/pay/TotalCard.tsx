@@ -2,6 +2,9 @@ import { type AmountToPay, type Day, formatDay, formatRupees } from '@edloan/dom
 import type { Loan } from '@edloan/domain/contract';
 import { useTranslation } from 'react-i18next';
 
+import { countedToNote } from '@/shared/lib/display/loan';
+import { sentences } from '@/shared/lib/display/sentences';
+import { useSchedule } from '@/shared/lib/queries';
 import { Card } from '@/shared/ui/components/Card';
 import { Divider } from '@/shared/ui/components/Divider';
 import { Fact } from '@/shared/ui/components/Fact';
@@ -19,13 +22,18 @@ export function TotalCard({ loan, toPay: { overdue, charges, instalment, total }
   const { t } = useTranslation('loans');
   const { overdue_since: since, next_due: next, advance } = loan;
   const payBy = instalment?.amount === total && instalment.due_date > today ? instalment.due_date : null;
-  const notes = [
+  const isEstimate = useSchedule(loan.id).data?.items.some(
+    (row) => row.estimated && row.due_date === instalment?.due_date,
+  );
+  const notes = sentences(
+    since && countedToNote(loan),
     next &&
       !instalment &&
       t('pay.later', { amount: formatRupees(next.amount), date: formatDay(next.due_date) }),
     advance > 0 && t('pay.advance', { amount: formatRupees(advance) }),
+    isEstimate && t('pay.estimated'),
     instalment && t('pay.autoDebit'),
-  ].filter(Boolean);
+  );
 
   return (
     <Card variant="raised" role="region" aria-label={t('pay.total')} className="gap-3">
@@ -44,9 +52,9 @@ export function TotalCard({ loan, toPay: { overdue, charges, instalment, total }
           paise={instalment.amount}
         />
       )}
-      {notes.length > 0 && (
+      {notes !== '' && (
         <Text variant="small" tone="muted">
-          {notes.join(' ')}
+          {notes}
         </Text>
       )}
     </Card>

@@ -1,8 +1,9 @@
-import { formatRupees, progressOf } from '@edloan/domain';
+import { formatRupees, isRepaid, progressOf } from '@edloan/domain';
 import type { Loan } from '@edloan/domain/contract';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { countedToNote } from '@/shared/lib/display/loan';
 import { Gauge } from '@/shared/ui/charts/Gauge';
 import { Card } from '@/shared/ui/components/Card';
 import { Divider } from '@/shared/ui/components/Divider';
@@ -13,19 +14,23 @@ import { Text } from '@/shared/ui/components/Text';
 import { dueFacts } from '../facts';
 import { LoanIdentity } from '../LoanIdentity';
 import { HowToPayButton, owesAnything } from '../pay/HowToPayButton';
+import { Principal } from '../Principal';
 
-/** Where the loan stands today. */
+function usePrincipalNote(loan: Loan): string {
+  const { t } = useTranslation('loans');
+  if (loan.status === 'sanctioned') return t('card.notDisbursed');
+  if (loan.status === 'closed') return t('card.closed');
+  if (isRepaid(loan)) return t('card.repaid');
+  if (loan.deferred_interest > 0) return t('summary.deferredNote');
+  if (loan.deferred_joined === 0) return t('summary.outstandingNote');
+  return t('summary.capitalisedNote', { amount: formatRupees(loan.deferred_joined), context: loan.product });
+}
+
+/** What is owed today. */
 export function BalancePanel({ loan }: { loan: Loan }) {
   const { t } = useTranslation('loans');
   const { measure, fraction, percent, part, whole } = progressOf(loan);
-  const notes = {
-    sanctioned: t('card.notDisbursed'),
-    closed: t('card.closed'),
-    active:
-      loan.deferred_joined > 0
-        ? t('summary.joinedNote', { amount: formatRupees(loan.deferred_joined), context: loan.product })
-        : t('summary.outstandingNote'),
-  };
+  const countedTo = loan.overdue_since && countedToNote(loan);
 
   return (
     <Card variant="raised" role="region" aria-label={t('summary.balances')} className="gap-4">
@@ -45,13 +50,12 @@ export function BalancePanel({ loan }: { loan: Loan }) {
         </Text>
       </View>
       <Divider />
-      <Fact
-        label={t('facts.outstanding')}
-        paise={loan.outstanding_principal}
-        variant="display"
-        tone="navy"
-        note={notes[loan.status]}
-      />
+      <View className="gap-1">
+        <Principal loan={loan} />
+        <Text variant="small" tone="muted">
+          {usePrincipalNote(loan)}
+        </Text>
+      </View>
       {loan.status === 'active' && (
         <>
           <Divider />
@@ -59,11 +63,29 @@ export function BalancePanel({ loan }: { loan: Loan }) {
             {dueFacts(loan).map((fact) => (
               <Fact key={fact.label} variant="figure" {...fact} />
             ))}
+            {loan.emi !== null && (
+              <Fact
+                variant="figure"
+                label={t('facts.emi')}
+                paise={loan.emi}
+                note={t('facts.atRate', { rate: loan.annual_rate })}
+              />
+            )}
           </FactGrid>
         </>
       )}
+      {countedTo ? (
+        <Text variant="small" tone="muted">
+          {countedTo}
+        </Text>
+      ) : null}
       {loan.unpaid_charges > 0 && (
-        <Fact label={t('facts.charges')} paise={loan.unpaid_charges} note={t('summary.chargesNote')} />
+        <Fact
+          label={t('facts.charges')}
+          paise={loan.unpaid_charges}
+          tone="warning"
+          note={t('summary.chargesNote')}
+        />
       )}
       {loan.advance > 0 && (
         <Fact

@@ -2,6 +2,7 @@ import type { Loan } from '@edloan/domain/contract';
 import { useTranslation } from 'react-i18next';
 
 import { loanStatusName, securityName } from '@/shared/lib/display/loan';
+import { formatMonths } from '@/shared/lib/display/terms';
 import { Fact } from '@/shared/ui/components/Fact';
 import { FactGrid } from '@/shared/ui/components/FactGrid';
 
@@ -16,11 +17,15 @@ export function LoanTerms({ loan }: { loan: Loan }) {
   return (
     <Section title={t('terms.title')}>
       <FactGrid>
-        <Fact label={t('terms.rate')} value={t('terms.rateValue', { rate: loan.annual_rate })} />
+        <Fact
+          label={t('terms.rate')}
+          value={t('terms.rateValue', { rate: loan.annual_rate })}
+          note={loan.day_count === 'actual_365' ? t('terms.byDays') : undefined}
+        />
         <Fact
           label={t('terms.tenure')}
           value={t('terms.months', { count: months })}
-          note={months % 12 === 0 ? t('terms.years', { count: months / 12 }) : undefined}
+          note={months >= 12 ? formatMonths(months) : undefined}
         />
         <Fact {...modeFact(loan)} />
         <Fact

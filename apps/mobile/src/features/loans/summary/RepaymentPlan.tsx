@@ -1,113 +1,101 @@
-import { formatDay, formatRupees, inStudyPeriod, studyEnd } from '@edloan/domain';
+import { formatDay, formatRupees, hasLimitToOffer, inStudyPeriod, monthOf, studyEnd } from '@edloan/domain';
 import type { Loan } from '@edloan/domain/contract';
-import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Chip } from '@/shared/ui/components/Chip';
+import { sentences } from '@/shared/lib/display/sentences';
+import { formatMonths } from '@/shared/lib/display/terms';
 import { FactTile } from '@/shared/ui/components/FactTile';
-import { Heading } from '@/shared/ui/components/Heading';
-import { Text } from '@/shared/ui/components/Text';
 
 import { Section } from '../Section';
+import { Stage } from './Stage';
 
-interface StageProps {
-  title: string;
-  about?: string;
-  current?: boolean;
-  last?: boolean;
-  children?: ReactNode;
+function StudyStage({ loan }: { loan: Loan }) {
+  const { t } = useTranslation('loans');
+  const { deferred_joins_on: capitalisedOn } = loan;
+  const lastDay = studyEnd(loan);
+  if (!lastDay) return null;
+  const studying = inStudyPeriod(loan, loan.as_of);
+  const terms =
+    loan.repayment_mode === 'partial_interest'
+      ? t('plan.partial_interest', { amount: formatRupees(loan.partial_amount ?? 0) })
+      : t('plan.simple_interest');
+  return (
+    <Stage
+      title={t(studying ? 'plan.studyUntil' : 'plan.studyEnded', {
+        date: formatDay(lastDay),
+        context: loan.product,
+      })}
+      about={studying ? terms : undefined}
+      current={loan.status === 'active' && studying}
+    >
+      {capitalisedOn && (
+        <FactTile
+          label={t('plan.deferred')}
+          paise={loan.deferred_interest}
+          note={t('plan.deferredJoins', { date: formatDay(capitalisedOn) })}
+        />
+      )}
+      {loan.deferred_joined > 0 && <FactTile label={t('plan.capitalised')} paise={loan.deferred_joined} />}
+    </Stage>
+  );
 }
 
-function Stage({ title, about, current = false, last = false, children }: StageProps) {
+function EmiStage({ loan }: { loan: Loan }) {
   const { t } = useTranslation('loans');
+  const { first_emi: first } = loan;
+  const lastStudyDay = studyEnd(loan);
+  const running = loan.status === 'active';
+  // Once EMIs have begun, today's is in the panel above.
+  const coming = loan.emi === null && first && first.due_date >= loan.as_of ? first : null;
+  const title = first
+    ? t('plan.emiFrom', { date: formatDay(first.due_date) })
+    : lastStudyDay
+      ? t('plan.emiAfter', { date: formatDay(lastStudyDay) })
+      : t('plan.emiAlways');
   return (
-    <View className="flex-row gap-2.5">
-      <View className="items-center gap-1 pt-1">
-        <View
-          className={`h-3.5 w-3.5 rounded-full ${current ? 'border-4 border-teal' : 'border-2 border-line-strong'}`}
-        />
-        {!last && <View className="w-0.5 flex-1 bg-line" />}
-      </View>
-      <View className={`flex-1 gap-2 ${last ? '' : 'pb-4'}`}>
-        <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
-          <Heading level={3} variant="strong" tone="ink" className="max-w-full">
-            {title}
-          </Heading>
-          {current && <Chip label={t('plan.now')} tone="success" />}
-        </View>
-        {about ? (
-          <Text variant="small" tone="muted">
-            {about}
-          </Text>
-        ) : null}
-        {children}
-      </View>
-    </View>
+    <Stage
+      title={title}
+      about={sentences(
+        t('plan.emiMeans'),
+        running ? hasLimitToOffer(loan) && t('plan.emiMayRise') : t('plan.emiUnknown'),
+      )}
+      current={running && !inStudyPeriod(loan, loan.as_of)}
+      last={!loan.last_instalment}
+    >
+      {coming && <FactTile label={t('facts.emi')} paise={coming.amount} />}
+    </Stage>
+  );
+}
+
+function LastStage({ loan }: { loan: Loan }) {
+  const { t } = useTranslation('loans');
+  const { last_instalment: last, maturity_date: maturity } = loan;
+  if (!last || !maturity) return null;
+  const monthsEarly = monthOf(maturity) - monthOf(last.due_date);
+  const tenureEnd = { date: formatDay(maturity), time: formatMonths(monthsEarly) };
+  return (
+    <Stage
+      last
+      title={t('plan.ends', { date: formatDay(last.due_date) })}
+      about={sentences(
+        t('plan.left', { count: loan.instalments_left, amount: formatRupees(last.amount) }),
+        monthsEarly > 0 && t('plan.early', tenureEnd),
+        hasLimitToOffer(loan) && (monthsEarly > 0 ? t('plan.endMoves', tenureEnd) : t('plan.endStays')),
+      )}
+    />
   );
 }
 
 /** The loan's life in plain words: the study period, full EMIs, the end. */
 export function RepaymentPlan({ loan }: { loan: Loan }) {
   const { t } = useTranslation('loans');
-  const { first_emi: firstEmi, deferred_joins_on: joinsOn, maturity_date: maturity } = loan;
-  const lastStudyDay = studyEnd(loan);
-  const studying = inStudyPeriod(loan, loan.as_of);
-  const running = loan.status === 'active';
-  const canGrow = loan.disbursed_amount < loan.sanctioned_amount;
-  const emiTitle = firstEmi
-    ? t('plan.emiFrom', { date: formatDay(firstEmi.due_date) })
-    : lastStudyDay
-      ? t('plan.emiAfter', { date: formatDay(lastStudyDay) })
-      : t('plan.emiAlways');
-  const studyTerms =
-    loan.repayment_mode === 'partial_interest'
-      ? t('plan.partial_interest', { amount: formatRupees(loan.partial_amount ?? 0) })
-      : t('plan.simple_interest');
-
   return (
     <Section title={t('plan.title')}>
       <View>
-        {lastStudyDay && (
-          <Stage
-            title={t(studying ? 'plan.studyUntil' : 'plan.studyEnded', {
-              date: formatDay(lastStudyDay),
-              context: loan.product === 'institution' ? loan.product : undefined,
-            })}
-            about={studying ? studyTerms : undefined}
-            current={running && studying}
-          >
-            {joinsOn && (
-              <FactTile
-                label={t('plan.deferred')}
-                paise={loan.deferred_interest}
-                note={t('plan.deferredJoins', { date: formatDay(joinsOn) })}
-              />
-            )}
-            {loan.deferred_joined > 0 && <FactTile label={t('plan.joined')} paise={loan.deferred_joined} />}
-          </Stage>
-        )}
-        <Stage
-          title={emiTitle}
-          about={running ? t('plan.emiMeans') : `${t('plan.emiMeans')} ${t('plan.emiUnknown')}`}
-          current={running && !studying}
-          last={!maturity}
-        >
-          {firstEmi && (
-            <FactTile
-              label={t(firstEmi.due_date < loan.as_of ? 'plan.firstEmi' : 'plan.emiAmount')}
-              paise={firstEmi.amount}
-              note={canGrow && firstEmi.due_date >= loan.as_of ? t('plan.emiMayRise') : undefined}
-            />
-          )}
-        </Stage>
-        {maturity && (
-          <Stage
-            last
-            title={t('plan.ends', { date: formatDay(maturity) })}
-            about={canGrow ? t('plan.endsNote') : undefined}
-          />
-        )}
+        <StudyStage loan={loan} />
+        <EmiStage loan={loan} />
+        <LastStage loan={loan} />
       </View>
     </Section>
   );

@@ -1,8 +1,9 @@
-import { hasLimitToOffer } from '@edloan/domain';
+import { hasLimitToOffer, isRepaid } from '@edloan/domain';
 import type { Loan } from '@edloan/domain/contract';
-import { type ReactNode, useDeferredValue } from 'react';
+import { type ReactNode, useDeferredValue, useMemo } from 'react';
 
 import { useSchedule } from '@/shared/lib/queries';
+import { usableFacts } from '@/shared/lib/queries/estimates';
 import { ScrollBody } from '@/shared/ui/components/ScrollBody';
 
 import { Activity } from './Activity';
@@ -10,19 +11,24 @@ import { BalanceChart } from './BalanceChart';
 import { BalancePanel } from './BalancePanel';
 import { LimitSum } from './LimitSum';
 import { LoanTerms } from './LoanTerms';
+import { PayEarly } from './PayEarly';
 import { RepaymentPlan } from './RepaymentPlan';
+import { TermsHistory } from './TermsHistory';
 import { YearlyChart } from './YearlyChart';
 
 export function SummaryTab({ loan, requestButton }: { loan: Loan; requestButton: ReactNode }) {
   const schedule = useSchedule(loan.id).data;
   // The cards far below the fold wait for the first paint.
   const painted = useDeferredValue(true, false);
+  const facts = useMemo(() => (painted ? usableFacts(schedule) : undefined), [painted, schedule]);
   return (
     <ScrollBody>
       <BalancePanel loan={loan} />
       {hasLimitToOffer(loan) && <LimitSum loan={loan} requestButton={requestButton} />}
-      {loan.status !== 'closed' && <RepaymentPlan loan={loan} />}
+      {loan.status !== 'closed' && !isRepaid(loan) && <RepaymentPlan loan={loan} />}
+      {loan.outstanding_principal > 0 && <PayEarly loan={loan} />}
       <LoanTerms loan={loan} />
+      {facts && <TermsHistory loan={loan} facts={facts} />}
       {painted && <Activity loanId={loan.id} />}
       {painted && schedule && schedule.items.length > 0 && (
         <>

@@ -1,8 +1,9 @@
-import { formatRupees, splitOf, totalsByYear } from '@edloan/domain';
+import { formatRupees, splitOf, sumOf, totalsByYear } from '@edloan/domain';
 import type { Schedule } from '@edloan/domain/contract';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { sentences } from '@/shared/lib/display/sentences';
 import { ChartFrame } from '@/shared/ui/charts/ChartFrame';
 import { FactRow } from '@/shared/ui/components/FactRow';
 import { Heading } from '@/shared/ui/components/Heading';
@@ -21,6 +22,7 @@ export function YearlyChart({ rows }: { rows: Schedule['items'] }) {
   const { t } = useTranslation('loans');
   const years = totalsByYear(rows);
   const { total, principal, interest } = splitOf(rows);
+  const prepaid = sumOf(rows, (row) => row.prepaid);
   const title = t('charts.yearly');
   const sums = t('charts.yearlySummary', {
     total: formatRupees(total),
@@ -35,7 +37,11 @@ export function YearlyChart({ rows }: { rows: Schedule['items'] }) {
   return (
     <ChartCard
       title={title}
-      summary={rows.some((row) => row.joined > 0) ? `${sums} ${t('charts.yearlyDeferred')}` : sums}
+      summary={sentences(
+        sums,
+        prepaid > 0 && t('charts.yearlyPrepaid', { amount: formatRupees(prepaid) }),
+        rows.some((row) => row.joined > 0) && t('charts.yearlyDeferred'),
+      )}
       chart={(plots) => (
         <>
           <ChartFrame label={title} highest={Math.max(...years.map((year) => year.total))} marks={marks}>

@@ -5,8 +5,7 @@ import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
 
-import { maskedLoanNumber } from '@/shared/lib/display/loan';
-import { useLoan, useTranche } from '@/shared/lib/queries';
+import { useLoan, useLoanEnding, useTranche } from '@/shared/lib/queries';
 import { useRefresh } from '@/shared/lib/queries/useRefresh';
 import { useOnline } from '@/shared/lib/session';
 import { Button } from '@/shared/ui/components/Button';
@@ -40,6 +39,7 @@ function TrackedRequest({
 }) {
   const { t } = useTranslation('tranches');
   const loan = useLoan(request.loan_id).data;
+  const ending = useLoanEnding(loan);
   const online = useOnline();
   const refresh = useRefresh();
   const cancellation = useCancellation(request);
@@ -48,7 +48,7 @@ function TrackedRequest({
   return (
     <Screen
       title={number ? t('detail.titleNumbered', { number }) : t('detail.title')}
-      subtitle={loan && t('detail.loan', { number: maskedLoanNumber(loan.loan_number) })}
+      subtitle={loan && t('detail.loan', { ending })}
       leave="back"
       refresh={refresh}
       pinned={cancellation.overtaken && <OvertakenNotice status={status} />}

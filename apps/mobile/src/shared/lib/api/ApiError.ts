@@ -20,6 +20,8 @@ export class ApiError extends Error {
   readonly retryAfterSeconds?: number;
   /** On a 401: why this device must erase the customer's data. */
   readonly erase?: string;
+  /** The reference of an entry that may be the same money as the one refused. */
+  readonly sameAs?: string;
 
   constructor(failure: Exclude<FailureKind, 'refused'> | (ErrorReply & { status: number })) {
     super(typeof failure === 'string' ? i18n.t(`common:errors.${failure}`) : failure.message);
@@ -30,6 +32,7 @@ export class ApiError extends Error {
     this.fields = refusal?.fields ?? {};
     this.retryAfterSeconds = refusal?.retry_after_seconds;
     this.erase = refusal?.erase;
+    this.sameAs = refusal?.same_as;
   }
 
   /** The write may have gone through: repeat it only with the same idempotency key. */

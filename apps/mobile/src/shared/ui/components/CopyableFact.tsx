@@ -7,15 +7,21 @@ import { View } from 'react-native';
 
 import { Button } from './Button';
 import { FieldFrame } from './FieldFrame';
-import { Text } from './Text';
+import { Text, type TextVariant } from './Text';
 import { useAnnouncement } from './useAnnouncement';
 import { useRoomForText } from './useRoomForText';
 
+interface CopyableFactProps {
+  label: string;
+  value: string;
+  variant?: TextVariant;
+}
+
 /** A reference that someone will paste elsewhere. */
-export function CopyableFact({ label, value }: { label: string; value: string }) {
+export function CopyableFact({ label, value, variant = 'lead' }: CopyableFactProps) {
   const { t } = useTranslation();
   const [copied, setCopied] = useState<boolean>();
-  const textRoom = useRoomForText(170);
+  const textRoom = useRoomForText(190);
   useAnnouncement(copied ? t('copy.done') : undefined);
 
   return (
@@ -25,7 +31,7 @@ export function CopyableFact({ label, value }: { label: string; value: string })
           <Text variant="small" tone="muted">
             {label}
           </Text>
-          <Text variant="lead" selectable>
+          <Text variant={variant} selectable>
             {value}
           </Text>
         </View>
@@ -33,7 +39,8 @@ export function CopyableFact({ label, value }: { label: string; value: string })
           compact
           variant="secondary"
           icon={copied ? Check : Copy}
-          label={copied ? t('copy.done') : t('copy.action', { label })}
+          label={copied ? t('copy.done') : t('copy.short')}
+          aria-label={copied ? undefined : t('copy.action', { label })}
           onPress={() => setStringAsync(value).then(setCopied, () => setCopied(false))}
         />
       </View>
