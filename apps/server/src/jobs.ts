@@ -26,7 +26,7 @@ const JOBS: Job[] = [
 
   {
     name: 'Clearing old sign-ins',
-    everyMs: HALF_MINUTE_MS,
+    everyMs: 10 * MINUTE_MS,
     run: ({ db, clock }) => clearOldSignIns(db, clock.now()),
   },
   {
