@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { buildSchedule, multiplyDivide, quoteEmi, quoteTyped } from '../src';
-import { payout, SEEDED, termsWith } from './support';
+import { multiplyDivide, quoteEmi, quoteTyped } from '../src';
+import { payout, rowsFor, SEEDED, termsWith } from './support';
 
 test.each([
   ["RBI's Key Facts Statement illustration", 20_000, '15', 24, 970],
@@ -37,9 +37,7 @@ test.each([
 });
 
 test("the first rows' interest is that of RBI's illustration", () => {
-  const rows = buildSchedule(termsWith({ annual_rate: '15', tenure_months: 24 }), [
-    payout('2027-01-05', 20_000),
-  ]);
+  const rows = rowsFor(termsWith({ annual_rate: '15', tenure_months: 24 }), [payout('2027-01-05', 20_000)]);
   expect(rows.slice(0, 4).map((row) => row.interest / 100)).toEqual([250, 241, 232, 223]);
 });
 

@@ -2,10 +2,8 @@ import { expect, test } from 'vitest';
 import {
   amountToPay,
   balancesOverTime,
-  buildSchedule,
   concernsOf,
   hasLimitToOffer,
-  instalmentsOf,
   limitSumOf,
   mostPressingFirst,
   payoutsByRow,
@@ -14,7 +12,7 @@ import {
   totalsByYear,
   totalsOf,
 } from '../src';
-import { event, loanWith, payout, termsWith } from './support';
+import { event, instalmentsOn, loanWith, payout, rowsFor, termsWith } from './support';
 
 const TODAY = '2027-03-10';
 const loan = (name, more = {}) => ({
@@ -140,9 +138,7 @@ test('the limit is a sum that never shows below zero', () => {
 const TEN_YEARS = { tenure_months: 120 };
 const totalsAfterPaying = (rupees) => {
   const events = [event('disbursement', '2027-01-05', 2000000), event('credit', TODAY, rupees)];
-  return totalsOf(
-    instalmentsOf(loanWith(TEN_YEARS, TODAY, events), TODAY, (row, progress) => ({ ...row, ...progress })),
-  );
+  return totalsOf(instalmentsOn(loanWith(TEN_YEARS, TODAY, events), TODAY));
 };
 
 test('a part payment counts as paid, and an advance stands apart from paid and left', () => {
@@ -166,7 +162,7 @@ test('a part payment counts as paid, and an advance stands apart from paid and l
 });
 
 test('each calendar year sums its own instalments', () => {
-  const years = totalsByYear(buildSchedule(termsWith(TEN_YEARS), [payout('2027-01-05', 2000000)]));
+  const years = totalsByYear(rowsFor(termsWith(TEN_YEARS), [payout('2027-01-05', 2000000)]));
   expect(years.map((each) => each.total / 100)).toEqual([315634, ...Array(9).fill(344328), 28746]);
   expect(years.at(-1)).toEqual({
     year: 2037,
@@ -186,13 +182,13 @@ const deferring = termsWith({
 });
 
 test('deferred interest is counted once, as principal', () => {
-  const rows = buildSchedule(deferring, [payout('2027-01-05', 100000)]);
+  const rows = rowsFor(deferring, [payout('2027-01-05', 100000)]);
   expect(splitOf(rows)).toEqual({ total: 1_03_012_00, principal: 1_01_200_00, interest: 1_812_00 });
 });
 
 test('the balance starts at the first payout, and payouts are marked on the row that takes them in', () => {
   const payouts = [payout('2027-01-05', 100000), payout('2027-02-05', 10), payout('2027-02-20', 20)];
-  const rows = buildSchedule(deferring, payouts);
+  const rows = rowsFor(deferring, payouts);
   expect(balancesOverTime(rows, payouts).map(({ date, balance }) => [date, balance / 100])).toEqual([
     ['2027-01-05', 100000],
     ['2027-02-05', 100000],

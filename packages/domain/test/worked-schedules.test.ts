@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
-import { buildSchedule, sumOf } from '../src';
-import { payout, termsWith } from './support';
+import { sumOf } from '../src';
+import { payout, rowsFor, termsWith } from './support';
 
 // In rupees, model-computed by two other implementations that agree.
 // Each row is [number, due date, instalment, interest, principal, balance].
@@ -164,7 +164,7 @@ const WORKED = [
 ];
 
 test.each(WORKED)('$name', ({ terms, payouts, count, total, rows }) => {
-  const schedule = buildSchedule(
+  const schedule = rowsFor(
     termsWith(terms),
     payouts.map(([date, rupees]) => payout(date, rupees)),
   );

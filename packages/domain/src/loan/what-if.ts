@@ -1,8 +1,8 @@
 import { monthOf, type Day } from '../money/days';
-import { sumOf, type Paise } from '../money/money';
+import { MAX_AMOUNT, sumOf, type Paise } from '../money/money';
 import type { Lowers } from './facts/events';
 import { firstEmiOf, isMonthly, type DueAmount, type ScheduleRow } from './schedule/rows';
-import { buildSchedule, foldSchedule, planOf } from './schedule/schedule';
+import { buildSchedule } from './schedule/schedule';
 import type { Movement, ScheduleFacts } from './schedule/schedule-facts';
 
 export interface InstalmentChange extends DueAmount {
@@ -80,11 +80,9 @@ export const previewPrepayment = (facts: ScheduleFacts, amount: Paise, date: Day
 
 /** The balance not yet due: the most that can be prepaid on a day. */
 export function prepayableOn(facts: ScheduleFacts, day: Day): Paise {
-  const last = foldSchedule(planOf(facts), { on: day, legacy: false }).rows.at(-1);
-  if (last?.kind !== 'closing') return 0;
-  const isStillDeferred = last.capitalised_on === day && last.capitalised > 0;
-  const isCapitalisedToday = buildSchedule(facts).rows.some((row) => row.capitalised_on === day);
-  return last.principal - (isStillDeferred && !isCapitalisedToday ? last.capitalised : 0);
+  const everything = { date: day, counts_from: day, amount: -MAX_AMOUNT, lowers: null, legacy: false };
+  const { surplus } = buildSchedule({ ...facts, movements: [...facts.movements, everything] });
+  return MAX_AMOUNT - Math.max(...surplus.map(({ amount }) => amount));
 }
 
 /** What a payout or a prepayment that has happened did, as things stood on its day. */

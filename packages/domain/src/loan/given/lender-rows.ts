@@ -1,6 +1,6 @@
-import { addDays, compareDays, daysBetween, type Day } from '../../money/days';
+import { addDays, compareDays, dayInMonth, daysBetween, monthOf, type Day } from '../../money/days';
 import { sumOf, type Paise } from '../../money/money';
-import type { Timeline } from '../facts/changes';
+import type { TermSpan, Timeline } from '../facts/changes';
 import type { PrintedRow } from '../facts/facts';
 import { inStudyPeriod } from '../facts/terms';
 import { TermsCursor } from '../schedule/periods';
@@ -19,10 +19,20 @@ const ROWS_TO_SHOW = 2;
 const isNear = (movement: Movement, row: PrintedRow) =>
   Math.abs(daysBetween(movement.date, row.due_date)) <= DATE_SLACK_DAYS;
 
-function rowOf(printed: PrintedRow, cursor: TermsCursor): ScheduleRow {
+/** A row that is all principal is a prepayment, unless it is its month's only row and falls on the due day. */
+function isPrepaymentRow(row: PrintedRow, all: readonly PrintedRow[], terms: TermSpan): boolean {
+  if (row.interest > 0 || row.principal === 0 || terms.rate === 0) return false;
+  const month = monthOf(row.due_date);
+  return (
+    row.due_date !== dayInMonth(month, terms.due_day) ||
+    all.some((other) => other !== row && monthOf(other.due_date) === month)
+  );
+}
+
+function rowOf(printed: PrintedRow, all: readonly PrintedRow[], cursor: TermsCursor): ScheduleRow {
   cursor.advance(printed.due_date);
   const { terms } = cursor;
-  const isOwnRow = printed.interest === 0 && printed.principal > 0 && terms.rate > 0;
+  const isOwnRow = isPrepaymentRow(printed, all, terms);
   const isStudyRow = printed.principal === 0 && inStudyPeriod(terms, printed.due_date);
   const row = plainRow(printed, isOwnRow ? 'prepayment' : isStudyRow ? 'study' : 'emi', terms.annual_rate);
   if (printedDeferral(printed) > PRINT_TOLERANCE) row.deferred = printedDeferral(printed);
@@ -65,7 +75,7 @@ export function readLenderRows(
   timeline: Timeline,
 ): Reading {
   const cursor = new TermsCursor(timeline);
-  const rows = printed.map((row) => rowOf(row, cursor));
+  const rows = printed.map((row) => rowOf(row, printed, cursor));
   const reading: Reading = {
     rows,
     isLenders: true,

@@ -1,11 +1,12 @@
 import { addDays, dayInMonth, earlierDay, monthOf, type Day } from '../../money/days';
-import { termsOn, type Timeline } from '../facts/changes';
+import { startsBefore, termsOn, type TermSpan, type Timeline } from '../facts/changes';
 import type { WaitingMovement } from '../schedule/intake';
 import { firstPeriod, monthDueAfter, periodFrom, type PeriodDates } from '../schedule/periods';
 import { isMonthly, type ScheduleRow } from '../schedule/rows';
 import type { FoldStart, Plan } from '../schedule/schedule';
 import type { ScheduleFacts } from '../schedule/schedule-facts';
 import { monthCleared, tenureEnd, type FoldState } from '../schedule/step';
+import { PRINT_TOLERANCE } from './printed-rows';
 import type { Reading } from './reading';
 
 interface Resumed {
@@ -22,6 +23,18 @@ function countKept({ rows, reworkFrom }: Reading, closedOn: Day | undefined): nu
   const until = closedOn ? earlierDay(reworkFrom ?? closedOn, closedOn) : reworkFrom;
   if (until === null || rows.every((row) => row.due_date <= until)) return rows.length;
   return rows.findLastIndex((row) => isMonthly(row) && row.due_date <= until) + 1;
+}
+
+/** Whether a fact after the row `last` can have moved the end of the rows that follow it. */
+function movesEnd(later: ScheduleRow[], last: ScheduleRow, timeline: Timeline): boolean {
+  const jumps = (row: ScheduleRow, index: number) => {
+    const opening = (later[index - 1] ?? last).closing_balance + row.capitalised;
+    return (
+      row.kind === 'prepayment' || Math.abs(row.closing_balance + row.principal - opening) > PRINT_TOLERANCE
+    );
+  };
+  const setsEnd = ({ change }: TermSpan) => change?.tenure_months !== undefined || change?.emi !== undefined;
+  return later.some(jumps) || timeline.some((span) => !startsBefore(span, last.due_date) && setsEnd(span));
 }
 
 function stateAfter(
@@ -48,9 +61,7 @@ function stateAfter(
 
   // The lender's rows say where the loan ends, unless a fact among those dropped had moved that.
   const lastGiven = given.isLenders ? dropped.at(-1) : undefined;
-  const wasMovedLater = dropped.some(
-    (row) => row.disbursed > 0 || row.prepaid > 0 || row.kind === 'prepayment',
-  );
+  const wasMovedLater = lastGiven && movesEnd(dropped, last, timeline);
   let endMonth = tenureEnd(firstMonth, terms);
   if (lastGiven && !wasMovedLater) endMonth = monthOf(lastGiven.due_date);
   else if (lastGiven && emi !== null)

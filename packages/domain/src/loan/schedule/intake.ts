@@ -1,6 +1,7 @@
 import type { Day } from '../../money/days';
 import type { Paise } from '../../money/money';
-import type { DatedAmount } from './interest';
+import { inStudyPeriod } from '../facts/terms';
+import type { DatedAmount, Period } from './interest';
 import type { Movement, ScheduleFacts } from './schedule-facts';
 
 /** A movement that no row has taken in yet. */
@@ -47,6 +48,7 @@ export interface Waiting {
 export function takeIn(
   waiting: Waiting,
   until: Day,
+  period: Period,
   lenderEmi: Paise | null,
   before: { balance: Paise; deferred: Paise },
 ): Intake {
@@ -57,7 +59,8 @@ export function takeIn(
 
   const movements: WaitingMovement[] = [];
   const intake = { ...NO_INTAKE, movements, lenderEmi };
-  let { balance } = before;
+  // Outside the study period, deferred interest is capitalised on the first day, and can be prepaid with the rest.
+  let balance = before.balance + (inStudyPeriod(period.terms, period.due) ? 0 : before.deferred);
   /** As much of a signed amount as the balance can bear. */
   function apply(date: Day, amount: Paise, keepsSurplus = true): Paise {
     const applied = Math.max(amount, -balance);

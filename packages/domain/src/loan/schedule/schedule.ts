@@ -140,7 +140,7 @@ function foldFrom(
     const closesOn = closing && (closesAtOnce || period.due > closing.on) ? closing.on : null;
     // A closing takes in all up to its day, however late staff recorded it.
     if (closesOn) waiting.movements = countingFromTheirDates(waiting.movements);
-    const intake = takeIn(waiting, closesOn ? addDays(closesOn, 1) : period.due, lenderEmi, state);
+    const intake = takeIn(waiting, closesOn ? addDays(closesOn, 1) : period.due, period, lenderEmi, state);
     state.estimated ||= intake.adjusted !== 0;
     pushOwnRows(rows, state, intake, period);
     if (closesOn) {

@@ -1,0 +1,257 @@
+import { expect, test } from 'vitest';
+import { sumOf } from '../src';
+import { event, loanWith, rowsOf } from './support';
+
+// Rows and totals are in rupees, model-computed by two other implementations that agree.
+// Each row is [number, due date, instalment, interest, principal, balance].
+const LIVES = [
+  {
+    name: 'a new rate on a due date',
+    terms: { annual_rate: '12', tenure_months: 120, repayment_mode: 'full_emi', due_day: 5 },
+    payouts: [['2026-01-05', 2000000]],
+    changes: [{ effective_from: '2026-10-05', annual_rate: '13' }],
+    count: 120,
+    total: 3565296,
+    rows: [
+      [1, '2026-02-05', 28694, 20000, 8694, 1991306],
+      [2, '2026-03-05', 28694, 19913, 8781, 1982525],
+      [10, '2026-11-05', 29794, 20784, 9010, 1909541],
+      [11, '2026-12-05', 29794, 20687, 9107, 1900434],
+      [120, '2036-01-05', 29710, 318, 29392, 0],
+    ],
+  },
+  {
+    name: 'a new rate in mid-period',
+    terms: { annual_rate: '12', tenure_months: 120, repayment_mode: 'full_emi', due_day: 5 },
+    payouts: [['2026-01-05', 2000000]],
+    changes: [{ effective_from: '2026-10-20', annual_rate: '13' }],
+    count: 120,
+    total: 3564539,
+    rows: [
+      [1, '2026-02-05', 28694, 20000, 8694, 1991306],
+      [2, '2026-03-05', 28694, 19913, 8781, 1982525],
+      [10, '2026-11-05', 29037, 20027, 9010, 1909541],
+      [11, '2026-12-05', 29794, 20687, 9107, 1900434],
+      [120, '2036-01-05', 29710, 318, 29392, 0],
+    ],
+  },
+  {
+    name: 'a new rate while studying, by actual days',
+    terms: {
+      annual_rate: '11',
+      tenure_months: 156,
+      repayment_mode: 'simple_interest',
+      due_day: 5,
+      moratorium_end: '2028-01-31',
+      day_count: 'actual_365',
+    },
+    payouts: [['2026-08-05', 3000000]],
+    changes: [{ effective_from: '2026-10-01', annual_rate: '11.75' }],
+    count: 156,
+    total: 6003445,
+    rows: [
+      [1, '2026-09-05', 28027, 28027, 0, 3000000],
+      [2, '2026-10-05', 27370, 27370, 0, 3000000],
+      [3, '2026-11-05', 29938, 29938, 0, 3000000],
+      [18, '2028-02-05', 39594, 29938, 9656, 2990344],
+      [156, '2039-08-05', 42728, 422, 42306, 0],
+    ],
+  },
+  {
+    name: 'the lender holds the EMI and extends the tenure',
+    terms: { annual_rate: '12', tenure_months: 120, repayment_mode: 'full_emi', due_day: 5 },
+    payouts: [['2026-01-05', 2000000]],
+    changes: [{ effective_from: '2026-10-01', annual_rate: '13', tenure_months: 132, emi: 2869400 }],
+    count: 129,
+    total: 3690583,
+    rows: [
+      [1, '2026-02-05', 28694, 20000, 8694, 1991306],
+      [2, '2026-03-05', 28694, 19913, 8781, 1982525],
+      [9, '2026-10-05', 28694, 19491, 9203, 1918762],
+      [10, '2026-11-05', 28694, 20787, 7907, 1910855],
+      [129, '2036-10-05', 17751, 190, 17561, 0],
+    ],
+  },
+  {
+    name: 'a prepayment that ends the loan sooner',
+    terms: { annual_rate: '12', tenure_months: 120, repayment_mode: 'full_emi', due_day: 5 },
+    payouts: [['2026-01-05', 2000000]],
+    prepayments: [['2026-12-20', 500000, 'tenure']],
+    count: 79,
+    total: 2246852,
+    rows: [
+      [1, '2026-02-05', 28694, 20000, 8694, 1991306],
+      [2, '2026-03-05', 28694, 19913, 8781, 1982525],
+      [12, '2027-01-05', 31064, 16364, 14700, 1384739],
+      [13, '2027-02-05', 28694, 13847, 14847, 1369892],
+      [79, '2032-08-05', 6350, 63, 6287, 0],
+    ],
+  },
+  {
+    name: 'a prepayment that lowers the EMI',
+    terms: { annual_rate: '12', tenure_months: 120, repayment_mode: 'full_emi', due_day: 5 },
+    payouts: [['2026-01-05', 2000000]],
+    prepayments: [['2026-12-20', 500000, 'emi']],
+    count: 120,
+    total: 2622355,
+    rows: [
+      [1, '2026-02-05', 28694, 20000, 8694, 1991306],
+      [2, '2026-03-05', 28694, 19913, 8781, 1982525],
+      [12, '2027-01-05', 23511, 16364, 7147, 1392292],
+      [13, '2027-02-05', 21141, 13923, 7218, 1385074],
+      [120, '2036-01-05', 21123, 209, 20914, 0],
+    ],
+  },
+  {
+    name: 'a new rate keeps the end that a prepayment brought forward',
+    terms: { annual_rate: '12', tenure_months: 120, repayment_mode: 'full_emi', due_day: 5 },
+    payouts: [['2026-01-05', 2000000]],
+    prepayments: [['2026-06-05', 500000, 'tenure']],
+    changes: [{ effective_from: '2026-10-05', annual_rate: '12.5' }],
+    count: 77,
+    total: 2216669,
+    rows: [
+      [1, '2026-02-05', 28694, 20000, 8694, 1991306],
+      [2, '2026-03-05', 28694, 19913, 8781, 1982525],
+      [6, '2026-07-05', 28694, 14557, 14137, 1441515],
+      [7, '2026-08-05', 28694, 14415, 14279, 1427236],
+      [10, '2026-11-05', 28800, 14565, 14235, 1384013],
+      [11, '2026-12-05', 28800, 14417, 14383, 1369630],
+      [77, '2032-06-05', 28823, 297, 28526, 0],
+    ],
+  },
+  {
+    name: 'a prepayment and a new rate in one period',
+    terms: { annual_rate: '12', tenure_months: 120, repayment_mode: 'full_emi', due_day: 5 },
+    payouts: [['2026-01-05', 2000000]],
+    prepayments: [['2026-12-20', 500000, 'tenure']],
+    changes: [{ effective_from: '2027-01-01', annual_rate: '12.25' }],
+    count: 79,
+    total: 2265506,
+    rows: [
+      [1, '2026-02-05', 28694, 20000, 8694, 1991306],
+      [2, '2026-03-05', 28694, 19913, 8781, 1982525],
+      [12, '2027-01-05', 30761, 16403, 14358, 1385081],
+      [13, '2027-02-05', 28644, 14139, 14505, 1370576],
+      [79, '2032-08-05', 28607, 289, 28318, 0],
+    ],
+  },
+  {
+    name: 'a later tranche runs over the whole tenure again',
+    terms: { annual_rate: '12', tenure_months: 120, repayment_mode: 'full_emi', due_day: 5 },
+    payouts: [
+      ['2026-01-05', 2000000],
+      ['2026-11-12', 400000],
+    ],
+    prepayments: [['2026-06-05', 500000, 'tenure']],
+    count: 120,
+    total: 3234802,
+    rows: [
+      [1, '2026-02-05', 28694, 20000, 8694, 1991306],
+      [2, '2026-03-05', 28694, 19913, 8781, 1982525],
+      [6, '2026-07-05', 28694, 14557, 14137, 1441515],
+      [7, '2026-08-05', 28694, 14415, 14279, 1427236],
+      [11, '2026-12-05', 25833, 16860, 8973, 1774563],
+      [12, '2027-01-05', 26808, 17746, 9062, 1765501],
+      [120, '2036-01-05', 26765, 265, 26500, 0],
+    ],
+  },
+  {
+    name: 'a fee sent back while studying, with interest deferred',
+    terms: {
+      annual_rate: '11',
+      tenure_months: 156,
+      repayment_mode: 'partial_interest',
+      due_day: 5,
+      moratorium_end: '2028-01-31',
+      partial_amount: 500000,
+    },
+    payouts: [['2026-08-05', 3000000]],
+    prepayments: [['2026-10-12', 400000, 'tenure']],
+    count: 156,
+    total: 5276432,
+    rows: [
+      [1, '2026-09-05', 5000, 27500, 0, 3000000],
+      [2, '2026-10-05', 5000, 27500, 0, 3000000],
+      [3, '2026-11-05', 5000, 24607, 0, 2600000],
+      [4, '2026-12-05', 5000, 23833, 0, 2600000],
+      [18, '2028-02-05', 37348, 26842, 10506, 2917763],
+      [156, '2039-08-05', 37408, 340, 37068, 0],
+    ],
+  },
+  {
+    name: 'the study period is extended',
+    terms: {
+      annual_rate: '11',
+      tenure_months: 156,
+      repayment_mode: 'simple_interest',
+      due_day: 5,
+      moratorium_end: '2026-12-31',
+    },
+    payouts: [['2026-08-05', 3000000]],
+    changes: [{ effective_from: '2026-11-20', tenure_months: 162, moratorium_end: '2027-06-30' }],
+    count: 162,
+    total: 5847081,
+    rows: [
+      [1, '2026-09-05', 27500, 27500, 0, 3000000],
+      [2, '2026-10-05', 27500, 27500, 0, 3000000],
+      [4, '2026-12-05', 27500, 27500, 0, 3000000],
+      [5, '2027-01-05', 27500, 27500, 0, 3000000],
+      [11, '2027-07-05', 36658, 27500, 9158, 2990842],
+      [162, '2040-02-05', 36723, 334, 36389, 0],
+    ],
+  },
+  {
+    name: 'a long first period',
+    terms: {
+      annual_rate: '11',
+      tenure_months: 156,
+      repayment_mode: 'simple_interest',
+      due_day: 5,
+      moratorium_end: '2028-01-31',
+      first_due_date: '2026-11-05',
+    },
+    payouts: [['2026-09-28', 2000000]],
+    count: 156,
+    total: 3851100,
+    rows: [
+      [1, '2026-11-05', 22904, 22904, 0, 2000000],
+      [2, '2026-12-05', 18333, 18333, 0, 2000000],
+      [16, '2028-02-05', 25329, 18333, 6996, 1993004],
+      [156, '2039-10-05', 25474, 231, 25243, 0],
+    ],
+  },
+  {
+    name: 'a level EMI by actual days',
+    terms: {
+      annual_rate: '12',
+      tenure_months: 120,
+      repayment_mode: 'full_emi',
+      due_day: 5,
+      day_count: 'actual_365',
+    },
+    payouts: [['2026-01-05', 2000000]],
+    count: 120,
+    total: 3443619,
+    rows: [
+      [1, '2026-02-05', 28694, 20384, 8310, 1991690],
+      [2, '2026-03-05', 28694, 18334, 10360, 1981330],
+      [120, '2036-01-05', 29033, 293, 28740, 0],
+    ],
+  },
+];
+
+test.each(LIVES)('$name', ({ terms, payouts, prepayments = [], changes, count, total, rows }) => {
+  const events = [
+    ...payouts.map(([date, rupees]) => event('disbursement', date, rupees)),
+    ...prepayments.map(([date, rupees, lowers]) => event('prepayment', date, rupees, { lowers })),
+  ];
+  const schedule = rowsOf(loanWith(terms, '2027-01-06', events, { changes }));
+  const table = schedule.map((row) => [
+    row.seq,
+    row.due_date,
+    ...[row.amount, row.interest, row.principal, row.closing_balance].map((paise) => paise / 100),
+  ]);
+  expect(rows.map(([seq]) => table[seq - 1])).toEqual(rows);
+  expect([schedule.length, sumOf(schedule, (row) => row.amount)]).toEqual([count, total * 100]);
+});
