@@ -160,6 +160,17 @@ describe('cancelling', () => {
     );
   });
 
+  test('a second cancellation is refused, though it is dated before the first', () => {
+    const bounce = (date, reference) => event('debit', date, 1000, { reference, reverses: 'P1' });
+    const byFile = amend(paid, '2027-02-20', { events: [bounce('2027-02-18', 'R1')] });
+    const byStaff = entered(paid, '2027-02-20', bounce('2027-02-18', 'R1')).facts;
+    for (const loan of [byFile, byStaff]) {
+      expect(() => amend(loan, '2027-02-20', { events: [bounce('2027-02-06', 'R0')] })).toThrow(
+        'already cancelled',
+      );
+    }
+  });
+
   test("a payout imported with last year's date is undone, and entered afresh under its UTR", () => {
     const mistyped = loanWith({}, '2027-01-06', [{ ...LAKH_OUT, date: '2026-01-05' }]);
     expect(balancesOn(mistyped, '2027-01-06').overdue_amount).toBeGreaterThan(100_000_00);

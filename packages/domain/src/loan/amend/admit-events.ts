@@ -252,8 +252,15 @@ class Admission {
     cancelledBy: Journal['cancelledBy'],
   ): void {
     const entries = [...this.entries, ...kept.map(({ event }) => event)];
+    const displaced = this.entries.find(
+      (event) => event.reverses && this.before.targets.has(event) && !targets.has(event),
+    );
+    const itsTarget = displaced && this.before.targets.get(displaced);
     for (const { event, index } of kept) {
       if (event.reverses && !targets.has(event)) refuseCancellation(event, index, entries, cancelledBy);
+      if (event.reverses && itsTarget && targets.get(event) === itsTarget) {
+        refuseEvent(index, 'reverses', 'bad_reversal', `${event.reverses} is already cancelled`);
+      }
     }
   }
 

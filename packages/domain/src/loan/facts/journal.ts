@@ -56,6 +56,7 @@ export function journalOf<Event extends LoanEvent>(events: readonly Event[]): Jo
 
   const newestFirst = [...entries].sort(latestFirst);
   const byEntry = new Map(entries.map((event) => [event.entry, event]));
+  const pinnedBy = new Map(cancellers.map((event) => [event.cancels, event]));
   const byReference = groupBy(newestFirst, (event) => referenceKey(event.reference));
   const paymentsByAmount = groupBy(newestFirst.filter(isPayment), (event) => event.amount);
 
@@ -67,7 +68,11 @@ export function journalOf<Event extends LoanEvent>(events: readonly Event[]): Jo
       return other !== event && !cancelledBy.has(other) && !endsChain && canCancel(event.kind, other);
     };
     if (event.cancels != null) return [byEntry.get(event.cancels) ?? event].find(isOpen);
-    const isEarlier = (other: Event) => other.date <= event.date && isOpen(other);
+    const isSpokenFor = (other: Event) => {
+      const claim = pinnedBy.get(other.entry);
+      return claim !== undefined && claim.entry < event.entry && !targets.has(claim);
+    };
+    const isEarlier = (other: Event) => other.date <= event.date && isOpen(other) && !isSpokenFor(other);
     if (!event.reverses) {
       const payment = paymentsByAmount.get(event.amount)?.find(isEarlier);
       return payment && daysBetween(payment.date, event.date) <= BOUNCE_DAYS ? payment : undefined;

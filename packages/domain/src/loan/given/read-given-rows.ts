@@ -1,4 +1,4 @@
-import type { Timeline } from '../facts/changes';
+import { startsBefore, type Timeline } from '../facts/changes';
 import type { GivenRows } from '../facts/facts';
 import type { ScheduleFacts } from '../schedule/schedule-facts';
 import { readLegacyRows } from './legacy-rows';
@@ -11,11 +11,18 @@ import { firstUnshownChange } from './shown-changes';
  * facts give the same schedule in any order.
  */
 export function readGivenRows(given: GivenRows, facts: ScheduleFacts, timeline: Timeline): Reading {
-  const reading = given.legacy
-    ? readLegacyRows(given.rows, given.legacy, facts, timeline)
-    : readLenderRows(given.rows, facts, timeline);
+  const readBy = (terms: Timeline) =>
+    given.legacy
+      ? readLegacyRows(given.rows, given.legacy, facts, terms)
+      : readLenderRows(given.rows, facts, terms);
+  let reading = readBy(timeline);
   const unshown = firstUnshownChange(reading.rows, timeline, facts.movements);
-  if (unshown) reworkFrom(reading, unshown);
+  if (unshown) {
+    // What the rows defer must be reckoned by the terms that they were printed under.
+    const [first, ...later] = timeline;
+    reading = readBy([first, ...later.filter((span) => startsBefore(span, unshown))]);
+    reworkFrom(reading, unshown);
+  }
   for (const { date } of facts.adjustments) reworkFrom(reading, date);
   return reading;
 }
