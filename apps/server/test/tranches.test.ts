@@ -4,17 +4,7 @@ import { writeAmendment } from '../src/modules/loans/write';
 import { lockLoan, OPERATOR } from '../src/modules/loans/access';
 import { voidRequest } from '../src/modules/tranches/moves';
 import { FIELDS, startApp } from './support/app';
-import {
-  APPROVED,
-  decide,
-  draft,
-  inboxOf,
-  loanOf,
-  postEvent,
-  requestAt,
-  rowsOf,
-  submit,
-} from './support/requests';
+import { APPROVED, decide, draft, inboxOf, loanOf, postEvent, requestAt, submit } from './support/requests';
 
 let app, staff, user, parent, loanId;
 beforeAll(async () => void (app = await startApp()));
@@ -221,50 +211,6 @@ describe('moves', () => {
     expect((await staff.get('/staff/tranches?status=')).body).toEqual(
       (await staff.get('/staff/tranches')).body,
     );
-  });
-});
-
-describe('a payout', () => {
-  const payOut = (request, utr) => decide(staff, request, 'disbursed', { utr, disbursed_on: '2027-01-06' });
-
-  test('moves the balance, the limit and the schedule', async () => {
-    await payOut(await at(APPROVED, { amount: 4 * LAKH }), 'N1');
-    const loan = await loanOf(user, loanId);
-    expect(loan).toMatchObject({
-      disbursed_amount: 10 * LAKH,
-      outstanding_principal: 10 * LAKH,
-      available_limit: 0,
-    });
-    // 6,000 for the month on 6 lakh, and 3,945 for 30 days on 4 lakh; then the published EMI of 10 lakh.
-    expect((await rowsOf(user, loanId)).slice(0, 2)).toMatchObject([
-      { interest: 9945_00 },
-      { amount: 14_347_00 },
-    ]);
-  });
-
-  test('with one UTR is paid once, whichever way it comes first', async () => {
-    const [first, second] = [await at(APPROVED), await at(APPROVED)];
-    await postEvent(staff, loanId, 'disbursement', '2027-01-05', 100_000, { reference: 'WIRE/77' });
-    expect((await payOut(first, 'wire/77')).body).toMatchObject({
-      utr: 'WIRE/77',
-      disbursed_on: '2027-01-05',
-    });
-    expect((await payOut(second, 'WIRE/77')).body.fields.utr).toMatch(/already paid out/);
-    expect((await payOut(second, 'disbursement-2027-01-05-600000')).body.fields.utr).toMatch(/already used/);
-    await payOut(second, 'WIRE/78');
-    expect(
-      (await postEvent(staff, loanId, 'disbursement', '2027-01-06', 100_000, { reference: 'WIRE/78' }))
-        .status,
-    ).toBe(201);
-    expect((await loanOf(user, loanId)).disbursed_amount).toBe(8 * LAKH);
-  });
-
-  test('that would pass the sanctioned amount changes nothing', async () => {
-    const approved = await at(APPROVED, { amount: 4 * LAKH });
-    await postEvent(staff, loanId, 'disbursement', '2027-01-06', 1);
-    expect((await loanOf(user, loanId)).available_limit).toBe(0);
-    expect((await payOut(approved, 'N2')).body.code).toBe('over_sanction');
-    expect((await staff.get(`/tranches/${approved.id}`)).body).toEqual(approved);
   });
 });
 

@@ -16,7 +16,7 @@ export async function runExport({ status, since }: { status: TrancheStatus; sinc
         'The database is not yet at this version, and an export changes nothing. Start `edloan serve` first.',
       );
     }
-    process.stdout.write(await exportRequests(database.db, { status, since }));
+    process.stdout.write(await exportRequests(database.db, { status, since }, new Date()));
   } finally {
     await database.close();
   }

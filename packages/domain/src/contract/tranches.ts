@@ -75,6 +75,10 @@ export const decisionBody = z.object({
   remark: textInput(MAX_REMARK_LENGTH).nullish(),
   utr: textInput(MAX_REFERENCE_LENGTH).nullish(),
   disbursed_on: day.nullish(),
+  disbursed_amount: amountInput.nullish().describe('What was really paid; by default what was asked for'),
+  same_as: textInput(MAX_REFERENCE_LENGTH)
+    .nullish()
+    .describe('The answer to a 409 same_money: the reference of the same payout, or "new"'),
 });
 export type DecisionBody = z.infer<typeof decisionBody>;
 
@@ -98,6 +102,9 @@ export const trancheReply = z.object({
   utr: z.string().nullable(),
   disbursed_on: day.nullable(),
   disbursed_amount: paise.nullable().describe('What was really paid; `amount` stays what was asked for'),
+  payout_cancelled_on: day
+    .nullable()
+    .describe('Set while its payout stands cancelled; the status stays disbursed'),
   version: z.int(),
   created_at: timestamp,
   updated_at: timestamp,
@@ -174,9 +181,10 @@ const submission = trancheReply
 export const trancheEventReply = z.object({
   id,
   tranche_id: id,
+  kind: z.enum(['move', 'payout_cancelled']),
   from_status: status,
   to_status: status,
-  actor: id.nullable().describe("Null for the operator's command"),
+  actor: id.nullable().describe("Null for the operator's command and for an import"),
   actor_role: z.enum(['borrower', 'co_applicant', 'lender']),
   actor_name: z.string().nullable().describe('For staff only'),
   note: z.string().nullable(),

@@ -1,7 +1,7 @@
 import { compareDays, daysBetween, laterDay, type Day } from '../money/days';
 import { sumOf, type Paise } from '../money/money';
 import { inStudyPeriod, type LoanStatus, type Terms } from './facts/terms';
-import { availableLimit, type LoanRoom } from '../tranche/tranche-rules';
+import { availableLimit, type DrawableLoan } from '../tranche/tranche-rules';
 
 export const DUE_SOON_DAYS = 7;
 
@@ -126,7 +126,7 @@ export function hasLimitToOffer(loan: Measured & { maturity_date: Day | null }):
 }
 
 /** sanctioned − disbursed − requested = available, unless `excess` says how far that would fall below zero. */
-export function limitSumOf(loan: LoanRoom): { requested: Paise; available: Paise; excess: Paise } {
+export function limitSumOf(loan: DrawableLoan): { requested: Paise; available: Paise; excess: Paise } {
   const requested = sumOf(loan.open_requests, (request) => request.amount);
   const excess = Math.max(loan.disbursed_amount + requested - loan.sanctioned_amount, 0);
   return { requested, available: availableLimit(loan), excess };

@@ -4,6 +4,8 @@ import type { FieldProblems } from '../rule-error';
 const MESSAGES = {
   loan_closed: 'This loan is closed, so it cannot take a request',
   loan_matured: 'This loan has reached its last due date, so it cannot take a request',
+  draw_ended: 'The last day to draw on this loan was {{date}}',
+  draw_held: 'The lender has put tranches on hold: {{reason}}',
   too_many_open: 'A loan can have at most {{most}} open requests. Wait for one to finish, or cancel one',
   limit_used: 'The whole sanctioned amount is disbursed or requested',
   amount_missing: 'Enter an amount above zero',
@@ -25,6 +27,8 @@ const MESSAGES = {
   utr_missing: 'The UTR is required to mark a request disbursed',
   paid_on_missing: 'Enter the date that it was paid out',
   paid_on_future: 'The date cannot be in the future',
+  paid_on_early: 'The date cannot be before the request was first submitted, on {{date}}',
+  far_from_asked: '{{paid}} is more than 10% away from the {{asked}} asked for. Say why in a remark',
 } as const;
 
 export type ProblemCode = keyof typeof MESSAGES;

@@ -42,35 +42,48 @@ export interface RequestFields {
 }
 
 /** What the request rules need to know of a loan. */
-export interface LoanRoom {
+export interface DrawableLoan {
   product: Product;
   status: LoanStatus;
   sanctioned_amount: Paise;
   disbursed_amount: Paise;
   maturity_date: Day | null;
+  draw_until: Day | null;
+  draw_hold: string | null;
   open_requests: readonly { amount: Paise }[];
 }
 
 export function availableLimit(
-  loan: Pick<LoanRoom, 'status' | 'sanctioned_amount' | 'disbursed_amount' | 'open_requests'>,
+  loan: Pick<DrawableLoan, 'status' | 'sanctioned_amount' | 'disbursed_amount' | 'open_requests'>,
 ): Paise {
   if (loan.status === 'closed') return 0;
   const requested = sumOf(loan.open_requests, (request) => request.amount);
   return Math.max(loan.sanctioned_amount - loan.disbursed_amount - requested, 0);
 }
 
-export type RequestBlock = Problem<'loan_closed' | 'loan_matured' | 'too_many_open' | 'limit_used'>;
+export type RequestBlock = Problem<
+  'loan_closed' | 'loan_matured' | 'draw_ended' | 'draw_held' | 'too_many_open' | 'limit_used'
+>;
 
-/** Why this loan can take no request at all just now, if so. `today` is the business date. */
-export function checkLoan(loan: LoanRoom, today: Day): RequestBlock | null {
+/** Why nothing can be requested or approved on this loan, if so. `today` is the business date. */
+export function checkDrawing(loan: DrawableLoan, today: Day): RequestBlock | null {
   if (loan.status === 'closed') return { code: 'loan_closed' };
   if (loan.maturity_date !== null && today >= loan.maturity_date) return { code: 'loan_matured' };
+  if (loan.draw_until && today > loan.draw_until)
+    return { code: 'draw_ended', values: { date: formatDay(loan.draw_until) } };
+  return loan.draw_hold ? { code: 'draw_held', values: { reason: loan.draw_hold } } : null;
+}
+
+/** Why this loan can take no new request just now, if so. */
+export function checkLoan(loan: DrawableLoan, today: Day): RequestBlock | null {
+  const block = checkDrawing(loan, today);
+  if (block) return block;
   if (loan.open_requests.length >= MAX_OPEN_REQUESTS)
     return { code: 'too_many_open', values: { most: String(MAX_OPEN_REQUESTS) } };
   return availableLimit(loan) === 0 ? { code: 'limit_used' } : null;
 }
 
-export function requestBlock(loan: LoanRoom, today: Day) {
+export function requestBlock(loan: DrawableLoan, today: Day) {
   const block = checkLoan(loan, today);
   return block && { code: block.code, message: problemMessage(block) };
 }
@@ -97,7 +110,7 @@ function neededByProblem(neededBy: Day | null, maturity: Day | null, localToday:
 }
 
 /** What stops these fields from being submitted. `localToday` is the date where the borrower is. */
-export function checkRequest(fields: RequestFields, loan: LoanRoom, localToday: Day) {
+export function checkRequest(fields: RequestFields, loan: DrawableLoan, localToday: Day) {
   const { purpose, payee_bank_code: bankCode } = fields;
   return problemsOf<Exclude<keyof RequestFields, 'fee_foreign_amount' | 'payee_reference'>>({
     amount: amountProblem(fields.amount, availableLimit(loan)),
@@ -115,7 +128,7 @@ export function checkRequest(fields: RequestFields, loan: LoanRoom, localToday: 
   });
 }
 
-export const requestProblems = (fields: RequestFields, loan: LoanRoom, localToday: Day) =>
+export const requestProblems = (fields: RequestFields, loan: DrawableLoan, localToday: Day) =>
   wordProblems<keyof RequestFields>(checkRequest(fields, loan, localToday));
 
 type Payment = Pick<RequestFields, 'amount' | 'payee_name' | 'payee_account_ref'>;

@@ -6,6 +6,7 @@ import {
   type Purpose,
   type TrancheStatus,
 } from '@edloan/domain';
+import type { Tranche } from '@edloan/domain/contract';
 
 import { i18n } from '@/shared/lib/i18n';
 
@@ -13,7 +14,13 @@ import { i18n } from '@/shared/lib/i18n';
 export const purposeName = (purpose: Purpose | null): string =>
   i18n.t(`tranches:purposes.${purpose ?? 'none'}`);
 
-export const statusName = (status: TrancheStatus): string => i18n.t(`tranches:statuses.${status}`);
+/** A request stays Disbursed when its payout is cancelled, but must not read as paid. */
+export type ShownStatus = TrancheStatus | 'payout_cancelled';
+
+export const shownStatus = (request: Pick<Tranche, 'status' | 'payout_cancelled_on'>): ShownStatus =>
+  request.payout_cancelled_on ? 'payout_cancelled' : request.status;
+
+export const statusName = (status: ShownStatus): string => i18n.t(`tranches:statuses.${status}`);
 
 export const payeeTypeName = (type: PayeeType): string => i18n.t(`tranches:payeeTypes.${type}`);
 

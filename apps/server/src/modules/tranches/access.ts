@@ -20,13 +20,13 @@ export async function reachRequest(
 ): Promise<TrancheRow> {
   const { loan_number, customer_id, co_applicant_id } = loans;
   const [found] = await db
-    .select({ request: tranches, loan: { id: loans.id, loan_number, customer_id, co_applicant_id } })
+    .select({ tranche: tranches, loan: { id: loans.id, loan_number, customer_id, co_applicant_id } })
     .from(tranches)
     .innerJoin(loans, eq(loans.id, tranches.loan_id))
     .where(sql`${eq(tranches.id, id)} and ${visibleTo(actor)}`);
   if (!found) throw notFound();
   checkAccess(found.loan, actor, need);
-  return found.request;
+  return found.tranche;
 }
 
 /** The id of the request that the operator names, by its number or by the id itself. */
@@ -41,24 +41,24 @@ export async function findRequestId(db: Db, numberOrId: string): Promise<string>
 
 export interface LockedRequest {
   loan: LoanRecord;
-  request: TrancheRow;
+  tranche: TrancheRow;
 }
 
 /** Locks the request's loan, then reads the request as it stands under that lock. */
 export async function lockRequest(tx: Db, actor: Actor, id: string, need: Need): Promise<LockedRequest> {
   const { loan_id } = await reachRequest(tx, actor, id, need);
   const loan = await lockLoan(tx, actor, loan_id, need);
-  return { loan, request: await reachRequest(tx, actor, id, need) };
+  return { loan, tranche: await reachRequest(tx, actor, id, need) };
 }
 
-export function checkVersion(request: TrancheRow, version: number): void {
-  if (request.version === version) return;
+export function checkVersion(tranche: TrancheRow, version: number): void {
+  if (tranche.version === version) return;
   throw new Refusal('stale_version', 'This request has changed since you opened it. Check it and try again');
 }
 
-export const wrongState = (request: TrancheRow, consequence: string) =>
-  new Refusal('wrong_state', `This request is ${TRANCHE_STATUS_NAMES[request.status]}, so ${consequence}`);
+export const wrongState = (tranche: TrancheRow, consequence: string) =>
+  new Refusal('wrong_state', `This request is ${TRANCHE_STATUS_NAMES[tranche.status]}, so ${consequence}`);
 
-export function checkEditable(request: TrancheRow): void {
-  if (!isEditable(request.status)) throw wrongState(request, 'it cannot be changed');
+export function checkEditable(tranche: TrancheRow): void {
+  if (!isEditable(tranche.status)) throw wrongState(tranche, 'it cannot be changed');
 }

@@ -5,7 +5,7 @@ import { loanName, partiesOf, type LoanParties } from '../loans/records';
 import type { TrancheRow } from './tables';
 
 type Alerted = Pick<TrancheRow, 'id' | 'number' | 'status' | 'amount' | 'payee_name' | 'remark'> &
-  Partial<Pick<Tranche, 'utr' | 'disbursed_amount'>>;
+  Partial<Pick<Tranche, 'utr' | 'disbursed_amount' | 'payout_cancelled_on'>>;
 
 /** The moves that also go by mail and SMS, each with what to do about it. */
 const WHAT_TO_DO: Partial<Record<TrancheStatus, string>> = {
@@ -25,9 +25,14 @@ function summary(loan: LoanParties, { amount, disbursed_amount: paid, payee_name
 }
 
 export function moveAlert(loan: LoanParties, tranche: Alerted): NewAlert {
-  const status = TRANCHE_STATUS_NAMES[tranche.status].toLowerCase();
+  // One night's file can bring both a payout and its cancellation.
+  const status = tranche.payout_cancelled_on
+    ? 'paid out, then cancelled'
+    : TRANCHE_STATUS_NAMES[tranche.status].toLowerCase();
   const title = `Request ${tranche.number} ${status}`;
-  const whatToDo = WHAT_TO_DO[tranche.status];
+  const whatToDo = tranche.payout_cancelled_on
+    ? 'Open the app to see what to do next.'
+    : WHAT_TO_DO[tranche.status];
   return {
     ...about(loan, tranche),
     title,

@@ -55,7 +55,7 @@ export function attachmentRoutes(api: Api, services: Services): void {
       const { id, kind } = readFields(upload.fields);
 
       const record = (file_key: string) => async (tx: Db, now: Date) => {
-        checkEditable((await lockRequest(tx, caller, tranche_id, 'borrow')).request);
+        checkEditable((await lockRequest(tx, caller, tranche_id, 'borrow')).tranche);
         await (kind === 'staged' ? makeRoomToStage : checkRoom)(tx, tranche_id);
         const row = {
           id,
@@ -94,7 +94,7 @@ export function attachmentRoutes(api: Api, services: Services): void {
     async (request) => {
       const fileKey = await writeOnce(services, request, async (tx) => {
         const { id, tranche_id, file_key } = await findAttachment(tx, request.params.id);
-        checkEditable((await lockRequest(tx, request.caller, tranche_id, 'borrow')).request);
+        checkEditable((await lockRequest(tx, request.caller, tranche_id, 'borrow')).tranche);
         await tx.delete(attachments).where(eq(attachments.id, id));
         return file_key;
       });

@@ -53,11 +53,11 @@ export async function editRequest(
   { version, ...fields }: RequestFieldsBody & { version: number },
   now: Date,
 ): Promise<TrancheRow> {
-  const { loan, request } = await lockRequest(tx, author, id, 'borrow');
-  checkEditable(request);
-  checkVersion(request, version);
+  const { loan, tranche } = await lockRequest(tx, author, id, 'borrow');
+  checkEditable(tranche);
+  checkVersion(tranche, version);
   checkPurpose(fields, loan);
-  if (request.status === 'returned') {
+  if (tranche.status === 'returned') {
     // The dashboard and the queue show a Returned request by these.
     if (fields.amount === null) refuseIfProblems({ amount: 'A returned request must keep an amount' });
     if (fields.needed_by === null) refuseIfProblems({ needed_by: 'A returned request must keep a date' });
@@ -69,8 +69,8 @@ export async function editRequest(
 
 /** Gives the keys of its files, to be removed once the transaction has committed. */
 export async function deleteDraft(tx: Db, author: Author, id: string): Promise<string[]> {
-  const { request } = await lockRequest(tx, author, id, 'borrow');
-  if (request.status !== 'draft') throw wrongState(request, 'it cannot be deleted');
+  const { tranche } = await lockRequest(tx, author, id, 'borrow');
+  if (tranche.status !== 'draft') throw wrongState(tranche, 'it cannot be deleted');
   const files = await attachmentsOf(tx, id);
   await tx.delete(tranches).where(eq(tranches.id, id));
   return files.map((file) => file.file_key);
@@ -78,9 +78,9 @@ export async function deleteDraft(tx: Db, author: Author, id: string): Promise<s
 
 /** Takes a Returned request off this customer's dashboard. It can still be resubmitted. */
 export async function dismissReturned(tx: Db, author: Author, id: string): Promise<void> {
-  const { loan, request } = await lockRequest(tx, author, id, 'borrow');
-  if (request.status !== 'returned') throw wrongState(request, 'there is nothing to dismiss');
-  if (request.dismissed_by.includes(author.id)) return;
+  const { loan, tranche } = await lockRequest(tx, author, id, 'borrow');
+  if (tranche.status !== 'returned') throw wrongState(tranche, 'there is nothing to dismiss');
+  if (tranche.dismissed_by.includes(author.id)) return;
   await tx
     .update(tranches)
     .set({ dismissed_by: sql`array_append(${tranches.dismissed_by}, ${author.id}::uuid)` })

@@ -6,7 +6,7 @@ import type { Db } from '../../platform/database/database';
 import { PAGE_SIZE, pageOf, readCursor } from '../../platform/http/paging';
 import type { Actor } from '../loans/access';
 import { visibleTo } from './access';
-import { presentRequest } from './present';
+import { journalsFor, presentRequest } from './present';
 import { tranches } from './tables';
 
 const UNFINISHED = TRANCHE_STATUSES.filter((status) => whoActsNext(status) !== null);
@@ -33,9 +33,13 @@ export async function pageOfRequests(
     )
     .orderBy(desc(ahead), desc(tranches.serial))
     .limit(PAGE_SIZE + 1);
+  const journals = await journalsFor(
+    db,
+    rows.map((row) => row.tranche),
+  );
   return pageOf(
     rows,
     (row) => [row.ahead, row.tranche.serial],
-    (row) => presentRequest(row.tranche),
+    (row) => presentRequest(row.tranche, journals.get(row.tranche.loan_id)),
   );
 }

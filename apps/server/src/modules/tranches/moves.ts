@@ -1,34 +1,36 @@
 import {
   canMove,
-  decisionProblems,
+  checkApproval,
+  checkDecision,
+  checkLoan,
+  checkRequest,
   formatRequestNumber,
   isLegible,
+  problemMessage,
   submissionOf,
-  requestBlock,
-  requestProblems,
-  RuleError,
-  journalOf,
   TRANCHE_STATUS_NAMES,
-  type Day,
+  wordProblems,
   type Mover,
+  type Problem,
   type TrancheStatus,
 } from '@edloan/domain';
 import type { DecisionBody, SubmitBody } from '@edloan/domain/contract';
-import { and, eq, sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { businessDay, dayIn } from '../../platform/clock';
 import { onlyRow, type Db } from '../../platform/database/database';
 import type { Caller } from '../../platform/http/api';
 import { Refusal, refuseIfProblems } from '../../platform/refusal';
 import { raiseAlerts } from '../alerts/raise';
-import { moveAlert } from './alerts';
 import { freshRate } from '../fx/rates';
-import { postEvent } from '../loans/post-event';
 import { OPERATOR, type Actor } from '../loans/access';
 import { presentLoan } from '../loans/present';
 import { markChanged } from '../loans/revision';
 import { checkVersion, lockRequest, wrongState, type LockedRequest } from './access';
-import { attachmentsOf } from './present';
+import { moveAlert } from './alerts';
+import { payOut } from './pay-out';
+import { attachmentsOf, journalsFor, presentRequest } from './present';
 import { requestNumbers, trancheEvents, tranches, type TrancheRow } from './tables';
+import { firstSubmittedAt } from './timeline';
 
 interface Move {
   actor: Actor;
@@ -49,18 +51,18 @@ async function makeMove(
   prepare: (locked: LockedRequest) => Promise<Partial<TrancheRow>>,
 ) {
   const { actor, id, to, now } = move;
-  const { loan, request } = await lockRequest(tx, actor, id, move.as === 'borrower' ? 'borrow' : 'decide');
-  if (!canMove(request.status, to, move.as))
-    throw wrongState(request, `it cannot become ${TRANCHE_STATUS_NAMES[to]} this way`);
-  if (move.version !== null) checkVersion(request, move.version);
+  const { loan, tranche } = await lockRequest(tx, actor, id, move.as === 'borrower' ? 'borrow' : 'decide');
+  if (!canMove(tranche.status, to, move.as))
+    throw wrongState(tranche, `it cannot become ${TRANCHE_STATUS_NAMES[to]} this way`);
+  if (move.version !== null) checkVersion(tranche, move.version);
 
-  const changes = { remark: null, ...(await prepare({ loan, request })) };
-  const set = { ...changes, status: to, dismissed_by: [], version: request.version + 1, updated_at: now };
+  const changes = { remark: null, ...(await prepare({ loan, tranche })) };
+  const set = { ...changes, status: to, dismissed_by: [], version: tranche.version + 1, updated_at: now };
   const moved = onlyRow(await tx.update(tranches).set(set).where(eq(tranches.id, id)).returning());
   const party = actor.id === loan.customer_id ? 'borrower' : 'co_applicant';
   await tx.insert(trancheEvents).values({
     tranche_id: id,
-    from_status: request.status,
+    from_status: tranche.status,
     to_status: to,
     actor: actor.id,
     actor_role: move.as === 'borrower' ? party : 'lender',
@@ -68,9 +70,14 @@ async function makeMove(
     sent: to === 'submitted' ? submissionOf(moved, await attachmentsOf(tx, id)) : null,
     at: now,
   });
-  await raiseAlerts(tx, [moveAlert(loan, moved)], now);
+  const journals = await journalsFor(tx, [moved]);
+  await raiseAlerts(tx, [moveAlert(loan, presentRequest(moved, journals.get(loan.id)))], now);
   await markChanged(tx, loan);
   return moved;
+}
+
+function refuseIfBlocked(problem: Problem | null): void {
+  if (problem) throw new Refusal(problem.code, problemMessage(problem));
 }
 
 async function nextNumber(tx: Db): Promise<string> {
@@ -88,14 +95,14 @@ export function submitRequest(
   return makeMove(
     tx,
     { actor: caller, as: 'borrower', id, to: 'submitted', version, note: isLegible(note) ? note : null, now },
-    async ({ loan, request }) => {
-      const room = presentLoan(loan, caller.id, businessDay(now));
-      const block = requestBlock(room, room.as_of);
+    async ({ loan, tranche }) => {
+      const figures = presentLoan(loan, caller.id, businessDay(now));
+      const block = checkLoan(figures, figures.as_of);
       // With no limit left, the amount's own message says more.
-      if (block && block.code !== 'limit_used') throw new Refusal(block.code, block.message);
-      refuseIfProblems(requestProblems(request, room, dayIn(caller.zone, now)));
-      const rate = request.fee_currency === null ? null : await freshRate(tx, request.fee_currency, now);
-      return { fx_rate: rate?.rate ?? null, number: request.number ?? (await nextNumber(tx)) };
+      if (block?.code !== 'limit_used') refuseIfBlocked(block);
+      refuseIfProblems(wordProblems(checkRequest(tranche, figures, dayIn(caller.zone, now))));
+      const rate = tranche.fee_currency === null ? null : await freshRate(tx, tranche.fee_currency, now);
+      return { fx_rate: rate?.rate ?? null, number: tranche.number ?? (await nextNumber(tx)) };
     },
   );
 }
@@ -105,14 +112,19 @@ export function cancelRequest(tx: Db, actor: Actor, id: string, version: number,
 }
 
 export function decideRequest(tx: Db, actor: Actor, id: string, decision: DecisionBody, now: Date) {
-  const { status, version, utr, disbursed_on } = decision;
+  const { status, version } = decision;
+  const remark = isLegible(decision.remark) ? decision.remark : null;
+  const today = businessDay(now);
   return makeMove(tx, { actor, as: 'staff', id, to: status, version, now }, async (locked) => {
-    refuseIfProblems(decisionProblems(decision, businessDay(now)));
-    const payout =
-      status === 'disbursed' && utr && disbursed_on
-        ? await payOut(tx, actor, locked, utr, disbursed_on, now)
-        : {};
-    return { ...payout, remark: decision.remark || null };
+    const { loan, tranche } = locked;
+    const asked = { amount: tranche.amount ?? 0, submittedOn: businessDay(await firstSubmittedAt(tx, id)) };
+    if (status === 'disbursed')
+      return { remark, payout_entry: await payOut(tx, locked, { officer: actor, decision, asked, now }) };
+
+    refuseIfProblems(wordProblems(checkDecision(decision, asked, today)));
+    if (status === 'approved')
+      refuseIfBlocked(checkApproval(tranche, presentLoan(loan, loan.customer_id, today), today));
+    return { remark };
   });
 }
 
@@ -122,46 +134,8 @@ export function voidRequest(tx: Db, id: string, reason: string, now: Date) {
     tx,
     { actor: OPERATOR, as: 'operator', id, to: 'rejected', version: null, now },
     async () => {
-      refuseIfProblems(decisionProblems({ status: 'rejected', remark: reason }, businessDay(now)));
+      if (!isLegible(reason)) refuseIfBlocked({ code: 'reason_missing' });
       return { remark: reason };
     },
   );
-}
-
-const DECISION_FIELDS: Record<string, string> = { reference: 'utr', date: 'disbursed_on' };
-
-/** Posts the payout, or links to it if a posted event or an import brought the same UTR first. */
-async function payOut(
-  tx: Db,
-  actor: Actor,
-  { loan, request }: LockedRequest,
-  utr: string,
-  date: Day,
-  now: Date,
-) {
-  const narration = `Tranche to ${request.payee_name}`;
-  const payout = {
-    kind: 'disbursement',
-    reference: utr,
-    date,
-    amount: request.amount ?? 0,
-    reverses: null,
-    narration,
-  } as const;
-  const {
-    event: known,
-    repeat,
-    amended,
-  } = await postEvent(tx, loan, payout, actor.id, now).catch((error: unknown) => {
-    if (!(error instanceof RuleError)) throw error;
-    throw new RuleError(error.code, error.message, { field: DECISION_FIELDS[error.subject.field ?? ''] });
-  });
-
-  if (!repeat) return { utr, disbursed_on: date };
-  if (journalOf(amended.facts.events).cancelledBy.has(known))
-    refuseIfProblems({ utr: 'The payout with this UTR was cancelled' });
-  if (await tx.$count(tranches, and(eq(tranches.loan_id, loan.id), eq(tranches.utr, known.reference)))) {
-    refuseIfProblems({ utr: 'This UTR has already paid out another request' });
-  }
-  return { utr: known.reference, disbursed_on: known.date };
 }

@@ -1,17 +1,28 @@
-import type { Attachment, Tranche, TrancheDetail, TrancheEvent } from '@edloan/domain/contract';
+import { journalOf, payoutFields, type Journal } from '@edloan/domain';
+import type { Attachment, Tranche, TrancheDetail } from '@edloan/domain/contract';
 import { and, eq } from 'drizzle-orm';
+import { isAnyOf } from '../../platform/database/bulk';
 import type { Db } from '../../platform/database/database';
-import type { Caller } from '../../platform/http/api';
-import { customers } from '../customers/tables';
-import { attachments, trancheEvents, type TrancheRow } from './tables';
+import { selectLoans } from '../loans/records';
+import { loans } from '../loans/tables';
+import { attachments, type TrancheRow } from './tables';
+import { timelineOf, type Viewer } from './timeline';
 
-type Viewer = Pick<Caller, 'role'>;
 type AttachmentRow = typeof attachments.$inferSelect;
 
-export function presentRequest({ serial, author_id, dismissed_by, ...row }: TrancheRow): Tranche {
+/** By loan id, for those of these requests that have a payout. */
+export async function journalsFor(db: Db, rows: TrancheRow[]): Promise<Map<string, Journal>> {
+  const ids = rows.flatMap((row) => (row.payout_entry === null ? [] : row.loan_id));
+  const found = ids.length > 0 ? await selectLoans(db).where(isAnyOf(loans.id, ids)) : [];
+  return new Map(found.map((loan) => [loan.id, journalOf(loan.events ?? [])]));
+}
+
+/** A payout's reference, date and amount are the loan's facts, so a request reads them from its journal. */
+export function presentRequest(tranche: TrancheRow, journal: Journal | undefined): Tranche {
+  const { serial, author_id, dismissed_by, payout_entry, ...row } = tranche;
   return {
     ...row,
-    disbursed_amount: row.status === 'disbursed' ? row.amount : null,
+    ...payoutFields(tranche, journal),
     created_at: row.created_at.toISOString(),
     updated_at: row.updated_at.toISOString(),
   };
@@ -19,21 +30,6 @@ export function presentRequest({ serial, author_id, dismissed_by, ...row }: Tran
 
 export function presentAttachment({ serial, kind, ...row }: AttachmentRow): Attachment {
   return { ...row, uploaded_at: row.uploaded_at.toISOString() };
-}
-
-/** Staff see which colleague made a move. To a borrower they are all the lender. */
-export async function timelineOf(db: Db, trancheId: string, viewer: Viewer): Promise<TrancheEvent[]> {
-  const rows = await db
-    .select({ event: trancheEvents, name: customers.name })
-    .from(trancheEvents)
-    .leftJoin(customers, eq(customers.id, trancheEvents.actor))
-    .where(eq(trancheEvents.tranche_id, trancheId))
-    .orderBy(trancheEvents.serial);
-  return rows.map(({ event: { serial, ...event }, name }) => ({
-    ...event,
-    actor_name: viewer.role === 'staff' ? name : null,
-    at: event.at.toISOString(),
-  }));
 }
 
 export async function attachmentsOf(
@@ -50,10 +46,11 @@ export async function attachmentsOf(
 }
 
 export async function detailOf(db: Db, tranche: TrancheRow, viewer: Viewer): Promise<TrancheDetail> {
+  const journal = (await journalsFor(db, [tranche])).get(tranche.loan_id);
   return {
-    ...presentRequest(tranche),
+    ...presentRequest(tranche, journal),
     attachments: await attachmentsOf(db, tranche.id),
     proofs: tranche.status === 'disbursed' ? await attachmentsOf(db, tranche.id, 'proof') : [],
-    events: await timelineOf(db, tranche.id, viewer),
+    events: await timelineOf(db, tranche, viewer, journal),
   };
 }

@@ -19,7 +19,7 @@ import { attachments, tranches } from './tables';
 const isProof = eq(attachments.kind, 'proof');
 
 /** A new version tells a phone that its saved copy of the request has fallen behind. */
-async function markProofsChanged(tx: Db, { loan, request: tranche }: LockedRequest, now: Date) {
+async function markProofsChanged(tx: Db, { loan, tranche }: LockedRequest, now: Date) {
   await tx
     .update(tranches)
     .set({ version: tranche.version + 1, updated_at: now })
@@ -48,8 +48,8 @@ export function proofRoutes(api: Api, services: Services): void {
 
       const record = (file_key: string) => async (tx: Db, now: Date) => {
         const locked = await lockRequest(tx, caller, tranche_id, 'decide');
-        if (locked.request.status !== 'disbursed')
-          throw wrongState(locked.request, 'it has no payout to prove');
+        if (locked.tranche.status !== 'disbursed')
+          throw wrongState(locked.tranche, 'it has no payout to prove');
         if (
           (await tx.$count(attachments, and(eq(attachments.tranche_id, tranche_id), isProof))) >=
           MAX_ATTACHMENTS
@@ -59,7 +59,7 @@ export function proofRoutes(api: Api, services: Services): void {
         const file = { file_key, file_name: upload.name, mime: upload.mime, size_bytes: upload.size };
         const row = { ...file, tranche_id, kind: 'proof', uploaded_at: now } as const;
         const proof = onlyRow(await tx.insert(attachments).values(row).returning());
-        await raiseAlerts(tx, [proofAlert(locked.loan, locked.request)], now);
+        await raiseAlerts(tx, [proofAlert(locked.loan, locked.tranche)], now);
         await markProofsChanged(tx, locked, now);
         return presentAttachment(proof);
       };

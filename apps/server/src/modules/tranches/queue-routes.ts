@@ -20,7 +20,7 @@ import { customers } from '../customers/tables';
 import { loans } from '../loans/tables';
 import { exportRequests } from './export';
 import { decideRequest } from './moves';
-import { detailOf, presentRequest } from './present';
+import { detailOf, journalsFor, presentRequest } from './present';
 import { tranches } from './tables';
 
 const queueCursor = z.tuple([day, z.int()]);
@@ -40,7 +40,7 @@ export function queueRoutes(api: Api, services: Services): void {
       const after = readCursor(query.cursor, queueCursor);
       const rows = await services.db
         .select({
-          request: tranches,
+          tranche: tranches,
           loan_number: loans.loan_number,
           borrower_name: customers.name,
           borrower_customer_id: customers.customer_id,
@@ -57,10 +57,17 @@ export function queueRoutes(api: Api, services: Services): void {
         )
         .orderBy(needed_by, serial)
         .limit(PAGE_SIZE + 1);
+      const journals = await journalsFor(
+        services.db,
+        rows.map((row) => row.tranche),
+      );
       return pageOf(
         rows,
-        ({ request }) => [request.needed_by, request.serial],
-        ({ request, ...borrower }) => ({ ...presentRequest(request), ...borrower }),
+        ({ tranche }) => [tranche.needed_by, tranche.serial],
+        ({ tranche, ...borrower }) => ({
+          ...presentRequest(tranche, journals.get(tranche.loan_id)),
+          ...borrower,
+        }),
       );
     },
   );
@@ -69,7 +76,7 @@ export function queueRoutes(api: Api, services: Services): void {
     '/staff/tranches/export',
     { schema: { summary: 'The CSV file that `edloan export requests` writes', querystring: exportQuery } },
     async ({ query }, reply) => {
-      const file = await exportRequests(services.db, query);
+      const file = await exportRequests(services.db, query, services.clock.now());
       const name = `requests-${query.status}-${businessDay(services.clock.now())}.csv`;
       return reply
         .type('text/csv; charset=utf-8')

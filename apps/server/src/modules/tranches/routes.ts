@@ -24,7 +24,7 @@ import { createDraft, deleteDraft, dismissReturned, editRequest } from './drafts
 import { pageOfRequests } from './list';
 import { cancelRequest } from './moves';
 import { earlierPayees } from './payees';
-import { detailOf, timelineOf } from './present';
+import { detailOf } from './present';
 import { submitWithChanges } from './submit-changes';
 import type { TrancheRow } from './tables';
 
@@ -102,7 +102,7 @@ export function trancheRoutes(api: Api, services: Services): void {
       },
     },
     async ({ caller, params }) =>
-      wholeList(await timelineOf(db, (await reachRequest(db, caller, params.id)).id, caller)),
+      wholeList((await detailOf(db, await reachRequest(db, caller, params.id), caller)).events),
   );
 
   api.put(

@@ -55,8 +55,8 @@ export const tranches = pgTable(
     needed_by: date(),
     status: status(),
     remark: text(),
-    utr: text(),
-    disbursed_on: date(),
+    /** Once Disbursed: the entry on the loan that paid it, which has the reference, the date and the amount. */
+    payout_entry: integer(),
     /** Who has put this Returned request away from their dashboard. */
     dismissed_by: uuid().array().notNull().default([]),
     version: integer().notNull().default(1),
@@ -64,7 +64,7 @@ export const tranches = pgTable(
     updated_at: instant().notNull(),
   },
   (table) => [
-    uniqueIndex().on(table.loan_id, table.utr),
+    uniqueIndex().on(table.loan_id, table.payout_entry),
     index().on(table.status, table.needed_by, table.serial),
     index('tranches_open_queue_index')
       .on(table.needed_by, table.serial)

@@ -1,4 +1,4 @@
-import { formatDay, spokenRupees, whoActsNext } from '@edloan/domain';
+import { formatDay, formatRupees, spokenRupees, whoActsNext } from '@edloan/domain';
 import type { Tranche } from '@edloan/domain/contract';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,7 +10,7 @@ import { Divider } from '@/shared/ui/components/Divider';
 import { Text } from '@/shared/ui/components/Text';
 import { useRoomForText } from '@/shared/ui/components/useRoomForText';
 
-import { daysLeft, statusName } from '../display';
+import { daysLeft, shownStatus, statusName } from '../display';
 import { TrancheStatusChip } from './TrancheStatusChip';
 
 interface RequestCardProps {
@@ -25,15 +25,23 @@ export function RequestCard({ request, title, detail, onPress }: RequestCardProp
   const { t } = useTranslation('tranches');
   const today = useLocalToday();
   const textRoom = useRoomForText(130);
-  const { status, needed_by: neededBy, disbursed_on: paidOn, remark } = request;
-  const amount = request.amount ?? 0;
+  const { needed_by: neededBy, disbursed_on: paidOn, payout_cancelled_on: cancelledOn, remark } = request;
+  const status = shownStatus(request);
+  const asked = request.amount ?? 0;
+  const amount = request.disbursed_amount ?? asked;
 
-  const deadline = whoActsNext(status) && neededBy;
-  const ended = paidOn
-    ? t('card.paidOut', { date: formatDay(paidOn) })
-    : formatDay(localDay(request.updated_at));
+  const deadline = whoActsNext(request.status) && neededBy;
+  const ended = cancelledOn
+    ? t('card.payoutCancelled', { date: formatDay(cancelledOn) })
+    : paidOn
+      ? t('card.paidOut', { date: formatDay(paidOn) })
+      : formatDay(localDay(request.updated_at));
   const when = deadline ? daysLeft(deadline, today) : ended;
-  const lines = deadline ? [detail, t('card.neededBy', { date: formatDay(deadline) })] : [detail];
+  const lines = [
+    detail,
+    ...(deadline ? [t('card.neededBy', { date: formatDay(deadline) })] : []),
+    ...(amount === asked ? [] : [t('card.asked', { amount: formatRupees(asked) })]),
+  ];
   const ask = status === 'returned' ? remark : null;
   const spoken = [title, spokenRupees(amount), statusName(status), ask, ...lines, when];
 
@@ -48,7 +56,7 @@ export function RequestCard({ request, title, detail, onPress }: RequestCardProp
             </Text>
           ))}
         </View>
-        <Amount paise={amount} variant="lead" tone="navy" />
+        <Amount paise={amount} variant="lead" tone={cancelledOn ? 'muted' : 'navy'} />
       </View>
       {ask ? (
         <Text variant="small" tone="warning" numberOfLines={3}>

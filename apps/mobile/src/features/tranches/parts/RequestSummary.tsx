@@ -5,14 +5,18 @@ import { View } from 'react-native';
 
 import { Amount } from '@/shared/ui/components/Amount';
 import { Card } from '@/shared/ui/components/Card';
+import { FactGrid } from '@/shared/ui/components/FactGrid';
+import { FactTile } from '@/shared/ui/components/FactTile';
 import { Text } from '@/shared/ui/components/Text';
 
-import { purposeName } from '../display';
+import { purposeName, shownStatus } from '../display';
 import { TrancheStatusChip } from './TrancheStatusChip';
 
 /** The head of a request's screen: its one big figure, who gets it, and its status. */
 export function RequestSummary({ request, children }: { request: Tranche; children?: ReactNode }) {
   const { t } = useTranslation('tranches');
+  const asked = request.amount ?? 0;
+  const amount = request.disbursed_amount ?? asked;
   return (
     <Card variant="raised" className="gap-3">
       <View className="gap-1">
@@ -20,11 +24,17 @@ export function RequestSummary({ request, children }: { request: Tranche; childr
           <Text variant="caps" tone="muted">
             {purposeName(request.purpose)}
           </Text>
-          <TrancheStatusChip status={request.status} />
+          <TrancheStatusChip status={shownStatus(request)} />
         </View>
-        <Amount paise={request.amount ?? 0} variant="display" tone="navy" />
+        <Amount paise={amount} variant="display" tone={request.payout_cancelled_on ? 'muted' : 'navy'} />
         <Text tone="muted">{t('card.to', { payee: request.payee_name })}</Text>
       </View>
+      {amount !== asked && (
+        <FactGrid>
+          <FactTile label={t('summary.asked')} paise={asked} />
+          <FactTile label={t('summary.paid')} paise={amount} />
+        </FactGrid>
+      )}
       {children}
     </Card>
   );

@@ -1,4 +1,4 @@
-import { type OPEN_STATUSES, stepsToCome, type TrancheStatus } from '@edloan/domain';
+import { formatDay, type OPEN_STATUSES, stepsToCome, type TrancheStatus } from '@edloan/domain';
 import type { Customer, Loan, TrancheDetail, TrancheEvent } from '@edloan/domain/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,9 +10,9 @@ import { useSession } from '@/shared/lib/session';
 import { Text } from '@/shared/ui/components/Text';
 import { palette, stateColours } from '@/shared/ui/theme';
 
-import { statusName } from '../display';
+import { type ShownStatus, statusName } from '../display';
 import { TimelineStep } from './TimelineStep';
-import { statusLooks } from './TrancheStatusChip';
+import { statusLook } from './TrancheStatusChip';
 
 type StepAhead = (typeof OPEN_STATUSES)[number] | 'disbursed';
 
@@ -24,9 +24,9 @@ function moverName(event: TrancheEvent, reader: Customer | undefined, loan: Loan
   return i18n.t('tranches:timeline.yourCoApplicant');
 }
 
-function Remark({ status, note, current }: { status: TrancheStatus; note: string; current: boolean }) {
+function Remark({ status, note, current }: { status: ShownStatus; note: string; current: boolean }) {
   const { t } = useTranslation('tranches');
-  const { strong, soft } = stateColours[current ? statusLooks[status].tone : 'neutral'];
+  const { strong, soft } = stateColours[current ? statusLook(status).tone : 'neutral'];
   return (
     <View accessible className="gap-0.5 rounded-field p-3" style={{ backgroundColor: palette[soft] }}>
       <Text variant="caps" tone={strong}>
@@ -53,33 +53,39 @@ interface RequestTimelineProps {
 }
 
 /** Every move with its time, its maker and its remark, then the steps still to come. */
-export function RequestTimeline({ request: { events, status }, loan, children }: RequestTimelineProps) {
+export function RequestTimeline({ request, loan, children }: RequestTimelineProps) {
   const { t } = useTranslation('tranches');
   const reader = useSession().customer ?? undefined;
+  const { events, status, payout_cancelled_on: cancelledOn } = request;
   const ahead = stepsToCome(status) as StepAhead[];
-  const stepName = (from: TrancheStatus, to: TrancheStatus) =>
+  const stepName = (from: TrancheStatus, to: ShownStatus) =>
     from === 'returned' && to === 'submitted' ? t('timeline.resubmitted') : statusName(to);
 
   return (
     <View role="list" aria-label={t('timeline.label')}>
       {events.map((event, index) => {
         const current = index === events.length - 1;
+        const isCancellation = event.kind === 'payout_cancelled';
+        const step = isCancellation ? 'payout_cancelled' : event.to_status;
+        const note = isCancellation
+          ? cancelledOn && t('timeline.cancelledOn', { date: formatDay(cancelledOn) })
+          : event.note;
         return (
           <TimelineStep
             key={event.id}
-            status={event.to_status}
+            status={step}
             when={current ? 'current' : 'past'}
             last={current && ahead.length === 0}
           >
             <View accessible className="gap-0.5">
               <Text variant={current ? 'lead' : 'strong'} tone={current ? 'navy' : 'ink'}>
-                {stepName(event.from_status, event.to_status)}
+                {stepName(event.from_status, step)}
               </Text>
               <Text variant="small" tone="muted">
                 {t('timeline.line', { when: formatTimestamp(event.at), who: moverName(event, reader, loan) })}
               </Text>
             </View>
-            {event.note ? <Remark status={event.to_status} note={event.note} current={current} /> : null}
+            {note ? <Remark status={step} note={note} current={current} /> : null}
             {current && children}
           </TimelineStep>
         );

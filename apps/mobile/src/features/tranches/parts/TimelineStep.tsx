@@ -1,4 +1,3 @@
-import type { TrancheStatus } from '@edloan/domain';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -6,10 +5,11 @@ import { Card } from '@/shared/ui/components/Card';
 import { Icon } from '@/shared/ui/components/Icon';
 import { palette, type PaletteColour, stateColours } from '@/shared/ui/theme';
 
-import { statusLooks } from './TrancheStatusChip';
+import type { ShownStatus } from '../display';
+import { statusLook } from './TrancheStatusChip';
 
 interface TimelineStepProps {
-  status: TrancheStatus;
+  status: ShownStatus;
   when: 'past' | 'current' | 'ahead';
   last: boolean;
   children: ReactNode;
@@ -17,7 +17,7 @@ interface TimelineStepProps {
 
 /** One stop on the rail: a grey ring behind us, a coloured ring and a card where we are, a dashed ring ahead. */
 export function TimelineStep({ status, when, last, children }: TimelineStepProps) {
-  const { icon, tone } = statusLooks[status];
+  const { icon, tone } = statusLook(status);
   const accent: PaletteColour = tone === 'info' ? 'teal' : stateColours[tone].strong;
   const current = when === 'current';
 

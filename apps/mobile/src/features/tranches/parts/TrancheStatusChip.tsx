@@ -1,4 +1,3 @@
-import type { TrancheStatus } from '@edloan/domain';
 import Ban from 'lucide-react-native/icons/ban';
 import Banknote from 'lucide-react-native/icons/banknote';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -12,9 +11,9 @@ import { Chip } from '@/shared/ui/components/Chip';
 import type { Glyph } from '@/shared/ui/components/Icon';
 import type { StateTone } from '@/shared/ui/theme';
 
-import { statusName } from '../display';
+import { type ShownStatus, statusName } from '../display';
 
-export const statusLooks: Record<TrancheStatus, { tone: StateTone; icon: Glyph }> = {
+const LOOKS: Record<ShownStatus, { tone: StateTone; icon: Glyph }> = {
   draft: { tone: 'neutral', icon: Pencil },
   submitted: { tone: 'info', icon: Send },
   under_review: { tone: 'info', icon: Hourglass },
@@ -23,8 +22,12 @@ export const statusLooks: Record<TrancheStatus, { tone: StateTone; icon: Glyph }
   disbursed: { tone: 'success', icon: Banknote },
   rejected: { tone: 'error', icon: CircleX },
   cancelled: { tone: 'neutral', icon: Ban },
+  payout_cancelled: { tone: 'warning', icon: Ban },
 };
 
-export function TrancheStatusChip({ status }: { status: TrancheStatus }) {
-  return <Chip label={statusName(status)} {...statusLooks[status]} />;
+/** A newer server may send a status that this app does not know. */
+export const statusLook = (status: ShownStatus) => LOOKS[status] ?? { tone: 'neutral', icon: Hourglass };
+
+export function TrancheStatusChip({ status }: { status: ShownStatus }) {
+  return <Chip label={statusName(status)} {...statusLook(status)} />;
 }

@@ -5,6 +5,7 @@ import { Button } from '@/shared/ui/components/Button';
 import { FormField } from '@/shared/ui/components/FormField';
 import { Notice } from '@/shared/ui/components/Notice';
 import { PastDateField } from '@/shared/ui/components/PastDateField';
+import { RupeeField } from '@/shared/ui/components/RupeeField';
 import { Sheet } from '@/shared/ui/components/Sheet';
 import { Text } from '@/shared/ui/components/Text';
 import { TextField } from '@/shared/ui/components/TextField';
@@ -49,9 +50,19 @@ export function DecisionSheet({ decision, today }: { decision: ReturnType<typeof
             {(field) => (
               <TextField
                 label={t('decide.utr')}
+                hint={t('decide.utrHint')}
                 autoCapitalize="characters"
                 autoCorrect={false}
                 autoComplete="off"
+                {...field}
+              />
+            )}
+          </FormField>
+          <FormField control={control} name="disbursed_amount">
+            {(field) => (
+              <RupeeField
+                label={t('decide.amount')}
+                hint={t('decide.amountHint', { asked: formatRupees(seen.amount ?? 0) })}
                 {...field}
               />
             )}
@@ -65,7 +76,7 @@ export function DecisionSheet({ decision, today }: { decision: ReturnType<typeof
         {(field) => (
           <TextField
             label={t(`decide.remarks.${status}`)}
-            hint={t('decide.remarkHint')}
+            hint={t(status === 'disbursed' ? 'decide.payoutRemarkHint' : 'decide.remarkHint')}
             multiline
             {...field}
           />

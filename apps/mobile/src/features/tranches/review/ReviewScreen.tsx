@@ -1,9 +1,10 @@
-import { canMove, formatRupees, isOpen, movesFrom, whoActsNext } from '@edloan/domain';
+import { canMove, checkApproval, formatRupees, isOpen, movesFrom, whoActsNext } from '@edloan/domain';
 import type { Loan, TrancheDetail } from '@edloan/domain/contract';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { problemText } from '@/shared/lib/display/problems';
 import { useLocalToday } from '@/shared/lib/display/time';
 import { useLoan, useTranche } from '@/shared/lib/queries';
 import { useRefresh } from '@/shared/lib/queries/useRefresh';
@@ -52,6 +53,7 @@ function Review({ request, query, loan }: ReviewProps & { loan: Loan }) {
   const refresh = useRefresh();
   const decision = useDecision(request, loan.as_of);
   const moves = movesFrom(request.status, 'staff').reverse() as StaffMove[];
+  const block = isOpen(request.status) ? checkApproval(request, loan, loan.as_of) : null;
   const note = request.events.filter((event) => event.to_status === 'submitted').at(-1)?.note;
 
   const actions = (
@@ -64,7 +66,7 @@ function Review({ request, query, loan }: ReviewProps & { loan: Loan }) {
             compact={moves.length > 1}
             variant={VARIANTS[move]}
             label={t(`decide.${move}`)}
-            disabled={!online}
+            disabled={!online || (move === 'approved' && block !== null)}
             busy={decision.busy && !decision.pending}
             onPress={() => decision.begin(move)}
           />
@@ -88,6 +90,13 @@ function Review({ request, query, loan }: ReviewProps & { loan: Loan }) {
           {whoActsNext(request.status) && request.needed_by ? (
             <Text variant="label">{neededByLine(request.needed_by, today)}</Text>
           ) : null}
+          {block && (
+            <Notice
+              tone="warning"
+              title={t(request.status === 'approved' ? 'decide.cannotPay' : 'decide.cannotApprove')}
+              message={problemText(block)}
+            />
+          )}
           {isOpen(request.status) && loan.overdue_amount > 0 && (
             <Notice
               tone="warning"

@@ -1,38 +1,63 @@
-import { checkDecision, type Day, type TrancheStatus, wordProblems } from '@edloan/domain';
-import { type DecisionBody, decisionBody, type Tranche, trancheDetailReply } from '@edloan/domain/contract';
+import {
+  checkDecision,
+  type Day,
+  type FieldProblems,
+  formatFigure,
+  indiaDay,
+  parseRupees,
+  type TrancheStatus,
+  wordProblems,
+} from '@edloan/domain';
+import {
+  type DecisionBody,
+  decisionBody,
+  type TrancheDetail,
+  trancheDetailReply,
+} from '@edloan/domain/contract';
 import { useState } from 'react';
 
 import { api } from '@/shared/lib/api';
 import { problemText } from '@/shared/lib/display/problems';
 import { problemsIn, useCheckedForm } from '@/shared/lib/forms/useCheckedForm';
+import { i18n } from '@/shared/lib/i18n';
 import { pathOf, rememberTranche, useKeyedWrite } from '@/shared/lib/queries';
 
 export type StaffMove = Exclude<TrancheStatus, 'draft' | 'submitted' | 'cancelled'>;
 export type DetailedMove = Exclude<StaffMove, 'under_review'>;
-type Details = Record<'remark' | 'utr' | 'disbursed_on', string>;
+type Details = Record<'remark' | 'utr' | 'disbursed_on' | 'disbursed_amount', string>;
 
 /** A decision in the making, with the request as the officer saw it. Only that version can be decided. */
 interface Pending {
   status: DetailedMove;
-  seen: Tranche;
+  seen: TrancheDetail;
 }
 
-function bodyOf({ status, seen }: Pending, { remark, utr, disbursed_on }: Details): DecisionBody {
-  const payout = status === 'disbursed' && { utr, disbursed_on: disbursed_on || null };
-  return { status, version: seen.version, remark, ...payout };
+function bodyOf({ status, seen }: Pending, details: Details): DecisionBody {
+  const payout = status === 'disbursed' && {
+    utr: details.utr,
+    disbursed_on: details.disbursed_on || null,
+    disbursed_amount: parseRupees(details.disbursed_amount),
+  };
+  return { status, version: seen.version, remark: details.remark, ...payout };
 }
 
-export function useDecision(request: Tranche, today: Day) {
+function problemsWith(pending: Pending, details: Details, today: Day): FieldProblems {
+  const { amount, created_at, events } = pending.seen;
+  const asked = { amount: amount ?? 0, submittedOn: indiaDay(Date.parse(events[0]?.at ?? created_at)) };
+  const body = bodyOf(pending, details);
+  return {
+    ...problemsIn(decisionBody, body),
+    ...wordProblems(checkDecision(body, asked, today), problemText),
+    ...(body.disbursed_amount === null && { disbursed_amount: i18n.t('review:decide.badAmount') }),
+  };
+}
+
+export function useDecision(request: TrancheDetail, today: Day) {
   const [pending, setPending] = useState<Pending>();
   // It outlives the sheet, so that closing that to read an attachment loses nothing.
   const { form, showRefusal, failure } = useCheckedForm<Details>(
-    { remark: '', utr: '', disbursed_on: today },
-    (details) => {
-      const body = pending && bodyOf(pending, details);
-      return body
-        ? { ...problemsIn(decisionBody, body), ...wordProblems(checkDecision(body, today), problemText) }
-        : {};
-    },
+    { remark: '', utr: '', disbursed_on: today, disbursed_amount: '' },
+    (details) => (pending ? problemsWith(pending, details, today) : {}),
   );
   const write = useKeyedWrite(
     `decide/${request.id}/${(pending?.seen ?? request).version}`,
@@ -65,6 +90,8 @@ export function useDecision(request: Tranche, today: Day) {
     write.reset();
     form.clearErrors();
     form.setValue('remark', remarks[status] ?? '');
+    if (status === 'disbursed' && !form.getValues('disbursed_amount'))
+      form.setValue('disbursed_amount', formatFigure(request.amount ?? 0));
     setPending({ status, seen: request });
   }
 

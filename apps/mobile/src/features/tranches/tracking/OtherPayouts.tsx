@@ -11,7 +11,7 @@ import { SectionLabel } from '@/shared/ui/components/SectionLabel';
 /** Tranches that the lender paid with no request in the app, so that the tab adds up to all that was disbursed. */
 export function OtherPayouts({ loanId, requests }: { loanId: string; requests: Tranche[] }) {
   const { t } = useTranslation('tranches');
-  const requested = new Set(requests.map(({ utr }) => utr));
+  const requested = new Set(requests.map(({ utr, payout_cancelled_on }) => !payout_cancelled_on && utr));
   const payouts = useSchedule(loanId).data?.disbursements.filter(
     ({ reference }) => !requested.has(reference),
   );

@@ -1,10 +1,10 @@
-import { formatDay, referenceKey, whoActsNext } from '@edloan/domain';
+import { formatDay, whoActsNext } from '@edloan/domain';
 import type { TrancheDetail } from '@edloan/domain/contract';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useLocalToday } from '@/shared/lib/display/time';
-import { useAbout, useAccountEvents } from '@/shared/lib/queries';
+import { useLender } from '@/shared/lib/queries';
 import { Text } from '@/shared/ui/components/Text';
 import { useAnnouncement } from '@/shared/ui/components/useAnnouncement';
 
@@ -14,18 +14,14 @@ import { daysLeft } from '../display';
 export function StandingPanel({ request }: { request: TrancheDetail }) {
   const { t } = useTranslation('tranches');
   const today = useLocalToday();
-  const contact = useAbout().data?.support_contact;
-  const { status, needed_by: neededBy, utr } = request;
-  const activity = useAccountEvents(request.loan_id).data;
-  // A wire can come back after it was marked Disbursed.
-  const reversal =
-    utr && activity?.find(({ reverses }) => reverses && referenceKey(reverses) === referenceKey(utr));
-  const standing = reversal ? 'cameBack' : request.proofs.length > 0 ? 'proven' : status;
-  const day = reversal ? reversal.date : request.disbursed_on;
+  const contact = useLender().data?.support_contact;
+  const { status, needed_by: neededBy, payout_cancelled_on: cancelledOn } = request;
+  const standing = cancelledOn ? 'cameBack' : request.proofs.length > 0 ? 'proven' : status;
+  const day = cancelledOn ?? request.disbursed_on;
   const turn = whoActsNext(status);
   const headline = t(`standing.${standing}.headline`, { date: day && formatDay(day) });
   const explanation = t(`standing.${standing}.explanation`);
-  const needsHer = turn === 'borrower' || Boolean(reversal);
+  const needsHer = turn === 'borrower' || Boolean(cancelledOn);
   useAnnouncement(`${headline}. ${explanation}`);
 
   return (

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useAbout } from '@/shared/lib/queries';
+import { useLender } from '@/shared/lib/queries';
 import { Card } from '@/shared/ui/components/Card';
 import { Fact } from '@/shared/ui/components/Fact';
 import { SectionLabel } from '@/shared/ui/components/SectionLabel';
@@ -10,7 +10,7 @@ import { Text } from '@/shared/ui/components/Text';
 /** Whom to ask about a request, and the number to quote. */
 export function SupportCard({ number }: { number: string }) {
   const { t } = useTranslation('tranches');
-  const about = useAbout().data;
+  const about = useLender().data;
   return (
     <>
       <SectionLabel>{t('help.title')}</SectionLabel>

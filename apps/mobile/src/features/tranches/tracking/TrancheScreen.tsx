@@ -79,7 +79,7 @@ function TrackedRequest({
               onPress={cancellation.ask}
             />
           )}
-          {utr && loan ? <PayoutFacts loan={loan} utr={utr} /> : null}
+          {utr && loan && !request.payout_cancelled_on ? <PayoutFacts loan={loan} utr={utr} /> : null}
         </RequestTimeline>
         <RequestFacts request={request} />
         <RequestAttachments attachments={request.attachments} />

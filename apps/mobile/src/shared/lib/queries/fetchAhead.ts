@@ -23,11 +23,15 @@ const partsOf = (id: string) => [queryKeys.schedule(id), queryKeys.tranches(id),
 const requestsOf = (loanId: string) =>
   queryClient.getQueryData(tranchesQuery(loanId).queryKey)?.pages.flatMap((page) => page.items) ?? [];
 
+/** These are the loan's facts, so they change with no new version of the request. */
+const PAYOUT_FIELDS = ['utr', 'disbursed_on', 'disbursed_amount', 'payout_cancelled_on'] as const;
+
 /** Requests in progress whose timeline is not saved yet, and any whose saved timeline has fallen behind. */
 const timelinesWanted = (loanId: string) =>
-  requestsOf(loanId).filter(({ id, status, version }) => {
-    const saved = queryClient.getQueryData(trancheQuery(id).queryKey);
-    return saved ? saved.version < version : isOpen(status) || status === 'returned';
+  requestsOf(loanId).filter((listed) => {
+    const saved = queryClient.getQueryData(trancheQuery(listed.id).queryKey);
+    if (!saved) return isOpen(listed.status) || listed.status === 'returned';
+    return saved.version < listed.version || PAYOUT_FIELDS.some((name) => saved[name] !== listed[name]);
   });
 
 /** Resolves to whether all of them are saved. */
