@@ -1,9 +1,11 @@
+import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 
-import { doneReply } from '@edloan/domain/contract';
+import { customerReply, doneReply } from '@edloan/domain/contract';
 import { Directory, File, Paths } from 'expo-file-system';
 
+import { loadWire } from '@/deferred/load';
 import { api, download, upload } from '@/shared/lib/api';
 import { beginSession, eraseSession, session } from '@/shared/lib/session/state';
 import { startApp } from '@/shared/lib/start';
@@ -21,7 +23,7 @@ beforeAll(() => once(server.listen(0, '127.0.0.1'), 'listening'));
 afterAll(() => void server.close());
 beforeEach(() => {
   phone.apiUrl = `http://127.0.0.1:${server.address().port}`;
-  startApp();
+  startApp(loadWire);
   beginSession({ token: 'secret', role: 'borrower', customer: { id: 'ananya', role: 'borrower' } });
 });
 afterEach(() => {
@@ -121,4 +123,22 @@ test('an upload that is cut off by a 401 still ends in the lock', async () => {
   const file = await saveFile(new Uint8Array([37, 80, 68, 70]), { name: 'a.pdf', mime: 'application/pdf' });
   await expect(upload('/files', doneReply, { file })).rejects.toMatchObject({ kind: 'offline' });
   expect(await locked).toMatchObject({ state: 'locked' });
+});
+
+test('a role that the app does not know asks for an update, where a new customer type is no error', async () => {
+  const customer = {
+    id: randomUUID(),
+    customer_id: '1',
+    name: 'A',
+    mobile: null,
+    email: null,
+    created_at: '',
+  };
+  answer = (_, reply) => sendJson(reply, 200, { ...customer, type: 'trust', role: 'borrower' });
+  await expect(api.get('/me', customerReply)).resolves.toMatchObject({ type: 'trust' });
+  answer = (_, reply) => sendJson(reply, 200, { ...customer, type: 'student', role: 'auditor' });
+  await expect(api.get('/me', customerReply)).rejects.toMatchObject({
+    kind: 'outdated',
+    message: expect.stringContaining('Update the app'),
+  });
 });

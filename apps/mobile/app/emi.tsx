@@ -1,5 +1,3 @@
-import { EmiScreen } from '@/features/calculator/EmiScreen';
+import { deferredScreen } from '@/deferred/load';
 
-export default function SignedOutCalculator() {
-  return <EmiScreen leave="back" />;
-}
+export default deferredScreen('SignedOutCalculator');

@@ -1,1 +1,3 @@
-export { ViewerScreen as default } from '@/features/viewer/ViewerScreen';
+import { deferredScreen } from '@/deferred/load';
+
+export default deferredScreen('ViewerScreen');

@@ -34,6 +34,7 @@ export * from './money/rate';
 export * from './money/upi';
 export * from './people/identifiers';
 export * from './people/sign-in';
+export * from './protocol';
 export * from './rule-error';
 export * from './tranche/attachments';
 export * from './tranche/decision-rules';

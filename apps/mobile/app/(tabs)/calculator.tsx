@@ -1,1 +1,3 @@
-export { EmiScreen as default } from '@/features/calculator/EmiScreen';
+import { deferredScreen } from '@/deferred/load';
+
+export default deferredScreen('EmiScreen');

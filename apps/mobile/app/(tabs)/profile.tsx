@@ -1,1 +1,3 @@
-export { ProfileScreen as default } from '@/features/profile/ProfileScreen';
+import { deferredScreen } from '@/deferred/load';
+
+export default deferredScreen('ProfileScreen');

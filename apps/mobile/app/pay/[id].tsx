@@ -1,1 +1,3 @@
-export { PayScreen as default } from '@/features/loans/pay/PayScreen';
+import { deferredScreen } from '@/deferred/load';
+
+export default deferredScreen('PayScreen');

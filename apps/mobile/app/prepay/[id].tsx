@@ -1,1 +1,3 @@
-export { PrepayScreen as default } from '@/features/loans/prepay/PrepayScreen';
+import { deferredScreen } from '@/deferred/load';
+
+export default deferredScreen('PrepayScreen');

@@ -1,1 +1,3 @@
-export { RequestScreen as default } from '@/features/tranches/form/RequestScreen';
+import { deferredScreen } from '@/deferred/load';
+
+export default deferredScreen('RequestScreen');

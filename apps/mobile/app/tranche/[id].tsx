@@ -1,1 +1,3 @@
-export { TrancheScreen as default } from '@/features/tranches/tracking/TrancheScreen';
+import { deferredScreen } from '@/deferred/load';
+
+export default deferredScreen('TrancheScreen');

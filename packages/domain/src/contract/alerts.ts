@@ -61,8 +61,6 @@ export function withPrefsChange(prefs: AlertPrefs, change: AlertPrefsChange): Al
   };
 }
 
-/** The longest that the server holds a live call before it answers with the same cursor. */
-export const LIVE_WAIT_MS = 25_000;
 export const liveQuery = pageQuery;
 export const liveReply = unreadReply.extend({
   cursor: z

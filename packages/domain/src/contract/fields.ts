@@ -2,16 +2,6 @@ import { z } from 'zod';
 import { isDay } from '../money/days';
 import { MAX_AMOUNT } from '../money/money';
 
-/** The headers that the API reads besides Authorization. */
-export const HEADERS = {
-  idempotencyKey: 'idempotency-key',
-  timeZone: 'x-time-zone',
-  /** Milliseconds since the user last touched the app, so that background calls keep no session alive. */
-  idle: 'x-idle-ms',
-  /** A random id that the device keeps, by which sign-in tells it from a stranger's. */
-  deviceId: 'x-device-id',
-} as const;
-
 export const id = z.guid('This is not a valid id');
 export const paise = z.int().describe('Paise');
 export const day = z

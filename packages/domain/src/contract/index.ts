@@ -1,3 +1,4 @@
+export * from '../protocol';
 export * from './alerts';
 export * from './auth';
 export * from './documents';

@@ -1,1 +1,3 @@
-export { AlertScreen as default } from '@/features/alerts/AlertScreen';
+import { deferredScreen } from '@/deferred/load';
+
+export default deferredScreen('AlertScreen');

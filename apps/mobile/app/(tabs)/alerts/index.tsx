@@ -1,1 +1,3 @@
-export { InboxScreen as default } from '@/features/alerts/InboxScreen';
+import { deferredScreen } from '@/deferred/load';
+
+export default deferredScreen('InboxScreen');

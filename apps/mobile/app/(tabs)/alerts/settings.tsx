@@ -1,1 +1,3 @@
-export { AlertSettingsScreen as default } from '@/features/alerts/AlertSettingsScreen';
+import { deferredScreen } from '@/deferred/load';
+
+export default deferredScreen('AlertSettingsScreen');

@@ -1,1 +1,3 @@
-export { FindLoanScreen as default } from '@/features/staff/FindLoanScreen';
+import { deferredScreen } from '@/deferred/load';
+
+export default deferredScreen('FindLoanScreen');

@@ -1,1 +1,3 @@
-export { QueueScreen as default } from '@/features/tranches/review/QueueScreen';
+import { deferredScreen } from '@/deferred/load';
+
+export default deferredScreen('QueueScreen');

@@ -1,1 +1,3 @@
-export { RatesScreen as default } from '@/features/staff/RatesScreen';
+import { deferredScreen } from '@/deferred/load';
+
+export default deferredScreen('RatesScreen');

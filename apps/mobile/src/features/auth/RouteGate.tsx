@@ -2,9 +2,9 @@ import { useIsFocused } from 'expo-router';
 import { type ReactElement, useEffect, useLayoutEffect } from 'react';
 import { useStore } from 'zustand';
 
+import { useReportDrawn } from '@/shared/lib/device/firstScreen';
 import { session } from '@/shared/lib/session/state';
 
-import { useReportDrawn } from './firstScreen';
 import { mayOpen, type Place, rememberPlace, takeNextPlace } from './places';
 
 interface RouteGateProps {

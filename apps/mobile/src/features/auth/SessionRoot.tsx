@@ -4,7 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { addressFault } from '@/shared/lib/api/address';
+import type { Wire } from '@/shared/lib/api/loadWire';
 import { ActivitySurface } from '@/shared/lib/device/ActivitySurface';
+import { firstScreenDrawn } from '@/shared/lib/device/firstScreen';
 import { hideFromAppSwitcher } from '@/shared/lib/device/privacy';
 import { queryClient } from '@/shared/lib/queries';
 import { useLiveSession } from '@/shared/lib/services/push/useLiveSession';
@@ -16,7 +18,6 @@ import { ErrorState } from '@/shared/ui/components/ErrorState';
 import { Screen } from '@/shared/ui/components/Screen';
 import { ScrollBody } from '@/shared/ui/components/ScrollBody';
 
-import { firstScreenDrawn } from './firstScreen';
 import { forgetCodeAtSignOut, restorePendingCode } from './pendingCode';
 
 function LiveSession() {
@@ -24,8 +25,10 @@ function LiveSession() {
   return null;
 }
 
-function Running({ children }: PropsWithChildren) {
-  useState(startApp);
+type SessionRootProps = PropsWithChildren<{ loadWire: () => Promise<Wire> }>;
+
+function Running({ loadWire, children }: SessionRootProps) {
+  useState(() => startApp(loadWire));
   useState(restorePendingCode);
   const current = useStore(session);
   const drawn = useStore(firstScreenDrawn);
@@ -45,10 +48,10 @@ function Running({ children }: PropsWithChildren) {
 }
 
 /** Restores the session and keeps watch over it. A build with no safe server address goes no further. */
-export function SessionRoot({ children }: PropsWithChildren) {
+export function SessionRoot(props: SessionRootProps) {
   const { t } = useTranslation();
   const fault = addressFault();
-  if (!fault) return <Running>{children}</Running>;
+  if (!fault) return <Running {...props} />;
   return (
     <Screen>
       <ScrollBody>

@@ -1,4 +1,4 @@
-import { challengeReply, HEADERS, sessionReply } from '@edloan/domain/contract';
+import { HEADERS } from '@edloan/domain';
 import { Platform } from 'react-native';
 
 import { api, ApiError } from '@/shared/lib/api';
@@ -11,7 +11,12 @@ import { signInDeviceId } from './signInDeviceId';
 const asThisDevice = () => ({ headers: { [HEADERS.deviceId]: signInDeviceId() } });
 
 export async function sendCode(identifier: string): Promise<void> {
-  const challenge = await api.post('/auth/identify', challengeReply, { identifier }, asThisDevice());
+  const challenge = await api.post(
+    '/auth/identify',
+    (contract) => contract.challengeReply,
+    { identifier },
+    asThisDevice(),
+  );
   const sentAt = Date.now();
   setPendingCode({
     identifier,
@@ -37,6 +42,6 @@ export async function sendCodeUnlessWaiting(identifier: string): Promise<void> {
 export async function verifyCode(pending: PendingCode, code: string): Promise<void> {
   const device = { device_id: deviceId(), platform: Platform.OS };
   const body = { challenge_id: pending.challengeId, code, device };
-  beginSession(await api.post('/auth/verify', sessionReply, body, asThisDevice()));
+  beginSession(await api.post('/auth/verify', (contract) => contract.sessionReply, body, asThisDevice()));
   setPendingCode(undefined);
 }

@@ -1,4 +1,3 @@
-import { documentListReply } from '@edloan/domain/contract';
 import { useQuery } from '@tanstack/react-query';
 
 import { api, type ApiError } from '@/shared/lib/api';
@@ -9,9 +8,13 @@ import { type Download, dropDownload, usePublishedDownloads } from './downloads'
 
 async function publishedIds(loanId: string, cursor?: string): Promise<string[]> {
   const params = { published: 'true', cursor };
-  const { items, next_cursor } = await api.get(pathOf('loans', loanId, '/documents'), documentListReply, {
-    params,
-  });
+  const { items, next_cursor } = await api.get(
+    pathOf('loans', loanId, '/documents'),
+    (contract) => contract.documentListReply,
+    {
+      params,
+    },
+  );
   return [...items.map(({ id }) => id), ...(next_cursor ? await publishedIds(loanId, next_cursor) : [])];
 }
 

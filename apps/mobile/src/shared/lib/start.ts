@@ -2,6 +2,7 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 
 import { identifyCallsWith } from './api/caller';
 import { reachable, recheckConnection, watchConnection } from './api/connection';
+import { loadWireWith, type Wire } from './api/loadWire';
 import { inForeground, watchForeground } from './device/foreground';
 import { resumeFetchingAhead } from './queries/fetchAhead';
 import { keepCacheSaved } from './queries/savedCache';
@@ -18,8 +19,9 @@ export function stopApp(): void {
 }
 
 /** Wires the parts together and picks up the last session. It ends any earlier run, so it can be tried again. */
-export function startApp(): void {
+export function startApp(loadWire: () => Promise<Wire>): void {
   stopApp();
+  loadWireWith(loadWire);
   identifyCallsWith(sessionCaller);
   stops.push(keepCacheSaved());
   restoreSession();

@@ -1,1 +1,3 @@
-export { ReviewScreen as default } from '@/features/tranches/review/ReviewScreen';
+import { deferredScreen } from '@/deferred/load';
+
+export default deferredScreen('ReviewScreen');

@@ -1,5 +1,5 @@
 import { formatRupees } from '@edloan/domain';
-import { doneReply, type RequestBrief } from '@edloan/domain/contract';
+import type { RequestBrief } from '@edloan/domain/contract';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import Undo2 from 'lucide-react-native/icons/undo-2';
@@ -26,7 +26,8 @@ export function ReturnedRequest({ loanId, request, whose }: ReturnedRequestProps
   const { t } = useTranslation('tranches');
   const online = useOnline();
   const dismissal = useMutation({
-    mutationFn: () => api.post(pathOf('tranches', request.id, '/dismiss'), doneReply, {}),
+    mutationFn: () =>
+      api.post(pathOf('tranches', request.id, '/dismiss'), (contract) => contract.doneReply, {}),
     onSuccess: refreshServerData,
   });
 

@@ -6,9 +6,10 @@ import { i18n } from '../i18n';
  * - `offline`: no reply from our server. A captive portal's or a proxy's page counts as none.
  * - `timeout`: no reply in time, or a transfer that stalled.
  * - `refused`: our server said no, and `message` says why.
+ * - `outdated`: our server answered, in a way that only a newer app can read.
  * - `cancelled`: the caller gave up, or the session ended first.
  */
-export type FailureKind = 'offline' | 'timeout' | 'refused' | 'cancelled';
+export type FailureKind = 'offline' | 'timeout' | 'refused' | 'outdated' | 'cancelled';
 
 /** Every failure of a call. Its `message` is fit to show. */
 export class ApiError extends Error {

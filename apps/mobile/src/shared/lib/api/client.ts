@@ -1,16 +1,14 @@
-import { errorReply, HEADERS } from '@edloan/domain/contract';
-import axios, { type AxiosError, type AxiosRequestConfig, type AxiosResponse, isAxiosError } from 'axios';
-import axiosRetry from 'axios-retry';
-import type { ZodType } from 'zod';
+import { HEADERS } from '@edloan/domain';
+import type { AxiosRequestConfig, AxiosResponse } from 'axios';
 
 import { deviceZone } from '../display/time';
 import { serverAddress } from './address';
 import { ApiError } from './ApiError';
 import { type Caller, currentCaller } from './caller';
 import { reachable, recheckConnection } from './connection';
+import { loadWire, schemaOf, type Shape, type Wire } from './loadWire';
 
 const CALL_TIMEOUT_MS = 10_000;
-const GATEWAY_FAULTS = [502, 503, 504];
 
 export interface CallOptions {
   params?: Record<string, string | number | null | undefined>;
@@ -23,53 +21,25 @@ export interface CallOptions {
   caller?: Caller;
 }
 
-const timedOut = (error: AxiosError) => error.code === 'ETIMEDOUT';
-
-function isWorthRepeating(error: AxiosError): boolean {
-  const { config, response } = error;
-  const harmless = config?.method === 'get' || config?.headers.has(HEADERS.idempotencyKey) === true;
-  const passing = response ? GATEWAY_FAULTS.includes(response.status) : !timedOut(error);
-  return harmless && passing && !config?.signal?.aborted && reachable.getState();
-}
-
-const http = axios.create({ timeout: CALL_TIMEOUT_MS, transitional: { clarifyTimeoutError: true } });
-// The tries share the one timeout.
-axiosRetry(http, { retries: 2, retryDelay: axiosRetry.exponentialDelay, retryCondition: isWorthRepeating });
-
-function refusalIn({ status, data }: AxiosResponse<unknown>): ApiError | undefined {
-  try {
-    const isBytes = data instanceof ArrayBuffer || ArrayBuffer.isView(data);
-    const body: unknown = isBytes ? JSON.parse(new TextDecoder().decode(data as ArrayBuffer)) : data;
-    return new ApiError({ ...errorReply.parse(body), status });
-  } catch {
-    return undefined;
-  }
-}
-
-function explain(error: unknown, outOfTime: boolean): ApiError {
-  // Android reports a call that runs out of time as a plain network error.
-  if (isAxiosError(error) && (timedOut(error) || (outOfTime && !error.response)))
-    return new ApiError('timeout');
-  return (isAxiosError(error) && error.response && refusalIn(error.response)) || new ApiError('offline');
-}
-
-/** One exchange with the server. `read` throws on a reply that is not ours. */
+/** One exchange with the server. `read` throws an ApiError on a reply that it cannot use. */
 export async function exchange<Reply>(
   {
     idempotencyKey,
     signal,
     caller = currentCaller(),
+    timeout = CALL_TIMEOUT_MS,
     ...request
   }: CallOptions & Omit<AxiosRequestConfig, 'signal'>,
-  read: (reply: AxiosResponse<unknown>) => Reply,
+  read: (reply: AxiosResponse<unknown>, wire: Wire) => Reply,
 ): Promise<Reply> {
+  const wire = await loadWire();
   const call = new AbortController();
   const abort = () => call.abort();
   const stoppers = [caller.signal, signal].filter((stopper) => stopper !== undefined);
   for (const stopper of stoppers) stopper.addEventListener('abort', abort);
-  if (signal?.aborted) abort();
+  if (stoppers.some(({ aborted }) => aborted)) abort();
 
-  const deadline = Date.now() + ((request.timeout ?? CALL_TIMEOUT_MS) || Infinity);
+  const deadline = Date.now() + (timeout || Infinity);
   const headers = {
     ...request.headers,
     ...caller.headers,
@@ -78,14 +48,15 @@ export async function exchange<Reply>(
   };
 
   try {
-    const reply = read(await http({ ...request, baseURL: serverAddress(), headers, signal: call.signal }));
+    const sent = { ...request, baseURL: serverAddress(), headers, timeout, signal: call.signal };
+    const reply = read(await wire.http(sent), wire);
     if (call.signal.aborted) throw new ApiError('cancelled');
     caller.onReply?.();
     if (!reachable.getState()) recheckConnection();
     return reply;
   } catch (error) {
     if (call.signal.aborted) throw new ApiError('cancelled');
-    const failure = explain(error, Date.now() >= deadline);
+    const failure = wire.explain(error, Date.now() >= deadline);
     caller.onFailure?.(failure);
     if (failure.kind === 'offline' && reachable.getState()) recheckConnection();
     throw failure;
@@ -94,15 +65,25 @@ export async function exchange<Reply>(
   }
 }
 
+/** JSON that the app cannot read comes from a server that has moved on. Anything else is not from our server. */
+export const readAs =
+  <Reply>(shape: Shape<Reply>) =>
+  ({ data, headers }: AxiosResponse<unknown>, wire: Wire): Reply => {
+    const reply = wire.readReply(schemaOf(shape, wire), data);
+    if (reply !== undefined) return reply;
+    const isJson = typeof data === 'object' && /json/.test(String(headers['content-type']));
+    throw new ApiError(isJson ? 'outdated' : 'offline');
+  };
+
 const withoutBody =
   (method: 'get' | 'delete') =>
-  <Reply>(url: string, shape: ZodType<Reply>, options?: CallOptions) =>
-    exchange({ method, url, ...options }, ({ data }) => shape.parse(data));
+  <Reply>(url: string, shape: Shape<Reply>, options?: CallOptions) =>
+    exchange({ method, url, ...options }, readAs(shape));
 
 const withBody =
   (method: 'post' | 'put' | 'patch') =>
-  <Reply>(url: string, shape: ZodType<Reply>, body: object = {}, options?: CallOptions) =>
-    exchange({ method, url, data: body, ...options }, ({ data }) => shape.parse(data));
+  <Reply>(url: string, shape: Shape<Reply>, body: object = {}, options?: CallOptions) =>
+    exchange({ method, url, data: body, ...options }, readAs(shape));
 
 /** Each call names the contract's shape for its reply, and fails with an ApiError. */
 export const api = {

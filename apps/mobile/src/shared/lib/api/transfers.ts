@@ -1,12 +1,11 @@
 import { ATTACHMENT_TYPES } from '@edloan/domain';
-import { customerReply } from '@edloan/domain/contract';
 import type { AxiosProgressEvent } from 'axios';
-import type { ZodType } from 'zod';
 
 import { openFile, saveFile, type StoredFile } from '../storage/files';
 import { fileShelf } from '../storage/fileShelf';
 import { ApiError } from './ApiError';
-import { api, exchange } from './client';
+import { api, exchange, readAs } from './client';
+import type { Shape } from './loadWire';
 
 /** A transfer may take any time, but not go this long without moving. */
 const STALL_MS = 30_000;
@@ -52,7 +51,7 @@ interface UploadOptions extends TransferOptions {
   idempotencyKey?: string;
 }
 
-export async function upload<Reply>(url: string, shape: ZodType<Reply>, options: UploadOptions) {
+export async function upload<Reply>(url: string, shape: Shape<Reply>, options: UploadOptions) {
   const { file, fields = {}, idempotencyKey } = options;
   const form = new FormData();
   for (const [name, text] of Object.entries(fields)) form.append(name, text);
@@ -73,13 +72,13 @@ export async function upload<Reply>(url: string, shape: ZodType<Reply>, options:
           signal,
           onUploadProgress,
         },
-        ({ data }) => shape.parse(data),
+        readAs(shape),
       ),
     );
   } catch (error) {
     // A 401 sent before the body is read can look like a dropped connection. A plain call finds out.
     if (error instanceof ApiError && error.kind === 'offline') {
-      api.get('/me', customerReply).catch(() => undefined);
+      api.get('/me', (contract) => contract.customerReply).catch(() => undefined);
     }
     throw error;
   }

@@ -1,6 +1,7 @@
 import { QueryClient } from '@tanstack/react-query';
 
 import type { ApiError } from '../api/ApiError';
+import type { SavedKind } from './savedShapes';
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -9,8 +10,9 @@ declare module '@tanstack/react-query' {
 }
 
 export const SAVED = 'saved';
-/** A query under such a key is kept in a borrower's encrypted store, so it shows at once and offline. */
-export const savedKey = <const Parts extends unknown[]>(...parts: Parts) => [SAVED, ...parts] as const;
+/** A query under such a key is kept in a borrower's encrypted store, so it shows at once and offline. Its kind is listed in savedShapes.ts. */
+export const savedKey = <const Parts extends [SavedKind, ...unknown[]]>(...parts: Parts) =>
+  [SAVED, ...parts] as const;
 
 export const queryKeys = {
   about: ['about'],

@@ -1,17 +1,8 @@
-import {
-  aboutReply,
-  accountEventListReply,
-  alertPrefsReply,
-  loanListReply,
-  type Page,
-  scheduleReply,
-  trancheDetailReply,
-  trancheListReply,
-} from '@edloan/domain/contract';
+import type { Page } from '@edloan/domain/contract';
 import { infiniteQueryOptions, type QueryKey, queryOptions } from '@tanstack/react-query';
-import type { ZodType } from 'zod';
 
 import { api } from '../api/client';
+import type { Shape } from '../api/loadWire';
 import { session } from '../session/state';
 import { queryKeys } from './client';
 
@@ -25,7 +16,7 @@ export const pathOf = (collection: string, id: string, rest = '') =>
 export function pagedQuery<Item>(
   queryKey: QueryKey,
   url: string,
-  shape: ZodType<Page<Item>>,
+  shape: Shape<Page<Item>>,
   params?: Record<string, string | undefined>,
 ) {
   return infiniteQueryOptions({
@@ -44,19 +35,19 @@ const untilRevised = () => (isBorrower() ? Infinity : 0);
 
 export const loansQuery = queryOptions({
   queryKey: queryKeys.loans,
-  queryFn: async () => (await api.get('/loans', loanListReply)).items,
+  queryFn: async () => (await api.get('/loans', (contract) => contract.loanListReply)).items,
 });
 
 /** How to pay and whom to ask. Unlike what is shown before sign-in, it is saved, and read again as it ages. */
 export const lenderQuery = queryOptions({
   queryKey: queryKeys.lender,
-  queryFn: () => api.get('/about', aboutReply),
+  queryFn: () => api.get('/about', (contract) => contract.aboutReply),
 });
 
 export const scheduleQuery = (loanId: string) =>
   queryOptions({
     queryKey: queryKeys.schedule(loanId),
-    queryFn: () => api.get(pathOf('loans', loanId, '/instalments'), scheduleReply),
+    queryFn: () => api.get(pathOf('loans', loanId, '/instalments'), (contract) => contract.scheduleReply),
     staleTime: untilRevised,
   });
 
@@ -64,23 +55,28 @@ export const accountEventsQuery = (loanId: string) => ({
   ...pagedQuery(
     queryKeys.accountEvents(loanId),
     pathOf('loans', loanId, '/account-events'),
-    accountEventListReply,
+    (contract) => contract.accountEventListReply,
   ),
   staleTime: untilRevised,
 });
 
 export const tranchesQuery = (loanId: string) =>
-  pagedQuery(queryKeys.tranches(loanId), pathOf('loans', loanId, '/tranches'), trancheListReply, {
-    order: 'unfinished_first',
-  });
+  pagedQuery(
+    queryKeys.tranches(loanId),
+    pathOf('loans', loanId, '/tranches'),
+    (contract) => contract.trancheListReply,
+    {
+      order: 'unfinished_first',
+    },
+  );
 
 export const trancheQuery = (trancheId: string) =>
   queryOptions({
     queryKey: queryKeys.tranche(trancheId),
-    queryFn: () => api.get(pathOf('tranches', trancheId), trancheDetailReply),
+    queryFn: () => api.get(pathOf('tranches', trancheId), (contract) => contract.trancheDetailReply),
   });
 
 export const alertPrefsQuery = queryOptions({
   queryKey: queryKeys.alertPrefs,
-  queryFn: () => api.get('/alert-prefs', alertPrefsReply),
+  queryFn: () => api.get('/alert-prefs', (contract) => contract.alertPrefsReply),
 });

@@ -16,6 +16,7 @@ import {
   trancheQuery,
   tranchesQuery,
 } from './definitions';
+import { CACHE_FORMAT } from './savedShapes';
 
 const STAMPS = 'fetched-ahead/';
 const partsOf = (id: string) => [queryKeys.schedule(id), queryKeys.tranches(id), queryKeys.accountEvents(id)];
@@ -36,7 +37,7 @@ const timelinesWanted = (loanId: string) =>
 
 /** Resolves to whether all of them are saved. */
 async function fetchParts({ id, revision, as_of }: Loan, signal: AbortSignal) {
-  const stamp = `${revision} ${as_of}`;
+  const stamp = `${revision} ${as_of} ${CACHE_FORMAT}`;
   const whole = partsOf(id).every((key) => queryClient.getQueryData(key) !== undefined);
   if (whole && customerStore.get(STAMPS + id) === stamp) return true;
 

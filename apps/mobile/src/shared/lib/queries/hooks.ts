@@ -1,5 +1,5 @@
 import { loanEnding } from '@edloan/domain';
-import { aboutReply, documentListReply, fxListReply, type Loan, loanReply } from '@edloan/domain/contract';
+import type { Loan } from '@edloan/domain/contract';
 import { useInfiniteQuery, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { api } from '../api/client';
@@ -34,7 +34,7 @@ export function useLoan(loanId: string): UseQueryResult<Loan> {
   const unlisted = !isBorrower() || listed.data === null;
   const single = useQuery({
     queryKey: queryKeys.loan(loanId),
-    queryFn: () => api.get(pathOf('loans', loanId), loanReply),
+    queryFn: () => api.get(pathOf('loans', loanId), (contract) => contract.loanReply),
     enabled: unlisted,
   });
   return unlisted ? single : (listed as UseQueryResult<Loan>);
@@ -51,14 +51,26 @@ export const useTranche = (trancheId: string | undefined) =>
   useQuery({ ...trancheQuery(trancheId ?? ''), enabled: Boolean(trancheId) });
 
 export const useAbout = () =>
-  useQuery({ queryKey: queryKeys.about, queryFn: () => api.get('/about', aboutReply), staleTime: Infinity });
+  useQuery({
+    queryKey: queryKeys.about,
+    queryFn: () => api.get('/about', (contract) => contract.aboutReply),
+    staleTime: Infinity,
+  });
 
 export const useFxRates = () =>
-  useQuery({ queryKey: ['fx-rates'], queryFn: async () => (await api.get('/fx-rates', fxListReply)).items });
+  useQuery({
+    queryKey: ['fx-rates'],
+    queryFn: async () => (await api.get('/fx-rates', (contract) => contract.fxListReply)).items,
+  });
 
 export const usePublishedStatements = (loanId: string) =>
   useInfiniteQuery(
-    pagedQuery(savedKey('documents', loanId), pathOf('loans', loanId, '/documents'), documentListReply, {
-      published: 'true',
-    }),
+    pagedQuery(
+      savedKey('documents', loanId),
+      pathOf('loans', loanId, '/documents'),
+      (contract) => contract.documentListReply,
+      {
+        published: 'true',
+      },
+    ),
   );

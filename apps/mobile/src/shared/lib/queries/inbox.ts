@@ -1,4 +1,4 @@
-import { alertListReply, type InboxAlert, liveReply, unreadReply } from '@edloan/domain/contract';
+import type { InboxAlert } from '@edloan/domain/contract';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import pLimit from 'p-limit';
 import { useMemo } from 'react';
@@ -15,7 +15,7 @@ import { pagedQuery } from './definitions';
 const READ_HERE = 'alerts-read/';
 const MOST_IDS_IN_A_CALL = 500;
 
-const inboxQuery = pagedQuery(savedKey('alerts'), '/alerts', alertListReply);
+const inboxQuery = pagedQuery(savedKey('alerts'), '/alerts', (contract) => contract.alertListReply);
 const idsReadHere = () => customerStore.names(READ_HERE).map((name) => name.slice(READ_HERE.length));
 
 /** Changes the inbox that is held, if any, without making it seem newer or more current than it is. */
@@ -31,7 +31,12 @@ function editInbox(edit: (alerts: InboxAlert[], page: number) => InboxAlert[]): 
 
 /** Tells the server that these alerts are read, or all of them. */
 export async function sendReadMarks(ids?: string[]): Promise<void> {
-  const { unread_count } = await api.post('/alerts/read', unreadReply, { ids }, { idempotencyKey: newKey() });
+  const { unread_count } = await api.post(
+    '/alerts/read',
+    (contract) => contract.unreadReply,
+    { ids },
+    { idempotencyKey: newKey() },
+  );
   editInbox((alerts) =>
     alerts.map((alert) => (!ids || ids.includes(alert.id) ? { ...alert, read: true } : alert)),
   );
@@ -90,7 +95,7 @@ export function useInbox() {
 export function useUnreadCount(): number {
   const { data: counted = 0 } = useQuery({
     queryKey: queryKeys.unread,
-    queryFn: async () => (await api.get('/live', liveReply)).unread_count,
+    queryFn: async () => (await api.get('/live', (contract) => contract.liveReply)).unread_count,
     staleTime: Infinity,
   });
   return Math.max(0, counted - useStoredValues(READ_HERE).length);

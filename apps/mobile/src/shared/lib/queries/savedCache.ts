@@ -1,4 +1,4 @@
-import { hashKey, type QueryCacheNotifyEvent, type QueryKey } from '@tanstack/react-query';
+import { hashKey, type QueryCacheNotifyEvent } from '@tanstack/react-query';
 
 import { ApiError } from '../api/ApiError';
 import { session, showsLoans } from '../session/state';
@@ -6,35 +6,36 @@ import { CACHE_PREFIX, customerStore } from '../storage/customerStore';
 import { queryClient, queryKeys, SAVED } from './client';
 import { isBorrower } from './definitions';
 import { fetchAhead } from './fetchAhead';
+import { restoreCache } from './restoreCache';
+import { CACHE_FORMAT, type SavedQuery } from './savedShapes';
 import { refreshServerData } from './updates';
 
-interface SavedQuery {
-  queryKey: QueryKey;
-  data: unknown;
-  updatedAt: number;
-}
+let saving = true;
 
-let swapping = false;
+function withoutSaving(change: () => void) {
+  saving = false;
+  try {
+    change();
+  } finally {
+    saving = true;
+  }
+}
 
 /** Memory holds a customer's data only while they may see it. */
 function swapCache() {
-  swapping = true;
-  queryClient.removeQueries({ predicate: ({ queryHash }) => queryHash !== hashKey(queryKeys.about) });
+  withoutSaving(() =>
+    queryClient.removeQueries({ predicate: ({ queryHash }) => queryHash !== hashKey(queryKeys.about) }),
+  );
   queryClient.getMutationCache().clear();
-  if (showsLoans(session.getState())) {
-    for (const name of customerStore.names(CACHE_PREFIX)) {
-      const saved = customerStore.get<SavedQuery>(name);
-      if (saved) queryClient.setQueryData(saved.queryKey, saved.data, { updatedAt: saved.updatedAt });
-    }
-    void refreshServerData();
-  }
-  swapping = false;
+  if (!showsLoans(session.getState())) return;
+  restoreCache(withoutSaving);
+  void refreshServerData();
 }
 
 // Staff read other people's loans, so nothing of theirs is kept.
 function saveChange(event: QueryCacheNotifyEvent) {
   const { queryKey, queryHash, state } = event.query;
-  if (swapping || queryKey[0] !== SAVED || !isBorrower() || session.getState().state !== 'active') return;
+  if (!saving || queryKey[0] !== SAVED || !isBorrower() || session.getState().state !== 'active') return;
   const name = CACHE_PREFIX + queryHash;
 
   if (event.type === 'removed') return customerStore.remove(name);
@@ -45,6 +46,7 @@ function saveChange(event: QueryCacheNotifyEvent) {
       queryKey,
       data: state.data,
       updatedAt: state.dataUpdatedAt,
+      format: CACHE_FORMAT,
     } satisfies SavedQuery);
     if (queryHash === hashKey(queryKeys.loans)) fetchAhead();
   } else if (state.error instanceof ApiError && state.error.status === 404) {

@@ -1,4 +1,4 @@
-import { HEADERS } from '@edloan/domain/contract';
+import { HEADERS } from '@edloan/domain';
 
 import { ApiError } from '../api/ApiError';
 import type { Caller } from '../api/caller';

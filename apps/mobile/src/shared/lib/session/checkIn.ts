@@ -1,5 +1,3 @@
-import { checkInReply } from '@edloan/domain/contract';
-
 import { api } from '../api/client';
 import { reachable } from '../api/connection';
 import { deviceId } from '../device/deviceId';
@@ -20,7 +18,9 @@ async function checkIn(): Promise<void> {
   const body = { device_id: deviceId(), holds, signed_out };
   // Cancelled by a sign-in, after which an order to erase would be out of date.
   const caller = { headers: {}, signal: sessionSignal() };
-  const { erase } = await api.post('/devices/check-in', checkInReply, body, { caller });
+  const { erase } = await api.post('/devices/check-in', (contract) => contract.checkInReply, body, {
+    caller,
+  });
   signed_out.forEach(unreportedSignOuts.remove);
   await Promise.all(erase.map(({ customer_id, reason }) => eraseCustomer(customer_id, reason)));
 }

@@ -1,4 +1,3 @@
-import { customerReply } from '@edloan/domain/contract';
 import { MINUTE_MS } from '@edloan/domain';
 
 import { api } from '../api/client';
@@ -16,7 +15,7 @@ export function noteActivity(): void {
   if (!overdue || reporting || !reachable.getState() || session.getState().state !== 'active') return;
   reporting = true;
   api
-    .get('/me', customerReply)
+    .get('/me', (contract) => contract.customerReply)
     .then(updateCustomer)
     .catch(() => undefined)
     .finally(() => (reporting = false));

@@ -1,4 +1,3 @@
-import { doneReply } from '@edloan/domain/contract';
 import { useStore } from 'zustand';
 
 import { api } from '../api/client';
@@ -12,7 +11,7 @@ export async function signOut(): Promise<void> {
   const { token, customer } = session.getState();
   if (token) {
     const caller = { headers: { authorization: `Bearer ${token}` } };
-    api.post('/auth/logout', doneReply, {}, { caller }).catch(() => undefined);
+    api.post('/auth/logout', (contract) => contract.doneReply, {}, { caller }).catch(() => undefined);
   }
   // A locked or offline app cannot make that call, so the next check-in reports it too.
   if (customer) unreportedSignOuts.add(customer.id);

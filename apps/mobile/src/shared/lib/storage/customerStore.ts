@@ -3,8 +3,8 @@ import { createStore } from 'zustand';
 
 import { openVault, type Vault } from './vault';
 
-/** Raise it when a stored shape changes, and move the drafts across. */
-const VERSION = 'v1/';
+/** Part of every stored name, so it never changes. A draft and a cached query each carry their own format. */
+const ROOT = 'v1/';
 /** Copies of what the server holds. They give way when space runs out. */
 export const CACHE_PREFIX = 'cache/';
 /** One key for each unsent draft: sign-out counts them for its warning. */
@@ -13,20 +13,24 @@ export const DRAFT_PREFIX = 'drafts/';
 let open: { customerId: string; vault: Vault } | undefined;
 const writes = createStore(() => 0);
 const changed = () => writes.setState(writes.getState() + 1);
-const textOf = (name: string) => open?.vault.get(VERSION + name);
+const textOf = (name: string) => open?.vault.get(ROOT + name);
 
 /** JSON values of the customer who is signed in or locked out. With nobody, reads are empty and writes dropped. */
 export const customerStore = {
   get<Value>(name: string): Value | undefined {
-    const text = textOf(name);
-    return text === undefined ? undefined : (JSON.parse(text) as Value);
+    try {
+      const text = textOf(name);
+      return text === undefined ? undefined : (JSON.parse(text) as Value);
+    } catch {
+      return undefined;
+    }
   },
 
   /** False if it could not be saved, even at the cost of the cache. */
   set(name: string, value: unknown): boolean {
     const write = () => {
       try {
-        open?.vault.set(VERSION + name, JSON.stringify(value));
+        open?.vault.set(ROOT + name, JSON.stringify(value));
         return open !== undefined;
       } catch {
         return false;
@@ -44,14 +48,14 @@ export const customerStore = {
   },
 
   remove(name: string): void {
-    open?.vault.remove(VERSION + name);
+    open?.vault.remove(ROOT + name);
     changed();
   },
 
   names: (prefix: string): string[] =>
     (open?.vault.keys() ?? [])
-      .filter((key) => key.startsWith(VERSION + prefix))
-      .map((key) => key.slice(VERSION.length))
+      .filter((key) => key.startsWith(ROOT + prefix))
+      .map((key) => key.slice(ROOT.length))
       .sort(),
 
   subscribe: (listener: () => void) => writes.subscribe(listener),

@@ -12,6 +12,13 @@ import { lockSession } from '@/shared/lib/session/state';
 
 import { Notice } from '../components/Notice';
 
+const FAILURES = {
+  timeout: 'stale.slow',
+  outdated: 'stale.outdated',
+  offline: 'stale.failed',
+  refused: 'stale.failed',
+} as const;
+
 interface StaleDataNoticeProps {
   /** The query whose data the screen shows. */
   query: Freshness;
@@ -39,7 +46,7 @@ export function StaleDataNotice({ query, others = [] }: StaleDataNoticeProps) {
   return (
     <Notice
       tone="warning"
-      title={t(error.kind === 'timeout' ? 'stale.slow' : 'stale.failed')}
+      title={t(FAILURES[error.kind])}
       message={message}
       action={{ label: t('retry'), onPress: refetch }}
     />

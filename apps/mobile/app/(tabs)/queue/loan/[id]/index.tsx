@@ -1,1 +1,3 @@
-export { StaffLoanScreen as default } from '@/features/staff/StaffLoanScreen';
+import { deferredScreen } from '@/deferred/load';
+
+export default deferredScreen('StaffLoanScreen');

@@ -1,1 +1,3 @@
-export { PostEventScreen as default } from '@/features/staff/PostEventScreen';
+import { deferredScreen } from '@/deferred/load';
+
+export default deferredScreen('PostEventScreen');

@@ -1,1 +1,3 @@
-export { PublishScreen as default } from '@/features/staff/PublishScreen';
+import { deferredScreen } from '@/deferred/load';
+
+export default deferredScreen('PublishScreen');

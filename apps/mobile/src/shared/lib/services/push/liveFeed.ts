@@ -1,4 +1,4 @@
-import { LIVE_WAIT_MS, liveReply } from '@edloan/domain/contract';
+import { LIVE_WAIT_MS } from '@edloan/domain';
 
 import { api } from '../../api/client';
 import { reachable } from '../../api/connection';
@@ -34,7 +34,7 @@ export const followLiveFeed: PushChannel['onMessage'] = (listener) => {
     calls += 1;
     try {
       const options = { params: { cursor }, timeout: LIVE_WAIT_MS + REPLY_GRACE_MS, signal };
-      const update = await api.get('/live', liveReply, options);
+      const update = await api.get('/live', (contract) => contract.liveReply, options);
       if (signal.aborted) return;
       // With no cursor yet, anything may have happened while earlier calls were failing.
       const changed = cursor === undefined ? calls > 1 : update.cursor !== cursor;

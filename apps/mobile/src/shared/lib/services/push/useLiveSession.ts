@@ -1,4 +1,3 @@
-import { deviceReply } from '@edloan/domain/contract';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { Platform } from 'react-native';
@@ -16,7 +15,7 @@ async function registerDevice() {
   // Staff have no reminders, so they are not asked for permission.
   const token = isBorrower() ? await pushChannel.register().catch(() => null) : null;
   if (token) rescheduleReminders();
-  return api.post('/devices', deviceReply, {
+  return api.post('/devices', (contract) => contract.deviceReply, {
     device_id: deviceId(),
     platform: Platform.OS,
     push_token: token,

@@ -1,0 +1,5 @@
+import { EmiScreen } from '@/features/calculator/EmiScreen';
+
+export function SignedOutCalculator() {
+  return <EmiScreen leave="back" />;
+}
