@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { multiplyDivide, quoteEmi, quoteTyped } from '../src';
+import { daysBetween, multiplyDivide, quoteEmi, quoteTyped } from '../src';
 import { payout, rowsFor, SEEDED, termsWith } from './support';
 
 test.each([
@@ -50,5 +50,14 @@ test('the quick rounding agrees with whole-number arithmetic on both sides of 2^
       expect(multiplyDivide(a, b, 1_200_000_000)).toBe(Number(expected));
     }),
     { ...SEEDED, numRuns: 3000 },
+  );
+});
+
+test('days are counted as the calendar has them', () => {
+  const anyDay = fc.integer({ min: -25_000, max: 83_000 });
+  const spell = (count) => new Date(count * 86_400_000).toISOString().slice(0, 10);
+  fc.assert(
+    fc.property(anyDay, anyDay, (from, to) => daysBetween(spell(from), spell(to)) === to - from),
+    SEEDED,
   );
 });

@@ -28,7 +28,7 @@ export function positionOn<Event extends LoanEvent>(
 ): LoanPosition<Event> {
   const journal = journalOf(facts.events);
   const plan = planOf(scheduleFactsOf(facts, journal));
-  const schedule = foldSchedule(plan);
+  const schedule = foldSchedule(plan, { closing: plan.facts.closing, accrualDay: today });
   const ledger = replay(schedule, journal.live, adjustmentsOf(facts), today);
   return { facts, today, journal, plan, terms: termsOn(plan.timeline, today), schedule, ledger };
 }
@@ -36,8 +36,11 @@ export function positionOn<Event extends LoanEvent>(
 export const scheduleOf = (facts: LoanFacts): LoanSchedule => foldSchedule(planOf(scheduleFactsOf(facts)));
 
 /** All that would be owed if the whole balance were prepaid today. */
-export function payoffOf({ facts, plan, ledger, today }: LoanPosition): Paise {
+export function payoffOf({ facts, plan, schedule, ledger, today }: LoanPosition): Paise {
   if (facts.closing) return 0;
-  const last = foldSchedule(plan, { on: today, legacy: false }).rows.at(-1);
-  return Math.max(ledger.totalOwed + (last?.kind === 'closing' ? last.interest : 0), 0);
+  const interestIfClosed = () => {
+    const last = foldSchedule(plan, { closing: { on: today, legacy: false } }).rows.at(-1);
+    return last?.kind === 'closing' ? last.interest : 0;
+  };
+  return Math.max(ledger.totalOwed + (schedule.accrued ?? interestIfClosed()), 0);
 }

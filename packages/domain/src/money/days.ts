@@ -9,21 +9,26 @@ export const DAY_MS = 24 * 60 * MINUTE_MS;
 const INDIA_OFFSET_MS = 330 * MINUTE_MS;
 export const MONTH_NAMES = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
 
+const ZERO = '0'.charCodeAt(0);
 const utcDay = (ms: number): Day => new Date(ms).toISOString().slice(0, 10);
 const twoDigits = (value: number) => String(value).padStart(2, '0');
 
-export const yearOf = (day: Day): number => Number(day.slice(0, 4));
-export const monthOf = (day: Day): Month => yearOf(day) * 12 + Number(day.slice(5, 7)) - 1;
-export const dateOf = (day: Day): number => Number(day.slice(8));
+const twoDigitsAt = (day: Day, at: number) =>
+  (day.charCodeAt(at) - ZERO) * 10 + day.charCodeAt(at + 1) - ZERO;
+
+export const yearOf = (day: Day): number => twoDigitsAt(day, 0) * 100 + twoDigitsAt(day, 2);
+export const monthOf = (day: Day): Month => yearOf(day) * 12 + twoDigitsAt(day, 5) - 1;
+export const dateOf = (day: Day): number => twoDigitsAt(day, 8);
 
 // Schedules ask for the same few thousand dates over and over.
-const daysByMonth: Day[][] = [];
-const FIRST_MONTH = 1900 * 12;
+const spelledDays = new Map<number, Day>();
 
 /** That date of the month, or the month's last day if it is shorter. */
 export function dayInMonth(month: Month, date: number): Day {
-  const days = (daysByMonth[month - FIRST_MONTH] ??= []);
-  return (days[date] ??= spellDay(month, date));
+  const key = month * 32 + date;
+  let day = spelledDays.get(key);
+  if (day === undefined) spelledDays.set(key, (day = spellDay(month, date)));
+  return day;
 }
 
 function spellDay(month: Month, date: number): Day {
@@ -32,13 +37,12 @@ function spellDay(month: Month, date: number): Day {
   return `${year}-${twoDigits((month % 12) + 1)}-${twoDigits(Math.min(date, lastDate))}`;
 }
 
-// Parsing a date takes longer than the rest of a row by actual days, and there are at most 110,000 of them.
-const dayNumbers = new Map<Day, number>();
-
+/** Days since 1 March of year 0. Date.parse would take longer than all the rest of a row's arithmetic. */
 function dayNumber(day: Day): number {
-  let number = dayNumbers.get(day);
-  if (number === undefined) dayNumbers.set(day, (number = Date.parse(day) / DAY_MS));
-  return number;
+  const monthsSinceMarch = monthOf(day) - 2;
+  const year = Math.floor(monthsSinceMarch / 12);
+  const leapDays = Math.floor(year / 4) - Math.floor(year / 100) + Math.floor(year / 400);
+  return 365 * year + leapDays + Math.floor((153 * (monthsSinceMarch % 12) + 2) / 5) + dateOf(day);
 }
 
 /** A real date from 1900 to 2199. */

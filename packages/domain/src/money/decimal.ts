@@ -28,3 +28,14 @@ export function multiplyDivide(a: number, b: number, divisor: number): number {
     ? Math.floor(doubled / (2 * divisor))
     : Number(divideHalfUp(BigInt(a) * BigInt(b), BigInt(divisor)));
 }
+
+/** Floats are good to a few parts in 10^16 for each step, so this leaves a wide margin. */
+const FLOAT_DOUBT = 1e-11;
+
+/**
+ * Rounds a float that stands for an exact value, where its error cannot matter: `scale` is the size of the largest
+ * numbers that went into it. Null beside a half, where whole numbers must decide. They take 20 to 100 times as long.
+ */
+export function roundIfClear(value: number, scale: number): number | null {
+  return Math.abs(value - Math.floor(value) - 0.5) > scale * FLOAT_DOUBT ? Math.round(value) : null;
+}

@@ -1,20 +1,16 @@
-import { divideHalfUp, multiplyDivide } from './decimal';
+import { divideHalfUp, multiplyDivide, roundIfClear } from './decimal';
 import { RUPEE, type Paise } from './money';
 import { RATE_SCALE } from './rate';
 
 const MONTHLY_SCALE = 12 * RATE_SCALE;
 
-/** The float formula below is good to a few parts in 10^16, so this leaves a wide margin. */
-const FLOAT_DOUBT = 1e-11;
-
 /** P·r·(1+r)^n / ((1+r)^n − 1) to the nearest rupee, exactly. */
 export function exactEmi(principal: Paise, millionths: number, months: number): Paise {
   if (millionths === 0) return multiplyDivide(principal, 1, months * RUPEE) * RUPEE;
-  // Floats round wrongly only beside a half rupee. Whole numbers take 100 times as long, so they decide only there.
   const rate = millionths / MONTHLY_SCALE;
   const rupees = ((principal / RUPEE) * rate) / -Math.expm1(-months * Math.log1p(rate));
-  const isClear = Math.abs((rupees % 1) - 0.5) > rupees * FLOAT_DOUBT;
-  return isClear ? Math.round(rupees) * RUPEE : wholeNumberEmi(principal, millionths, months);
+  const rounded = roundIfClear(rupees, rupees);
+  return rounded === null ? wholeNumberEmi(principal, millionths, months) : rounded * RUPEE;
 }
 
 function wholeNumberEmi(principal: Paise, millionths: number, months: number): Paise {
@@ -36,10 +32,32 @@ export function daysInterest(balance: Paise, rateDays: number): Paise {
   return multiplyDivide(balance, rateDays, 365 * RATE_SCALE * RUPEE) * RUPEE;
 }
 
-/** Whole months (Σ paise × rate) and days (Σ paise × rate × days) together, rounded once, and never below zero. */
-export function mixedInterest(months: bigint, days: bigint): Paise {
-  const weighted = months * 365n + days * 12n;
-  return weighted > 0n ? Number(divideHalfUp(weighted, BigInt(365 * MONTHLY_SCALE * RUPEE))) * RUPEE : 0;
+/** An amount, and what it earns on: a rate for a whole month, and the sum of each other day's rate. */
+export interface Earning {
+  amount: Paise;
+  monthRate: number;
+  rateDays: number;
+}
+
+const weightOf = ({ monthRate, rateDays }: Earning) => 365 * monthRate + 12 * rateDays;
+const WEIGHT_OF_A_RUPEE = 365 * MONTHLY_SCALE * RUPEE;
+
+/** Months and days together, rounded once to the rupee, and never below zero. */
+export function mixedInterest(earnings: readonly Earning[]): Paise {
+  let [sum, size] = [0, 0];
+  for (const earning of earnings) {
+    const rupees = (earning.amount * weightOf(earning)) / WEIGHT_OF_A_RUPEE;
+    sum += rupees;
+    size += Math.abs(rupees);
+  }
+  const exactly = () => {
+    const weighted = earnings.reduce(
+      (total, each) => total + BigInt(each.amount) * BigInt(weightOf(each)),
+      0n,
+    );
+    return Number(divideHalfUp(weighted, BigInt(WEIGHT_OF_A_RUPEE)));
+  };
+  return Math.max(roundIfClear(sum, size) ?? exactly(), 0) * RUPEE;
 }
 
 function greatestCommonDivisor(a: number, b: number): number {

@@ -11,10 +11,14 @@ export function parseRate(text: string): string | null {
   return millionths !== null && millionths <= RATE_SCALE ? formatScaled(millionths, RATE_PLACES) : null;
 }
 
+// An old loan has dozens of rates, all read again for each dashboard, and a whole book has a few hundred.
+const knownRates = new Map<string, number>();
+
 export function rateMillionths(annualRate: string): number {
-  const millionths = parseScaled(annualRate, RATE_PLACES);
+  const millionths = knownRates.get(annualRate) ?? parseScaled(annualRate, RATE_PLACES);
   if (millionths === null) {
     throw new RuleError('bad_rate', 'The rate must be a percentage, such as 11.5', { field: 'annual_rate' });
   }
+  knownRates.set(annualRate, millionths);
   return millionths;
 }

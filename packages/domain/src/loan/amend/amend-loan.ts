@@ -174,7 +174,7 @@ function checked(
   const schedule = foldSchedule(plan);
   if (hasNewRows) notes.push(...checkLenderRows(plan));
   checkPayouts(facts, added, journal, schedule);
-  checkPrepayments(added, journal, plan, facts.closing ? foldSchedule(plan, null) : schedule);
+  checkPrepayments(added, journal, plan, facts.closing ? foldSchedule(plan, { closing: null }) : schedule);
   const hasNewPayout = added.some(({ event }) => event.kind === 'disbursement');
   if ((changes.length > 0 || hasNewPayout) && !facts.closing) checkRowsLeft(changes, plan.timeline, schedule);
   const [openedOn = null] = isFirstImport ? plan.facts.movements.map(({ date }) => date).sort() : [];

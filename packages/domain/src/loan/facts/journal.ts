@@ -47,6 +47,11 @@ export function groupBy<Item, Key>(items: readonly Item[], keyOf: (item: Item) =
   return groups;
 }
 
+function lazily<Value>(make: () => Value): () => Value {
+  let made: Value | undefined;
+  return () => (made ??= make());
+}
+
 export function journalOf<Event extends LoanEvent>(events: readonly Event[]): Journal<Event> {
   const entries = currentEntries(events);
   const targets = new Map<LoanEvent, Event>();
@@ -54,11 +59,16 @@ export function journalOf<Event extends LoanEvent>(events: readonly Event[]): Jo
   const cancellers = entries.filter(mayCancel).sort(inCancellingOrder);
   if (cancellers.length === 0) return { entries, live: entries, targets, cancelledBy };
 
-  const newestFirst = [...entries].sort(latestFirst);
-  const byEntry = new Map(entries.map((event) => [event.entry, event]));
+  const byEntry = lazily(() => new Map(entries.map((event) => [event.entry, event])));
   const pinnedBy = new Map(cancellers.map((event) => [event.cancels, event]));
-  const byReference = groupBy(newestFirst, (event) => referenceKey(event.reference));
-  const paymentsByAmount = groupBy(newestFirst.filter(isPayment), (event) => event.amount);
+  const named = new Set(cancellers.map((event) => referenceKey(event.reverses ?? '')));
+  const byReference = groupBy(
+    entries.filter((event) => named.has(referenceKey(event.reference))).sort(latestFirst),
+    (event) => referenceKey(event.reference),
+  );
+  const paymentsByAmount = lazily(() =>
+    groupBy(entries.filter(isPayment).sort(latestFirst), (event) => event.amount),
+  );
 
   function targetOf(event: Event): Event | undefined {
     const isOpen = (other: Event) => {
@@ -67,14 +77,14 @@ export function journalOf<Event extends LoanEvent>(events: readonly Event[]): Jo
       const endsChain = itsTarget !== undefined && (event.kind !== 'correction' || targets.has(itsTarget));
       return other !== event && !cancelledBy.has(other) && !endsChain && canCancel(event.kind, other);
     };
-    if (event.cancels != null) return [byEntry.get(event.cancels) ?? event].find(isOpen);
+    if (event.cancels != null) return [byEntry().get(event.cancels) ?? event].find(isOpen);
     const isSpokenFor = (other: Event) => {
       const claim = pinnedBy.get(other.entry);
       return claim !== undefined && claim.entry < event.entry && !targets.has(claim);
     };
     const isEarlier = (other: Event) => other.date <= event.date && isOpen(other) && !isSpokenFor(other);
     if (!event.reverses) {
-      const payment = paymentsByAmount.get(event.amount)?.find(isEarlier);
+      const payment = paymentsByAmount().get(event.amount)?.find(isEarlier);
       return payment && daysBetween(payment.date, event.date) <= BOUNCE_DAYS ? payment : undefined;
     }
     return byReference
@@ -84,7 +94,7 @@ export function journalOf<Event extends LoanEvent>(events: readonly Event[]): Jo
 
   // Staff may name a bounce or a correction that is dated the same day, so cancellations of those come last.
   const namesCanceller = (event: Event) =>
-    event.cancels != null && mayCancel(byEntry.get(event.cancels) ?? event);
+    event.cancels != null && mayCancel(byEntry().get(event.cancels) ?? event);
   cancellers.sort(
     (a, b) => compareDays(a.date, b.date) || Number(namesCanceller(a)) - Number(namesCanceller(b)),
   );

@@ -131,7 +131,7 @@ export function readLenderRows(
       if (row.capitalised > 0) row.capitalised_on = (row.principal > 0 && before?.due_date) || row.due_date;
       estimate = estimateDeferral(row, before, found.movements, timeline);
     }
-    estimates.set(row, estimate);
+    if (estimate > 0) estimates.set(row, estimate);
     deferred = row.capitalised > 0 ? 0 : deferred + row.deferred + estimate;
   });
 

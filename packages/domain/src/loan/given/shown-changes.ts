@@ -37,11 +37,12 @@ const showsRate: Judge = ({ before, after, rows, isLatest }) => {
     if (balance === 0) continue;
 
     const share = (row.interest * RATE_SCALE) / balance;
-    const implied = [share * 12, (share * 365) / Math.max(daysBetween(previous.due_date, row.due_date), 1)];
-    const distanceTo = (rate: number) => Math.min(...implied.map((each) => Math.abs(each - rate)));
+    const byMonth = share * 12;
+    const byDays = (share * 365) / Math.max(daysBetween(previous.due_date, row.due_date), 1);
+    const toNew = Math.min(Math.abs(byMonth - after.rate), Math.abs(byDays - after.rate));
+    const toOld = Math.min(Math.abs(byMonth - before.rate), Math.abs(byDays - before.rate));
     const tolerance = RATE_TOLERANCE + (12 * RUPEE * RATE_SCALE) / balance;
-    const fits =
-      distanceTo(after.rate) < distanceTo(before.rate) && (!isLatest || distanceTo(after.rate) <= tolerance);
+    const fits = toNew < toOld && (!isLatest || toNew <= tolerance);
     votes += fits ? 1 : -1;
     if (++voters === ROWS_JUDGED) break;
   }
@@ -112,7 +113,9 @@ export function firstUnshownChange(
   if (timeline.length === 1) return null;
   const openedOn = movements.map((movement) => movement.date).sort()[0];
   if (!openedOn) return null;
-  const monthly = all.flatMap((row, index) => (isMonthly(row) ? { row, previous: all[index - 1] } : []));
+  const monthly = all
+    .map((row, index) => ({ row, previous: all[index - 1] }))
+    .filter(({ row }) => isMonthly(row));
   let first: Day | null = null;
 
   for (const [changes, judge] of JUDGES) {

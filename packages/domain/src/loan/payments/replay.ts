@@ -1,4 +1,4 @@
-import { compareDays, type Day } from '../../money/days';
+import type { Day } from '../../money/days';
 import type { Paise } from '../../money/money';
 import type { LoanEvent } from '../facts/events';
 import type { Adjustment } from '../facts/facts';
@@ -39,7 +39,7 @@ export function replay(
   }
   for (const { date, amount } of surplus) steps.push({ kind: 'surplus', date, amount });
   for (const adjustment of adjustments) steps.push({ kind: 'adjustment', date: adjustment.date, adjustment });
-  steps.sort((a, b) => compareDays(a.date, b.date) || TURNS[a.kind] - TURNS[b.kind]);
+  steps.sort((a, b) => (a.date === b.date ? TURNS[a.kind] - TURNS[b.kind] : a.date < b.date ? -1 : 1));
 
   const ledger = new Ledger(rows);
   for (const step of steps) {

@@ -1,8 +1,8 @@
-import type { Day } from '../../money/days';
+import { addDays, type Day } from '../../money/days';
 import type { Paise } from '../../money/money';
 import { inStudyPeriod } from '../facts/terms';
 import type { DatedAmount, Period } from './interest';
-import type { Movement, ScheduleFacts } from './schedule-facts';
+import { inCountingOrder, type Movement, type ScheduleFacts } from './schedule-facts';
 
 /** A movement that no row has taken in yet. */
 export interface WaitingMovement extends Movement {
@@ -22,7 +22,6 @@ export interface Intake {
   /** What the lender's balance moved the principal by, and the part of that which was deferred interest. */
   adjusted: Paise;
   capitalised: Paise;
-  lenderEmi: Paise | null;
 }
 
 export const NO_INTAKE: Intake = {
@@ -33,7 +32,6 @@ export const NO_INTAKE: Intake = {
   lowersEmi: false,
   adjusted: 0,
   capitalised: 0,
-  lenderEmi: null,
 };
 
 /** The facts still to come. Each list has its earliest last. */
@@ -44,21 +42,35 @@ export interface Waiting {
   surplus: DatedAmount[];
 }
 
-/** Takes what is dated before `until` off `waiting`. */
-export function takeIn(
-  waiting: Waiting,
-  until: Day,
-  period: Period,
-  lenderEmi: Paise | null,
-  before: { balance: Paise; deferred: Paise },
-): Intake {
-  const isDue = (day: Day | undefined) => day !== undefined && day < until;
-  const hasMovement = () => isDue(waiting.movements.at(-1)?.counts_from);
-  const hasAdjustment = () => isDue(waiting.adjustments.at(-1)?.date);
-  if (lenderEmi === null && !hasMovement() && !hasAdjustment()) return NO_INTAKE;
+interface Balances {
+  balance: Paise;
+  deferred: Paise;
+}
 
+const hasMovement = ({ movements }: Waiting, until: Day) =>
+  movements.length > 0 && (movements.at(-1)?.counts_from ?? until) < until;
+const hasAdjustment = ({ adjustments }: Waiting, until: Day) =>
+  adjustments.length > 0 && (adjustments.at(-1)?.date ?? until) < until;
+
+/** Takes a period's facts off `waiting`. */
+export function takeIn(waiting: Waiting, period: Period, before: Balances): Intake {
+  return hasMovement(waiting, period.due) || hasAdjustment(waiting, period.due)
+    ? takeBefore(waiting, period.due, period, before)
+    : NO_INTAKE;
+}
+
+/** A closing takes in all up to its day, however late staff recorded it. */
+export function takeInThrough(waiting: Waiting, day: Day, period: Period, before: Balances): Intake {
+  waiting.movements = waiting.movements
+    .map((movement) => ({ ...movement, counts_from: movement.date }))
+    .sort(inCountingOrder)
+    .reverse();
+  return takeBefore(waiting, addDays(day, 1), period, before);
+}
+
+function takeBefore(waiting: Waiting, until: Day, period: Period, before: Balances): Intake {
   const movements: WaitingMovement[] = [];
-  const intake = { ...NO_INTAKE, movements, lenderEmi };
+  const intake = { ...NO_INTAKE, movements };
   // Outside the study period, deferred interest is capitalised on the first day, and can be prepaid with the rest.
   let balance = before.balance + (inStudyPeriod(period.terms, period.due) ? 0 : before.deferred);
   /** As much of a signed amount as the balance can bear. */
@@ -69,7 +81,7 @@ export function takeIn(
     return applied + 0;
   }
 
-  for (let next; (next = hasMovement() && waiting.movements.pop());) {
+  for (let next; (next = hasMovement(waiting, until) && waiting.movements.pop());) {
     const amount = apply(next.date, next.amount, !next.isOwnRow);
     if (amount === 0) continue;
     movements.push(amount === next.amount ? next : { ...next, amount });
@@ -78,7 +90,7 @@ export function takeIn(
     if (amount < 0 && !next.isOwnRow) intake.prepaid -= amount;
     intake.lowersEmi ||= next.lowers === 'emi';
   }
-  for (let next; (next = hasAdjustment() && waiting.adjustments.pop());) {
+  for (let next; (next = hasAdjustment(waiting, until) && waiting.adjustments.pop());) {
     intake.adjusted += apply(next.date, next.principal);
     intake.capitalised = Math.min(intake.capitalised + next.capitalised, before.deferred);
   }

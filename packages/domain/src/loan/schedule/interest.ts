@@ -12,6 +12,8 @@ export interface Period {
   isBroken: boolean;
   /** Those in force on its last day. */
   terms: TermSpan;
+  /** The lender's own EMI, if a change in this period gave one. */
+  lenderEmi?: Paise | null;
 }
 
 /** A rise or a fall in the balance. */
@@ -49,13 +51,16 @@ export function periodInterest(
       : daysInterest(opening, terms.rate * daysBetween(start, due));
   }
 
-  let firstDayBalance = BigInt(opening);
-  let days = 0n;
-  for (const { date, amount } of movements) {
-    if (date === start) firstDayBalance += BigInt(amount);
-    else days += BigInt(amount) * BigInt(rateDays(timeline, date, due));
-  }
   const monthRate = byMonths ? termsOn(timeline, start).rate : 0;
-  days += firstDayBalance * BigInt(rateDays(timeline, start, due) - monthRate * daysBetween(start, due));
-  return mixedInterest(firstDayBalance * BigInt(monthRate), days);
+  const firstDay = {
+    amount: opening,
+    monthRate,
+    rateDays: rateDays(timeline, start, due) - monthRate * daysBetween(start, due),
+  };
+  const earnings = [firstDay];
+  for (const { date, amount } of movements) {
+    if (date === start) firstDay.amount += amount;
+    else earnings.push({ amount, monthRate: 0, rateDays: rateDays(timeline, date, due) });
+  }
+  return mixedInterest(earnings);
 }

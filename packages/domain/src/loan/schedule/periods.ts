@@ -1,5 +1,6 @@
 import { dayInMonth, monthOf, type Day, type Month } from '../../money/days';
 import { startsAfter, startsBefore, termsOn, type TermSpan, type Timeline } from '../facts/changes';
+import type { Period } from './interest';
 import type { Movement } from './schedule-facts';
 
 export function monthDueAfter(day: Day, dueDay: number): Month {
@@ -66,5 +67,31 @@ export class TermsCursor {
   dueDayOn(day: Day): number {
     const next = this.timeline[this.index + 1];
     return next && !startsAfter(next, day) ? termsOn(this.timeline, day).due_day : this.terms.due_day;
+  }
+}
+
+/** Gives a loan's periods in turn. */
+export class Periods {
+  private readonly cursor: TermsCursor;
+  private readonly withHeldDates: Timeline | null;
+  private last: Period | null = null;
+
+  constructor(
+    timeline: Timeline,
+    private readonly first: PeriodDates,
+    dueBefore: Day | undefined,
+  ) {
+    this.cursor = new TermsCursor(timeline);
+    if (dueBefore) this.cursor.advance(dueBefore);
+    this.withHeldDates = timeline.some((span) => span.change?.held_due_date) ? timeline : null;
+  }
+
+  next(): Period {
+    const { last, cursor } = this;
+    const { start, due, month, isBroken } = last
+      ? periodFrom(last.due, last.month + 1, cursor.dueDayOn(last.due), this.withHeldDates)
+      : this.first;
+    const lenderEmi = cursor.advance(due);
+    return (this.last = { start, due, month, isBroken, terms: cursor.terms, lenderEmi });
   }
 }

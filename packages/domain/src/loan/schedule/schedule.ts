@@ -1,11 +1,12 @@
-import { addDays, compareDays, dayInMonth, monthOf, type Day, type Month } from '../../money/days';
+import { compareDays, dayInMonth, monthOf, type Day, type Month } from '../../money/days';
+import type { Paise } from '../../money/money';
 import { latestTerms, timelineOf, type Timeline } from '../facts/changes';
 import { readGivenRows } from '../given/read-given-rows';
 import type { Reading } from '../given/reading';
 import { resumeAfter } from '../given/resume';
-import { takeIn, type Intake, type Waiting } from './intake';
+import { NO_INTAKE, takeIn, takeInThrough, type Intake, type Waiting } from './intake';
 import type { DatedAmount, Period } from './interest';
-import { firstPeriod, periodFrom, TermsCursor, type PeriodDates } from './periods';
+import { firstPeriod, Periods, type PeriodDates } from './periods';
 import { isMonthly, plainRow, type ScheduleRow } from './rows';
 import { inCountingOrder, type ScheduleFacts } from './schedule-facts';
 import { closingRow, nextRow, tenureEnd, type FoldState } from './step';
@@ -18,6 +19,8 @@ export interface LoanSchedule {
   firstMonth: Month | null;
   /** The last due date that the tenure allows. Payouts never move it. */
   maturity: Day | null;
+  /** The interest run up by the accrual day. Null where that is in a given row, which the fold does not work out. */
+  accrued: Paise | null;
 }
 
 /** The facts, read once for any number of folds. */
@@ -86,13 +89,16 @@ function maturityOf({ timeline, given }: Plan, rows: readonly ScheduleRow[], fir
   return last && monthOf(last.due_date) === lastMonth ? last.due_date : dayInMonth(lastMonth, terms.due_day);
 }
 
-/** Folds the facts into rows, a period at a time. With a `closing`, the rows end on its day. */
-export function foldSchedule(
-  plan: Plan,
-  closing: ScheduleFacts['closing'] = plan.facts.closing,
-): LoanSchedule {
-  const { facts, timeline } = plan;
-  const resumed = resumeAfter(plan, closing);
+/** Where a fold stops, and the day for which it also notes the interest run up since the last due date. */
+interface Stops {
+  closing: ScheduleFacts['closing'];
+  accrualDay?: Day;
+}
+
+/** Folds the facts into rows, a period at a time. */
+export function foldSchedule(plan: Plan, stops: Stops = { closing: plan.facts.closing }): LoanSchedule {
+  const { facts } = plan;
+  const resumed = resumeAfter(plan, stops.closing);
   const waiting: Waiting = {
     movements: [...(resumed?.movements ?? facts.movements)].sort(inCountingOrder).reverse(),
     adjustments: [...facts.adjustments].sort((a, b) => compareDays(b.date, a.date)),
@@ -100,7 +106,7 @@ export function foldSchedule(
   };
   const start = resumed?.start ?? startAfresh(plan, waiting);
   const rows = start?.rows ?? [];
-  if (start) foldFrom(start, waiting, timeline, closing, resumed?.isFinal ?? false);
+  const accrued = start && foldFrom(start, waiting, plan.timeline, stops, resumed?.isFinal ?? false);
 
   for (const { date, amount, isOwnRow } of waiting.movements) {
     if (amount < 0 && !isOwnRow) waiting.surplus.push({ date, amount: -amount });
@@ -110,53 +116,56 @@ export function foldSchedule(
   }
   const firstMonth = start?.state.firstMonth ?? null;
   const maturity = firstMonth === null ? null : maturityOf(plan, rows, firstMonth);
-  return { rows, surplus: waiting.surplus, firstMonth, maturity };
+  return { rows, surplus: waiting.surplus, firstMonth, maturity, accrued };
 }
 
+const raisesBalance = (waiting: Waiting) =>
+  waiting.movements.some(({ amount }) => amount > 0) ||
+  waiting.adjustments.some(({ principal }) => principal > 0);
+
+/** Adds the rows, and gives the interest run up by the accrual day if that falls in one of them. */
 function foldFrom(
-  { rows, state, period: first }: FoldStart,
+  start: FoldStart,
   waiting: Waiting,
   timeline: Timeline,
-  closing: ScheduleFacts['closing'],
+  { closing, accrualDay }: Stops,
   closesAtOnce: boolean,
-): void {
-  const cursor = new TermsCursor(timeline);
-  const lastDue = rows.findLast(isMonthly)?.due_date;
-  if (lastDue) cursor.advance(lastDue);
-  const withHeldDates = timeline.some((span) => span.change?.held_due_date) ? timeline : null;
-  const isMoreToCome = () =>
-    waiting.movements.some(({ amount }) => amount > 0) ||
-    waiting.adjustments.some(({ principal }) => principal > 0);
+): Paise | null {
+  const { rows, state } = start;
+  const periods = new Periods(timeline, start.period, rows.findLast(isMonthly)?.due_date);
+  const lastGiven = rows.at(-1)?.due_date;
+  let pendingDay = accrualDay && (!lastGiven || lastGiven <= accrualDay) ? accrualDay : null;
+  let accrued: Paise | null = null;
 
-  for (let dates = first; state.balance > 0 || state.deferred > 0 || isMoreToCome();) {
-    const lenderEmi = cursor.advance(dates.due);
-    const period = {
-      start: dates.start,
-      due: dates.due,
-      month: dates.month,
-      isBroken: dates.isBroken,
-      terms: cursor.terms,
-    };
+  while (state.balance > 0 || state.deferred > 0 || raisesBalance(waiting)) {
+    const period = periods.next();
+    if (pendingDay && period.due > pendingDay) {
+      const copy = { movements: waiting.movements, adjustments: [...waiting.adjustments], surplus: [] };
+      accrued = closingRow(
+        state,
+        takeInThrough(copy, pendingDay, period, state),
+        period,
+        timeline,
+        pendingDay,
+      ).interest;
+      pendingDay = null;
+    }
     const closesOn = closing && (closesAtOnce || period.due > closing.on) ? closing.on : null;
-    // A closing takes in all up to its day, however late staff recorded it.
-    if (closesOn) waiting.movements = countingFromTheirDates(waiting.movements);
-    const intake = takeIn(waiting, closesOn ? addDays(closesOn, 1) : period.due, period, lenderEmi, state);
-    state.estimated ||= intake.adjusted !== 0;
-    pushOwnRows(rows, state, intake, period);
+    const intake = closesOn
+      ? takeInThrough(waiting, closesOn, period, state)
+      : takeIn(waiting, period, state);
+    if (intake !== NO_INTAKE) {
+      state.estimated ||= intake.adjusted !== 0;
+      pushOwnRows(rows, state, intake, period);
+    }
     if (closesOn) {
       const row = closingRow(state, intake, period, timeline, closesOn);
       if (row.amount > 0 || row.prepaid > 0 || row.adjusted !== 0) rows.push(row);
-      return;
+      break;
     }
     rows.push(nextRow(state, intake, period, timeline));
-    dates = periodFrom(period.due, period.month + 1, cursor.dueDayOn(period.due), withHeldDates);
   }
+  return pendingDay ? 0 : accrued;
 }
-
-const countingFromTheirDates = (movements: Waiting['movements']) =>
-  movements
-    .map((movement) => ({ ...movement, counts_from: movement.date }))
-    .sort(inCountingOrder)
-    .reverse();
 
 export const buildSchedule = (facts: ScheduleFacts): LoanSchedule => foldSchedule(planOf(facts));

@@ -73,8 +73,7 @@ function resetsEmi({ terms: before }: FoldState, intake: Intake, { terms }: Peri
 
 /** One step of the fold: gives a period's row, and moves `state` past it. */
 export function nextRow(state: FoldState, intake: Intake, period: Period, timeline: Timeline): ScheduleRow {
-  const { terms, month } = period;
-  const { lenderEmi } = intake;
+  const { terms, month, lenderEmi = null } = period;
   const isStudyDate = inStudyPeriod(terms, period.due);
   const openingBeforeCapitalising = state.balance + intake.adjusted;
   if (state.emi !== null && !isStudyDate && intake.prepaid > 0) {
