@@ -1,7 +1,6 @@
 import { sumOf, type Paise } from '../../money/money';
 import { termsOn, type Timeline } from '../facts/changes';
 import type { GivenRow, LegacyState } from '../facts/facts';
-import { inStudyPeriod } from '../facts/terms';
 import { plainRow, type ScheduleRow } from '../schedule/rows';
 import type { ScheduleFacts } from '../schedule/schedule-facts';
 import { asOwnRow, inferEmis, printedDeferral } from './printed-rows';
@@ -31,7 +30,8 @@ export function readLegacyRows(
   reading.rows = rows.map((stored, index) => {
     const terms = termsOn(timeline, stored.due_date);
     const isOwnRow = legacy.prepayment_seqs.includes(stored.seq);
-    const isStudyRow = stored.principal === 0 && stored.emi === null && inStudyPeriod(terms, stored.due_date);
+    // Release 0.1 overwrote the terms, so those stored cannot say whether an earlier row was a study row.
+    const isStudyRow = stored.principal === 0 && stored.emi === null;
     const row = plainRow(stored, isOwnRow ? 'prepayment' : isStudyRow ? 'study' : 'emi', terms.annual_rate);
     if (isOwnRow) reading.ownRows.set(index, asOwnRow(stored));
 

@@ -21,10 +21,19 @@ export const asOwnRow = ({ due_date, principal }: PrintedRow): WaitingMovement =
 /** Rows print no EMI, and one that takes in a fact asks for an odd amount. The amount that repeats is the EMI. */
 export function inferEmis(rows: readonly ScheduleRow[]): void {
   const emiRows = rows.filter((row) => row.kind === 'emi');
-  emiRows.forEach((row, index) => {
-    const [before, after] = [emiRows[index - 1], emiRows[index + 1]];
-    const repeats = row.amount === after?.amount || row.amount === before?.amount;
-    const isNearEnd = index >= emiRows.length - 2 && rows.at(-1)?.closing_balance === 0;
-    row.emi ??= repeats ? row.amount : ((isNearEnd ? before?.emi : after?.amount) ?? row.amount);
-  });
+  const isLevel = emiRows.map(
+    ({ amount, principal }, index) =>
+      principal > 0 && (amount === emiRows[index - 1]?.amount || amount === emiRows[index + 1]?.amount),
+  );
+  const endsLoan = rows.at(-1)?.closing_balance === 0;
+
+  function emiOf(row: ScheduleRow, index: number): Paise | null {
+    if (isLevel[index]) return row.amount;
+    if (endsLoan && index >= emiRows.length - 2) return emiRows[index - 1]?.emi ?? row.amount;
+    // A row of interest alone has no EMI of its own, so it takes that of the first row that has.
+    if (isLevel[index + 1] || row.principal === 0)
+      return emiRows[isLevel.indexOf(true, index)]?.amount ?? null;
+    return row.amount;
+  }
+  emiRows.forEach((row, index) => (row.emi ??= emiOf(row, index)));
 }

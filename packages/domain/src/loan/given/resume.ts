@@ -1,4 +1,6 @@
 import { addDays, dayInMonth, earlierDay, monthOf, type Day } from '../../money/days';
+import { exactEmi } from '../../money/emi';
+import { RUPEE } from '../../money/money';
 import { startsBefore, termsOn, type TermSpan, type Timeline } from '../facts/changes';
 import type { WaitingMovement } from '../schedule/intake';
 import { firstPeriod, monthDueAfter, periodFrom, type PeriodDates } from '../schedule/periods';
@@ -57,7 +59,7 @@ function stateAfter(
   const terms = termsOn(timeline, addDays(lastMonthly?.due_date ?? last.due_date, -1));
   const dropped = given.rows.slice(kept.length);
   const legacyEnd = facts.given_rows?.legacy && dropped.length === 0 && facts.given_rows.rows.at(-1);
-  const emi = (legacyEnd || lastMonthly)?.emi ?? null;
+  let emi = (legacyEnd || lastMonthly)?.emi ?? null;
 
   // The lender's rows say where the loan ends, unless a fact among those dropped had moved that.
   const lastGiven = given.isLenders ? dropped.at(-1) : undefined;
@@ -66,6 +68,10 @@ function stateAfter(
   if (lastGiven && !wasMovedLater) endMonth = monthOf(lastGiven.due_date);
   else if (lastGiven && emi !== null)
     endMonth = monthCleared(balance, period.month - 1, emi, terms, endMonth);
+
+  // Release 0.1 left the EMI unset after new terms. It must be set for a prepayment to keep it.
+  if (emi === null && lastMonthly?.kind === 'emi' && deferred === 0 && endMonth >= period.month)
+    emi = Math.max(exactEmi(balance, terms.rate, endMonth - period.month + 1), RUPEE);
 
   return { seq: last.seq, balance, deferred, emi, firstMonth, endMonth, terms, estimated: given.isLenders };
 }

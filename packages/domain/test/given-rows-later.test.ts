@@ -1,0 +1,68 @@
+import { expect, test } from 'vitest';
+import { amendLoan, balancesOf, newLoan, positionOn, scheduleOf } from '../src';
+
+const TERMS = {
+  sanctioned_amount: 20_00_000_00,
+  annual_rate: '12',
+  tenure_months: 12,
+  repayment_mode: 'full_emi',
+  due_day: 5,
+  moratorium_end: null,
+  partial_amount: null,
+  day_count: 'monthly',
+  first_due_date: null,
+};
+const event = (kind, date, rupees) => ({ kind, date, amount: rupees * 100, reference: `${kind} ${date}` });
+const PAYOUT = event('disbursement', '2025-12-05', 12_00_000);
+const amend = (facts, amendment, today) => amendLoan(facts, { source: 'import', ...amendment }, today).facts;
+const printed = (rows) =>
+  rows.map(({ seq, due_date, amount, interest, principal, closing_balance }) => {
+    return { seq, due_date, amount, interest, principal, closing_balance };
+  });
+const ownRows = (terms, events = [PAYOUT]) =>
+  printed(scheduleOf(amend(newLoan({ ...TERMS, ...terms }), { events }, '2026-06-30')).rows);
+
+test('a rate that the rows do not show leaves the interest that they had deferred before it', () => {
+  const terms = { repayment_mode: 'partial_interest', partial_amount: 2000_00, moratorium_end: '2026-06-30' };
+  const lenderRows = ownRows(terms).map((row) => (row.principal ? row : { ...row, interest: row.amount }));
+  const loan = amend(newLoan({ ...TERMS, ...terms }), { events: [PAYOUT], lenderRows }, '2026-03-10');
+  const raised = amend(
+    loan,
+    { changes: [{ effective_from: '2026-03-10', annual_rate: '18' }] },
+    '2026-03-10',
+  );
+  // Three months of ₹12,000, less the ₹2,000 asked for.
+  expect(balancesOf(positionOn(raised, '2026-03-10')).deferred_interest).toBe(30_000_00);
+});
+
+test("the first EMI of a lender's rows is not the odd amount of the row after it", () => {
+  const terms = { repayment_mode: 'simple_interest', moratorium_end: '2026-02-28' };
+  const events = [PAYOUT, event('disbursement', '2026-03-20', 3_00_000)];
+  const loan = amend(
+    newLoan({ ...TERMS, ...terms }),
+    { events, lenderRows: ownRows(terms, events) },
+    '2026-06-30',
+  );
+  // ₹12,00,000 at 1% a month over ten months.
+  expect(balancesOf(positionOn(loan, '2026-06-30')).first_emi?.amount).toBe(1_26_698_00);
+});
+
+test("a prepayment among a lender's rows of interest alone does not take that interest for the EMI", () => {
+  const lenderRows = ownRows({ repayment_mode: 'simple_interest', moratorium_end: '2026-04-30' });
+  const events = [PAYOUT, event('prepayment', '2026-03-10', 1000)];
+  const { rows } = scheduleOf(amend(newLoan(TERMS), { events, lenderRows }, '2026-03-10'));
+  expect(rows.at(-1).amount).toBeLessThanOrEqual(lenderRows.at(-2).amount);
+});
+
+test('a prepayment keeps the EMI that release 0.1 was about to set for a new rate', () => {
+  const fixed = ownRows({}).slice(0, 2);
+  const rows = fixed.map((row, index) => ({ ...row, emi: index === 0 ? row.amount : null }));
+  const stored = {
+    ...newLoan({ ...TERMS, annual_rate: '15' }),
+    events: [{ ...PAYOUT, entry: 0, source: 'import', legacy: true }],
+    given_rows: { rows, legacy: { prepayment_seqs: [], unprinted: null } },
+  };
+  const prepaid = amend(stored, { events: [event('prepayment', '2026-02-10', 3_00_000)] }, '2026-02-10');
+  expect(scheduleOf(prepaid).rows[3].amount).toBe(scheduleOf(stored).rows[3].amount);
+  expect(scheduleOf(prepaid).rows).toHaveLength(9);
+});
