@@ -37,7 +37,7 @@ export type RequestToMatch = NonNullable<
 >[number];
 
 export interface PaidRequests {
-  write: Pick<LoanWrite, 'id' | 'details' | 'amended'>;
+  write: Pick<LoanWrite, 'id' | 'stored' | 'details' | 'amended'>;
   completions: readonly Completion<RequestToMatch>[];
 }
 
@@ -45,7 +45,7 @@ export interface PaidRequests {
 export async function completeRequests(tx: Db, paid: readonly PaidRequests[], now: Date): Promise<void> {
   const moves = paid.flatMap(({ write, completions }) =>
     completions.map(({ tranche, payout_entry }) => {
-      const loan = { id: write.id, ...write.details };
+      const loan = { id: write.id, ...write.details, other_numbers: write.stored?.other_numbers ?? [] };
       const version = tranche.version + 1;
       const set = {
         id: tranche.id,
