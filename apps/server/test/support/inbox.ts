@@ -1,4 +1,4 @@
-type GatewayFault = 'cut' | 'refuse with 200';
+type GatewayFault = 'cut' | 'refuse with 200' | 'send in silence';
 
 /** What the test mail server and SMS gateway share: the messages they took, and a way to misbehave. */
 export function createInbox<Message extends { to: string; text: string }>() {

@@ -65,7 +65,7 @@ export async function startKannel(folder: string) {
       );
       return [...lines]
         .filter(([, to]) => to === mobile)
-        .map(([, , form, content]) =>
+        .map(([, , form, content = '']) =>
           form === 'text' ? content : bytesOf(content).swap16().toString('utf16le'),
         )
         .join('');

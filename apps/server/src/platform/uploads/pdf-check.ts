@@ -7,7 +7,7 @@ import { init, type WrappedPdfiumModule as Pdfium } from '@embedpdf/pdfium';
 // TypeScript describes this global only in its library for browsers.
 declare const WebAssembly: {
   compile(bytes: Buffer): Promise<object>;
-  Instance: new (module: object, imports: object) => { exports: object };
+  Instance: new (module: object, imports: object) => { exports: Record<string, () => unknown> };
 };
 
 const TIME_LIMIT_MS = 5000;
