@@ -18,6 +18,8 @@ export function openWorkerPool<Job, Result>(name: string, jobs: string) {
     maxThreads: 1,
     idleTimeout: 60 * MINUTE_MS,
   });
+  // A thread that fails between jobs is replaced. Unheard, its fault would end the server.
+  pool.on('error', () => undefined);
   const queues = new Map<string, { inOrder: LimitFunction; length: number }>();
 
   async function runInTime(job: Job): Promise<Result> {
