@@ -25,6 +25,9 @@ const MOVES: Record<TrancheStatus, Partial<Record<TrancheStatus, Mover>>> = {
   cancelled: {},
 };
 
+/** The app may be given a status that is newer than it is. It offers no move from there. */
+const movesOf = (status: TrancheStatus) => MOVES[status] ?? {};
+
 export const TRANCHE_STATUS_NAMES: Record<TrancheStatus, string> = {
   draft: 'Draft',
   submitted: 'Submitted',
@@ -41,12 +44,13 @@ export const OPEN_STATUSES = ['submitted', 'under_review', 'approved'] as const 
 const PATH_TO_PAYOUT = [...OPEN_STATUSES, 'disbursed'] as const;
 
 export const isOpen = (status: TrancheStatus): boolean => OPEN_STATUSES.some((open) => open === status);
-export const canMove = (from: TrancheStatus, to: TrancheStatus, by: Mover): boolean => MOVES[from][to] === by;
+export const canMove = (from: TrancheStatus, to: TrancheStatus, by: Mover): boolean =>
+  movesOf(from)[to] === by;
 /** Its fields and attachments can change. */
 export const isEditable = (status: TrancheStatus): boolean => canMove(status, 'submitted', 'borrower');
 
 export function movesFrom(from: TrancheStatus, by: Mover): TrancheStatus[] {
-  return (Object.keys(MOVES[from]) as TrancheStatus[]).filter((to) => canMove(from, to, by));
+  return (Object.keys(movesOf(from)) as TrancheStatus[]).filter((to) => canMove(from, to, by));
 }
 
 /** Who has to act next; null once the request has ended. */

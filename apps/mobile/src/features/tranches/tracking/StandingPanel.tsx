@@ -8,7 +8,7 @@ import { useLender } from '@/shared/lib/queries';
 import { Text } from '@/shared/ui/components/Text';
 import { useAnnouncement } from '@/shared/ui/components/useAnnouncement';
 
-import { daysLeft } from '../display';
+import { daysLeft, statusName } from '../display';
 
 /** In plain words: whose turn it is, what happens now, and how long is left. */
 export function StandingPanel({ request }: { request: TrancheDetail }) {
@@ -19,7 +19,10 @@ export function StandingPanel({ request }: { request: TrancheDetail }) {
   const standing = cancelledOn ? 'cameBack' : request.proofs.length > 0 ? 'proven' : status;
   const day = cancelledOn ?? request.disbursed_on;
   const turn = whoActsNext(status);
-  const headline = t(`standing.${standing}.headline`, { date: day && formatDay(day) });
+  const headline = t(`standing.${standing}.headline`, {
+    date: day && formatDay(day),
+    defaultValue: statusName(status),
+  });
   const explanation = t(`standing.${standing}.explanation`);
   const needsHer = turn === 'borrower' || Boolean(cancelledOn);
   useAnnouncement(`${headline}. ${explanation}`);

@@ -10,7 +10,7 @@ declare module '@tanstack/react-query' {
 }
 
 export const SAVED = 'saved';
-/** A query under such a key is kept in a borrower's encrypted store, so it shows at once and offline. Its kind is listed in savedShapes.ts. */
+/** A query under such a key is kept in a borrower's encrypted store, so it shows at once and offline. */
 export const savedKey = <const Parts extends [SavedKind, ...unknown[]]>(...parts: Parts) =>
   [SAVED, ...parts] as const;
 
