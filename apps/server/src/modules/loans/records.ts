@@ -4,15 +4,14 @@ import {
   OPEN_STATUSES,
   type Day,
   type LegacyState,
-  type LoanEvent,
   type LoanFacts,
-  type TermChange,
 } from '@edloan/domain';
 import type { RequestBrief } from '@edloan/domain/contract';
 import { eq, getTableColumns, or, sql, type SQL } from 'drizzle-orm';
 import { isAnyOf } from '../../platform/database/bulk';
 import type { Db } from '../../platform/database/database';
 import { customers } from '../customers/tables';
+import { changesOfLoan, eventsOfLoan } from './fact-columns';
 import { readRow, type StoredRow } from './stored-rows';
 import { loanNumberKey, loans } from './tables';
 
@@ -36,18 +35,8 @@ export function selectLoans(db: Db, { withOtherNumbers = true } = {}) {
       borrower_name: customers.name,
       borrower_customer_id: customers.customer_id,
       other_numbers: withOtherNumbers ? OTHER_NUMBERS : sql<string[]>`'{}'::text[]`,
-      events: sql<LoanEvent[] | null>`(
-        select json_agg(event) from (
-          select coalesce(replaces, position) as entry, reference, kind, date, amount, reverses, lowers, source,
-            cancels, counts_from, legacy
-          from account_events where loan_id = ${loans.id} order by position
-        ) event)`,
-      changes: sql<Partial<TermChange>[] | null>`(
-        select json_strip_nulls(json_agg(change)) from (
-          select effective_from, noticed_on, annual_rate, tenure_months, repayment_mode, due_day, moratorium_end,
-            partial_amount, day_count, first_due_date, emi, held_due_date
-          from loan_changes where loan_id = ${loans.id} order by position
-        ) change)`,
+      events: eventsOfLoan,
+      changes: changesOfLoan,
       given: sql<{ position: number; rows: StoredRow[]; legacy: LegacyState | null } | null>`(
         select to_json(latest) from (
           select position, rows, legacy from given_schedules where loan_id = ${loans.id} order by position desc limit 1
@@ -95,8 +84,8 @@ export function factsOf(loan: LoanRecord): LoanFacts {
       first_due_date: loan.first_due_date,
     },
     filed_terms: loan.filed_terms,
-    changes: (loan.changes ?? []).map((change) => ({ effective_from: null, ...change })),
-    events: loan.events ?? [],
+    changes: loan.changes,
+    events: loan.events,
     given_rows: given && {
       rows: given.rows.map((row) => readRow(row, given.legacy !== null)),
       legacy: given.legacy,

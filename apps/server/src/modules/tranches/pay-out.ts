@@ -49,7 +49,7 @@ export async function payOut(
   { officer, decision, asked, now }: PayOut,
 ) {
   const today = businessDay(now);
-  const events = loan.events ?? [];
+  const events = loan.events;
   const journal = journalOf(events);
   const paid = await tx
     .select({ number: tranches.number, payout_entry: tranches.payout_entry })

@@ -1,0 +1,74 @@
+// An old loan has hundreds of facts, and nearly all are plain payments and rates. Read as one JSON object each, they
+// cost PostgreSQL twice the time and the server four times the bytes. So each list comes as columns, and only the
+// unusual facts come whole.
+import type { Day, EventKind, LoanEvent, Paise, TermChange } from '@edloan/domain';
+import { sql } from 'drizzle-orm';
+import { loans } from './tables';
+
+interface EventColumns {
+  references: string[] | null;
+  kinds: EventKind[];
+  dates: Day[];
+  amounts: Paise[];
+  /** Release 0.1's events come first. */
+  legacy_count: number;
+  unusual: (LoanEvent & { position: number })[] | null;
+}
+
+function readEvents({ references, kinds, dates, amounts, legacy_count, unusual }: EventColumns): LoanEvent[] {
+  const events = (references ?? []).map((reference, entry): LoanEvent => {
+    return {
+      entry,
+      reference,
+      kind: kinds[entry] as EventKind,
+      date: dates[entry] as Day,
+      amount: amounts[entry] as Paise,
+      reverses: null,
+      lowers: null,
+      source: 'import',
+      cancels: null,
+      counts_from: null,
+      legacy: entry < legacy_count,
+    };
+  });
+  for (const { position, ...event } of unusual ?? []) events[position] = event;
+  return events;
+}
+
+export const eventsOfLoan = sql`(
+  select json_build_object(
+    'references', json_agg(reference), 'kinds', json_agg(kind), 'dates', json_agg(date), 'amounts', json_agg(amount),
+    'legacy_count', count(*) filter (where legacy),
+    'unusual', json_agg(event) filter (where source <> 'import' or entry <> position
+      or num_nonnulls(reverses, lowers, cancels, counts_from) > 0))
+  from (
+    select position, coalesce(replaces, position) as entry, reference, kind, date, amount, reverses, lowers, source,
+      cancels, counts_from, legacy
+    from account_events where loan_id = ${loans.id} order by position
+  ) event)`.mapWith(readEvents);
+
+interface ChangeColumns {
+  dates: (Day | null)[] | null;
+  rates: (string | null)[];
+  unusual: (Partial<TermChange> & { position: number })[] | null;
+}
+
+function readChanges({ dates, rates, unusual }: ChangeColumns): TermChange[] {
+  const changes = (dates ?? []).map((effective_from, position): TermChange => ({
+    effective_from,
+    annual_rate: rates[position] ?? undefined,
+  }));
+  for (const { position, ...change } of unusual ?? [])
+    changes[position] = { effective_from: null, ...change };
+  return changes;
+}
+
+export const changesOfLoan = sql`(
+  select json_build_object('dates', json_agg(effective_from), 'rates', json_agg(annual_rate),
+    'unusual', json_strip_nulls(json_agg(change) filter (where num_nonnulls(noticed_on, tenure_months, repayment_mode,
+      due_day, moratorium_end, partial_amount, day_count, first_due_date, emi, held_due_date) > 0)))
+  from (
+    select position, effective_from, noticed_on, annual_rate, tenure_months, repayment_mode, due_day, moratorium_end,
+      partial_amount, day_count, first_due_date, emi, held_due_date
+    from loan_changes where loan_id = ${loans.id} order by position
+  ) change)`.mapWith(readChanges);
