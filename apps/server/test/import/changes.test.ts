@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { hasPostgres } from '../support/postgres';
+import { APPROVED, decide, draft, requestAt, submit } from '../support/requests';
 import { BOOK, changes, loans, tally, useBook } from './book';
 
 const rupees = (amount: number) => amount * 100;
@@ -83,5 +84,25 @@ describe.skipIf(!hasPostgres)('changes of terms', () => {
     // 20,00,000 × 12% × 61 ÷ 365
     expect((await book.schedule())[0]).toMatchObject({ due_date: '2026-12-05', interest: rupees(40_110) });
     expect((await book.load({ loans: loans() })).counts.loans).toEqual(tally(0, 0, 1));
+  });
+
+  test.each([
+    ['draw_hold', 'Mark sheet awaited', 'Mark sheet awaited'],
+    ['draw_until', '2027-01-05', '5 Jan 2027'],
+  ])('%s stops requests until an empty cell lifts it', async (column, value, reason) => {
+    await book.load(BOOK);
+    const [asha, staff, { id }] = [
+      await book.user(),
+      await book.app().newUser({ role: 'staff' }),
+      await book.loan(),
+    ];
+    const reviewed = await requestAt(asha, staff, id, APPROVED.slice(0, 1));
+    const drafted = await draft(asha, id);
+    await book.load({ loans: loans({ [column]: value }) });
+    await book.load({ loans: loans() });
+    for (const reply of [await submit(asha, drafted), await decide(staff, reviewed, 'approved')])
+      expect(reply.body.message).toContain(reason);
+    await book.load({ loans: loans({ [column]: '' }) });
+    expect((await submit(asha, drafted)).status).toBe(200);
   });
 });

@@ -1,11 +1,12 @@
 import { RuleError } from '@edloan/domain';
+import type { Db } from '../../platform/database/database';
 import { lockLoans, readLoans, type LoanRecord } from '../loans/records';
 import { writeLoans } from '../loans/write';
-import type { Row } from './files/layouts';
+import { completeRequests, requestsToMatch } from '../tranches/imported-payouts';
 import { UNDONE_NOTE } from './history';
 import { locate, presentIn, type LoanGroups } from './loan-groups';
 import { readCurrentGroups, recordLoansSet, type PackedLoan } from './loan-history';
-import { findParties, readNamed, type Named } from './parties';
+import { findParties, readNamed } from './parties';
 import { planLoan, type PlannedLoan } from './plan-loan';
 import { reportLoaded, reportSkipped } from './report-loan';
 import type { Problem } from './report';
@@ -14,38 +15,49 @@ import type { StagedFiles } from './stage';
 
 const NO_FIGURES = { outstanding_principal: null, overdue_amount: null, unpaid_charges: null, advance: null };
 
-function planWithRow(
-  run: Run,
-  groups: LoanGroups,
-  row: Row<'loans'>,
-  stored: LoanRecord | undefined,
-  named: Named,
-  now: Date,
-) {
-  const parties = findParties(run, row, stored, named);
-  const planned = planLoan(groups, { row, parties, stored }, now);
+/** What the database holds that a batch's rows are about. */
+async function readBook(run: Run, tx: Db, batch: LoanGroups[]) {
+  const named = await readNamed(
+    tx,
+    batch.flatMap((groups) => groups.loans?.rows ?? []),
+  );
+  const keys = batch.map(({ key }) => key);
+  const found = keys.length > 0 ? await (run.dryRun ? readLoans : lockLoans)(tx, keys) : [];
+  const loans = new Map(found.map((loan) => [loan.loan_number.toUpperCase(), loan]));
+  const withPayouts = batch.filter(({ events }) => events?.rows.some((row) => row.kind === 'disbursement'));
+  const requests = await requestsToMatch(
+    tx,
+    withPayouts.flatMap(({ key }) => loans.get(key)?.id ?? []),
+  );
+  return { named, loans, requests };
+}
+
+type Book = Awaited<ReturnType<typeof readBook>>;
+
+/** Undefined where the loan is neither stored nor in the loans file. Throws a RuleError. */
+function plan(run: Run, groups: LoanGroups, book: Book, now: Date): PlannedLoan | undefined {
+  const stored = book.loans.get(groups.key);
+  const requests = (stored && book.requests.get(stored.id)) ?? [];
+  const row = groups.loans?.rows[0];
+  if (!row) return stored && planLoan(groups, { stored }, requests, now);
+
+  const parties = findParties(run, row, stored, book.named);
+  const planned = planLoan(groups, { row, parties, stored }, requests, now);
   const overtakenAt = run.places.loans?.overtakenAt;
-  if (!planned.write.amended.difference || !stored || !overtakenAt || stored.updated_at < overtakenAt)
-    return planned;
+  const isOvertaken = stored && overtakenAt && stored.updated_at >= overtakenAt;
+  if (!isOvertaken || !planned.write.amended.difference) return planned;
   // An old file's balance knows nothing of what was back-dated since, and would undo it.
   groups.loans?.notes.push(locate(groups, {}, UNDONE_NOTE));
-  return planLoan(groups, { row: { ...row, ...NO_FIGURES }, parties, stored }, now);
+  return planLoan(groups, { row: { ...row, ...NO_FIGURES }, parties, stored }, requests, now);
 }
 
 /** One loan's plan, or why it is skipped. */
-function tryLoan(
-  run: Run,
-  groups: LoanGroups,
-  stored: LoanRecord | undefined,
-  named: Named,
-  now: Date,
-): PlannedLoan | Problem[] {
+function tryLoan(run: Run, groups: LoanGroups, book: Book, now: Date): PlannedLoan | Problem[] {
   const problems = presentIn(groups).flatMap((group) => group.problems);
   if (problems.length > 0) return problems;
-  const row = groups.loans?.rows[0];
   try {
-    if (row) return planWithRow(run, groups, row, stored, named, now);
-    if (stored) return planLoan(groups, { stored }, now);
+    const planned = plan(run, groups, book, now);
+    if (planned) return planned;
   } catch (error) {
     if (!(error instanceof RuleError)) throw error;
     return [locate(groups, error.subject, error.message)];
@@ -61,21 +73,14 @@ export function loadLoans(run: Run, staged: StagedFiles, packed: PackedLoan[]): 
     const told = (await readCurrentGroups(run, tx, staged, packed)).filter(
       (groups) => presentIn(groups).length > 0,
     );
-    const toRead = run.bookIsEmpty ? [] : told;
-    const named = await readNamed(
-      tx,
-      toRead.flatMap((groups) => groups.loans?.rows ?? []),
-    );
-    const keys = toRead.map(({ key }) => key);
-    const found = keys.length > 0 ? await (run.dryRun ? readLoans : lockLoans)(tx, keys) : [];
-    const storedByKey = new Map(found.map((loan) => [loan.loan_number.toUpperCase(), loan]));
+    const book = await readBook(run, tx, run.bookIsEmpty ? [] : told);
 
     const now = run.clock.now();
     const planned: PlannedLoan[] = [];
     const skippedWithEvents: LoanRecord[] = [];
     for (const groups of told) {
-      const stored = storedByKey.get(groups.key);
-      const result = tryLoan(run, groups, stored, named, now);
+      const stored = book.loans.get(groups.key);
+      const result = tryLoan(run, groups, book, now);
       if (Array.isArray(result)) {
         reportSkipped(run, groups, result);
         if (stored && groups.events) skippedWithEvents.push(stored);
@@ -91,6 +96,7 @@ export function loadLoans(run: Run, staged: StagedFiles, packed: PackedLoan[]): 
       planned.map(({ write }) => write),
       now,
     );
+    await completeRequests(tx, planned, now);
     await recordLoansSet(run, tx, planned);
     await run.coverage.take(tx, planned, skippedWithEvents);
   });

@@ -1,6 +1,15 @@
-import { BALANCE_FIGURES, type Amendment, type LenderBalance, type Terms } from '@edloan/domain';
+import {
+  answerSameAs,
+  BALANCE_FIGURES,
+  matchPayouts,
+  type Amendment,
+  type LenderBalance,
+  type Note,
+  type Terms,
+} from '@edloan/domain';
 import { detailsOf, planWrite, type LoanDetails, type LoanWrite, type NewEvent } from '../loans/plan-write';
 import type { LoanRecord } from '../loans/records';
+import type { PaidRequests, RequestToMatch } from '../tranches/imported-payouts';
 import { checkReferences, checkSequence, refuseColumn } from './checks';
 import type { Row } from './files/layouts';
 import type { LoanFile, LoanGroups } from './loan-groups';
@@ -8,9 +17,10 @@ import type { Parties } from './parties';
 import type { Counts } from './report';
 import { differs, givenOr } from './rows';
 
-export interface PlannedLoan {
+export interface PlannedLoan extends PaidRequests {
   groups: LoanGroups;
   write: LoanWrite;
+  notes: Note[];
   /** The rows of the changes file that the loan did not have. */
   newChanges: Row<'changes'>[];
   /** Each file's rows that are not among these are left. */
@@ -63,22 +73,16 @@ const changeIn = (row: Row<'changes'>) => ({
   emi: row.emi ?? undefined,
 });
 
-const eventIn = (row: Row<'events'>): NewEvent => ({
-  reference: row.reference,
-  kind: row.kind,
-  date: row.date,
-  amount: row.amount,
-  narration: row.narration ?? '',
-  reverses: row.reverses,
-  lowers: row.lowers,
-  same_as: row.same_as,
-});
-
-function writeFor({ changes, events, instalments }: LoanGroups, source: LoanSource, now: Date): LoanWrite {
+function writeFor(
+  { changes, instalments }: LoanGroups,
+  events: NewEvent[],
+  source: LoanSource,
+  now: Date,
+): LoanWrite {
   const facts: Amendment<NewEvent> = {
     source: 'import',
     changes: changes?.rows.map(changeIn),
-    events: events?.rows.map(eventIn),
+    events,
     lenderRows: instalments?.rows,
   };
   if (!source.row)
@@ -103,11 +107,20 @@ function loanRowChanged({ stored, details, before, amended }: LoanWrite): boolea
 }
 
 /** What the files would do to one loan. Throws a RuleError. */
-export function planLoan(groups: LoanGroups, source: LoanSource, now: Date): PlannedLoan {
+export function planLoan(
+  groups: LoanGroups,
+  source: LoanSource,
+  requests: RequestToMatch[],
+  now: Date,
+): PlannedLoan {
   checkSequence(groups.instalments?.rows ?? []);
-  const write = writeFor(groups, source, now);
+  const rows = groups.events?.rows ?? [];
+  const mayPayRequest = requests.length > 0 || rows.some((row) => row.request);
+  const events = mayPayRequest ? answerSameAs(requests, source.stored?.events ?? [], rows) : rows;
+  const write = writeFor(groups, events, source, now);
   const { stored, before, amended } = write;
   checkReferences(amended.added, before.events);
+  const { completions = [], notes = [] } = mayPayRequest ? matchPayouts(requests, events, amended) : {};
 
   const datesOf = (changes: typeof before.changes) =>
     changes.flatMap((change) => (change.noticed_on ? [] : change.effective_from));
@@ -120,6 +133,8 @@ export function planLoan(groups: LoanGroups, source: LoanSource, now: Date): Pla
   return {
     groups,
     write,
+    completions,
+    notes: [...amended.notes, ...notes],
     newChanges,
     counts: {
       loans: { added: Number(!stored), changed: Number(loanRowChanged(write)), refused: 0 },

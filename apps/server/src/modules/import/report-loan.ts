@@ -25,8 +25,8 @@ function describeDifference(loanNumber: string, { theirs, ours }: BalanceDiffere
 }
 
 /** Counts the rows of a loan that loads, and says what in it was held, differed or is worth a note. */
-export function reportLoaded(run: Run, { groups, write, counts }: PlannedLoan): void {
-  const { notes, outcomes, difference, facts } = write.amended;
+export function reportLoaded(run: Run, { groups, write, notes, counts }: PlannedLoan): void {
+  const { outcomes, difference, facts } = write.amended;
   for (const kind of LOAN_FILES) {
     const [total, { added, changed, refused }] = [run.counts[kind], counts[kind]];
     total.added += added;

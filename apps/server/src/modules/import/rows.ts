@@ -44,17 +44,16 @@ const SIGNS: Record<EventKind, Sign[]> = {
 
 function settleEvent(cells: Cells<'events'>, { file, problems, notes }: Findings): Row<'events'> | null {
   const { line, kind, amount } = cells;
-  const at = { file, line, column: 'amount' };
   if (amount.size === 0) {
-    notes.push({ ...at, cause: 'The amount is zero, so the row was left' });
+    notes.push({ file, line, column: 'amount', cause: 'The amount is zero, so the row was left' });
     return null;
   }
   if (amount.sign && !SIGNS[kind].includes(amount.sign)) {
     const cause = `The sign "${amount.sign}" does not fit a ${kind}. To cancel an event, send a correction that names it`;
-    problems.push({ ...at, cause });
+    problems.push({ file, line, column: 'amount', cause });
     return null;
   }
-  return { ...cells, amount: amount.size };
+  return { ...cells, amount: amount.size, narration: cells.narration ?? '' };
 }
 
 function readRows(
@@ -64,7 +63,7 @@ function readRows(
   findings: Findings,
 ): AnyRow[] {
   const { file, problems, notes } = findings;
-  let at = { line: 0, column: '', text: '' };
+  const at = { line: 0, column: '', text: '' };
   const note = (cause: string) =>
     notes.push({ file, line: at.line, column: at.column, cause: `${quoted(at.text)} ${cause}` });
   const context = { order, note };
@@ -72,11 +71,13 @@ function readRows(
   function readRow(staged: StagedRow, line: number): AnyRow | null {
     const known = problems.length;
     const row: AnyRow = { line };
+    at.line = line;
     if (staged[0]) problems.push({ file, line, ...staged[0] });
     else {
       columns.forEach((column, index) => {
         if (index === 0) return (row[column.name] = packed.owner);
-        at = { line, column: column.name, text: staged[index] as string };
+        at.column = column.name;
+        at.text = staged[index] as string;
         try {
           row[column.name] = readCell(column, at.text, context);
         } catch (error) {
@@ -94,7 +95,9 @@ function readRows(
     return row;
   }
 
-  return rowsOf(packed).flatMap((staged, index) => readRow(staged, lines[index] as number) ?? []);
+  return rowsOf(packed)
+    .map((staged, index) => readRow(staged, lines[index] as number))
+    .filter((row) => row !== null);
 }
 
 function withoutRepeats(

@@ -2,8 +2,10 @@ import { randomUUID } from 'node:crypto';
 import {
   amendLoan,
   newLoan,
+  scheduleOf,
   type Amended,
   type Amendment,
+  type Day,
   type LoanFacts,
   type Terms,
   type ToldEvent,
@@ -38,7 +40,10 @@ export interface LoanWrite {
   stored?: LoanRecord;
   details: LoanDetails;
   before: LoanFacts;
-  amended: Amended;
+  /** Without its schedule: an import that held one for each loan of a batch spent a fifth of its time on garbage. */
+  amended: Omit<Amended, 'schedule'>;
+  /** The due date of the coming row, where there is something to write. */
+  nextDueOn: Day | null;
   told: readonly NewEvent[];
   /** The officer, for a staff entry. */
   recordedBy: string | null;
@@ -74,5 +79,8 @@ export function planWrite(request: WriteRequest, now: Date): LoanWrite {
           newsFrom,
         )
       : [];
-  return { id, stored, details, before, amended, told, recordedBy, alerts, changed };
+  const { schedule, ...kept } = amended;
+  const rows = changed && !amended.facts.closing ? (schedule ?? scheduleOf(amended.facts)).rows : [];
+  const nextDueOn = rows.find((row) => row.due_date >= today)?.due_date ?? null;
+  return { id, stored, details, before, amended: kept, nextDueOn, told, recordedBy, alerts, changed };
 }

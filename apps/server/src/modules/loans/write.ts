@@ -1,14 +1,5 @@
-import {
-  addDays,
-  indiaMidnight,
-  REMINDER_DAYS,
-  scheduleOf,
-  type Amended,
-  type Amendment,
-  type Terms,
-} from '@edloan/domain';
+import { addDays, indiaMidnight, REMINDER_DAYS, type Amendment, type Terms } from '@edloan/domain';
 import { announceChange } from '../../platform/changes';
-import { businessDay } from '../../platform/clock';
 import { batchWithin, type Batch } from '../../platform/database/bulk';
 import type { Db } from '../../platform/database/database';
 import { raiseAlerts } from '../alerts/raise';
@@ -20,12 +11,8 @@ import { accountEvents, givenSchedules, loanChanges, loans } from './tables';
 // 09:00 comes to the earliest zone on the day before it does in India.
 const REMINDER_LEAD_DAYS = Math.max(...REMINDER_DAYS) + 1;
 
-function loanRow({ id, details, amended }: LoanWrite, now: Date) {
+function loanRow({ id, details, amended, nextDueOn }: LoanWrite, now: Date) {
   const { facts } = amended;
-  const today = businessDay(now);
-  const next = facts.closing
-    ? undefined
-    : (amended.schedule ?? scheduleOf(facts)).rows.find((row) => row.due_date >= today);
   return {
     id,
     ...details,
@@ -34,7 +21,7 @@ function loanRow({ id, details, amended }: LoanWrite, now: Date) {
     lender_balances: facts.balances.length > 0 ? [...facts.balances] : null,
     closed_on: facts.closing?.on ?? null,
     closing_reported: facts.closing?.reported ?? null,
-    remind_at: next ? new Date(indiaMidnight(addDays(next.due_date, -REMINDER_LEAD_DAYS))) : null,
+    remind_at: nextDueOn ? new Date(indiaMidnight(addDays(nextDueOn, -REMINDER_LEAD_DAYS))) : null,
     remind_planned_at: now,
     updated_at: now,
   };
@@ -132,7 +119,7 @@ export async function writeAmendment(
   stored: LoanRecord,
   { recordedBy, ...amendment }: Amendment<NewEvent> & { recordedBy?: string | null },
   now: Date,
-): Promise<Amended> {
+): Promise<LoanWrite['amended']> {
   const write = planWrite({ stored, details: detailsOf(stored), amendment, recordedBy }, now);
   await writeLoans(batchWithin(tx), [write], now);
   return write.amended;

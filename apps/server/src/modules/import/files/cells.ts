@@ -3,7 +3,6 @@ import {
   parseCustomerId,
   parseEmail,
   parseRate,
-  parseRequestNumber,
   parseRupees,
   type Paise,
 } from '@edloan/domain';
@@ -92,9 +91,6 @@ export const loanNumber: CellReader<string> = (text) => {
 const referenceText = freeText(MAX_REFERENCE_LENGTH);
 export const reference: CellReader<string> = (text, context) =>
   referenceText(identifier(text), context) || refuse('is not a reference');
-
-export const requestNumber: CellReader<string> = (text) =>
-  parseRequestNumber(digits(text)) ?? refuse("is not a request's number, such as TR-1042");
 
 export const rupees = (text: string): Paise => {
   if (SCIENTIFIC.test(text))

@@ -106,7 +106,7 @@ export const LAYOUTS = {
     narration: optional(cell.freeText(MAX_NARRATION_LENGTH)),
     reverses: optional(cell.reference),
     lowers: optional(cell.oneOf(LOWERS)),
-    request: optional(cell.requestNumber),
+    request: optional(cell.reference),
     same_as: optional(cell.reference),
   },
   instalments: {
@@ -129,7 +129,7 @@ export type Cells<Kind extends FileKind> = { line: number } & {
 
 /** A row whose cells agree: an event's amount has been checked against its kind, and has no sign. */
 export type Row<Kind extends FileKind> = Kind extends 'events'
-  ? Omit<Cells<Kind>, 'amount'> & { amount: number }
+  ? Omit<Cells<Kind>, 'amount' | 'narration'> & { amount: number; narration: string }
   : Cells<Kind>;
 
 /** Optional columns of which a file needs at least one. */
