@@ -32,7 +32,18 @@ test.each([
   [10_00_00_000_00, '₹10,00,00,000', '10 crore rupees'],
   [-1000_00, '-₹1,000', 'minus 1 thousand rupees'],
 ])('%d paise is written %s and spoken %s', (paise, written, spoken) => {
-  expect([domain.formatRupees(paise), domain.spokenRupees(paise)]).toEqual([written, spoken]);
+  const words = {
+    crore: 'crore',
+    lakh: 'lakh',
+    thousand: 'thousand',
+    rupee: 'rupee',
+    rupees: 'rupees',
+    paisa: 'paisa',
+    paise: 'paise',
+    and: 'and',
+    minus: 'minus',
+  };
+  expect([domain.formatRupees(paise), domain.spokenRupees(paise, words)]).toEqual([written, spoken]);
 });
 
 test("amounts are grouped as ICU's en-IN groups them, and read back the same", () => {

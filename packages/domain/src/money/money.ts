@@ -34,19 +34,24 @@ export function formatRupees(amount: Paise): string {
   return `${amount < 0 ? '-' : ''}₹${formatFigure(amount)}`;
 }
 
+export type AmountWords = Record<
+  'crore' | 'lakh' | 'thousand' | 'rupee' | 'rupees' | 'paisa' | 'paise' | 'and' | 'minus',
+  string
+>;
+
 /** `5 lakh 20 thousand rupees`: for screen readers, and to echo a typed amount. */
-export function spokenRupees(amount: Paise): string {
+export function spokenRupees(amount: Paise, words: AmountWords): string {
   const { rupees, paise } = split(amount);
   const groups: [count: number, name: string][] = [
-    [Math.floor(rupees / 10_000_000), ' crore'],
-    [Math.floor(rupees / 100_000) % 100, ' lakh'],
-    [Math.floor(rupees / 1000) % 100, ' thousand'],
+    [Math.floor(rupees / 10_000_000), ` ${words.crore}`],
+    [Math.floor(rupees / 100_000) % 100, ` ${words.lakh}`],
+    [Math.floor(rupees / 1000) % 100, ` ${words.thousand}`],
     [rupees % 1000, ''],
   ];
-  const words = groups.filter(([count]) => count > 0).map(([count, name]) => groupIndian(count) + name);
-  const whole = `${words.join(' ') || 0} ${rupees === 1 ? 'rupee' : 'rupees'}`;
-  const rest = paise ? ` and ${paise} ${paise === 1 ? 'paisa' : 'paise'}` : '';
-  return `${amount < 0 ? 'minus ' : ''}${whole}${rest}`;
+  const parts = groups.filter(([count]) => count > 0).map(([count, name]) => groupIndian(count) + name);
+  const whole = `${parts.join(' ') || 0} ${rupees === 1 ? words.rupee : words.rupees}`;
+  const rest = paise ? ` ${words.and} ${paise} ${paise === 1 ? words.paisa : words.paise}` : '';
+  return `${amount < 0 ? `${words.minus} ` : ''}${whole}${rest}`;
 }
 
 export function sumOf<Item>(items: readonly Item[], amountOf: (item: Item) => Paise): Paise {

@@ -1,4 +1,4 @@
-import { hasLimitToOffer, isRepaid, progressOf, spokenRupees } from '@edloan/domain';
+import { hasLimitToOffer, isRepaid, progressOf } from '@edloan/domain';
 import type { Loan } from '@edloan/domain/contract';
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { loanStatusName, productName } from '@/shared/lib/display/loan';
+import { amountInWords } from '@/shared/lib/display/speech';
 import { pathOf, useLoanEnding } from '@/shared/lib/queries';
 import { ButtonRow } from '@/shared/ui/components/ButtonRow';
 import { Card } from '@/shared/ui/components/Card';
@@ -25,7 +26,7 @@ import { Principal } from '../Principal';
 import type { DashboardSlots } from './slots';
 
 const speak = ({ label, paise, value, note }: NotedFactProps) =>
-  [label, paise === undefined ? value : spokenRupees(paise), note].filter(Boolean).join(' ');
+  [label, paise === undefined ? value : amountInWords(paise), note].filter(Boolean).join(' ');
 
 export function LoanCard({ loan, slots }: { loan: Loan; slots: DashboardSlots }) {
   const { t } = useTranslation('loans');

@@ -1,8 +1,9 @@
-import { addDays, checkRequest, isDay, parseRupees, purposesFor, spokenRupees } from '@edloan/domain';
+import { addDays, checkRequest, isDay, parseRupees, purposesFor } from '@edloan/domain';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { problemText } from '@/shared/lib/display/problems';
+import { amountInWords } from '@/shared/lib/display/speech';
 import { useLocalToday } from '@/shared/lib/display/time';
 import { Card } from '@/shared/ui/components/Card';
 import { Choices } from '@/shared/ui/components/Choices';
@@ -49,7 +50,7 @@ export function AmountSection({ form, loan, disabled }: SectionProps) {
               <RupeeField
                 {...field}
                 label={t('amount.label')}
-                hint={paise ? spokenRupees(paise) : t('amount.hint')}
+                hint={paise ? amountInWords(paise) : t('amount.hint')}
                 error={problemWith('amount', field.value) ?? field.error}
                 disabled={disabled}
               />

@@ -1,8 +1,9 @@
-import { formatDay, formatRupees, spokenRupees, whoActsNext } from '@edloan/domain';
+import { formatDay, formatRupees, whoActsNext } from '@edloan/domain';
 import type { Tranche } from '@edloan/domain/contract';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { amountInWords } from '@/shared/lib/display/speech';
 import { localDay, useLocalToday } from '@/shared/lib/display/time';
 import { Amount } from '@/shared/ui/components/Amount';
 import { Card } from '@/shared/ui/components/Card';
@@ -43,7 +44,7 @@ export function RequestCard({ request, title, detail, onPress }: RequestCardProp
     ...(amount === asked ? [] : [t('card.asked', { amount: formatRupees(asked) })]),
   ];
   const ask = status === 'returned' ? remark : null;
-  const spoken = [title, spokenRupees(amount), statusName(status), ask, ...lines, when];
+  const spoken = [title, amountInWords(amount), statusName(status), ask, ...lines, when];
 
   return (
     <Card onPress={onPress} aria-label={spoken.filter(Boolean).join(', ')} className="gap-3">

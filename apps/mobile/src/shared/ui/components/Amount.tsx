@@ -1,4 +1,6 @@
-import { formatRupees, spokenRupees } from '@edloan/domain';
+import { formatRupees } from '@edloan/domain';
+
+import { amountInWords } from '@/shared/lib/display/speech';
 
 import { phoneLabel } from './phoneLabel';
 import { Text, type TextProps } from './Text';
@@ -14,7 +16,7 @@ export function Amount({ paise, variant = 'strong', style, ...rest }: AmountProp
   return (
     <Text
       variant={variant === 'display' && text.length > LONGEST_DISPLAY ? 'long' : variant}
-      aria-label={phoneLabel(spokenRupees(paise))}
+      aria-label={phoneLabel(amountInWords(paise))}
       style={[{ fontVariant: ['tabular-nums'] }, style]}
       {...rest}
     >
