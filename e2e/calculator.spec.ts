@@ -25,6 +25,11 @@ test('20,00,000 at 12% for 120 months gives EMI 28,694, interest 14,43,280 and t
   await enter(page, '20,00,000', '12', '120');
   await expectQuote(page, '₹28,694', '₹14,43,280', '₹34,43,280');
   await expectAccessible(page);
+
+  // A tenth of it: the commas that the app put there do not make it unreadable.
+  await field(page, 'Principal').press('End');
+  await field(page, 'Principal').press('Backspace');
+  await expectQuote(page, '₹2,869', '₹1,44,280', '₹3,44,280');
 });
 
 test('both ends of the limits are calculated, and the principal is grouped', async ({ page }) => {

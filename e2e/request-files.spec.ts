@@ -1,6 +1,8 @@
 import { once } from 'node:events';
 import { type AddressInfo, connect, createServer } from 'node:net';
+import { buffer } from 'node:stream/consumers';
 import type { Page } from '@playwright/test';
+import PDFDocument from 'pdfkit';
 import { DEMO_CODE, expect, expectAccessible, pdfFile, test } from './support';
 import { MEERA, openRequestForm } from './support/request-form';
 
@@ -87,7 +89,7 @@ test('a wrong type, an empty file, one over 10 MB and a sixth are each refused b
   await expect(page.getByRole('alert')).toHaveText(['A request can have at most 5 attachments']);
 });
 
-test('a file that only looks like a PDF is refused by its content, and holds Submit until removed', async ({
+test('a file that only looks like a PDF or needs a password is refused, and holds Submit until removed', async ({
   page,
   demo,
 }) => {
@@ -101,6 +103,12 @@ test('a file that only looks like a PDF is refused by its content, and holds Sub
   await expect(form.button('Retry invoice.pdf')).toBeHidden();
   await expect(form.submitButton).toBeDisabled();
   await form.button('Remove invoice.pdf').click();
+
+  const locked = new PDFDocument({ userPassword: 'secret' });
+  locked.end();
+  await form.attach({ name: 'locked.pdf', mimeType: 'application/pdf', buffer: await buffer(locked) });
+  await expect(form.text(/^This PDF needs a password/)).toBeVisible();
+  await form.button('Remove locked.pdf').click();
   await expect(form.submitButton).toBeEnabled();
 });
 

@@ -18,7 +18,13 @@ const onServer = (more = {}) => ({
   ...FIELDS,
   ...more,
 });
-const attachment = (id) => ({ id, file_name: `${id}.pdf`, mime: 'application/pdf', size_bytes: 100 });
+const attachment = (id) => ({
+  id,
+  tranche_id: 't',
+  file_name: `${id}.pdf`,
+  mime: 'application/pdf',
+  size_bytes: 100,
+});
 
 const typed = (fields, note = '') => ({
   type: 'typed',
@@ -33,7 +39,7 @@ const add = (key) => ({
   at: 1,
 });
 const remove = (key) => ({ type: 'fileRemoved', key, at: 1 });
-const uploaded = (key, staged = false) => ({ type: 'uploaded', key, attachmentId: key, staged });
+const uploaded = (key, staged = false) => ({ type: 'uploaded', key, attachment: attachment(key), staged });
 const after = (draft, ...events) => events.reduce((next, event) => transition(next, event), draft);
 
 const EVENTS = {
@@ -121,6 +127,11 @@ describe('changes made elsewhere', () => {
   test('do not end a draft whose form is open, and its files go again', () => {
     const draft = after(linked, add('a'), uploaded('a'), { type: 'vanished', inUse: true });
     expect(draft).toMatchObject({ sync: { state: 'local' }, files: [{ state: 'waiting' }] });
+    const afresh = after(draft, EVENTS.writeBegan, {
+      type: 'writeAccepted',
+      tranche: onServer({ id: 'new' }),
+    });
+    expect(after(afresh, uploaded('a'))).toBe(afresh);
   });
 });
 
@@ -205,7 +216,12 @@ describe('a draft in format 1', () => {
 
   test('has one file when its unanswered upload turns out to have arrived', () => {
     const draft = upgradeDraft(format1.uploading)!;
-    const repeat = { type: 'uploaded', key: draft.files[0]!.key, attachmentId: 'a', staged: false };
+    const repeat = {
+      type: 'uploaded',
+      key: draft.files[0]!.key,
+      attachment: { id: 'a', tranche_id: 't' },
+      staged: false,
+    };
     const { files } = after(draft, fetched({ attachments: [attachment('a')] }), repeat);
     expect(files).toMatchObject([{ attachmentId: 'a', onPhone: true }]);
   });

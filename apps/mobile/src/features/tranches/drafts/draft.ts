@@ -22,6 +22,7 @@ export interface DraftFile extends StoredFile {
 /** The request as the server last showed it. */
 export interface ServerCopy {
   id: string;
+  number: string | null;
   version: number;
   status: TrancheStatus;
   remark: string | null;
@@ -89,8 +90,8 @@ export const blankDraft = (id: string, loanId: string): Draft => ({
 });
 
 export function copyOf(tranche: Tranche): ServerCopy {
-  const { id, version, status, remark } = tranche;
-  return { id, version, status, remark, fields: fieldsOf(tranche) };
+  const { id, number, version, status, remark } = tranche;
+  return { id, number, version, status, remark, fields: fieldsOf(tranche) };
 }
 
 export const fileOf = ({ id, file_name, mime, size_bytes }: Attachment): DraftFile => ({

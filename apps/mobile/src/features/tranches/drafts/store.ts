@@ -1,7 +1,7 @@
 import { createStore, useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
-import { session, sessionSignal } from '@/shared/lib/session/state';
+import { session } from '@/shared/lib/session/state';
 import { customerStore, DRAFT_PREFIX, removeFile } from '@/shared/lib/storage';
 
 import type { Draft } from './draft';
@@ -24,12 +24,7 @@ function load(): Drafts {
 
 /** Read from storage once a session, and written through at each change. */
 export const drafts = createStore<Drafts>(load);
-let loadedIn = sessionSignal();
-session.subscribe(() => {
-  if (loadedIn === sessionSignal()) return;
-  loadedIn = sessionSignal();
-  drafts.setState(load());
-});
+session.subscribe(() => drafts.setState(load()));
 
 export const allDrafts = (): Draft[] => Object.values(drafts.getState().byId);
 export const readDraft = (id: string): Draft | undefined => drafts.getState().byId[id];

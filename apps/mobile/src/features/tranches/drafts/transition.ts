@@ -1,4 +1,4 @@
-import type { Tranche, TrancheDetail } from '@edloan/domain/contract';
+import type { Attachment, Tranche, TrancheDetail } from '@edloan/domain/contract';
 
 import type { StoredFile } from '@/shared/lib/storage';
 
@@ -22,7 +22,7 @@ export type DraftEvent =
   | { type: 'fetched'; tranche: TrancheDetail }
   /** The server no longer has it. `inUse`: its form is open, or it is being submitted. */
   | { type: 'vanished'; inUse: boolean }
-  | { type: 'uploaded'; key: string; attachmentId: string; staged: boolean }
+  | { type: 'uploaded'; key: string; attachment: Attachment; staged: boolean }
   | { type: 'uploadRefused'; key: string; message: string }
   /** The server has let the staged files go. Each gets a new id, by its key, to be uploaded under. */
   | { type: 'stagingLost'; newIds: Record<string, string> }
@@ -110,7 +110,9 @@ export function transition(draft: Draft, event: DraftEvent): Draft | null {
       return sync.server ? outliveDeletion(draft, event.inUse) : draft;
 
     case 'uploaded':
-      return sync.server ? takeUpload(draft, event.key, event.attachmentId, event.staged) : draft;
+      return sync.server?.id === event.attachment.tranche_id
+        ? takeUpload(draft, event.key, event.attachment.id, event.staged)
+        : draft;
     case 'uploadRefused':
       return changeFile(draft, event.key, { state: 'refused', refusal: event.message });
     case 'stagingLost':

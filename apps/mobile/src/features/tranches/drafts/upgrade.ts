@@ -20,7 +20,7 @@ interface Format1 extends Pick<Draft, 'id' | 'loanId' | 'editedAt'> {
   typed: Partial<TypedFields>;
   files: Format1File[];
   removedFiles: Format1File[];
-  server: ServerCopy | null;
+  server: Omit<ServerCopy, 'number'> | null;
   pending: PendingWrite | null;
   unconfirmed: boolean;
 }
@@ -30,7 +30,7 @@ export type StoredDraft = Draft | Format1;
 /** A pending write is kept to the letter, or the server would not know it for a repeat. */
 function syncOf({ server: copy, pending: write, unconfirmed }: Format1): Sync {
   if (!copy) return write ? { state: 'creating', write } : { state: 'local' };
-  const server = { ...copy, fields: fieldsOf(copy.fields) };
+  const server = { ...copy, number: null, fields: fieldsOf(copy.fields) };
   if (!isEditable(server.status)) return { state: 'overtaken', server };
   if (unconfirmed) return { state: 'unconfirmed', server };
   // A Returned request now changes only at Resubmit.

@@ -55,7 +55,7 @@ async function send(id: string, key: string, signal: AbortSignal): Promise<void>
       onProgress: (fraction) => report(key, { state: 'sending', fraction }),
     });
     // In the queue, or a read that began before the upload ended would take the file for one removed elsewhere.
-    await enqueue(id, () => dispatch(id, { type: 'uploaded', key, attachmentId: attachment.id, staged }));
+    await enqueue(id, () => dispatch(id, { type: 'uploaded', key, attachment, staged }));
   } catch (error) {
     if (isBadFile(error)) return dispatch(id, { type: 'uploadRefused', key, message: error.message });
     // The request was deleted or submitted on another device.

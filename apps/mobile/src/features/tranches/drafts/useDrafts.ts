@@ -1,8 +1,6 @@
 import type { Tranche } from '@edloan/domain/contract';
 import { useIsFocused } from 'expo-router';
-import { useEffect } from 'react';
-import { useStore } from 'zustand';
-import { useShallow } from 'zustand/react/shallow';
+import { useEffect, useSyncExternalStore } from 'react';
 
 import { useOnline } from '@/shared/lib/session';
 
@@ -11,16 +9,14 @@ import { type Draft, draftOf } from './draft';
 import { drafts } from './store';
 import { refreshDraft } from './sync';
 
+const ignoreChanges = () => () => undefined;
+
 /** This phone's drafts on a loan with those that only the server has, the latest first. */
 export function useDrafts(loanId: string, serverDrafts: Tranche[]): Draft[] {
   const focused = useIsFocused();
-  // Under the open form, the list would otherwise be drawn again at every key.
-  const local = useStore(
-    drafts,
-    useShallow(({ byId }) =>
-      Object.values(byId).filter((draft) => focused && draft.loanId === loanId && draft.editedAt !== null),
-    ),
-  );
+  // Under the open form it stops listening, or the list would be drawn again at every key.
+  const { byId } = useSyncExternalStore(focused ? drafts.subscribe : ignoreChanges, drafts.getState);
+  const local = Object.values(byId).filter((draft) => draft.loanId === loanId && draft.editedAt !== null);
   const hidden = [...useDeletedIds(), ...local.map(({ sync }) => sync.server?.id)];
   const looking = useOnline() && focused;
 
@@ -38,7 +34,7 @@ export function useDrafts(loanId: string, serverDrafts: Tranche[]): Draft[] {
   }, [looking, outOfDate]);
 
   const elsewhere = serverDrafts
-    .filter(({ id }) => focused && !hidden.includes(id))
+    .filter(({ id }) => !hidden.includes(id))
     .map((tranche) => ({ ...draftOf(tranche), editedAt: Date.parse(tranche.updated_at) }));
   return [...local, ...elsewhere].sort((a, b) => (b.editedAt ?? 0) - (a.editedAt ?? 0));
 }

@@ -62,7 +62,10 @@ export function useOpenDraft(id: string, loanId: string, isNew: boolean) {
   // From its first change the address names the draft, so a reload or a new sign-in comes back to it.
   const needsAddress = isNew && draft?.edited;
   useEffect(() => {
-    if (needsAddress) router.setParams({ draft: id });
+    if (!needsAddress) return;
+    // This draws the navigators again, which would double the work of the first key press.
+    const timer = setTimeout(() => router.setParams({ draft: id }));
+    return () => clearTimeout(timer);
   }, [needsAddress, id]);
 
   const sentId = useIsFocused() && !draft ? lastSeen?.serverId : undefined;

@@ -37,6 +37,7 @@ export const RequestForm = memo(function RequestForm({ id, loan }: { id: string;
   const { t } = useTranslation('request');
   const again = useDraftPart(id, isRevision) ?? false;
   const closed = useDraftPart(id, ({ sync }) => sync.state === 'overtaken') ?? false;
+  const number = useDraftPart(id, ({ sync }) => sync.server?.number);
   const sending = useActivity(id, 'submitting');
   const ending = useLoanEnding(loan);
   const online = useOnline();
@@ -89,7 +90,7 @@ export const RequestForm = memo(function RequestForm({ id, loan }: { id: string;
   return (
     <FormScreen
       title={t(again ? 'editTitle' : 'title')}
-      subtitle={t('subtitle', { ending })}
+      subtitle={t(number ? 'numberedSubtitle' : 'subtitle', { ending, number })}
       leave="close"
       scrollRef={scroller}
       onScroll={follow}
