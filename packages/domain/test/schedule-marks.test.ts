@@ -1,32 +1,16 @@
 import { expect, test } from 'vitest';
-import {
-  amendLoan,
-  changesOfTerms,
-  marksByRow,
-  newLoan,
-  nextToPay,
-  positionOn,
-  rowProgressOf,
-  totalsOf,
-} from '../src';
-import { event, termsWith } from './support';
+import { changesOfTerms, marksByRow, nextToPay, scheduleFactsOf, totalsOf } from '../src';
+import { event, instalmentsOn, loanWith } from './support';
 
 // ₹20 lakh at 12% over ten years, due on the 5th from February: ₹28,694 a month.
 function loanOn(today, events, more = {}) {
-  const amendment = {
-    source: 'import',
-    events: [event('disbursement', '2027-01-05', 2000000), ...events],
-    ...more,
-  };
-  const position = positionOn(
-    amendLoan(newLoan(termsWith({ tenure_months: 120, day_count: 'monthly' })), amendment, today).facts,
+  const loan = loanWith(
+    { tenure_months: 120 },
     today,
+    [event('disbursement', '2027-01-05', 2000000), ...events],
+    more,
   );
-  const rows = rowProgressOf(position).map((progress, index) => ({
-    ...position.schedule.rows[index],
-    ...progress,
-  }));
-  return { rows, facts: position.plan.facts };
+  return { rows: instalmentsOn(loan, today), facts: scheduleFactsOf(loan) };
 }
 
 test('each payout, prepayment and new rate marks the row whose period holds its date', () => {

@@ -31,11 +31,11 @@ const fromTo = (before: number, after: number) => ({
 });
 
 /** It is read from the rows themselves, so it holds for the lender's rows too. */
-function effectOnInstalments({ row, before, after }: MarkedRow): string | undefined {
+function effectOnInstalments({ row, before, after }: MarkedRow, knowsEmis: boolean): string | undefined {
   if (!before) return row.disbursed > 0 ? t('effect.first') : undefined;
   if (row.kind === 'closing' || row.closing_balance === 0) return undefined;
   const amount = formatRupees(row.amount);
-  if (row.emi !== null && before.emi !== null) {
+  if (knowsEmis && row.emi !== null && before.emi !== null) {
     return sentences(
       row.emi === before.emi
         ? t('effect.sameEmi', { amount: formatRupees(row.emi) })
@@ -90,7 +90,8 @@ export function markRemark(
     title: titles.map(({ title }) => title).join('\n'),
     text: sentences(
       ...prepayments.map((prepayment) => facts && savingOf(facts, prepayment)),
-      effectOnInstalments(marked),
+      // A copy saved without its facts has only today's EMI on every row.
+      effectOnInstalments(marked, facts !== undefined),
       payouts.some((payout) => payout.counts_from > payout.date) && t('payout.late'),
     ),
   };

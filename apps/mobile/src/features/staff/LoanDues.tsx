@@ -1,4 +1,4 @@
-import { BALANCE_FIGURES, formatDay, formatRupees } from '@edloan/domain';
+import { BALANCE_FIGURES, formatDay, formatRupees, isRepaid } from '@edloan/domain';
 import type { Loan } from '@edloan/domain/contract';
 import { useTranslation } from 'react-i18next';
 
@@ -19,7 +19,9 @@ export function LoanDues({ loan }: { loan: Loan }) {
       {next && <FactRow label={t('loan.nextDue', { date: formatDay(next.due_date) })} paise={next.amount} />}
       <FactRow label={t('loan.figures.unpaid_charges')} paise={loan.unpaid_charges} />
       <FactRow label={t('loan.figures.advance')} paise={loan.advance} />
-      {loan.emi !== null && <FactRow label={t('loan.emi', { rate: loan.annual_rate })} paise={loan.emi} />}
+      {loan.emi !== null && !isRepaid(loan) && (
+        <FactRow label={t('loan.emi', { rate: loan.annual_rate })} paise={loan.emi} />
+      )}
       {last && <FactRow label={t('loan.last')} value={formatDay(last.due_date)} />}
       <FactRow label={t('loan.payoff')} paise={loan.payoff_amount} />
       {countedTo ? (

@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { type GestureResponderEvent, View } from 'react-native';
 
 import { reportSwipe, type SwipeAreaProps } from './swipe';
@@ -6,6 +6,13 @@ import { reportSwipe, type SwipeAreaProps } from './swipe';
 /** Plain touch events, which keep gesture-handler out of the browser's download. */
 export function SwipeArea({ onSwipe, children }: SwipeAreaProps) {
   const start = useRef<{ pageX: number; pageY: number }>(undefined);
+
+  // Otherwise the browser also takes a swipe to the right for Back, and leaves the loan.
+  useEffect(() => {
+    const { style } = document.documentElement;
+    style.overscrollBehaviorX = 'none';
+    return () => void style.removeProperty('overscroll-behavior-x');
+  }, []);
 
   const begin = ({ nativeEvent: { touches } }: GestureResponderEvent) => {
     // Two fingers are a pinch.

@@ -31,7 +31,7 @@ export function WaysToPay({ lender, amount, loanNumber }: WaysToPayProps) {
       ) : null}
       {details ? (
         <Section title={t('pay.details', { lender: name })}>
-          <CopyableFact label={t('pay.detailsLabel')} value={details} variant="body" />
+          <CopyableFact label={t('pay.detailsLabel')} value={details} long />
         </Section>
       ) : null}
       {!upiId && !details && (

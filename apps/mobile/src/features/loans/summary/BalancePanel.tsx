@@ -63,7 +63,7 @@ export function BalancePanel({ loan }: { loan: Loan }) {
             {dueFacts(loan).map((fact) => (
               <Fact key={fact.label} variant="figure" {...fact} />
             ))}
-            {loan.emi !== null && (
+            {loan.emi !== null && !isRepaid(loan) && (
               <Fact
                 variant="figure"
                 label={t('facts.emi')}

@@ -1,4 +1,4 @@
-import { hasLimitToOffer, isRepaid } from '@edloan/domain';
+import { hasLimitToOffer } from '@edloan/domain';
 import type { Loan } from '@edloan/domain/contract';
 import { type ReactNode, useDeferredValue, useMemo } from 'react';
 
@@ -21,12 +21,13 @@ export function SummaryTab({ loan, requestButton }: { loan: Loan; requestButton:
   // The cards far below the fold wait for the first paint.
   const painted = useDeferredValue(true, false);
   const facts = useMemo(() => (painted ? usableFacts(schedule) : undefined), [painted, schedule]);
+  const owesPrincipal = loan.outstanding_principal + loan.deferred_interest > 0;
   return (
     <ScrollBody>
       <BalancePanel loan={loan} />
       {hasLimitToOffer(loan) && <LimitSum loan={loan} requestButton={requestButton} />}
-      {loan.status !== 'closed' && !isRepaid(loan) && <RepaymentPlan loan={loan} />}
-      {loan.outstanding_principal > 0 && <PayEarly loan={loan} />}
+      {(loan.status === 'sanctioned' || owesPrincipal) && <RepaymentPlan loan={loan} />}
+      {owesPrincipal && <PayEarly loan={loan} />}
       <LoanTerms loan={loan} />
       {facts && <TermsHistory loan={loan} facts={facts} />}
       {painted && <Activity loanId={loan.id} />}

@@ -7,21 +7,22 @@ import { View } from 'react-native';
 
 import { Button } from './Button';
 import { FieldFrame } from './FieldFrame';
-import { Text, type TextVariant } from './Text';
+import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
 import { useRoomForText } from './useRoomForText';
 
 interface CopyableFactProps {
   label: string;
   value: string;
-  variant?: TextVariant;
+  /** Several lines, which take the whole width. */
+  long?: boolean;
 }
 
 /** A reference that someone will paste elsewhere. */
-export function CopyableFact({ label, value, variant = 'lead' }: CopyableFactProps) {
+export function CopyableFact({ label, value, long = false }: CopyableFactProps) {
   const { t } = useTranslation();
   const [copied, setCopied] = useState<boolean>();
-  const textRoom = useRoomForText(190);
+  const textRoom = useRoomForText(long ? 400 : 190);
   useAnnouncement(copied ? t('copy.done') : undefined);
 
   return (
@@ -31,7 +32,7 @@ export function CopyableFact({ label, value, variant = 'lead' }: CopyableFactPro
           <Text variant="small" tone="muted">
             {label}
           </Text>
-          <Text variant={variant} selectable>
+          <Text variant={long ? 'body' : 'lead'} selectable>
             {value}
           </Text>
         </View>
