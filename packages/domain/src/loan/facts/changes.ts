@@ -26,6 +26,7 @@ export interface TermSpan extends ScheduleTerms {
   rate: number;
   /** What began this span. Null for the first. */
   change: TermChange | null;
+  before: TermSpan | null;
 }
 
 /** Spans in date order. The first holds the loan's first terms. */
@@ -78,11 +79,12 @@ export function changesInForce<Change extends TermChange>(changes: readonly Chan
   );
 }
 
-function spanAfter(before: ScheduleTerms, change: TermChange | null): TermSpan {
+function spanAfter(before: ScheduleTerms, change: TermChange | null, span: TermSpan | null): TermSpan {
   const annual_rate = change?.annual_rate ?? before.annual_rate;
   return {
     from: change?.effective_from ?? null,
     change,
+    before: span,
     annual_rate,
     rate: rateMillionths(annual_rate),
     tenure_months: change?.tenure_months ?? before.tenure_months,
@@ -96,9 +98,9 @@ function spanAfter(before: ScheduleTerms, change: TermChange | null): TermSpan {
 }
 
 export function timelineOf(terms: ScheduleTerms, changes: readonly TermChange[]): Timeline {
-  let span = spanAfter(terms, null);
+  let span = spanAfter(terms, null, null);
   const timeline: [TermSpan, ...TermSpan[]] = [span];
-  for (const change of changesInForce(changes)) timeline.push((span = spanAfter(span, change)));
+  for (const change of changesInForce(changes)) timeline.push((span = spanAfter(span, change, span)));
   return timeline;
 }
 
@@ -106,7 +108,7 @@ export const startsAfter = (span: TermSpan, day: Day): boolean => span.from !== 
 export const startsBefore = (span: TermSpan, day: Day): boolean => span.from === null || span.from < day;
 
 /** The place of the span that holds a day, by bisection. */
-export function spanIndexOn(timeline: Timeline, day: Day): number {
+function spanIndexOn(timeline: Timeline, day: Day): number {
   let [low, high] = [0, timeline.length - 1];
   while (low < high) {
     const middle = (low + high + 1) >> 1;

@@ -21,7 +21,7 @@ export function estimateDeferral(
   const start = before?.due_date ?? addMonths(row.due_date, -1);
   const terms = termsOn(timeline, row.due_date);
   const period = { start, due: row.due_date, month: monthOf(row.due_date), isBroken: false, terms };
-  const interest = periodInterest(before?.closing_balance ?? 0, movements, period, timeline);
+  const interest = periodInterest(before?.closing_balance ?? 0, movements, period);
   const margin = row.amount === terms.partial_amount ? 1 : DAY_COUNT_MARGIN;
   return interest > row.amount * margin ? interest - row.amount : 0;
 }

@@ -1,7 +1,7 @@
-import { daysBetween, earlierDay, laterDay, type Day, type Month } from '../../money/days';
+import { daysBetween, type Day, type Month } from '../../money/days';
 import { daysInterest, mixedInterest, monthInterest } from '../../money/emi';
 import type { Paise } from '../../money/money';
-import { spanIndexOn, startsAfter, termsOn, type TermSpan, type Timeline } from '../facts/changes';
+import { startsAfter, type TermSpan } from '../facts/changes';
 
 /** The days from `start` to the day before `due`. */
 export interface Period {
@@ -22,28 +22,30 @@ export interface DatedAmount {
   amount: Paise;
 }
 
-/** The sum of each day's rate, from one day up to the day before another. */
-function rateDays(timeline: Timeline, from: Day, to: Day): number {
+/** The sum of each day's rate, from a day to the end of a period. It walks back, since the day is seldom far off. */
+function rateDays(from: Day, { due, terms }: Period): number {
   let total = 0;
-  let index = spanIndexOn(timeline, from);
-  for (let span = timeline[index], day = from; span && day < to; span = timeline[++index]) {
-    const until = laterDay(day, earlierDay(timeline[index + 1]?.from ?? to, to));
-    total += span.rate * daysBetween(day, until);
-    day = until;
+  let until = due;
+  let span = terms;
+  for (; span.before && span.from !== null && span.from > from; span = span.before) {
+    total += span.rate * daysBetween(span.from, until);
+    until = span.from;
   }
-  return total;
+  return from < until ? total + span.rate * daysBetween(from, until) : total;
+}
+
+function rateOn(day: Day, terms: TermSpan): number {
+  let span = terms;
+  while (span.before && startsAfter(span, day)) span = span.before;
+  return span.rate;
 }
 
 /**
  * By actual days, the sum of the days. By months, the first day's balance and rate earn exactly a month, and each
  * later change of either adds or takes off its own days.
  */
-export function periodInterest(
-  opening: Paise,
-  movements: readonly DatedAmount[],
-  { start, due, isBroken, terms }: Period,
-  timeline: Timeline,
-): Paise {
+export function periodInterest(opening: Paise, movements: readonly DatedAmount[], period: Period): Paise {
+  const { start, due, isBroken, terms } = period;
   const byMonths = terms.day_count === 'monthly' && !isBroken;
   if (movements.length === 0 && !startsAfter(terms, start)) {
     return byMonths
@@ -51,16 +53,16 @@ export function periodInterest(
       : daysInterest(opening, terms.rate * daysBetween(start, due));
   }
 
-  const monthRate = byMonths ? termsOn(timeline, start).rate : 0;
+  const monthRate = byMonths ? rateOn(start, terms) : 0;
   const firstDay = {
     amount: opening,
     monthRate,
-    rateDays: rateDays(timeline, start, due) - monthRate * daysBetween(start, due),
+    rateDays: rateDays(start, period) - monthRate * daysBetween(start, due),
   };
   const earnings = [firstDay];
   for (const { date, amount } of movements) {
     if (date === start) firstDay.amount += amount;
-    else earnings.push({ amount, monthRate: 0, rateDays: rateDays(timeline, date, due) });
+    else earnings.push({ amount, monthRate: 0, rateDays: rateDays(date, period) });
   }
   return mixedInterest(earnings);
 }

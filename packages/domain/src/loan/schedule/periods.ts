@@ -46,27 +46,28 @@ export function periodFrom(start: Day, month: Month, dueDay: number, timeline: T
 
 /** Walks a timeline forwards, a period at a time. */
 export class TermsCursor {
-  private index = 0;
+  private index = 1;
+  private next: TermSpan | undefined;
   terms: TermSpan;
 
   constructor(private readonly timeline: Timeline) {
-    this.terms = timeline[0];
+    [this.terms, this.next] = timeline;
   }
 
   /** Moves on to the terms in force on the day before `due`, and gives the lender's EMI if one came on the way. */
   advance(due: Day): number | null {
     let lenderEmi = null;
-    for (let next; (next = this.timeline[this.index + 1]) && startsBefore(next, due); this.index++) {
-      this.terms = next;
-      lenderEmi = next.change?.emi ?? lenderEmi;
+    while (this.next && startsBefore(this.next, due)) {
+      this.terms = this.next;
+      this.next = this.timeline.at(++this.index);
+      lenderEmi = this.terms.change?.emi ?? lenderEmi;
     }
     return lenderEmi;
   }
 
   /** The due day in force on `day`, which is the day after those passed so far. */
   dueDayOn(day: Day): number {
-    const next = this.timeline[this.index + 1];
-    return next && !startsAfter(next, day) ? termsOn(this.timeline, day).due_day : this.terms.due_day;
+    return this.next?.from === day ? termsOn(this.timeline, day).due_day : this.terms.due_day;
   }
 }
 

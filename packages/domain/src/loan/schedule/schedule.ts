@@ -145,7 +145,6 @@ function foldFrom(
         state,
         takeInThrough(copy, pendingDay, period, state),
         period,
-        timeline,
         pendingDay,
       ).interest;
       pendingDay = null;
@@ -159,11 +158,11 @@ function foldFrom(
       pushOwnRows(rows, state, intake, period);
     }
     if (closesOn) {
-      const row = closingRow(state, intake, period, timeline, closesOn);
+      const row = closingRow(state, intake, period, closesOn);
       if (row.amount > 0 || row.prepaid > 0 || row.adjusted !== 0) rows.push(row);
       break;
     }
-    rows.push(nextRow(state, intake, period, timeline));
+    rows.push(nextRow(state, intake, period));
   }
   return pendingDay ? 0 : accrued;
 }

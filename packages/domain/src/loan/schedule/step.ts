@@ -1,7 +1,7 @@
 import { dayInMonth, daysBetween, type Day, type Month } from '../../money/days';
 import { daysInterest, exactEmi, monthInterest } from '../../money/emi';
 import { RUPEE, sumOf, type Paise } from '../../money/money';
-import type { TermSpan, Timeline } from '../facts/changes';
+import type { TermSpan } from '../facts/changes';
 import { inStudyPeriod } from '../facts/terms';
 import type { Intake } from './intake';
 import { periodInterest, type Period } from './interest';
@@ -57,7 +57,7 @@ function endAfterPrepaying(
   const interest =
     terms.day_count === 'monthly'
       ? monthInterest(balance, terms.rate)
-      : periodInterest(opening, prepayments, { ...period, terms }, [{ ...terms, from: null }]);
+      : periodInterest(opening, prepayments, { ...period, terms: { ...terms, before: null } });
   return monthCleared(balance - Math.max(emi - interest, 0), period.month, emi, terms, state.endMonth);
 }
 
@@ -72,7 +72,7 @@ function resetsEmi({ terms: before }: FoldState, intake: Intake, { terms }: Peri
 }
 
 /** One step of the fold: gives a period's row, and moves `state` past it. */
-export function nextRow(state: FoldState, intake: Intake, period: Period, timeline: Timeline): ScheduleRow {
+export function nextRow(state: FoldState, intake: Intake, period: Period): ScheduleRow {
   const { terms, month, lenderEmi = null } = period;
   const isStudyDate = inStudyPeriod(terms, period.due);
   const openingBeforeCapitalising = state.balance + intake.adjusted;
@@ -89,7 +89,7 @@ export function nextRow(state: FoldState, intake: Intake, period: Period, timeli
   const capitalised = isStudyRow ? 0 : deferredSoFar;
   const opening = openingBeforeCapitalising + capitalised;
   const balance = opening + intake.disbursed - intake.repaid;
-  const interest = periodInterest(opening, intake.movements, period, timeline);
+  const interest = periodInterest(opening, intake.movements, period);
 
   let principal = 0;
   let deferred = 0;
@@ -140,23 +140,12 @@ export function nextRow(state: FoldState, intake: Intake, period: Period, timeli
 }
 
 /** The row that ends a loan within a period: the whole balance, as if prepaid on that day, and the interest to it. */
-export function closingRow(
-  state: FoldState,
-  intake: Intake,
-  period: Period,
-  timeline: Timeline,
-  day: Day,
-): ScheduleRow {
+export function closingRow(state: FoldState, intake: Intake, period: Period, day: Day): ScheduleRow {
   const capitalised = state.deferred - intake.capitalised;
   const earnsInterest = !inStudyPeriod(period.terms, period.due);
   const opening = state.balance + intake.adjusted + (earnsInterest ? capitalised : 0);
   const balance = opening + intake.disbursed - intake.repaid;
-  const interest = periodInterest(
-    opening,
-    [...intake.movements, { date: day, amount: -balance }],
-    period,
-    timeline,
-  );
+  const interest = periodInterest(opening, [...intake.movements, { date: day, amount: -balance }], period);
   const principal = balance + (earnsInterest ? 0 : capitalised);
   return {
     seq: state.seq + 1,
