@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import { addDays, formatDay, formatRupees } from '@edloan/domain';
 import type { Page } from '@playwright/test';
 import { canStartPostgres } from '../apps/server/test/support/postgres';
@@ -19,7 +20,8 @@ const test = base.extend<{ lender: Awaited<ReturnType<typeof startLender>> }>({
 test.skip(!canStartPostgres, 'PostgreSQL was not found');
 test.setTimeout(240_000);
 
-const TRANCHE = 4_80_000_00;
+/** ₹4,80,000 is approved, and the exchange rate then moves. */
+const TRANCHE = 4_83_300_00;
 const tab = (page: Page, name: string) => page.getByRole('tab', { name, exact: true });
 const keepPicture = (page: Page, name: string) =>
   page.screenshot({ path: test.info().outputPath(`${name}.png`) });
@@ -89,11 +91,39 @@ test('on a real server: sign in, read the schedule, request a tranche and follow
     await expect(currentStep(page)).toContainText(/^Resubmitted/);
   });
 
-  await test.step('staff approve and disburse it', async () => {
+  await test.step('staff see what changed, approve it and export it', async () => {
     await button(officer, 'Refresh').click();
     await button(officer, 'Start review').click();
+    await expect(screen(officer)).toContainText('Amount₹4,80,000Was ₹5,00,000');
     await decideOnScreen(officer, 'Approve', 'Approve request');
-    await decideOnScreen(officer, 'Mark disbursed', 'Record the payout', { UTR: 'SBINR52027010600042' });
+    await button(officer, 'Back').click();
+    await button(officer, 'Export approved').click();
+    const [saved] = await Promise.all([
+      officer.waitForEvent('download'),
+      button(officer, 'Save or share').click(),
+    ]);
+    expect(await readFile(await saved.path(), 'utf8')).toContain(`TR-1001,${loan.loan_number},480000,`);
+    await button(officer, 'Close').click();
+  });
+
+  await test.step('the file brings a payout first, and staff link the request to it and add proof', async () => {
+    await lender.importEvents(
+      'loan_number,reference,kind,date,amount',
+      `${loan.loan_number},SBINR52027010600042,disbursement,${loan.as_of},483300`,
+    );
+    await button(officer, /TR-1001/).click();
+    await button(officer, 'Mark disbursed').click();
+    await field(officer, 'UTR').fill('WIRE-9');
+    await button(officer, 'Record the payout').click();
+    await expect(officer.getByRole('dialog')).toContainText(/Is this the same money.*₹4,83,300/);
+    await button(officer, 'The same money: use that payout').click();
+    const [chooser] = await Promise.all([
+      officer.waitForEvent('filechooser'),
+      button(officer, 'Add proof of payment').click(),
+    ]);
+    await chooser.setFiles(await pdfFile('advice.pdf', 20_000));
+    await expect(button(page, /advice\.pdf/)).toBeVisible();
+    await expect(screen(page)).toContainText('Asked for₹4,80,000Paid out₹4,83,300');
   });
 
   await test.step('the timeline has every step, and the balance, limit and schedule have moved', async () => {

@@ -190,6 +190,9 @@ test('a decision and an account event reach the timeline, the card and the badge
   const cameBack = { kind: 'credit', amount: 1_50_000_00, date: today, reverses: 'WIRE-1' };
   await staff.post('/staff/account-events', { loan_id: request.loan_id, ...cameBack });
   await expect(screen(page)).toContainText(`This payout was cancelled on ${formatDay(today)}`);
+  await expect(currentStep(page)).toContainText(/^Payout cancelled/);
+  await page.goto(`/app/loans/${request.loan_id}?tab=tranches`);
+  await expect(button(page, /Coastal University/)).toContainText(/Payout cancelledCancelled on/);
 });
 
 test('a timeline never opened is there offline, and catches up when the connection returns', async ({

@@ -78,6 +78,11 @@ export async function startLender() {
       url: server.url,
       borrower: { id: first!.customer_id!, readCode: () => mail.codeFor(first!.email!) },
       officer: { id: OFFICER.id, readCode: () => mail.codeFor(OFFICER.email) },
+      /** Loads one night's events file, given as its lines. */
+      async importEvents(...lines: string[]) {
+        await writeFile(path.join(folder, 'night.csv'), lines.join('\n'));
+        await edloan('import', '--events', path.join(folder, 'night.csv'));
+      },
       stop: () => server.kill().then(tidy),
     };
   } catch (error) {

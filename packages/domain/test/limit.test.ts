@@ -28,12 +28,12 @@ test('no accepted submit takes disbursed plus open past sanctioned, or makes a f
         open_requests: [],
       };
       for (const amount of amounts) {
-        const problems = domain.requestProblems(
+        const problems = domain.checkRequest(
           { ...fields, amount, fee_currency: null, fee_foreign_amount: null },
           loan,
           START,
         );
-        const accepted = !domain.requestBlock(loan, START) && Object.keys(problems).length === 0;
+        const accepted = !domain.checkLoan(loan, START) && Object.keys(problems).length === 0;
         const fits = disbursed_amount + sumOf(loan.open_requests, (open) => open.amount) + amount <= 100;
         expect(accepted).toBe(amount > 0 && fits && loan.open_requests.length < 3);
         if (accepted) loan.open_requests.push({ amount });

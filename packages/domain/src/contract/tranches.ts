@@ -11,7 +11,8 @@ import {
   PAYEE_TYPES,
   withoutInvisibles,
 } from '../tranche/payee';
-import { DECLARATION_NEEDED, MAX_REMARK_LENGTH, PURPOSES } from '../tranche/tranche-rules';
+import { problemMessage } from '../tranche/problems';
+import { MAX_REMARK_LENGTH, PURPOSES } from '../tranche/tranche-rules';
 import {
   amountInput,
   choice,
@@ -53,7 +54,7 @@ export const editRequestBody = requestFieldsBody.extend({ version });
 export const versionBody = z.object({ version });
 const attachmentIds = z.array(id.toLowerCase()).max(MAX_FILE_CHANGES).optional();
 export const submitBody = z.object({
-  declaration: z.literal(true, DECLARATION_NEEDED),
+  declaration: z.literal(true, problemMessage({ code: 'declaration_missing' })),
   version,
   note: textInput(MAX_REMARK_LENGTH).nullish().describe('A word to the lender, shown in the timeline'),
   changes: z

@@ -3,7 +3,7 @@ import { formatRupees, sumOf, type Paise } from '../money/money';
 import type { Product } from '../loan/products';
 import type { LoanStatus } from '../loan/facts/terms';
 import { isBankCode, isLegible, isMistypedIban, type PayeeType } from './payee';
-import { problemMessage, problemsOf, wordProblems, type Problem } from './problems';
+import { problemsOf, type Problem } from './problems';
 
 export const PURPOSES = [
   'tuition',
@@ -19,7 +19,6 @@ export type Purpose = (typeof PURPOSES)[number];
 export const MAX_OPEN_REQUESTS = 3;
 export const MAX_DRAFTS_PER_LOAN = 20;
 export const MAX_REMARK_LENGTH = 1000;
-export const DECLARATION_NEEDED = problemMessage({ code: 'declaration_missing' });
 
 export function purposesFor(product: Product): Purpose[] {
   return product === 'institution'
@@ -83,14 +82,8 @@ export function checkLoan(loan: DrawableLoan, today: Day): RequestBlock | null {
   return availableLimit(loan) === 0 ? { code: 'limit_used' } : null;
 }
 
-export function requestBlock(loan: DrawableLoan, today: Day) {
-  const block = checkLoan(loan, today);
-  return block && { code: block.code, message: problemMessage(block) };
-}
-
-export function purposeProblem(purpose: Purpose, product: Product): string | undefined {
-  return purposesFor(product).includes(purpose) ? undefined : problemMessage({ code: 'purpose_unfit' });
-}
+export const purposeProblem = (purpose: Purpose, product: Product): Problem | undefined =>
+  purposesFor(product).includes(purpose) ? undefined : { code: 'purpose_unfit' };
 
 function amountProblem(amount: Paise | null, limit: Paise): Problem | undefined {
   if (amount === null || amount <= 0) return { code: 'amount_missing' };
@@ -114,10 +107,7 @@ export function checkRequest(fields: RequestFields, loan: DrawableLoan, localTod
   const { purpose, payee_bank_code: bankCode } = fields;
   return problemsOf<Exclude<keyof RequestFields, 'fee_foreign_amount' | 'payee_reference'>>({
     amount: amountProblem(fields.amount, availableLimit(loan)),
-    purpose:
-      purpose === null
-        ? { code: 'purpose_missing' }
-        : !purposesFor(loan.product).includes(purpose) && { code: 'purpose_unfit' },
+    purpose: purpose === null ? { code: 'purpose_missing' } : purposeProblem(purpose, loan.product),
     payee_type: fields.payee_type === null && { code: 'payee_type_missing' },
     payee_name: !isLegible(fields.payee_name) && { code: 'payee_name_missing' },
     payee_account_ref: accountProblem(fields.payee_account_ref),
@@ -127,9 +117,6 @@ export function checkRequest(fields: RequestFields, loan: DrawableLoan, localTod
     needed_by: neededByProblem(fields.needed_by, loan.maturity_date, localToday),
   });
 }
-
-export const requestProblems = (fields: RequestFields, loan: DrawableLoan, localToday: Day) =>
-  wordProblems<keyof RequestFields>(checkRequest(fields, loan, localToday));
 
 type Payment = Pick<RequestFields, 'amount' | 'payee_name' | 'payee_account_ref'>;
 const squeezed = (text: string | null) => (text ?? '').replace(/[\s.,-]/g, '').toLowerCase();

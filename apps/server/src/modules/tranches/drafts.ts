@@ -1,4 +1,4 @@
-import { MAX_DRAFTS_PER_LOAN, purposeProblem } from '@edloan/domain';
+import { MAX_DRAFTS_PER_LOAN, problemMessage, purposeProblem } from '@edloan/domain';
 import type { RequestFieldsBody } from '@edloan/domain/contract';
 import { and, eq, sql } from 'drizzle-orm';
 import { onlyRow, type Db } from '../../platform/database/database';
@@ -14,7 +14,8 @@ import { tranches, type TrancheRow } from './tables';
 type Author = Pick<Caller, 'id' | 'role'>;
 
 function checkPurpose({ purpose }: RequestFieldsBody, loan: LoanRecord): void {
-  if (purpose) refuseIfProblems({ purpose: purposeProblem(purpose, loan.product) });
+  const problem = purpose && purposeProblem(purpose, loan.product);
+  if (problem) refuseIfProblems({ purpose: problemMessage(problem) });
 }
 
 export async function createDraft(

@@ -32,7 +32,10 @@ export function RequestSummary({ request, children }: { request: Tranche; childr
       {amount !== asked && (
         <FactGrid>
           <FactTile label={t('summary.asked')} paise={asked} />
-          <FactTile label={t('summary.paid')} paise={amount} />
+          <FactTile
+            label={t(request.payout_cancelled_on ? 'summary.cancelled' : 'summary.paid')}
+            paise={amount}
+          />
         </FactGrid>
       )}
       {children}

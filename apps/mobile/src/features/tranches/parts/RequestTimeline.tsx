@@ -1,4 +1,4 @@
-import { formatDay, type OPEN_STATUSES, stepsToCome, type TrancheStatus } from '@edloan/domain';
+import { type OPEN_STATUSES, stepsToCome, type TrancheStatus } from '@edloan/domain';
 import type { Customer, Loan, TrancheDetail, TrancheEvent } from '@edloan/domain/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -56,7 +56,7 @@ interface RequestTimelineProps {
 export function RequestTimeline({ request, loan, children }: RequestTimelineProps) {
   const { t } = useTranslation('tranches');
   const reader = useSession().customer ?? undefined;
-  const { events, status, payout_cancelled_on: cancelledOn } = request;
+  const { events, status } = request;
   const ahead = stepsToCome(status) as StepAhead[];
   const stepName = (from: TrancheStatus, to: ShownStatus) =>
     from === 'returned' && to === 'submitted' ? t('timeline.resubmitted') : statusName(to);
@@ -67,9 +67,8 @@ export function RequestTimeline({ request, loan, children }: RequestTimelineProp
         const current = index === events.length - 1;
         const isCancellation = event.kind === 'payout_cancelled';
         const step = isCancellation ? 'payout_cancelled' : event.to_status;
-        const note = isCancellation
-          ? cancelledOn && t('timeline.cancelledOn', { date: formatDay(cancelledOn) })
-          : event.note;
+        // A cancellation's note is the server's own sentence, for apps that do not know its kind.
+        const note = isCancellation ? null : event.note;
         return (
           <TimelineStep
             key={event.id}

@@ -14,10 +14,33 @@ import type { useDecision } from './useDecision';
 
 export function DecisionSheet({ decision, today }: { decision: ReturnType<typeof useDecision>; today: Day }) {
   const { t } = useTranslation('review');
-  const { pending, control, failure, busy } = decision;
+  const { pending, control, failure, busy, question } = decision;
   if (!pending) return null;
   const { status, seen } = pending;
   const title = t(`decide.titles.${status}`);
+
+  // Neither answer is the default, since one drops money and the other may double it.
+  if (question) {
+    return (
+      <Sheet
+        visible
+        title={t('decide.same.title')}
+        onClose={() => busy || question.leave()}
+        actions={(['yes', 'no'] as const).map((answer) => (
+          <Button
+            key={answer}
+            variant="secondary"
+            label={t(`decide.same.${answer}`)}
+            disabled={busy}
+            onPress={() => question.answer(answer === 'yes')}
+          />
+        ))}
+      >
+        <Text>{question.message}</Text>
+        <Text tone="muted">{t('decide.same.help')}</Text>
+      </Sheet>
+    );
+  }
 
   return (
     <Sheet

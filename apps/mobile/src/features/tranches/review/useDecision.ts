@@ -4,6 +4,7 @@ import {
   type FieldProblems,
   formatFigure,
   indiaDay,
+  NOT_THE_SAME,
   parseRupees,
   type TrancheStatus,
   wordProblems,
@@ -32,6 +33,14 @@ interface Pending {
   seen: TrancheDetail;
 }
 
+/** The server's question whether a payout that the loan already has is this one. */
+interface Doubt {
+  body: DecisionBody;
+  message: string;
+  /** That payout's reference. */
+  other: string;
+}
+
 function bodyOf({ status, seen }: Pending, details: Details): DecisionBody {
   const payout = status === 'disbursed' && {
     utr: details.utr,
@@ -54,6 +63,7 @@ function problemsWith(pending: Pending, details: Details, today: Day): FieldProb
 
 export function useDecision(request: TrancheDetail, today: Day) {
   const [pending, setPending] = useState<Pending>();
+  const [doubt, setDoubt] = useState<Doubt>();
   // It outlives the sheet, so that closing that to read an attachment loses nothing.
   const { form, showRefusal, failure } = useCheckedForm<Details>(
     { remark: '', utr: '', disbursed_on: today, disbursed_amount: '' },
@@ -68,6 +78,7 @@ export function useDecision(request: TrancheDetail, today: Day) {
   const [remarks, setRemarks] = useState<Partial<Record<DetailedMove, string>>>({});
 
   function close() {
+    setDoubt(undefined);
     if (pending) setRemarks({ ...remarks, [pending.status]: form.getValues('remark') });
     setPending(undefined);
   }
@@ -81,7 +92,16 @@ export function useDecision(request: TrancheDetail, today: Day) {
         form.reset();
         setRemarks({});
       },
-      onError: (error) => (error.status === 409 ? close() : showRefusal(error, Object.keys(body))),
+      onError(error) {
+        setDoubt(error.sameAs ? { body, message: error.message, other: error.sameAs } : undefined);
+        if (error.sameAs) return;
+        if (error.status === 409) close();
+        else
+          showRefusal(
+            error,
+            Object.keys(form.getValues()).filter((name) => name in body),
+          );
+      },
     });
   }
 
@@ -100,7 +120,12 @@ export function useDecision(request: TrancheDetail, today: Day) {
     control: form.control,
     failure,
     busy: write.isPending,
-    overtaken: write.error?.status === 409,
+    overtaken: write.error?.status === 409 && !write.error.sameAs,
+    question: doubt && {
+      message: doubt.message,
+      answer: (isSame: boolean) => send({ ...doubt.body, same_as: isSame ? doubt.other : NOT_THE_SAME }),
+      leave: () => setDoubt(undefined),
+    },
     begin,
     close,
     confirm: form.handleSubmit((details) => pending && send(bodyOf(pending, details))),

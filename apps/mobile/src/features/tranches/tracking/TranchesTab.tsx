@@ -35,7 +35,10 @@ export function TranchesTab({ loan }: { loan: Loan }) {
       <RequestCard
         request={request}
         title={purposeName(request.purpose)}
-        detail={t('card.numbered', { number: request.number, payee: request.payee_name })}
+        detail={t(request.number ? 'card.numbered' : 'card.to', {
+          number: request.number,
+          payee: request.payee_name,
+        })}
         onPress={() => router.navigate(`/tranche/${request.id}`)}
       />
     </View>
