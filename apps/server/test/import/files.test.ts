@@ -212,6 +212,14 @@ describe.skipIf(!hasPostgres)('files as people save them', () => {
     ]);
   });
 
+  test('a line ending that falls across two reads counts once', async () => {
+    const upToIt = `${BOOK.events.replaceAll('\n', '\r\n')}${' '.repeat(40_000)}\r\n`;
+    const file = `${upToIt.padEnd(64 * 1024 - 1)}\r\nL1,X,credit,never,5,,\r`;
+    expect((await book.load({ ...BOOK, events: file })).problems).toEqual([
+      expect.stringContaining('events, line 7, column date'),
+    ]);
+  });
+
   test("a workbook's zero-padded ID keeps its zeros", async () => {
     const row = [twelveDigitCell(200000001), 'A College', 9800000003, null, 'institution'];
     await book.load({ customers: workbook({ Sheet1: [...cellsOf(customers()), row] }) });

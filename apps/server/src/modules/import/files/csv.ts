@@ -3,13 +3,12 @@ import { text as wholeText } from 'node:stream/consumers';
 import { finished, pipeline } from 'node:stream/promises';
 import { CsvError, parse, type Options } from 'csv-parse';
 import { parse as parseText } from 'csv-parse/sync';
-import iconv from 'iconv-lite';
+import iconv, { type Encoding } from 'iconv-lite';
 import { ImportError, quoted, type FileKind } from '../report';
 import { HEADER_WITHIN, pickHeader, type RowReader, type Table } from './header';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const MAX_ROW_BYTES = 64 * 1024;
-const LINE_BREAK = /\r\n|\r|\n/g;
 
 /** What decoding leaves in place of bytes that it cannot read. */
 export const UNDECODED = '\ufffd';
@@ -20,7 +19,7 @@ const UNCLOSED = 'A quote opens here and is not closed';
 
 const dialect = (delimiter: string): Options => ({
   delimiter,
-  record_delimiter: ['\r\n', '\n', '\r'],
+  record_delimiter: '\n',
   relax_column_count: true,
   relax_quotes: true,
   ltrim: true,
@@ -29,8 +28,8 @@ const dialect = (delimiter: string): Options => ({
 
 /** Each of the first lines, read with each delimiter. Titles and Excel's `sep=` line never match, and so are passed. */
 function* headerCandidates(head: string) {
-  const lineEnds = [...head.matchAll(LINE_BREAK)].slice(0, HEADER_WITHIN - 1);
-  const starts = [0, ...lineEnds.map((end) => end.index + end[0].length)];
+  const lineEnds = [...head.matchAll(/\n/g)].slice(0, HEADER_WITHIN - 1);
+  const starts = [0, ...lineEnds.map((end) => end.index + 1)];
   for (const [index, start] of starts.entries()) {
     for (const delimiter of DELIMITERS) {
       const options = { ...dialect(delimiter), to: 1, skip_records_with_error: true };
@@ -40,6 +39,18 @@ function* headerCandidates(head: string) {
   }
 }
 
+/** A file's text, with every line ended by \n: the parser takes a fifth longer when it looks for three endings. */
+async function* decode(bytes: AsyncIterable<Buffer>, encoding: Encoding) {
+  const decoder = iconv.getDecoder(encoding);
+  let afterReturn = false;
+  for await (const chunk of bytes) {
+    const text = decoder.write(chunk);
+    yield text.slice(afterReturn && text[0] === '\n' ? 1 : 0).replace(/\r\n?/g, '\n');
+    afterReturn = text.endsWith('\r');
+  }
+  yield decoder.end() ?? '';
+}
+
 export async function openCsv(file: string, kind: FileKind, size: number, encoding: string): Promise<Table> {
   if (!iconv.encodingExists(encoding)) {
     throw new ImportError({
@@ -47,15 +58,10 @@ export async function openCsv(file: string, kind: FileKind, size: number, encodi
       cause: `--encoding ${quoted(encoding)} is no known encoding. Try windows-1252 or utf-16le`,
     });
   }
-  async function* decode(bytes: AsyncIterable<Buffer>) {
-    const decoder = iconv.getDecoder(encoding);
-    for await (const chunk of bytes) yield decoder.write(chunk);
-    yield decoder.end() ?? '';
-  }
-
-  const head = await wholeText(decode(createReadStream(file, { end: 2 * MAX_ROW_BYTES })));
+  const head = await wholeText(decode(createReadStream(file, { end: 2 * MAX_ROW_BYTES }), encoding));
   // UTF-16 would otherwise be reported as having no header.
   if (head.slice(0, 16).includes('\0')) throw new ImportError({ file, cause: wrongEncoding(encoding) });
+  const textOf = (bytes: AsyncIterable<Buffer>) => decode(bytes, encoding);
   const { header, headerLine, start, delimiter } = pickHeader(file, kind, headerCandidates(head));
 
   async function read({ visit, advance }: RowReader) {
@@ -69,7 +75,7 @@ export async function openCsv(file: string, kind: FileKind, size: number, encodi
 
     /** Lines that a quoted cell spans. One that holds whole rows is a stray quote, which would hide them. */
     function breaksIn(cell: string): number {
-      const lines = cell.split(LINE_BREAK);
+      const lines = cell.split('\n');
       const looksLikeRow = (text: string) => text.split(delimiter).length >= header.length;
       if (lines.slice(1).some((text) => looksLikeRow(text) && /\d{4}/.test(text))) {
         throw new ImportError({ file, line, cause: UNCLOSED });
@@ -81,7 +87,7 @@ export async function openCsv(file: string, kind: FileKind, size: number, encodi
       let breaks = 0;
       for (let at = 0; at < cells.length; at++) {
         const cell = cells[at] as string;
-        if (hasQuotes && (cell.includes('\n') || cell.includes('\r'))) breaks += breaksIn(cell);
+        if (hasQuotes && cell.includes('\n')) breaks += breaksIn(cell);
         cells[at] = cell.trim();
       }
       if (taken++ > 0) visit(cells, line);
@@ -92,12 +98,12 @@ export async function openCsv(file: string, kind: FileKind, size: number, encodi
     async function* fromHeader() {
       const bytes = createReadStream(file);
       let toSkip = start;
-      for await (const text of decode(bytes)) {
+      for await (const text of textOf(bytes)) {
         // The parser's own limit does not count delimiters.
         if (lengthWithoutRow > 8 * MAX_ROW_BYTES) throw new ImportError({ file, line, cause: TOO_LONG });
         lengthWithoutRow += text.length;
         hasQuotes ||= text.includes('"');
-        if (text) lastRowEnded = /[\r\n]/.test(text.slice(-1));
+        if (text) lastRowEnded = text.endsWith('\n');
         yield text.slice(toSkip);
         toSkip = Math.max(toSkip - text.length, 0);
         advance(bytes.bytesRead / size);

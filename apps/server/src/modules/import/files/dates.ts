@@ -102,6 +102,8 @@ export function watchDates(file: string) {
 
   return {
     see(text: string, line: number, column: string): void {
+      // A date that starts with its year shows nothing, and this is quicker than looking it up.
+      if (text[4] === '-' && text[7] === '-') return;
       const { 'day-first': dayFirst, 'month-first': monthFirst, doubtful } = readingsOf(text);
       if (dayFirst === monthFirst) return;
       const shows = doubtful
