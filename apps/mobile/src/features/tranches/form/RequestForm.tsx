@@ -37,7 +37,8 @@ export const RequestForm = memo(function RequestForm({ id, loan }: { id: string;
   const { t } = useTranslation('request');
   const again = useDraftPart(id, isRevision) ?? false;
   const closed = useDraftPart(id, ({ sync }) => sync.state === 'overtaken') ?? false;
-  const number = useDraftPart(id, ({ sync }) => sync.server?.number);
+  // Null both before and after the first autosave, which would otherwise draw the whole form in mid-word.
+  const number = useDraftPart(id, ({ sync }) => sync.server?.number ?? null);
   const sending = useActivity(id, 'submitting');
   const ending = useLoanEnding(loan);
   const online = useOnline();
