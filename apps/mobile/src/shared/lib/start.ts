@@ -3,6 +3,7 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { identifyCallsWith } from './api/caller';
 import { reachable, recheckConnection, watchConnection } from './api/connection';
 import { loadWireWith, type Wire } from './api/loadWire';
+import { onceFirstScreenDrawn } from './device/firstScreen';
 import { inForeground, watchForeground } from './device/foreground';
 import { resumeFetchingAhead } from './queries/fetchAhead';
 import { keepCacheSaved } from './queries/savedCache';
@@ -35,7 +36,7 @@ export function startApp(loadWire: () => Promise<Wire>): void {
     resumeFetchingAhead(),
     watchForeground(),
     watchIdleTime(),
-    watchConnection(),
     keepRemindersCurrent(),
+    onceFirstScreenDrawn(() => stops.push(watchConnection())),
   );
 }

@@ -4,11 +4,11 @@ import { createStore } from 'zustand';
 /** Calls to the server wait for this, so that loading the API client and the contract cannot delay saved figures. */
 export const firstScreenDrawn = createStore<boolean>(() => false);
 
-export const untilFirstScreenDrawn = () =>
-  new Promise<void>((resolve) => {
-    if (firstScreenDrawn.getState()) resolve();
-    else firstScreenDrawn.subscribe(() => resolve());
-  });
+/** Runs `work` then, or now if that is past. Returns a way to call it off. */
+export function onceFirstScreenDrawn(work: () => void): () => void {
+  if (firstScreenDrawn.getState()) work();
+  return firstScreenDrawn.subscribe(() => work());
+}
 
 export function useReportDrawn(shown: boolean): void {
   useEffect(() => {

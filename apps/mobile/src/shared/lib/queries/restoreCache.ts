@@ -1,7 +1,7 @@
 import { hashKey } from '@tanstack/react-query';
 
 import { loadWire, type Wire } from '../api/loadWire';
-import { untilFirstScreenDrawn } from '../device/firstScreen';
+import { onceFirstScreenDrawn } from '../device/firstScreen';
 import { sessionSignal } from '../session/state';
 import { CACHE_PREFIX, customerStore } from '../storage/customerStore';
 import { queryClient } from './client';
@@ -52,11 +52,9 @@ export function restoreCache(withoutSaving: (change: () => void) => void): void 
   const all = readAll();
   withoutSaving(() => all.filter(({ format }) => format === CACHE_FORMAT).forEach(show));
 
-  untilFirstScreenDrawn()
-    .then(loadWire)
-    .then(
-      (wire) => signal.aborted || withoutSaving(() => checkAll(all, wire)),
-      // A browser that could not download the contract checks at its next start.
-      () => undefined,
-    );
+  new Promise<void>((drawn) => onceFirstScreenDrawn(() => drawn())).then(loadWire).then(
+    (wire) => signal.aborted || withoutSaving(() => checkAll(all, wire)),
+    // A browser that could not download the contract checks at its next start.
+    () => undefined,
+  );
 }

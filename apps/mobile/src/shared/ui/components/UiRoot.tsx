@@ -3,13 +3,12 @@ import '@/shared/lib/i18n';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { type PropsWithChildren, useEffect } from 'react';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { palette } from '../theme';
 import { useTypeface } from '../theme/useTypeface';
 import { DeviceProviders } from './DeviceProviders';
 
-/** What every component of the kit expects above it: strings, fonts, safe areas, gestures and the keyboard. */
+/** What every component of the kit expects above it: strings, fonts, gestures and the keyboard. */
 export function UiRoot({ children }: PropsWithChildren) {
   const canDraw = useTypeface();
 
@@ -20,10 +19,8 @@ export function UiRoot({ children }: PropsWithChildren) {
   if (!canDraw) return null;
   return (
     <DeviceProviders>
-      <SafeAreaProvider>
-        <StatusBar style="dark" />
-        {children}
-      </SafeAreaProvider>
+      <StatusBar style="dark" />
+      {children}
     </DeviceProviders>
   );
 }
