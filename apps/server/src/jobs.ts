@@ -21,7 +21,7 @@ const JOBS: Job[] = [
   {
     name: 'Writing reminders',
     everyMs: HALF_MINUTE_MS,
-    run: ({ db, clock }) => writeDueReminders(db, clock.now()),
+    run: ({ db, clock }, log) => writeDueReminders(db, clock.now(), log),
   },
 
   {

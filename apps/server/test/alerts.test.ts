@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { eq } from 'drizzle-orm';
-import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
+import { afterAll, beforeAll, beforeEach, describe, expect, test, vi } from 'vitest';
 import { loans } from '../src/modules/loans/tables';
 import { writeDueReminders } from '../src/modules/reminders/reminders';
 import { startApp } from './support/app';
@@ -119,13 +119,14 @@ describe('the live feed', () => {
 });
 
 describe('reminders', () => {
+  const log = { warn: vi.fn(), error: vi.fn() };
   beforeEach(() => postEvent(staff, loanId, 'disbursement', '2027-01-05', 1_000_000));
 
   async function remindersAt(instant) {
     app.clock.set(instant);
     await Promise.all([
-      writeDueReminders(app.db, app.clock.now()),
-      writeDueReminders(app.db, app.clock.now()),
+      writeDueReminders(app.db, app.clock.now(), log),
+      writeDueReminders(app.db, app.clock.now(), log),
     ]);
     const inbox = await inboxOf(await app.signIn(user.customerId));
     return inbox.filter((alert) => alert.kind === 'due_reminder');
@@ -157,11 +158,25 @@ describe('reminders', () => {
   });
 
   test('carry on after a run with the clock a year ahead, and that run leaves none behind', async () => {
-    await writeDueReminders(app.db, new Date('2028-01-30T06:30:00Z'));
+    await writeDueReminders(app.db, new Date('2028-01-30T06:30:00Z'), log);
     expect(await remindersAt('2027-01-07T06:30:00Z')).toEqual([]);
     expect(await remindersAt('2027-01-29T03:30:00Z')).toMatchObject([
       { title: 'Instalment due on 5 Feb 2027' },
     ]);
+  });
+
+  test('go out beside a loan whose schedule cannot be worked out, which is logged and tried again', async () => {
+    const other = await app.newUser();
+    const brokenId = await app.addLoan(other);
+    await postEvent(staff, brokenId, 'disbursement', '2027-01-05', 1_000_000);
+    const setRate = (annual_rate) => app.db.update(loans).set({ annual_rate }).where(eq(loans.id, brokenId));
+    await setRate('NaN');
+    expect(await remindersAt('2027-01-29T03:30:00Z')).toHaveLength(1);
+    expect(log.error.mock.calls).toEqual([[expect.stringContaining(brokenId)]]);
+
+    await setRate('12');
+    user = other;
+    expect(await remindersAt('2027-01-29T04:30:00Z')).toHaveLength(1);
   });
 
   test('skip an instalment that an advance covers, and days that are switched off', async () => {

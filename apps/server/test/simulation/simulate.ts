@@ -18,7 +18,7 @@ async function wait({ app, chance, today }, _loan, book) {
     chance.pick([midnight, midnight - 1, chance.between(1, 30) * HOUR, chance.between(1, 700) * HOUR]),
   );
   await app.db.update(sessions).set({ last_seen: app.clock.now() });
-  await writeDueReminders(app.db, app.clock.now());
+  await writeDueReminders(app.db, app.clock.now(), { warn: assert.fail, error: assert.fail });
   for (const loan of book) noteReminders(loan, app.clock.now());
   return null;
 }

@@ -1,6 +1,8 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import {
   addDays,
   indiaMidnight,
+  MINUTE_MS,
   positionOn,
   rowProgressOf,
   REMINDER_DAYS,
@@ -8,10 +10,13 @@ import {
   remindersFrom,
   type Day,
 } from '@edloan/domain';
-import { inArray, lte, sql } from 'drizzle-orm';
+import { lte, sql } from 'drizzle-orm';
 import { announceChange } from '../../platform/changes';
 import { businessDay, dayIn, hourIn, isImpossiblyLate } from '../../platform/clock';
+import { isAnyOf } from '../../platform/database/bulk';
 import type { Db } from '../../platform/database/database';
+import { describeFault } from '../../platform/failures';
+import type { JobLog } from '../../platform/jobs';
 import { raiseAlerts, type NewAlert } from '../alerts/raise';
 import { customers, type CustomerRow } from '../customers/tables';
 import { factsOf, partiesOf, selectLoans, type LoanRecord } from '../loans/records';
@@ -19,7 +24,8 @@ import { loans } from '../loans/tables';
 import { reminderAlert } from './alerts';
 import { followPreferenceChanges, undoPlansFromTheFuture } from './replan';
 
-const BATCH_SIZE = 100;
+const BATCH_SIZE = 50;
+const RETRY_MS = 60 * MINUTE_MS;
 /** Enough rows to hold the next reminders, even with a prepayment among them. */
 const ROWS_AHEAD = 3;
 
@@ -50,15 +56,30 @@ function planReminders(loan: LoanRecord, readers: Reader[], now: Date) {
     for (const reminder of remindersFrom(ahead, remind_days, earliest)) {
       const { due_date } = reminder.instalment;
       const at = hourIn(time_zone, reminder.on, REMINDER_HOUR);
-      if (at > now.getTime()) lookAgainAt = Math.min(lookAgainAt, at);
-      else if (at >= since && due_date >= localToday) latest.set(due_date, reminderAlert(loan, id, reminder));
+      if (at > now.getTime()) {
+        lookAgainAt = Math.min(lookAgainAt, at);
+        break;
+      }
+      if (at >= since && due_date >= localToday) latest.set(due_date, reminderAlert(loan, id, reminder));
     }
     due.push(...latest.values());
   }
   return { due, lookAgainAt: new Date(lookAgainAt) };
 }
 
-async function remindBatch(tx: Db, now: Date): Promise<number> {
+/** Loans are taken longest-waiting first, so one that failed its whole batch would hold up all the others for good. */
+function planOrPostpone(loan: LoanRecord, readers: Reader[], now: Date, log: JobLog) {
+  try {
+    return planReminders(loan, readers, now);
+  } catch (error) {
+    log.error(
+      `The reminders of loan ${loan.id} failed, and will be tried in an hour: ${describeFault(error)}`,
+    );
+    return { due: [], lookAgainAt: new Date(now.getTime() + RETRY_MS) };
+  }
+}
+
+async function remindBatch(tx: Db, now: Date, log: JobLog): Promise<number> {
   const claimed = await tx
     .select({ id: loans.id })
     .from(loans)
@@ -69,7 +90,7 @@ async function remindBatch(tx: Db, now: Date): Promise<number> {
   if (claimed.length === 0) return 0;
 
   const batch = await selectLoans(tx).where(
-    inArray(
+    isAnyOf(
       loans.id,
       claimed.map((loan) => loan.id),
     ),
@@ -78,16 +99,15 @@ async function remindBatch(tx: Db, now: Date): Promise<number> {
   const readers = await tx
     .select({ id, time_zone, remind_days })
     .from(customers)
-    .where(inArray(id, batch.flatMap(partiesOf)));
+    .where(isAnyOf(id, batch.flatMap(partiesOf)));
   const readerById = new Map(readers.map((reader) => [reader.id, reader]));
-  const plans = batch.map((loan) => ({
-    id: loan.id,
-    ...planReminders(
-      loan,
-      partiesOf(loan).flatMap((party) => readerById.get(party) ?? []),
-      now,
-    ),
-  }));
+  const plans = [];
+  for (const loan of batch) {
+    const itsReaders = partiesOf(loan).flatMap((party) => readerById.get(party) ?? []);
+    plans.push({ id: loan.id, ...planOrPostpone(loan, itsReaders, now, log) });
+    // The server's callers would otherwise wait for the whole batch.
+    await nextTurn();
+  }
 
   const due = plans.flatMap((plan) => plan.due);
   await raiseAlerts(tx, due, now);
@@ -103,8 +123,8 @@ async function remindBatch(tx: Db, now: Date): Promise<number> {
 }
 
 /** Writes each reminder whose 09:00 has come, once, however many servers run this and however late. */
-export async function writeDueReminders(db: Db, now: Date): Promise<void> {
+export async function writeDueReminders(db: Db, now: Date, log: JobLog): Promise<void> {
   await followPreferenceChanges(db, now);
   await undoPlansFromTheFuture(db, now);
-  while ((await db.transaction((tx) => remindBatch(tx, now))) === BATCH_SIZE);
+  while ((await db.transaction((tx) => remindBatch(tx, now, log))) === BATCH_SIZE);
 }
