@@ -66,3 +66,16 @@ test('a prepayment keeps the EMI that release 0.1 was about to set for a new rat
   expect(scheduleOf(prepaid).rows[3].amount).toBe(scheduleOf(stored).rows[3].amount);
   expect(scheduleOf(prepaid).rows).toHaveLength(9);
 });
+
+test('a new tenure leaves the rows that showed an earlier one', () => {
+  const changes = [{ effective_from: '2026-01-10', tenure_months: 24 }];
+  const ours = printed(scheduleOf(amend(newLoan(TERMS), { events: [PAYOUT], changes }, '2026-06-10')).rows);
+  const lenderRows = ours.map((row) => ({ ...row, interest: row.interest + 50, amount: row.amount + 50 }));
+  const loan = amend(newLoan(TERMS), { events: [PAYOUT], changes, lenderRows }, '2026-06-10');
+  const longer = amend(
+    loan,
+    { changes: [{ effective_from: '2026-06-10', tenure_months: 36 }] },
+    '2026-06-10',
+  );
+  expect(printed(scheduleOf(longer).rows.slice(0, 6))).toEqual(lenderRows.slice(0, 6));
+});

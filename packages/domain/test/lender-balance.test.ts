@@ -104,3 +104,14 @@ test('a higher principal uses up deferred interest, which is not capitalised a s
   expect(balancesOn(facts, '2027-03-05').outstanding_principal).toBe(101_200_00);
   expect(rowsOf(facts)).toEqual(rowsOf(loan));
 });
+
+test('a balance that a late file has explained does not swallow what is back-dated after the next', () => {
+  const paid = { overdue_amount: 0 };
+  let loan = amend(tenYearLoan(11), TODAY, { balance: balance(1_889_739, paid) });
+  loan = amend(loan, '2027-01-07', {
+    events: [JANUARY],
+    balance: balance(1_889_739, { ...paid, as_of: TODAY }),
+  });
+  loan = amend(loan, '2027-01-10', { events: [event('prepayment', '2027-01-05', 1_00_000)] });
+  expect(balancesOn(loan, '2027-01-10').outstanding_principal).toBe(1_789_739_00);
+});

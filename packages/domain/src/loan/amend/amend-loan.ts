@@ -21,6 +21,7 @@ import {
   figuresOf,
   ledgerAsItStood,
   withAdjustments,
+  withoutExplained,
 } from './lender-balance';
 
 /** A lender's balance that did not agree with ours, and has become the loan's state. */
@@ -142,12 +143,14 @@ export function amendLoan(before: LoanFacts, amendment: Amendment, today: Day): 
   const notes = [...admitted.notes];
   let schedule =
     facts === before ? null : checked(facts, admitted, addedChanges, newRows !== null, isFirstImport, notes);
+  const unbalanced = facts;
   const difference = balance ? compareBalance(facts, balance, isFirstImport) : null;
   if (balance && difference) {
     facts = { ...facts, balances: [...facts.balances, { ...balance, recorded_on: today, adjustment: null }] };
     facts = { ...facts, balances: withAdjustments(facts, balance.as_of) };
-    schedule = foldSchedule(planOf(scheduleFactsOf(facts)));
   }
+  if (balance) facts = withoutExplained(facts, balance.as_of);
+  if (facts !== unbalanced) schedule = foldSchedule(planOf(scheduleFactsOf(facts)));
   return {
     ...admitted,
     notes,

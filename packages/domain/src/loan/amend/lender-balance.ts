@@ -84,3 +84,12 @@ export function withAdjustments(facts: LoanFacts, since: Day | null): RecordedBa
   }
   return facts.balances.map((balance) => worked.get(balance) ?? { ...balance, adjustment: null });
 }
+
+/**
+ * Drops the balances before `day` that late facts have explained. Had the files come in order they would never have
+ * been kept, and kept they would swallow whatever the lender back-dates afterwards.
+ */
+export function withoutExplained(facts: LoanFacts, day: Day): LoanFacts {
+  const balances = facts.balances.filter(({ as_of, adjustment }) => adjustment !== null || as_of >= day);
+  return balances.length < facts.balances.length ? { ...facts, balances } : facts;
+}

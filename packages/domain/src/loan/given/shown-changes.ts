@@ -24,6 +24,10 @@ interface Evidence {
 /** Whether the rows show the new value. Null where they cannot tell. */
 type Judge = (evidence: Evidence) => boolean | null;
 
+/** How far an annual rate is from a row's, be that by months or by the days of a year of 365 or 360. */
+const distanceTo = (rate: number, monthly: number, daily: number): number =>
+  Math.min(Math.abs(monthly * 12 - rate), Math.abs(daily * 365 - rate), Math.abs(daily * 360 - rate));
+
 const showsRate: Judge = ({ before, after, rows, isLatest }) => {
   let votes = 0;
   let voters = 0;
@@ -37,10 +41,9 @@ const showsRate: Judge = ({ before, after, rows, isLatest }) => {
     if (balance === 0) continue;
 
     const share = (row.interest * RATE_SCALE) / balance;
-    const byMonth = share * 12;
-    const byDays = (share * 365) / Math.max(daysBetween(previous.due_date, row.due_date), 1);
-    const toNew = Math.min(Math.abs(byMonth - after.rate), Math.abs(byDays - after.rate));
-    const toOld = Math.min(Math.abs(byMonth - before.rate), Math.abs(byDays - before.rate));
+    const daily = share / Math.max(daysBetween(previous.due_date, row.due_date), 1);
+    const toNew = distanceTo(after.rate, share, daily);
+    const toOld = distanceTo(before.rate, share, daily);
     const tolerance = RATE_TOLERANCE + (12 * RUPEE * RATE_SCALE) / balance;
     const fits = toNew < toOld && (!isLatest || toNew <= tolerance);
     votes += fits ? 1 : -1;
@@ -120,8 +123,9 @@ export function firstUnshownChange(
 
   for (const [changes, judge] of JUDGES) {
     let end = monthly.length;
-    // Latest first: where the rows cannot tell, they show a change if they show the one after it.
-    let isShown: boolean | null = null;
+    // Latest first: where the rows cannot tell, they show a change if they show one after it. A change that they do
+    // not show came after their printing, so it has no bearing on how the earlier ones are judged.
+    let showsLater = false;
     for (let index = timeline.length - 1; index > 0; index--) {
       const [before, after] = [timeline[index - 1], timeline[index]];
       if (!before || !after || !changes(before, after)) continue;
@@ -131,9 +135,11 @@ export function firstUnshownChange(
       let start = end;
       while (start > 0 && (!from || (monthly[start - 1]?.row.due_date ?? from) > from)) start--;
       const rows = monthly.slice(start, end);
-      isShown = judge({ before, after, rows, isLatest: isShown === null, all }) ?? isShown ?? false;
-      if (!isShown && (first === null || (from ?? openedOn) < first)) first = from ?? openedOn;
-      end = start;
+      if (judge({ before, after, rows, isLatest: !showsLater, all }) ?? showsLater) {
+        [showsLater, end] = [true, start];
+      } else if (first === null || (from ?? openedOn) < first) {
+        first = from ?? openedOn;
+      }
     }
   }
   return first;
