@@ -1,48 +1,42 @@
 // These answer as the steps in request-steps.ts do.
-import { canPayOut, isBilled, record, standing } from './model';
-import { someEvent, somePayment, somePayout } from './some-events';
+import assert from 'node:assert/strict';
+import { lookalikes, MOVEMENTS, record } from './model';
+import { someCancellation, someChargeOrWaiver, somePayment, somePayout, somePrepayment } from './some-events';
 
-async function post(world, loan, event, isValid = true) {
-  const body = { loan_id: loan.id, ...event };
-  const posted = await world.write(
-    loan,
-    world.staff,
-    'post',
-    '/staff/account-events',
-    body,
-    isValid ? 201 : 422,
-  );
-  if (posted) record(loan, event, world.today());
-  return posted;
-}
+const send = (world, loan, event, status: number) =>
+  world.write(loan, world.staff, 'post', '/staff/account-events', { loan_id: loan.id, ...event }, status);
 
-export const pay = (world, loan) => post(world, loan, somePayment(world, loan));
-
-export const charge = (world, loan) =>
-  post(
-    world,
-    loan,
-    someEvent(world, world.chance.pick(['charge', 'debit']), world.chance.between(1, 100_000)),
-  );
-
-export function payOut(world, loan) {
-  const payout = somePayout(world, loan);
-  return post(world, loan, payout, canPayOut(loan, payout.amount, world.today()));
-}
-
-/** Bounces a payment, or cancels a charge or a payout. */
-export async function reverse(world, loan) {
-  const target = loan.events.length > 0 && world.chance.pick(loan.events.slice(-6));
-  if (!target) return undefined;
-  const amount = target.amount + (world.chance.oneIn(10) ? 1 : 0);
-  const event = {
-    ...someEvent(world, target.kind === 'credit' ? 'debit' : 'credit', amount),
-    reverses: target.reference,
+function staffStep(someEvent) {
+  return async (world, loan) => {
+    const told = someEvent(world, loan, 'staff');
+    if (!told || (loan.staysPlain && MOVEMENTS.includes(told.kind) && told.date < world.today()))
+      return undefined;
+    const { isValid = true, ...event } = told;
+    const isDoubtful = lookalikes(loan, event, 'staff').length > 0;
+    if (isDoubtful) await send(world, loan, event, 409);
+    const answered = { ...event, same_as: isDoubtful ? 'new' : undefined };
+    if (!(await send(world, loan, answered, isValid && !loan.closedOn ? 201 : 422))) return null;
+    return record(loan, event, 'staff', world.today());
   };
-  const isValid =
-    standing(loan, target.kind).includes(target) &&
-    amount === target.amount &&
-    event.date >= target.date &&
-    !(target.kind === 'disbursement' && isBilled(loan, target, world.today()));
-  return post(world, loan, event, isValid);
+}
+
+export const pay = staffStep(somePayment);
+export const chargeOrWaive = staffStep(someChargeOrWaiver);
+export const payOut = staffStep(somePayout);
+export const prepay = staffStep(somePrepayment);
+export const reverse = staffStep(someCancellation);
+
+/** Staff key in what the loan already has: under its own reference, or under another and then own up to it. */
+export async function enterAgain(world, loan) {
+  const known = loan.events.findLast((event) => !event.target && !event.cancelledBy);
+  if (!known) return undefined;
+  const { kind, date, amount, reference } = known;
+  let again = { kind, date, amount, reference };
+  if (known.source === 'import' && world.chance.oneIn(2)) {
+    again = { ...again, reference: world.unique('SLIP') };
+    await send(world, loan, again, 409);
+    again.same_as = reference;
+  }
+  assert.equal((await send(world, loan, again, 201)).repeat, true);
+  return null;
 }

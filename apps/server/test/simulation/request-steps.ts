@@ -3,7 +3,20 @@
 import assert from 'node:assert/strict';
 import { voidRequest } from '../../src/modules/tranches/moves';
 import { FIELDS } from '../support/app';
-import { canPayOut, canSubmit, limitOf, OPEN, plusDays, record, STAFF_MOVES, standing } from './model';
+import {
+  canApprove,
+  canPayOut,
+  canSubmit,
+  isClaimed,
+  limitOf,
+  lookalikes,
+  moved,
+  OPEN,
+  plusDays,
+  record,
+  STAFF_MOVES,
+  standing,
+} from './model';
 
 const EDITABLE = ['draft', 'returned'];
 
@@ -28,11 +41,6 @@ function approach({ chance }, request, user, allowed: boolean) {
   const version = request.version - (chance.oneIn(12) ? 1 : 0);
   if (request.status === 'draft' && user !== request.author) return { version, refusal: 404 };
   return { version, refusal: allowed && version === request.version ? null : 409 };
-}
-
-function moved(request, status) {
-  request.moves.push(status);
-  return Object.assign(request, { status, version: request.version + 1 });
 }
 
 function borrowerStep(statuses, act) {
@@ -80,7 +88,12 @@ export const edit = borrowerStep(EDITABLE, async ({ world, loan, request, send }
 
 export const submit = borrowerStep(EDITABLE, async ({ world, loan, request, send }) => {
   const status = canSubmit(loan, request, world.today()) ? 200 : 422;
-  return (await send('post', '/submit', { declaration: true }, status)) && moved(request, 'submitted');
+  const sent = await send('post', '/submit', { declaration: true }, status);
+  if (!sent) return null;
+  request.number ??= sent.number;
+  request.submittedOn ??= world.today();
+  assert.equal(sent.number, request.number, 'a resubmit changed the number');
+  return moved(request, 'submitted');
 });
 
 export const cancel = borrowerStep(
@@ -88,43 +101,59 @@ export const cancel = borrowerStep(
   async ({ request, send }) => (await send('post', '/cancel', {})) && moved(request, 'cancelled'),
 );
 
-/** A new UTR, or one that the loan has already seen, in either letter case. */
-function somePayout({ chance, today, unique }, loan, request) {
-  const payouts = loan.events.filter((event) => event.kind === 'disbursement');
+/** A new UTR with what was really paid, or the UTR of a payout that the loan has, in the other letter case. */
+function somePayout({ chance, today, unique }, loan, request, hasRemark: boolean) {
+  const payouts = standing(loan, 'disbursement');
   const twin = payouts.find((event) => event.amount === request.amount);
   const known = chance.oneIn(10) ? payouts.at(-1) : chance.oneIn(5) ? undefined : twin;
-  const date = plusDays(today(), chance.pick([0, 0, 0, -1, -3, -40, 1]));
-  if (!known)
-    return { utr: unique('UTR'), date, fits: date <= today() && canPayOut(loan, request.amount, today()) };
-  const isFree =
-    standing(loan, 'disbursement').includes(known) &&
-    !loan.requests.some(({ utr }) => utr === known.reference);
-  const fits = date <= today() && isFree && known.amount === request.amount;
-  return { utr: known.reference.toLowerCase(), date, known, fits };
+  const date = plusDays(today(), loan.staysPlain ? 0 : chance.pick([0, 0, 0, -1, -3, -40, 1]));
+  const paid = chance.oneIn(2) ? undefined : Math.ceil((request.amount * chance.between(80, 120)) / 100);
+  const amount = known?.amount ?? paid ?? request.amount;
+  const isExplained = hasRemark || Math.abs(amount - request.amount) * 10 <= request.amount;
+  const isWellFormed = isExplained && date <= today() && date >= request.submittedOn;
+  const utr = known?.reference.toLowerCase() ?? unique('UTR');
+  const event = { kind: 'disbursement', reference: utr, date, amount };
+  return {
+    known,
+    event,
+    body: { utr, disbursed_on: date, disbursed_amount: paid },
+    isDoubtful: !known && isWellFormed && lookalikes(loan, event, 'staff').length > 0,
+    fits: isWellFormed && (known ? !isClaimed(loan, known) : canPayOut(loan, amount, today())),
+  };
 }
 
 export async function decide(world, loan) {
-  const { chance, staff } = world;
+  const { chance, staff, today } = world;
   const request = choose(world, loan, OPEN);
   if (!request) return undefined;
   const allowed = STAFF_MOVES[request.status] ?? [];
   const anyStatus = chance.pick([...OPEN, 'returned', 'rejected', 'disbursed', 'cancelled']);
   const status = allowed.length === 0 || chance.oneIn(10) ? anyStatus : chance.pick([allowed[0], ...allowed]);
   const { version, refusal } = approach(world, request, staff, allowed.includes(status));
-  const remark = chance.oneIn(8) ? ' ' : 'See the invoice';
-  const payout = status === 'disbursed' ? somePayout(world, loan, request) : null;
-  const isValid = payout ? payout.fits : remark !== ' ' || !['returned', 'rejected'].includes(status);
-  const body = { status, version, remark, utr: payout?.utr, disbursed_on: payout?.date };
-  const url = `/staff/tranches/${request.id}/status`;
-  if (!(await world.write(loan, staff, 'post', url, body, refusal ?? (isValid ? 200 : 422)))) return null;
-  if (payout) request.utr = payout.known?.reference ?? payout.utr;
-  if (payout && !payout.known) {
-    record(
+  const hasRemark = !chance.oneIn(5);
+  const payout = status === 'disbursed' ? somePayout(world, loan, request, hasRemark) : null;
+  const isValid =
+    {
+      disbursed: payout?.fits,
+      approved: canApprove(loan, request, today()),
+      returned: hasRemark,
+      rejected: hasRemark,
+    }[status] ?? true;
+
+  const body = { status, version, remark: hasRemark ? 'See the invoice' : ' ', ...payout?.body };
+  const send = (more, expected: number) =>
+    world.write(
       loan,
-      { kind: 'disbursement', reference: payout.utr, date: payout.date, amount: request.amount },
-      world.today(),
+      staff,
+      'post',
+      `/staff/tranches/${request.id}/status`,
+      { ...body, ...more },
+      refusal ?? expected,
     );
-  }
+  if (payout?.isDoubtful) await send({}, 409);
+  if (!(await send(payout?.isDoubtful && { same_as: 'new' }, isValid ? 200 : 422))) return null;
+  if (status === 'approved') request.approvedOn = today();
+  if (payout) request.payout = payout.known ?? record(loan, payout.event, 'staff', today());
   return moved(request, status);
 }
 

@@ -2,8 +2,9 @@ import assert from 'node:assert/strict';
 import { writeDueReminders } from '../../src/modules/reminders/reminders';
 import { sessions } from '../../src/modules/auth/tables';
 import * as accountSteps from './account-steps';
-import { checker } from './checks';
-import * as importSteps from './import-steps';
+import { check } from './checks';
+import * as importEventSteps from './import-event-steps';
+import * as importLoanSteps from './import-loan-steps';
 import { noteReminders, plusDays } from './model';
 import * as requestSteps from './request-steps';
 import { openWorld } from './world';
@@ -23,18 +24,19 @@ async function wait({ app, chance, today }, _loan, book) {
   return null;
 }
 
-const STEPS = { ...requestSteps, ...accountSteps, ...importSteps, wait };
+const STEPS = { ...requestSteps, ...accountSteps, ...importEventSteps, ...importLoanSteps, wait };
 const WEIGHTS = {
-  ...{ draft: 20, edit: 10, submit: 34, cancel: 4, decide: 70, voidPayment: 10, retry: 10 },
-  ...{ pay: 20, charge: 4, payOut: 4, reverse: 10, wait: 28 },
+  ...{ draft: 20, edit: 6, submit: 34, cancel: 4, decide: 70, voidPayment: 5, retry: 8, wait: 36 },
+  ...{ pay: 14, chargeOrWaive: 5, payOut: 4, prepay: 5, reverse: 10, enterAgain: 3 },
   ...{
-    importAgain: 1,
-    importTerms: 4,
-    importRestructuring: 3,
-    importEvents: 2,
-    importPrepayment: 6,
-    importClosing: 3,
+    importPayment: 6,
+    importChargeOrWaiver: 2,
+    importPayout: 4,
+    importPrepayment: 4,
+    importCancellation: 5,
   },
+  ...{ importRequestPayout: 14, importStaffEntry: 5, importAgain: 1, importTerms: 3, importChange: 5 },
+  ...{ importRestructuring: 5, importRows: 4, importBalance: 3, importClosing: 4 },
 };
 const DECK = Object.entries(WEIGHTS).flatMap(([name, weight]) => Array(weight).fill(name));
 
@@ -42,31 +44,42 @@ const DECK = Object.entries(WEIGHTS).flatMap(([name, weight]) => Array(weight).f
 export async function simulate(seed: number, steps: number) {
   const world = await openWorld(seed);
   const { chance, today } = world;
-  const check = checker(world);
   const tally = Object.fromEntries(Object.keys(WEIGHTS).map((name) => [name, { changed: 0, unchanged: 0 }]));
   const [start, book] = [today(), []];
-  let [step, name, loan] = [0, 'open', null];
+  let [step, name, loan, schedulesCompared] = [0, 'open', null, 0];
   try {
     while (step < steps) {
       if (book.length < LOANS_AT_ONCE) {
         book.push(await world.openLoan());
-        await check(book.at(-1));
+        await check(world, book.at(-1));
         continue;
       }
       [name, loan] = [chance.pick(DECK), chance.pick(book)];
+      // A step chooses by what was last seen, so that must be today's.
+      if (loan.seen.card.as_of !== today()) await check(world, loan);
       const before = loan.seen.digest;
       const changed = await STEPS[name](world, loan, book);
       if (changed === undefined) continue;
-      await check(loan);
+      if (await check(world, loan)) schedulesCompared++;
       if (!changed) assert.equal(loan.seen.digest, before, 'a refusal or a repeat changed the loan');
       tally[name][changed ? 'changed' : 'unchanged']++;
       step++;
       if (loan.closedOn && chance.oneIn(15)) book.splice(book.indexOf(loan), 1);
     }
-    return { tally, years: (Date.parse(today()) - Date.parse(start)) / (365.25 * 24 * HOUR) };
+    return {
+      tally,
+      schedulesCompared,
+      years: (Date.parse(today()) - Date.parse(start)) / (365.25 * 24 * HOUR),
+    };
   } catch (cause) {
+    const { firstTerms, resets, events } = loan ?? {};
+    const facts = JSON.stringify({
+      firstTerms,
+      resets,
+      events: events?.map(({ target, cancelledBy, ...told }) => told),
+    });
     const where = `Seed ${seed} failed at step ${step + 1} (${name}) on ${today()}`;
-    throw new Error(`${where}, on a loan of ${JSON.stringify(loan?.terms)}`, { cause });
+    throw new Error(`${where}, on a loan of ${facts}`, { cause });
   } finally {
     await world.close();
   }

@@ -7,7 +7,7 @@ import { seededChance } from './chance';
 import { dayAt, newModel, plusDays } from './model';
 
 export const MODES = ['full_emi', 'simple_interest', 'partial_interest'] as const;
-export const RATES = ['10', '10.75', '11.5', '12', '13.35', '18', '25'];
+const RATES = ['10', '10.75', '11.5', '12', '13.35', '18', '25'];
 
 /** The real app on PostgreSQL and a fake clock, with a member of staff and a seeded source of choices. */
 export async function openWorld(seed: number) {
@@ -31,13 +31,14 @@ export async function openWorld(seed: number) {
       due_day: chance.pick([1, 5, 15, 28, 29, 30, 31]),
       moratorium_end: repayment_mode === 'full_emi' ? null : plusDays(today(), studyDays),
       partial_amount: repayment_mode === 'partial_interest' ? chance.pick([10, 2000, 25_000]) * 100 : null,
+      day_count: chance.pick(['monthly', 'monthly', 'actual_365']),
     };
     const number = unique('EDU');
     const id = await app.addLoan(parties[0], terms, {
       loan_number: number,
       co_applicant_id: parties[1]?.id ?? null,
     });
-    return newModel({ id, number, terms, parties, openedAt: app.clock.now() });
+    return newModel({ id, number, terms, parties, openedAt: app.clock.now(), staysPlain: chance.oneIn(3) });
   }
 
   /** Sends a write, and fails unless the answer is the one that the model expects. Gives a success's body. */
