@@ -78,6 +78,15 @@ describe.skipIf(!hasPostgres)('files as people save them', () => {
         ['L1', 'P2', 'credit', packedDateCell('2026-12-05'), twoDecimalCell(28693.9951)],
       ),
     },
+    'ISO date cells, and formulas that give no text': {
+      events: eventSheet(
+        ...cellsOf(lines(...HISTORY)).map((row) =>
+          row
+            .with(3, { attributes: 't="d" s="1"', xml: `<v>${row[3]}T00:00:00</v>` })
+            .with(6, { attributes: 't="str"', xml: '<f>IF(A1,"","")</f><v></v>' }),
+        ),
+      ),
+    },
     'empty cells dropped or added': {
       events: events(`${HISTORY[0]},`, 'L1,P1,credit,2026-11-05,28694', HISTORY[2]!),
     },
@@ -158,6 +167,16 @@ describe.skipIf(!hasPostgres)('files as people save them', () => {
       expect.stringContaining('column date'),
     ]);
     expect(await book.query('select reference from account_events')).toEqual([{ reference: 'U1' }]);
+  });
+
+  test('a mistyped payment whose narration sounds like a total is refused, not passed over', async () => {
+    const file = lines(
+      'narration,loan_number,reference,kind,date,amount',
+      'Total due,L1,P1,credit,2026-11-05,5OO',
+    );
+    expect((await book.load({ ...BOOK, events: file })).problems).toEqual([
+      expect.stringContaining('column amount'),
+    ]);
   });
 
   test.each(['-28694', '"(28,694.00)"', '28694-', '₹ -28694', '28694 Dr'])(

@@ -1,4 +1,4 @@
-import { laterDay, type Day } from '@edloan/domain';
+import { isPayment, laterDay, type Day } from '@edloan/domain';
 import type { Db } from '../../platform/database/database';
 import { advanceCountedTo, setLoansCountedTo } from '../loans/payment-feed';
 import type { LoanRecord } from '../loans/records';
@@ -8,7 +8,7 @@ import type { PlannedLoan } from './plan-loan';
 export class Coverage {
   /** The book's day before this import. */
   before: Day | null = null;
-  /** The latest `as_of` or event in this import's files. */
+  /** The latest `as_of` or payment in this import's files. */
   #latest: Day | null = null;
 
   #see(day: Day): void {
@@ -22,7 +22,8 @@ export class Coverage {
     for (const { groups, write, counts } of planned) {
       const asOf = groups.loans?.rows[0]?.as_of;
       if (asOf) this.#see(asOf);
-      for (const { date } of write.told) this.#see(date);
+      // A file of the morning's payouts says nothing of that day's payments.
+      for (const event of write.told) if (isPayment(event)) this.#see(event.date);
       const wasBehind = Boolean(write.stored?.payments_counted_to);
       const hasHeldRow = counts.events.refused > 0;
       if (hasHeldRow && !wasBehind) behind.push(write.id);

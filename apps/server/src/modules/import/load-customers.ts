@@ -52,7 +52,10 @@ function faultOf(
   zeroLed: CustomerRow[],
 ): Pick<Problem, 'column' | 'cause'> | undefined {
   const id = row.customer_id;
-  if (stored?.role === 'staff' && row.mobile !== stored.mobile) {
+  if (
+    stored?.role === 'staff' &&
+    givenOr(row.mobile, stored.on_book ? stored.mobile : null) !== stored.mobile
+  ) {
     const cause = `${id} is the ID of a staff account with another mobile. If they are one person, make the mobiles agree; if not, remove the staff account and add it under another ID`;
     return { column: 'customer_id', cause };
   }

@@ -25,20 +25,19 @@ function isRecord(cells: string[], columns: PlacedColumn[]): boolean {
   }
 }
 
+const isLabel = (text: string) => TOTAL.test(text) || TRAILER.test(text);
+
 /**
- * Whether a row is a report's rule, total or trailer. One whose required cells can all be read never is, so a
- * customer called Total Learning loads.
+ * Whether a row is a report's rule, total or trailer. A label is not enough, or a mistyped payment with the narration
+ * "Total due" would be passed over: it must stand in place of the row's owner, or the row must be mostly empty.
  */
 export function isFooter(cells: string[], columns: PlacedColumn[]): boolean {
-  const first = cells.find(Boolean) ?? '';
-  if (RULE.test(first) && cells.every((cell) => RULE.test(cell))) return true;
-  const isLabelled =
-    TOTAL.test(first) ||
-    TRAILER.test(first) ||
-    columns.some(
-      ({ optional, index }) => !optional && /^(?:grand |sub-?)?total:?$/i.test(cells[index] ?? ''),
-    );
-  if (isLabelled) return !isRecord(cells, columns);
+  if (cells.every((cell) => RULE.test(cell))) return true;
+  const required = columns.filter(({ optional }) => !optional).map(({ index }) => cells[index] ?? '');
+  if (isLabel(required[0] ?? '')) return !isRecord(cells, columns);
+  if (required.filter((cell) => !cell).length < 2) return false;
   const isAmount = (at: number) => columns.some(({ index, read }) => index === at && readsAmounts(read));
-  return cells.every((cell, at) => !cell || isAmount(at));
+  return (
+    [cells.find(Boolean) ?? '', ...required].some(isLabel) || cells.every((cell, at) => !cell || isAmount(at))
+  );
 }
