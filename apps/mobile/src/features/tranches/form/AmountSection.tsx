@@ -1,4 +1,5 @@
 import { addDays, checkRequest, isDay, parseRupees, purposesFor } from '@edloan/domain';
+import { startTransition } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -79,7 +80,8 @@ export function AmountSection({ form, loan, disabled }: SectionProps) {
               label={t('amount.shortcuts')}
               options={quickDates}
               value={field.value}
-              onChange={field.onChange}
+              // The tap also takes the focus from a text field. Drawing both at once was the form's longest task.
+              onChange={(day) => startTransition(() => field.onChange(day))}
               disabled={disabled}
             />
           </View>
