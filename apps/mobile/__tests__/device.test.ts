@@ -86,7 +86,7 @@ test('a network that Android has not validated is online if our server answers',
   await screen.findAllByText('You are offline');
   phone.passesGoogleCheck = false;
   setOnline(true);
-  await waitFor(() => expect(screen.queryAllByText('You are offline')).toEqual([]));
+  await waitFor(() => expect(screen.queryAllByText('You are offline').length).toBe(0));
   expect(screen.getByRole('button', { name: 'Request tranche' })).toBeEnabled();
 });
 

@@ -22,10 +22,11 @@ const eachItem = <Item>(list: Pages<Item>, upgrade: (item: Item) => Item): Pages
   pages: list.pages.map((page) => ({ ...page, items: page.items.map(upgrade) })),
 });
 
-/** 0.1.0 saved no EMI, so the one in force is read off the first row still to come that has one. */
+/** 0.1.0 saved no EMI. It is read off the middle row to come, as the first and the last can differ from it. */
 function emiOf(loan: Loan, { items, prepayments }: Schedule): number | null {
   const coming = items.filter(({ seq, due_date }) => due_date >= loan.as_of && !prepayments.includes(seq));
-  return coming.find(({ due_date }) => !inStudyPeriod(loan, due_date))?.amount ?? null;
+  const full = coming.filter(({ due_date }) => !inStudyPeriod(loan, due_date));
+  return full[Math.floor((full.length - 1) / 2)]?.amount ?? null;
 }
 
 function upgradeLoan(loan: Loan, schedule: Schedule | undefined): Loan {
