@@ -115,3 +115,9 @@ test('a balance that a late file has explained does not swallow what is back-dat
   loan = amend(loan, '2027-01-10', { events: [event('prepayment', '2027-01-05', 1_00_000)] });
   expect(balancesOn(loan, '2027-01-10').outstanding_principal).toBe(1_789_739_00);
 });
+
+test('a balance that ours cannot be brought to is reported again, and recorded once', () => {
+  const beyondBilled = { balance: { as_of: TODAY, overdue_amount: 5_00_000_00 } };
+  const again = imported(amend(tenYearLoan(11), TODAY, beyondBilled), TODAY, beyondBilled);
+  expect(again).toMatchObject({ changed: false, difference: { theirs: beyondBilled.balance } });
+});

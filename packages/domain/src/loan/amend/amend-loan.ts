@@ -19,6 +19,7 @@ import {
   BALANCE_TOLERANCE,
   differs,
   figuresOf,
+  isRecorded,
   ledgerAsItStood,
   withAdjustments,
   withoutExplained,
@@ -145,7 +146,7 @@ export function amendLoan(before: LoanFacts, amendment: Amendment, today: Day): 
     facts === before ? null : checked(facts, admitted, addedChanges, newRows !== null, isFirstImport, notes);
   const unbalanced = facts;
   const difference = balance ? compareBalance(facts, balance, isFirstImport) : null;
-  if (balance && difference) {
+  if (balance && difference && !isRecorded(facts, balance)) {
     facts = { ...facts, balances: [...facts.balances, { ...balance, recorded_on: today, adjustment: null }] };
     facts = { ...facts, balances: withAdjustments(facts, balance.as_of) };
   }

@@ -36,6 +36,12 @@ export const figuresOf = (ledger: Ledger): BalanceFigures => ({
 export const agrees = (balance: LenderBalance, ours: BalanceFigures): boolean =>
   !BALANCE_FIGURES.some((name) => differs(balance[name], ours[name]));
 
+/** One that we cannot be brought to, such as more overdue than was ever billed, still differs when it comes again. */
+export function isRecorded({ balances }: LoanFacts, balance: LenderBalance): boolean {
+  const known = balances.findLast(({ as_of }) => as_of === balance.as_of);
+  return known !== undefined && BALANCE_FIGURES.every((name) => known[name] === balance[name]);
+}
+
 /** First what is overdue, the charges and the advance; then the principal. */
 function adjustmentTo(balance: LenderBalance, ledger: Ledger): Adjustment | null {
   const ours = figuresOf(ledger);
