@@ -120,7 +120,9 @@ export function billsOf(contract: Contract, resets: Reset[], postings: Posting[]
     const within = (day: string) => day >= from && day < due;
     const paidOut = payouts.filter(({ date }) => within(date));
     const prepaid = prepayments.filter(({ date }) => within(date));
-    const ownEmi = resets.findLast((reset) => within(reset.from) && reset.emi)?.emi;
+    const ownEmi = resets.findLast(
+      (reset) => reset.emi && (row === 1 ? reset.from < due : within(reset.from)),
+    )?.emi;
     const [rate, months] = [termOn('rate', plusDays(due, -1)), termOn('months', plusDays(due, -1))];
     const interest = interestOf(row, from, balance, [...paidOut, ...prepaid]);
     const opening = balance;
