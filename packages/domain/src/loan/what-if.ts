@@ -35,7 +35,8 @@ const interestOf = (rows: readonly ScheduleRow[]) =>
 
 /** Compares the rows due after `day`. */
 export function effectOf(before: readonly ScheduleRow[], rows: ScheduleRow[], day: Day): Effect {
-  const without = new Map(before.filter(isMonthly).map((row) => [row.due_date, row]));
+  const aheadBefore = before.filter((row) => row.due_date > day);
+  const without = new Map(aheadBefore.filter(isMonthly).map((row) => [row.due_date, row]));
   const changeIn = (row: DueAmount | undefined): InstalmentChange | null =>
     row
       ? { due_date: row.due_date, amount: row.amount, without: without.get(row.due_date)?.amount ?? 0 }
@@ -45,9 +46,7 @@ export function effectOf(before: readonly ScheduleRow[], rows: ScheduleRow[], da
   const [first, following] = firstChanged < 0 ? [] : ahead.slice(firstChanged);
 
   const level = firstEmiOf(ahead.filter((row) => row.amount > 0));
-  const levelBefore =
-    level &&
-    (without.get(level.due_date)?.emi ?? firstEmiOf(before.filter((row) => row.due_date > day))?.amount);
+  const levelBefore = level && (without.get(level.due_date)?.emi ?? firstEmiOf(aheadBefore)?.amount);
   const emi = level && { ...level, without: levelBefore ?? 0 };
   const end = { due_date: endOf(rows), without: endOf(before) };
   return {

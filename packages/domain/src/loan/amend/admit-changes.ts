@@ -22,9 +22,8 @@ export const sameTerms = (a: ScheduleTerms, b: ScheduleTerms): boolean =>
 /** Those of the told changes that are new, or that update the one known for their date. */
 export function admitDatedChanges(known: readonly TermChange[], told: readonly ToldChange[]): TermChange[] {
   if (told.length === 0) return [];
-  const latestOn = new Map(
-    known.flatMap((change) => (change.noticed_on ? [] : [[change.effective_from, change] as const])),
-  );
+  const latestOn = new Map<Day | null, TermChange>();
+  for (const change of known) if (!change.noticed_on) latestOn.set(change.effective_from, change);
   return told.flatMap((change) => {
     const given: TermChange = change;
     const before = latestOn.get(change.effective_from);

@@ -57,7 +57,7 @@ class Admission {
   private readonly before: Journal;
   /** The loan's entries, by kind and reference, with the takeovers made so far. */
   private readonly known: Map<string, LoanEvent[]>;
-  private entries: LoanEvent[];
+  private readonly entries: LoanEvent[];
 
   constructor(
     private readonly existing: readonly LoanEvent[],
@@ -82,10 +82,8 @@ class Admission {
     const fresh = distinct
       .filter((each) => !this.repeatsExactly(each))
       .filter((each) => !this.namesKnown(each));
-    for (const { told, index, event } of fresh) {
-      checkTold(told, index, this.today);
-      event.cancels = pinTarget(told, this.source, this.before);
-    }
+    for (const { told, index } of fresh) checkTold(told, index, this.today);
+    this.pinTargets(fresh.filter(({ told }) => told.reverses));
     const added = this.number(this.withoutDoubtful(fresh));
     for (const [copy, original] of copies) {
       const outcome = this.outcomes[original.index];
@@ -102,6 +100,16 @@ class Admission {
 
   private note({ index }: Candidate, message: string): void {
     this.notes.push({ message, subject: { event: index } });
+  }
+
+  private pinTargets(cancellations: Candidate[]): void {
+    if (cancellations.length === 0) return;
+    const { entries, cancelledBy } = this.before;
+    const byReference = groupBy(entries, (event) => referenceKey(event.reference));
+    for (const { told, event } of cancellations) {
+      const named = byReference.get(referenceKey(told.reverses ?? '')) ?? [];
+      event.cancels = pinTarget(told, this.source, named, cancelledBy);
+    }
   }
 
   private withoutCopies(candidates: Candidate[]) {
@@ -135,7 +143,7 @@ class Admission {
       reverses: event.reverses ?? twin.reverses,
       lowers: told.lowers ?? twin.lowers,
     });
-    this.entries = this.entries.map((each) => (each === twin ? event : each));
+    this.entries[this.entries.indexOf(twin)] = event;
     this.known.set(identityOf(twin), this.known.get(identityOf(twin))?.filter((each) => each !== twin) ?? []);
     this.known.set(identityOf(event), [...(this.known.get(identityOf(event)) ?? []), event]);
     this.takeovers.push(candidate);

@@ -8,18 +8,16 @@ import { refuseEvent, type ToldEvent } from './amendment';
  * The entry that a cancellation means, where a later arrival must not change that: staff chose what they saw, a staff
  * entry may yet change its reference, and a payout entered afresh under the same UTR is not the one cancelled.
  * Otherwise null, and the target follows from the dates, so that a payment which arrives after its bounce is found.
+ * `named` are the entries with the reference that it names.
  */
 export function pinTarget(
   told: ToldEvent,
   source: EventSource,
-  { entries, cancelledBy }: Journal,
+  named: readonly LoanEvent[],
+  cancelledBy: Journal['cancelledBy'],
 ): number | null {
-  if (!told.reverses) return null;
-  const key = referenceKey(told.reverses);
-  const target = entries
-    .filter(
-      (each) => referenceKey(each.reference) === key && each.amount === told.amount && each.date <= told.date,
-    )
+  const target = named
+    .filter((each) => each.amount === told.amount && each.date <= told.date)
     .filter((each) => !cancelledBy.has(each) && canCancel(told.kind, each))
     .filter((each) => (told.cancels ?? each.entry) === each.entry)
     .reduce<LoanEvent | null>((latest, each) => (latest && latest.date > each.date ? latest : each), null);
