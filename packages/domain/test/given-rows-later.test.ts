@@ -19,12 +19,14 @@ const printed = (rows) =>
   rows.map(({ seq, due_date, amount, interest, principal, closing_balance }) => {
     return { seq, due_date, amount, interest, principal, closing_balance };
   });
-const ownRows = (terms, events = [PAYOUT]) =>
+const printedRows = (terms, events = [PAYOUT]) =>
   printed(scheduleOf(amend(newLoan({ ...TERMS, ...terms }), { events }, '2026-06-30')).rows);
 
 test('a rate that the rows do not show leaves the interest that they had deferred before it', () => {
   const terms = { repayment_mode: 'partial_interest', partial_amount: 2000_00, moratorium_end: '2026-06-30' };
-  const lenderRows = ownRows(terms).map((row) => (row.principal ? row : { ...row, interest: row.amount }));
+  const lenderRows = printedRows(terms).map((row) =>
+    row.principal ? row : { ...row, interest: row.amount },
+  );
   const loan = amend(newLoan({ ...TERMS, ...terms }), { events: [PAYOUT], lenderRows }, '2026-03-10');
   const raised = amend(
     loan,
@@ -40,7 +42,7 @@ test("the first EMI of a lender's rows is not the odd amount of the row after it
   const events = [PAYOUT, event('disbursement', '2026-03-20', 3_00_000)];
   const loan = amend(
     newLoan({ ...TERMS, ...terms }),
-    { events, lenderRows: ownRows(terms, events) },
+    { events, lenderRows: printedRows(terms, events) },
     '2026-06-30',
   );
   // ₹12,00,000 at 1% a month over ten months.
@@ -48,14 +50,14 @@ test("the first EMI of a lender's rows is not the odd amount of the row after it
 });
 
 test("a prepayment among a lender's rows of interest alone does not take that interest for the EMI", () => {
-  const lenderRows = ownRows({ repayment_mode: 'simple_interest', moratorium_end: '2026-04-30' });
+  const lenderRows = printedRows({ repayment_mode: 'simple_interest', moratorium_end: '2026-04-30' });
   const events = [PAYOUT, event('prepayment', '2026-03-10', 1000)];
   const { rows } = scheduleOf(amend(newLoan(TERMS), { events, lenderRows }, '2026-03-10'));
   expect(rows.at(-1).amount).toBeLessThanOrEqual(lenderRows.at(-2).amount);
 });
 
 test('a prepayment keeps the EMI that release 0.1 was about to set for a new rate', () => {
-  const fixed = ownRows({}).slice(0, 2);
+  const fixed = printedRows({}).slice(0, 2);
   const rows = fixed.map((row, index) => ({ ...row, emi: index === 0 ? row.amount : null }));
   const stored = {
     ...newLoan({ ...TERMS, annual_rate: '15' }),

@@ -44,7 +44,7 @@ export function linesOf(loan: Loan, schedule: Schedule): Line[] {
     const following = rows[index + 1];
     const after = following?.kind === row.kind && !marks.has(following.seq) ? following : undefined;
 
-    if (row.kind === 'prepayment') add('own row', remarks.ownRowRemark(row));
+    if (row.kind === 'prepayment') add('prepayment row', remarks.prepaymentRowRemark(row));
     else if (row.kind !== before?.kind) {
       add('period', remarks.periodRemark(row, termsOn(timeline, addDays(row.due_date, -1)), loan));
     } else if (row.joined > 0) add('capitalised', remarks.capitalisedRemark(row));

@@ -56,9 +56,9 @@ export const estimatesRemark = (): Remark => ({
   text: t('estimates.text'),
 });
 
-export const ownRowRemark = ({ seq }: Instalment): Remark => ({
+export const prepaymentRowRemark = ({ seq }: Instalment): Remark => ({
   kind: 'prepayment',
-  text: t('prepayment.ownRow', { seq }),
+  text: t('prepayment.asRow', { seq }),
 });
 
 export function adjustmentRemark({ adjusted }: Instalment): Remark {

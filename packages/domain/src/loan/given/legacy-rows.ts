@@ -3,7 +3,7 @@ import { termsOn, type Timeline } from '../facts/changes';
 import type { GivenRow, LegacyState } from '../facts/facts';
 import { plainRow, type ScheduleRow } from '../schedule/rows';
 import type { ScheduleFacts } from '../schedule/schedule-facts';
-import { asOwnRow, inferEmis, printedDeferral } from './printed-rows';
+import { prepaymentOfRow, inferEmis, printedDeferral } from './printed-rows';
 import { reworkFrom, type Reading } from './reading';
 import { estimateDeferral, shareUnprintedInterest } from './unprinted-interest';
 
@@ -19,7 +19,7 @@ export function readLegacyRows(
     rows: [],
     isLenders: last?.closing_balance === 0 && last.emi === null,
     shownIn: new Map(),
-    ownRows: new Map(),
+    prepaymentRows: new Map(),
     surplus: [],
     reworkFrom: null,
     unexplainedFall: null,
@@ -29,11 +29,15 @@ export function readLegacyRows(
 
   reading.rows = rows.map((stored, index) => {
     const terms = termsOn(timeline, stored.due_date);
-    const isOwnRow = legacy.prepayment_seqs.includes(stored.seq);
+    const isPrepaymentRow = legacy.prepayment_seqs.includes(stored.seq);
     // Release 0.1 overwrote the terms, so those stored cannot say whether an earlier row was a study row.
     const isStudyRow = stored.principal === 0 && stored.emi === null;
-    const row = plainRow(stored, isOwnRow ? 'prepayment' : isStudyRow ? 'study' : 'emi', terms.annual_rate);
-    if (isOwnRow) reading.ownRows.set(index, asOwnRow(stored));
+    const row = plainRow(
+      stored,
+      isPrepaymentRow ? 'prepayment' : isStudyRow ? 'study' : 'emi',
+      terms.annual_rate,
+    );
+    if (isPrepaymentRow) reading.prepaymentRows.set(index, prepaymentOfRow(stored));
 
     const taken = payouts.filter(
       (payout) => payout.counts_from < row.due_date && !reading.shownIn.has(payout),

@@ -7,7 +7,7 @@ import { TermsCursor } from '../schedule/periods';
 import { isMonthly, plainRow, type ScheduleRow } from '../schedule/rows';
 import type { Movement, ScheduleFacts } from '../schedule/schedule-facts';
 import { explainJump } from './explain-jump';
-import { asOwnRow, inferEmis, PRINT_TOLERANCE, printedDeferral } from './printed-rows';
+import { prepaymentOfRow, inferEmis, PRINT_TOLERANCE, printedDeferral } from './printed-rows';
 import { reworkFrom, type Reading } from './reading';
 import { estimateDeferral, shareUnprintedInterest } from './unprinted-interest';
 
@@ -32,15 +32,19 @@ function isPrepaymentRow(row: PrintedRow, all: readonly PrintedRow[], terms: Ter
 function rowOf(printed: PrintedRow, all: readonly PrintedRow[], cursor: TermsCursor): ScheduleRow {
   cursor.advance(printed.due_date);
   const { terms } = cursor;
-  const isOwnRow = isPrepaymentRow(printed, all, terms);
+  const isPrepayment = isPrepaymentRow(printed, all, terms);
   const isStudyRow = printed.principal === 0 && inStudyPeriod(terms, printed.due_date);
-  const row = plainRow(printed, isOwnRow ? 'prepayment' : isStudyRow ? 'study' : 'emi', terms.annual_rate);
+  const row = plainRow(
+    printed,
+    isPrepayment ? 'prepayment' : isStudyRow ? 'study' : 'emi',
+    terms.annual_rate,
+  );
   if (printedDeferral(printed) > PRINT_TOLERANCE) row.deferred = printedDeferral(printed);
   return row;
 }
 
 /** A prepayment event of the amount of a row that is all principal is the payment of that row. */
-function matchOwnRows(reading: Reading, facts: ScheduleFacts): void {
+function matchPrepaymentRows(reading: Reading, facts: ScheduleFacts): void {
   reading.rows.forEach((row, index) => {
     if (row.kind !== 'prepayment') return;
     const pays = (movement: Movement) =>
@@ -54,7 +58,7 @@ function matchOwnRows(reading: Reading, facts: ScheduleFacts): void {
       reading.surplus.push({ date: payment.date, amount: -payment.amount });
     }
     if (!payment && facts.cancelled_movements.some(pays)) reworkFrom(reading, addDays(row.due_date, -1));
-    else reading.ownRows.set(index, { ...asOwnRow(row), lowers: payment?.lowers ?? 'tenure' });
+    else reading.prepaymentRows.set(index, { ...prepaymentOfRow(row), lowers: payment?.lowers ?? 'tenure' });
   });
 }
 
@@ -80,12 +84,12 @@ export function readLenderRows(
     rows,
     isLenders: true,
     shownIn: new Map(),
-    ownRows: new Map(),
+    prepaymentRows: new Map(),
     surplus: [],
     reworkFrom: null,
     unexplainedFall: null,
   };
-  matchOwnRows(reading, facts);
+  matchPrepaymentRows(reading, facts);
 
   const estimates = new Map<ScheduleRow, Paise>();
   let unshown = facts.movements

@@ -9,13 +9,13 @@ export const PRINT_TOLERANCE = RUPEE;
 /** The interest that a row prints but does not ask for. */
 export const printedDeferral = (row: PrintedRow): Paise => row.interest + row.principal - row.amount;
 
-export const asOwnRow = ({ due_date, principal }: PrintedRow): WaitingMovement => ({
+export const prepaymentOfRow = ({ due_date, principal }: PrintedRow): WaitingMovement => ({
   date: due_date,
   counts_from: due_date,
   amount: -principal,
   lowers: 'tenure',
   legacy: false,
-  isOwnRow: true,
+  isPrepaymentRow: true,
 });
 
 /** Rows print no EMI, and one that takes in a fact asks for an odd amount. The amount that repeats is the EMI. */

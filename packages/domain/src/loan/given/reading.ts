@@ -12,7 +12,7 @@ export interface Reading {
   /** The place of the row that shows each movement. */
   shownIn: Map<Movement, number>;
   /** The rows that are prepayments, as movements, by their place. */
-  ownRows: Map<number, WaitingMovement>;
+  prepaymentRows: Map<number, WaitingMovement>;
   /** Prepayments that pay one of those rows, and so lower no balance of their own. */
   surplus: DatedAmount[];
   /** The rows due after this day are out of date. Null if they all hold. */

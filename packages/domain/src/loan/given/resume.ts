@@ -109,7 +109,7 @@ export function resumeAfter(plan: Plan, closing: ScheduleFacts['closing']): Resu
   const kept = given.rows.slice(0, countKept(given, closing?.on));
   const movements: WaitingMovement[] = [
     ...facts.movements.filter((movement) => (given.shownIn.get(movement) ?? Infinity) >= kept.length),
-    ...[...given.ownRows].flatMap(([index, movement]) => (index >= kept.length ? movement : [])),
+    ...[...given.prepaymentRows].flatMap(([index, movement]) => (index >= kept.length ? movement : [])),
   ];
   const last = kept.at(-1);
   if (!last) return { start: null, movements, isFinal: false };

@@ -7,7 +7,7 @@ import { inCountingOrder, type Movement, type ScheduleFacts } from './schedule-f
 /** A movement that no row has taken in yet. */
 export interface WaitingMovement extends Movement {
   /** A prepayment that the lender printed as a row of its own, which stays a row when those around it are reworked. */
-  isOwnRow?: boolean;
+  isPrepaymentRow?: boolean;
 }
 
 /** The facts that one period takes in. */
@@ -82,12 +82,12 @@ function takeBefore(waiting: Waiting, until: Day, period: Period, before: Balanc
   }
 
   for (let next; (next = hasMovement(waiting, until) && waiting.movements.pop());) {
-    const amount = apply(next.date, next.amount, !next.isOwnRow);
+    const amount = apply(next.date, next.amount, !next.isPrepaymentRow);
     if (amount === 0) continue;
     movements.push(amount === next.amount ? next : { ...next, amount });
     if (amount > 0) intake.disbursed += amount;
     else intake.repaid -= amount;
-    if (amount < 0 && !next.isOwnRow) intake.prepaid -= amount;
+    if (amount < 0 && !next.isPrepaymentRow) intake.prepaid -= amount;
     intake.lowersEmi ||= next.lowers === 'emi';
   }
   for (let next; (next = hasAdjustment(waiting, until) && waiting.adjustments.pop());) {

@@ -64,9 +64,9 @@ function startAfresh({ timeline, given }: Plan, waiting: Waiting): FoldStart | n
   return { rows: [], state, period };
 }
 
-function pushOwnRows(rows: ScheduleRow[], state: FoldState, intake: Intake, { terms }: Period): void {
-  for (const { isOwnRow, date, amount } of intake.movements) {
-    if (!isOwnRow) continue;
+function pushPrepaymentRows(rows: ScheduleRow[], state: FoldState, intake: Intake, { terms }: Period): void {
+  for (const { isPrepaymentRow, date, amount } of intake.movements) {
+    if (!isPrepaymentRow) continue;
     const closing_balance = Math.max((rows.at(-1)?.closing_balance ?? 0) + amount, 0);
     const printed = {
       seq: ++state.seq,
@@ -108,8 +108,8 @@ export function foldSchedule(plan: Plan, stops: Stops = { closing: plan.facts.cl
   const rows = start?.rows ?? [];
   const accrued = start && foldFrom(start, waiting, plan.timeline, stops, resumed?.isFinal ?? false);
 
-  for (const { date, amount, isOwnRow } of waiting.movements) {
-    if (amount < 0 && !isOwnRow) waiting.surplus.push({ date, amount: -amount });
+  for (const { date, amount, isPrepaymentRow } of waiting.movements) {
+    if (amount < 0 && !isPrepaymentRow) waiting.surplus.push({ date, amount: -amount });
   }
   for (const { date, principal } of waiting.adjustments) {
     if (principal < 0) waiting.surplus.push({ date, amount: -principal });
@@ -155,7 +155,7 @@ function foldFrom(
       : takeIn(waiting, period, state);
     if (intake !== NO_INTAKE) {
       state.estimated ||= intake.adjusted !== 0;
-      pushOwnRows(rows, state, intake, period);
+      pushPrepaymentRows(rows, state, intake, period);
     }
     if (closesOn) {
       const row = closingRow(state, intake, period, closesOn);
