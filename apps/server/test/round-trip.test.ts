@@ -15,7 +15,10 @@ const FEE = {
   ...{ payee_bank_code: 'ROYCCAT2', payee_reference: 'Student 448120' },
 };
 
-describe.skipIf(!hasPostgres)("a foreign fee's round trip, on edloan serve", () => {
+/** A test here starts up to four processes, one after another. */
+const SLOW = { timeout: 180_000 };
+
+describe.skipIf(!hasPostgres)("a foreign fee's round trip, on edloan serve", SLOW, () => {
   let database, site, staff;
   beforeAll(async () => {
     database = await createTestDatabase();
