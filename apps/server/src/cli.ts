@@ -105,7 +105,7 @@ staff
   .description('Add a staff account, or change one')
   .requiredOption('--id <id>', 'the ID to sign in with, 8 to 12 digits')
   .requiredOption('--name <name>', 'their name')
-  .requiredOption('--mobile <mobile>', 'a 10-digit Indian mobile')
+  .requiredOption('--mobile <mobile>', 'a 10-digit Indian mobile, or any other with + and its country code')
   .option('--email <email>', 'an e-mail address')
   .action(async (options) => (await operator()).staffAdd(options));
 staff

@@ -20,6 +20,7 @@ export function PdfPages({ file, onUnreadable }: PagesProps) {
     <>
       <Pdf
         source={{ uri: file.uri }}
+        // The library's default is to trust every certificate.
         trustAllCerts={false}
         fitPolicy={0}
         maxScale={4}

@@ -40,7 +40,7 @@ export interface LoanWrite {
   stored?: LoanRecord;
   details: LoanDetails;
   before: LoanFacts;
-  /** Without its schedule: an import that held one for each loan of a batch spent a fifth of its time on garbage. */
+  /** Without its schedule: keeping one for each loan of a batch would cost an import a fifth of its time. */
   amended: Omit<Amended, 'schedule'>;
   /** The due date of the coming row, where there is something to write. */
   nextDueOn: Day | null;

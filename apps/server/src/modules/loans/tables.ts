@@ -34,7 +34,7 @@ import type { StoredRow } from './stored-rows';
 const backwards = (loanNumber: SQLWrapper) =>
   sql<string>`(reverse(regexp_replace(upper(${loanNumber}) collate "C", '[^A-Z0-9]', '', 'g')))`;
 
-/** No balance is stored. Every figure is worked out from the facts: this row, and the three tables below. */
+/** No running balance is stored. Every figure is worked out from the facts: this row, and the three tables below. */
 export const loans = pgTable(
   'loans',
   {

@@ -87,7 +87,7 @@ export async function payOut(
     narration: `Tranche ${tranche.number} to ${tranche.payee_name}`,
     same_as,
   };
-  // The ledger would ask about the first that looks alike, but only one that no request has can be the answer.
+  // postEvent would ask about the first that looks alike, but only one that no request has can be the answer.
   const twin = unclaimedPayouts(journal, paid).find(
     (each) => each.source === 'import' && looksAlike(each, told),
   );

@@ -80,7 +80,7 @@ export function AmountSection({ form, loan, disabled }: SectionProps) {
               label={t('amount.shortcuts')}
               options={quickDates}
               value={field.value}
-              // The tap also takes the focus from a text field. Drawing both at once was the form's longest task.
+              // The tap also takes the focus from a text field. Drawing both at once would make one long task.
               onChange={(day) => startTransition(() => field.onChange(day))}
               disabled={disabled}
             />

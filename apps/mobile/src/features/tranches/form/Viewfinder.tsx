@@ -21,6 +21,7 @@ interface ViewfinderProps {
   onClose: () => void;
 }
 
+/** Give the camera no barcode props: in a browser, its scanner is then fetched from an outside host. */
 export function Viewfinder({ library: { CameraView }, onPhoto, onFault, onClose }: ViewfinderProps) {
   const { t } = useTranslation('request');
   const camera = useRef<CameraHandle>(null);
