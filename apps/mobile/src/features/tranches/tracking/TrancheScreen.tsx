@@ -24,7 +24,7 @@ import { RequestFacts } from '../parts/RequestFacts';
 import { RequestSummary } from '../parts/RequestSummary';
 import { RequestTimeline } from '../parts/RequestTimeline';
 import { PayoutFacts } from './PayoutFacts';
-import { StandingPanel } from './StandingPanel';
+import { StatusPanel } from './StatusPanel';
 import { SupportCard } from './SupportCard';
 import { useCancellation } from './useCancellation';
 
@@ -56,7 +56,7 @@ function TrackedRequest({
       <ScrollBody>
         <StaleDataNotice query={query} />
         <RequestSummary request={request}>
-          <StandingPanel request={request} />
+          <StatusPanel request={request} />
           {utr ? <CopyableFact label={t('payout.utr')} value={utr} /> : null}
         </RequestSummary>
         {proofs.length > 0 && (

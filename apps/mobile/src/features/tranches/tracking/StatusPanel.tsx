@@ -11,19 +11,19 @@ import { useAnnouncement } from '@/shared/ui/components/useAnnouncement';
 import { daysLeft, statusName } from '../display';
 
 /** In plain words: whose turn it is, what happens now, and how long is left. */
-export function StandingPanel({ request }: { request: TrancheDetail }) {
+export function StatusPanel({ request }: { request: TrancheDetail }) {
   const { t } = useTranslation('tranches');
   const today = useLocalToday();
   const contact = useLender().data?.support_contact;
   const { status, needed_by: neededBy, payout_cancelled_on: cancelledOn } = request;
-  const standing = cancelledOn ? 'cameBack' : request.proofs.length > 0 ? 'proven' : status;
+  const shown = cancelledOn ? 'cameBack' : request.proofs.length > 0 ? 'proven' : status;
   const day = cancelledOn ?? request.disbursed_on;
   const turn = whoActsNext(status);
-  const headline = t(`standing.${standing}.headline`, {
+  const headline = t(`panel.${shown}.headline`, {
     date: day && formatDay(day),
     defaultValue: statusName(status),
   });
-  const explanation = t(`standing.${standing}.explanation`);
+  const explanation = t(`panel.${shown}.explanation`);
   const needsHer = turn === 'borrower' || Boolean(cancelledOn);
   useAnnouncement(`${headline}. ${explanation}`);
 
@@ -47,7 +47,7 @@ export function StandingPanel({ request }: { request: TrancheDetail }) {
       ) : null}
       {turn === 'staff' && neededBy && neededBy <= today && contact ? (
         <Text variant="small" selectable>
-          {t('standing.late', { contact })}
+          {t('panel.late', { contact })}
         </Text>
       ) : null}
     </View>
