@@ -12,12 +12,7 @@ import { tranches, type TrancheRow } from './tables';
 export const visibleTo = (actor: Actor) =>
   or(ne(tranches.status, 'draft'), actor.id === null ? undefined : eq(tranches.author_id, actor.id));
 
-export async function reachRequest(
-  db: Db,
-  actor: Actor,
-  id: string,
-  need: Need = 'see',
-): Promise<TrancheRow> {
+export async function findRequest(db: Db, actor: Actor, id: string, need: Need = 'see'): Promise<TrancheRow> {
   const { loan_number, customer_id, co_applicant_id } = loans;
   const [found] = await db
     .select({ tranche: tranches, loan: { id: loans.id, loan_number, customer_id, co_applicant_id } })
@@ -46,9 +41,9 @@ export interface LockedRequest {
 
 /** Locks the request's loan, then reads the request as it stands under that lock. */
 export async function lockRequest(tx: Db, actor: Actor, id: string, need: Need): Promise<LockedRequest> {
-  const { loan_id } = await reachRequest(tx, actor, id, need);
+  const { loan_id } = await findRequest(tx, actor, id, need);
   const loan = await lockLoan(tx, actor, loan_id, need);
-  return { loan, tranche: await reachRequest(tx, actor, id, need) };
+  return { loan, tranche: await findRequest(tx, actor, id, need) };
 }
 
 export function checkVersion(tranche: TrancheRow, version: number): void {

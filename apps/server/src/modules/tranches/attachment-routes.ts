@@ -10,7 +10,7 @@ import { sendStoredFile } from '../../platform/http/download';
 import { readUpload, refuseFile } from '../../platform/uploads/upload';
 import { spendAllowance } from '../../platform/rate-limit';
 import type { Services } from '../../platform/services';
-import { checkEditable, lockRequest, reachRequest } from './access';
+import { checkEditable, findRequest, lockRequest } from './access';
 import { attachmentsOf, presentAttachment } from './present';
 import { makeRoomToStage } from './staging';
 import { attachments } from './tables';
@@ -49,7 +49,7 @@ export function attachmentRoutes(api: Api, services: Services): void {
     },
     async (request, reply) => {
       const { caller } = request;
-      const { id: tranche_id } = await reachRequest(db, caller, request.params.id, 'borrow');
+      const { id: tranche_id } = await findRequest(db, caller, request.params.id, 'borrow');
       await spendAllowance(db, 'uploads', caller.id, clock.now());
       const upload = await readUpload(request);
       const { id, kind } = readFields(upload.fields);
@@ -83,7 +83,7 @@ export function attachmentRoutes(api: Api, services: Services): void {
     { schema: { summary: 'Download an attachment', params: idParams } },
     async ({ caller, params }, reply) => {
       const attachment = await findAttachment(db, params.id);
-      await reachRequest(db, caller, attachment.tranche_id);
+      await findRequest(db, caller, attachment.tranche_id);
       return sendStoredFile(reply, files, attachment);
     },
   );

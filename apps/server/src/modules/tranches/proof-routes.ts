@@ -11,7 +11,7 @@ import { notFound, Refusal } from '../../platform/refusal';
 import type { Services } from '../../platform/services';
 import { raiseAlerts } from '../alerts/raise';
 import { markChanged } from '../loans/revision';
-import { lockRequest, reachRequest, wrongState, type LockedRequest } from './access';
+import { findRequest, lockRequest, wrongState, type LockedRequest } from './access';
 import { proofAlert } from './alerts';
 import { presentAttachment } from './present';
 import { attachments, tranches } from './tables';
@@ -42,7 +42,7 @@ export function proofRoutes(api: Api, services: Services): void {
     },
     async (request, reply) => {
       const { caller } = request;
-      const { id: tranche_id } = await reachRequest(db, caller, request.params.id, 'decide');
+      const { id: tranche_id } = await findRequest(db, caller, request.params.id, 'decide');
       await spendAllowance(db, 'uploads', caller.id, clock.now());
       const upload = await readUpload(request);
 

@@ -19,7 +19,7 @@ import { wholeList } from '../../platform/http/paging';
 import { discardFiles } from '../../platform/files/stored-files';
 import type { Services } from '../../platform/services';
 import { findLoan } from '../loans/access';
-import { reachRequest } from './access';
+import { findRequest } from './access';
 import { createDraft, deleteDraft, dismissReturned, editRequest } from './drafts';
 import { pageOfRequests } from './list';
 import { cancelRequest } from './moves';
@@ -87,7 +87,7 @@ export function trancheRoutes(api: Api, services: Services): void {
     { schema: { summary: 'A request with its files and timeline', ...detail } },
     ({ caller, params }) =>
       // One snapshot, so that the version, the files and the timeline agree.
-      db.transaction(async (tx) => detailOf(tx, await reachRequest(tx, caller, params.id), caller), {
+      db.transaction(async (tx) => detailOf(tx, await findRequest(tx, caller, params.id), caller), {
         isolationLevel: 'repeatable read',
       }),
   );
@@ -102,7 +102,7 @@ export function trancheRoutes(api: Api, services: Services): void {
       },
     },
     async ({ caller, params }) =>
-      wholeList((await detailOf(db, await reachRequest(db, caller, params.id), caller)).events),
+      wholeList((await detailOf(db, await findRequest(db, caller, params.id), caller)).events),
   );
 
   api.put(
