@@ -53,10 +53,14 @@ test.describe('the sample book', () => {
     await page.route('**/instalments', async (call) => {
       const schedule = await (await call.fetch()).json();
       schedule.items[unpaid.seq - 1].kind = 'prepayment';
+      schedule.items.length = unpaid.seq;
       await call.fulfill({ json: schedule });
     });
     await openLoan(page, SIMPLE_INTEREST, 'Schedule');
     await expect(list(page)).toContainText(`No. ${unpaid.seq} is a prepayment, not an EMI`);
+    // A list too short to fill the screen still opens on its unpaid row, and draws those above it.
+    await expect(row(page, unpaid.seq - 1)).toBeAttached();
+    await expectAtTop(page, unpaid.seq);
   });
 
   test('a row has number, date, EMI, interest, principal, balance and status, and is spoken in words', async ({
@@ -67,7 +71,7 @@ test.describe('the sample book', () => {
     const date = shownDay(addDays(today, 18));
     await openLoan(page, SIMPLE_INTEREST, 'Schedule');
     // ₹6,00,000 × 10.75% ÷ 12
-    await expect(row(page, unpaid.seq)).toHaveText(`${unpaid.seq}${date}₹5,375Due₹0₹5,375₹6,00,000`);
+    await expect(row(page, unpaid.seq)).toHaveText(`${unpaid.seq}${date} ₹5,375Due ₹0₹5,375 ₹6,00,000`);
     await expect(row(page, unpaid.seq)).toHaveAccessibleName(
       /Due\. EMI 5 thousand 375 rupees.*Balance 6 lakh rupees/,
     );
@@ -111,7 +115,9 @@ test.describe('the sample book', () => {
     await expect(list(page)).toContainText(
       /₹11,00,000 paid out on [^₹]+stays at ₹5,000; the interest goes from ₹11,500 to/,
     );
-    await expect(row(page, 2)).toHaveText(/₹11,500Paid₹0₹5,000₹12,00,000₹6,500 of the interest is deferred$/);
+    await expect(row(page, 2)).toHaveText(
+      /₹11,500Paid\s₹0₹5,000\s₹12,00,000₹6,500 of the interest is deferred$/,
+    );
 
     await jumpTo(page, items.find((each) => each.joined > 0).due_date.slice(0, 4));
     await expect(list(page)).toContainText(
@@ -188,7 +194,7 @@ test.describe('the sample book', () => {
     await page.setViewportSize({ width: 320, height: 568 });
     await openLoan(page, INSTITUTION, 'Schedule');
     await expect(row(page, unpaid.seq)).toHaveText(
-      /^\d+ \w+ \d{4}₹[\d,]+Due₹[\d,]+₹[\d,]+₹8,\d\d,\d\d,\d{3}$/,
+      /^\d+ \w+ \d{4}\s₹[\d,]+Due\s₹[\d,]+₹[\d,]+\s₹8,\d\d,\d\d,\d{3}$/,
     );
     await expectNothingCutOff(page);
 
@@ -212,7 +218,7 @@ test('a bounced instalment is overdue and opens first; a part payment shows what
   const { unpaid } = await scheduleOf(demo, OVERDUE);
   await openLoan(page, OVERDUE, 'Schedule');
   await expectAtTop(page, unpaid.seq);
-  await expect(row(page, unpaid.seq)).toContainText('Overdue₹0₹5,104');
+  await expect(row(page, unpaid.seq)).toContainText('Overdue ₹0₹5,104');
 
   await postEvent(demo, OVERDUE, { kind: 'credit', amount: 2_000_25 });
   await expect(list(page)).toContainText('part paid: ₹2,000.25 received, ₹3,103.75 left to pay');
@@ -241,6 +247,6 @@ test('a back-dated disbursement pays its days on the first row not yet due, and 
   await expect(list(page)).toContainText(
     'The instalment goes from ₹5,375 to ₹7,083, then ₹6,271. It was recorded later',
   );
-  await expect(row(page, unpaid.seq)).toContainText('₹7,083₹7,00,000');
-  await expect(row(page, unpaid.seq - 1)).toContainText('Paid₹0₹5,375₹6,00,000');
+  await expect(row(page, unpaid.seq)).toContainText('₹7,083 ₹7,00,000');
+  await expect(row(page, unpaid.seq - 1)).toContainText('Paid ₹0₹5,375 ₹6,00,000');
 });

@@ -32,7 +32,7 @@ export const InstalmentLine = memo(function InstalmentLine({
     <View
       accessible
       role="group"
-      aria-label={speakAmounts(spokenRow(row))}
+      aria-label={speakAmounts(spokenRow(row, shown.cells))}
       className={`border-b border-b-line ${ROW_PADDING} ${groundOf(row, isNext)}`}
       style={{ height }}
     >

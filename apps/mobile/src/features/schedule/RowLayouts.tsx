@@ -1,22 +1,36 @@
 import type { InstalmentStatus } from '@edloan/domain';
 import { useTranslation } from 'react-i18next';
-import { type TextStyle, View } from 'react-native';
+import { StyleSheet, Text as NativeText, View } from 'react-native';
 
-import { Text, type TextTone, type TextVariant } from '@/shared/ui/components/Text';
+import { Text } from '@/shared/ui/components/Text';
+import { typeScale } from '@/shared/ui/theme';
 
 import { type Cells, COLUMNS, deferredNote, type Field } from './cells';
 
-const FIGURES: TextStyle = { fontVariant: ['tabular-nums'] };
-const statusTones = { paid: 'success', due: 'muted', overdue: 'error', settled: 'muted' } as const;
-const looks: Record<Field, { variant: TextVariant; tone: TextTone }> = {
-  seq: { variant: 'small', tone: 'muted' },
-  date: { variant: 'label', tone: 'ink' },
-  status: { variant: 'label', tone: 'muted' },
-  amount: { variant: 'label', tone: 'navy' },
-  interest: { variant: 'small', tone: 'muted' },
-  principal: { variant: 'small', tone: 'muted' },
-  balance: { variant: 'small', tone: 'muted' },
+const FIGURES = StyleSheet.create({ text: { fontVariant: ['tabular-nums'] } }).text;
+const LARGEST_SCALE = typeScale.label.largest / typeScale.label.size;
+const QUIET = 'font-regular text-label text-muted';
+const looks: Record<Field, string> = {
+  seq: QUIET,
+  date: 'font-strong text-label text-ink',
+  status: 'font-strong text-label text-muted',
+  amount: 'font-strong text-label text-navy',
+  interest: QUIET,
+  principal: QUIET,
+  balance: QUIET,
 };
+const statusLooks: Partial<Record<InstalmentStatus, string>> = {
+  paid: 'font-strong text-label text-success',
+  overdue: 'font-strong text-label text-error',
+};
+
+function lookOf(field: Field, status?: InstalmentStatus): string {
+  if (!status)
+    return looks[field] === QUIET
+      ? 'font-regular text-label text-white'
+      : 'font-strong text-label text-white';
+  return (field === 'status' && statusLooks[status]) || looks[field];
+}
 
 interface RowProps {
   cells: Cells;
@@ -25,15 +39,10 @@ interface RowProps {
 }
 
 export function Cell({ field, cells, status }: RowProps & { field: Field }) {
-  const { variant, tone } = looks[field];
   return (
-    <Text
-      variant={variant}
-      tone={!status ? 'white' : field === 'status' ? (statusTones[status] ?? 'muted') : tone}
-      style={FIGURES}
-    >
+    <NativeText className={lookOf(field, status)} style={FIGURES} maxFontSizeMultiplier={LARGEST_SCALE}>
       {cells[field]}
-    </Text>
+    </NativeText>
   );
 }
 
@@ -42,20 +51,23 @@ export const COLUMN_GAP = 6;
 export const ROW_INSETS = 24;
 export const ROW_PADDING = 'border-l-4 py-2 pl-2 pr-3';
 
-/** Two lines, in columns as wide as their widest cell; the room left over is shared out. */
-export function FoldedRow({ widths, ...row }: RowProps & { widths?: readonly number[] }) {
+/**
+ * Two lines, in columns as wide as their widest cell; the room left over is shared out. Drawing rows is most of
+ * the work of scrolling, so a column is one bare text, without a view or the kit's Text around its cells.
+ */
+export function FoldedRow({ widths, cells, status }: RowProps & { widths?: readonly number[] }) {
   return (
     <View className="flex-row" style={{ gap: COLUMN_GAP }}>
-      {COLUMNS.map((fields, index) => (
-        <View
-          key={index}
-          className={index > 0 ? 'grow items-end gap-0.5' : ''}
-          style={{ width: widths?.[index] }}
+      {COLUMNS.map(([upper, lower], index) => (
+        <NativeText
+          key={upper}
+          className={`${lookOf(upper, status)} ${lower ? 'grow text-right' : ''}`}
+          style={[FIGURES, { width: widths?.[index] }]}
+          maxFontSizeMultiplier={LARGEST_SCALE}
         >
-          {fields.map((field) => (
-            <Cell key={field} field={field} {...row} />
-          ))}
-        </View>
+          {lower ? `${cells[upper]}\n` : cells[upper]}
+          {lower && <NativeText className={lookOf(lower, status)}>{cells[lower]}</NativeText>}
+        </NativeText>
       ))}
     </View>
   );
@@ -63,9 +75,9 @@ export function FoldedRow({ widths, ...row }: RowProps & { widths?: readonly num
 
 export function DeferredNote({ deferred }: { deferred: number }) {
   return (
-    <Text variant="small" tone="muted" className="pt-0.5 text-right" style={FIGURES}>
+    <NativeText className={`${QUIET} text-right`} style={FIGURES} maxFontSizeMultiplier={LARGEST_SCALE}>
       {deferredNote(deferred)}
-    </Text>
+    </NativeText>
   );
 }
 

@@ -1,4 +1,5 @@
 import type { ScheduleTotals } from '@edloan/domain';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -8,7 +9,7 @@ import { Fact } from '@/shared/ui/components/Fact';
 import { FactRow } from '@/shared/ui/components/FactRow';
 import { Text } from '@/shared/ui/components/Text';
 
-export function TotalsStrip({ totals }: { totals: ScheduleTotals }) {
+export const TotalsStrip = memo(function TotalsStrip({ totals }: { totals: ScheduleTotals }) {
   const { t } = useTranslation('schedule');
   const figures = [
     { label: t('totals.paid'), paise: totals.paid + totals.prepaid + totals.ahead, tone: 'success' },
@@ -23,7 +24,7 @@ export function TotalsStrip({ totals }: { totals: ScheduleTotals }) {
       ))}
     </View>
   );
-}
+});
 
 export function TotalsCard({ totals }: { totals: ScheduleTotals }) {
   const { t } = useTranslation('schedule');

@@ -34,10 +34,9 @@ export function cellsOf(row: Instalment): Cells {
 /** Under a row whose amount is less than its interest, so that its figures add up. */
 export const deferredNote = (deferred: number): string => t('deferred', { amount: formatRupees(deferred) });
 
-export function spokenRow(row: Instalment): string {
-  const cells = { ...cellsOf(row), amount: formatRupees(row.amount) };
+export function spokenRow(row: Instalment, cells: Cells): string {
   return sentences(
-    t('spoken', cells),
+    t('spoken', { ...cells, amount: formatRupees(row.amount) }),
     row.deferred > 0 && `${deferredNote(row.deferred)}.`,
     row.estimated && t('estimates.spoken'),
   );
