@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
@@ -35,6 +36,18 @@ test('a card is spoken as one summary, a swipe reaches the schedule, and it open
   }
   const [first] = await screen.findAllByLabelText(/^Instalment \d+,/);
   expect(first).toHaveAccessibleName(/Due\. EMI 5 thousand rupees: interest 22 thousand 42 rupees/);
+});
+
+test('How to pay hands the total and the loan number to a UPI app, and says so when the phone has none', async () => {
+  // Both platforms reject a link that no installed app takes.
+  const open = jest.spyOn(Linking, 'openURL').mockRejectedValueOnce(new Error('No app handles upi://'));
+  await openAppAs(demo, BORROWER, '/loans');
+  await press(/due in 5 days/);
+  await press(/in a UPI app/);
+  expect(open).toHaveBeenLastCalledWith(
+    'upi://pay?pa=edloan.demo@example&pn=EdLoan&am=5000.00&cu=INR&tn=EDU2025004821',
+  );
+  expect(await screen.findByText(/^No UPI app opened/)).toBeOnTheScreen();
 });
 
 test('amounts inside a sentence are spoken in words, and its punctuation is kept', () => {
