@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { buildStatement } from '../src';
+import { buildStatement, progressOf } from '../src';
 import { LAKH_OUT, PARTIAL, SIMPLE, tenYearLoan } from './loans';
 import { amend, balancesOn, column, entered, event, instalmentsOn, loanWith, rowsOf } from './support';
 
@@ -224,6 +224,8 @@ describe('closing', () => {
       ['2026-12-31', 'settled'],
     ]);
     expect(buildStatement(loan, { period_from: '2026-12-01', period_to: '2027-01-06' }).closing).toBe(0);
+    // Ten rows repaid ₹90,957 of the ₹20 lakh.
+    expect(progressOf(balancesOn(loan, '2027-01-06'))).toMatchObject({ part: 90_957_00, percent: 4 });
     expect(() => entered(loan, '2027-01-06', event('credit', '2027-01-06', 1))).toThrow('closed');
   });
 });

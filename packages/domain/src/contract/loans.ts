@@ -37,6 +37,9 @@ export const loanReply = z.object({
   disbursed_amount: paise,
   outstanding_principal: paise,
   principal_paid: paise,
+  principal_settled: paise
+    .optional()
+    .describe('The part of that which no payment covered when the loan closed'),
   interest_paid: paise,
   overdue_amount: paise,
   overdue_since: day.nullable(),

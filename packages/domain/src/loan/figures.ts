@@ -22,6 +22,8 @@ export interface LoanBalances {
   disbursed_amount: Paise;
   outstanding_principal: Paise;
   principal_paid: Paise;
+  /** The part of that which no payment covered when the loan closed. */
+  principal_settled: Paise;
   interest_paid: Paise;
   /** Instalments past their date; charges are apart. */
   overdue_amount: Paise;
@@ -94,6 +96,7 @@ export function balancesOf(position: LoanPosition): LoanBalances {
     outstanding_principal: isOpen ? ledger.outstandingPrincipal : 0,
     principal_paid:
       ledger.principalPaid + ledger.principalCredited + (isOpen ? 0 : ledger.outstandingPrincipal),
+    principal_settled: isOpen ? 0 : ledger.outstandingPrincipal,
     interest_paid: ledger.interestPaid,
     overdue_amount,
     overdue_since,

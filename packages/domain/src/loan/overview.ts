@@ -95,14 +95,19 @@ interface Measured extends Terms {
   status: LoanStatus;
   disbursed_amount: Paise;
   principal_paid: Paise;
+  principal_settled?: Paise;
   outstanding_principal: Paise;
 }
+
+/** What was written off at closing was never repaid. */
+export const principalRepaid = (loan: Pick<Measured, 'principal_paid' | 'principal_settled'>): Paise =>
+  loan.principal_paid - (loan.principal_settled ?? 0);
 
 /** How much of the sanctioned amount is drawn, during study; how much of the principal is repaid, after it. */
 export function progressOf(loan: Measured): Progress {
   const drawing =
     loan.status === 'sanctioned' || (loan.status === 'active' && inStudyPeriod(loan, loan.as_of));
-  const part = drawing ? loan.disbursed_amount : loan.principal_paid;
+  const part = drawing ? loan.disbursed_amount : principalRepaid(loan);
   const whole = drawing ? loan.sanctioned_amount : loan.principal_paid + loan.outstanding_principal;
   const share = (scale: number) => (whole > 0 ? Math.min((part * scale) / whole, scale) : 0);
   return {

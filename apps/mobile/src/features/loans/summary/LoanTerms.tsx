@@ -1,3 +1,4 @@
+import { principalRepaid } from '@edloan/domain';
 import type { Loan } from '@edloan/domain/contract';
 import { useTranslation } from 'react-i18next';
 
@@ -37,7 +38,7 @@ export function LoanTerms({ loan }: { loan: Loan }) {
         <Fact label={t('terms.security')} value={securityName(loan.security)} />
         {loan.collateral_note ? <Fact label={t('terms.collateral')} value={loan.collateral_note} /> : null}
         {loan.status !== 'sanctioned' && (
-          <Fact label={t('terms.principalPaid')} paise={loan.principal_paid} />
+          <Fact label={t('terms.principalPaid')} paise={principalRepaid(loan)} />
         )}
         {loan.status !== 'sanctioned' && <Fact label={t('terms.interestPaid')} paise={loan.interest_paid} />}
       </FactGrid>
