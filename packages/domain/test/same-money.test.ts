@@ -88,3 +88,18 @@ test('staff can bounce an earlier one of several payments under one reference', 
   expect(balancesOn(bounce({}), '2027-02-06').overdue_amount).toBe(0);
   expect(balancesOn(bounce({ cancels: 1 }), '2027-02-06').overdue_amount).toBe(1000_00);
 });
+
+test("a prepayment that staff entered is not doubled by the file's payment for it", () => {
+  const today = '2026-01-20';
+  const lent = loanWith({}, today, [event('disbursement', '2026-01-05', 10_00_000)]);
+  const { facts } = entered(lent, today, event('prepayment', today, 1_00_000, { reference: 'NEFT7' }));
+  const told = event('credit', today, 1_00_000, { reference: 'NEFT7' });
+  expect(imported(facts, today, { events: [told] }).outcomes).toMatchObject([{ result: 'held' }]);
+
+  const answered = imported(facts, today, { events: [{ ...told, same_as: 'NEFT7' }] });
+  expect(balancesOn(answered.facts, today)).toMatchObject({
+    outstanding_principal: 10_00_000_00,
+    advance: 1_00_000_00,
+  });
+  expect(imported(answered.facts, today, { events: [told] }).changed).toBe(false);
+});

@@ -97,12 +97,16 @@ export const rateOn = (loan, day: string) =>
 export const standing = (loan, ...kinds) =>
   loan.events.filter((event) => kinds.includes(event.kind) && !event.target && !event.cancelledBy);
 
+const asPayment = (kind: string) => (kind === 'prepayment' ? 'credit' : kind);
+
 /** What the other side, staff or the file, has told that may be this same money. */
 export const lookalikes = (loan, { kind, amount, date }, source: 'staff' | 'import') =>
   loan.events.filter((other) => {
     const spread = kind === 'disbursement' ? Math.max(amount, other.amount) / 20 : 0;
     const isAlike = Math.abs(other.amount - amount) <= spread && Math.abs(daysBetween(other.date, date)) <= 5;
-    return other.source !== source && other.kind === kind && !other.cancelledBy && isAlike;
+    return (
+      other.source !== source && asPayment(other.kind) === asPayment(kind) && !other.cancelledBy && isAlike
+    );
   });
 
 export const disbursed = (loan) => total(standing(loan, 'disbursement'));

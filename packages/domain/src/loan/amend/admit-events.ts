@@ -3,7 +3,15 @@ import { MAX_EVENTS_PER_LOAN, referenceKey, type EventSource, type LoanEvent } f
 import { groupBy, journalOf, type Journal } from '../facts/journal';
 import { NOT_THE_SAME, refuseEvent, type Note, type ToldEvent } from './amendment';
 import { pinTarget, refuseCancellation } from './cancellations';
-import { amountAndDay, describeKnown, identityOf, isExactRepeat, isNear, looksAlike } from './same-money';
+import {
+  amountAndDay,
+  describeKnown,
+  identityOf,
+  isExactRepeat,
+  isNear,
+  kindOfMoney,
+  looksAlike,
+} from './same-money';
 
 /** What became of an event that was told. `entry` is its number on the loan, or that of the one that it repeats. */
 export type EventOutcome =
@@ -141,7 +149,7 @@ class Admission {
       entry,
       cancels,
       reverses: event.reverses ?? twin.reverses,
-      lowers: told.lowers ?? twin.lowers,
+      lowers: event.lowers && (told.lowers ?? twin.lowers ?? event.lowers),
     });
     this.entries[this.entries.indexOf(twin)] = event;
     this.known.set(identityOf(twin), this.known.get(identityOf(twin))?.filter((each) => each !== twin) ?? []);
@@ -176,8 +184,15 @@ class Admission {
     if (ours) return this.settleAs(candidate, ours);
 
     if (!told.same_as || told.same_as.toLowerCase() === NOT_THE_SAME) return false;
-    const named =
-      this.known.get(identityOf({ ...told, reference: told.same_as }))?.filter((each) => !isVoid(each)) ?? [];
+    const key = referenceKey(told.same_as);
+    const isOtherSides = (each: LoanEvent) =>
+      each.source !== this.source && kindOfMoney(each) === kindOfMoney(told);
+    const named = this.entries.filter(
+      (each) =>
+        referenceKey(each.reference) === key &&
+        (each.kind === told.kind || isOtherSides(each)) &&
+        !isVoid(each),
+    );
     const twin = named.find((each) => isNear(each, told)) ?? named.at(-1);
     // It may name another row of the same file, which is looked for once those are in.
     if (!twin && referenceKey(told.same_as) === referenceKey(told.reference)) return false;
@@ -206,13 +221,13 @@ class Admission {
     const counts = (event: LoanEvent) => !cancelledBy.has(event);
     const fromOtherSide = groupBy(
       this.entries.filter((event) => event.source !== this.source && counts(event)),
-      (event) => event.kind,
+      kindOfMoney,
     );
 
     const kept = fresh.filter((candidate) => {
       const { event, index } = candidate;
       const sharing = this.known.get(identityOf(event)) ?? [];
-      const alike = fromOtherSide.get(event.kind) ?? [];
+      const alike = fromOtherSide.get(kindOfMoney(event)) ?? [];
       const outcome = counts(event) ? this.doubtAbout(candidate, sharing.filter(counts), alike) : null;
       if (outcome) this.outcomes[index] = outcome;
       else if (sharing.push(event) === 1) this.known.set(identityOf(event), sharing);

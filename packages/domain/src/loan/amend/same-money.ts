@@ -1,6 +1,13 @@
 import { daysBetween, formatDay } from '../../money/days';
 import { formatRupees } from '../../money/money';
-import { EVENT_NAMES, meaningOf, referenceKey, type LoanEvent, type Posting } from '../facts/events';
+import {
+  EVENT_NAMES,
+  meaningOf,
+  referenceKey,
+  type EventKind,
+  type LoanEvent,
+  type Posting,
+} from '../facts/events';
 
 /** Two tellings of the same money are at most this many days apart. */
 const SAME_MONEY_DAYS = 5;
@@ -12,6 +19,10 @@ export const isNear = (a: Posting, b: Posting): boolean =>
 
 /** Events of one kind under one reference. */
 export const identityOf = (event: Posting): string => `${event.kind} ${referenceKey(event.reference)}`;
+
+/** A lender's file may call a prepayment a payment, so across staff and the file the two are one kind. */
+export const kindOfMoney = (event: Posting): EventKind =>
+  event.kind === 'prepayment' ? 'credit' : event.kind;
 
 export const isExactRepeat = (a: Posting, b: Posting): boolean => a.amount === b.amount && a.date === b.date;
 
