@@ -62,7 +62,8 @@ export function record(loan, told, source: 'staff' | 'import', today: string) {
   if (target) target.cancelledBy = event;
   if (target?.target) Object.assign(target.target, { cancelledBy: null, wasRestored: true });
   const moved = target ?? event;
-  if (MOVEMENTS.includes(moved.kind)) reshape(loan, moved.billedAfter);
+  // A lender's balance already counts whatever is dated before it, however late that is entered.
+  if (MOVEMENTS.includes(moved.kind)) reshape(loan, loan.hasLenderBalance ? moved.date : moved.billedAfter);
   if (source === 'staff' && !target) {
     loan.mayRaiseRows = false;
     // To keep to that, a prepayment dated before a row that has fallen due may be taken in later.

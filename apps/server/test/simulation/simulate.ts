@@ -54,7 +54,10 @@ export async function simulate(seed: number, steps: number) {
         await check(world, book.at(-1));
         continue;
       }
-      [name, loan] = [chance.pick(DECK), chance.pick(book)];
+      // So that a short run has them all, a step that has yet to change a loan comes up more often.
+      const untried = Object.keys(tally).filter((each) => !tally[each].changed && tally[each].unchanged < 8);
+      name = chance.pick(untried.length > 0 && chance.oneIn(3) ? untried : DECK);
+      loan = chance.pick(book);
       // A step chooses by what was last seen, so that must be today's.
       if (loan.seen.card.as_of !== today()) await check(world, loan);
       const before = loan.seen.digest;
@@ -72,14 +75,8 @@ export async function simulate(seed: number, steps: number) {
       years: (Date.parse(today()) - Date.parse(start)) / (365.25 * 24 * HOUR),
     };
   } catch (cause) {
-    const { firstTerms, resets, events } = loan ?? {};
-    const facts = JSON.stringify({
-      firstTerms,
-      resets,
-      events: events?.map(({ target, cancelledBy, ...told }) => told),
-    });
     const where = `Seed ${seed} failed at step ${step + 1} (${name}) on ${today()}`;
-    throw new Error(`${where}, on a loan of ${facts}`, { cause });
+    throw new Error(`${where}. The day and the loan's facts before it were ${loan?.seen.basis}`, { cause });
   } finally {
     await world.close();
   }

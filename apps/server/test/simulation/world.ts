@@ -15,7 +15,7 @@ export async function openWorld(seed: number) {
   const chance = seededChance(seed);
   const folder = mkdtempSync(path.join(tmpdir(), 'edloan-simulation-'));
   const today = () => dayAt(app.clock.now());
-  let count = 0;
+  let [count, opened] = [0, 0];
   const unique = (prefix: string) => `${prefix}-${++count}`;
 
   async function openLoan() {
@@ -38,7 +38,14 @@ export async function openWorld(seed: number) {
       loan_number: number,
       co_applicant_id: parties[1]?.id ?? null,
     });
-    return newModel({ id, number, terms, parties, openedAt: app.clock.now(), staysPlain: chance.oneIn(3) });
+    return newModel({
+      id,
+      number,
+      terms,
+      parties,
+      openedAt: app.clock.now(),
+      staysPlain: opened++ % 3 === 0,
+    });
   }
 
   /** Sends a write, and fails unless the answer is the one that the model expects. Gives a success's body. */
