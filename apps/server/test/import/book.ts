@@ -74,6 +74,7 @@ const WRITTEN_TABLES = [
   'given_schedules',
   'alerts',
   'imported_rows',
+  'held_rows',
   'payment_feed',
 ];
 

@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { hasPostgres } from '../support/postgres';
 import { postEvent } from '../support/requests';
-import { BOOK, events, lines, tally, useBook } from './book';
+import { BOOK, events, lines, loans, tally, useBook } from './book';
 
 const rupees = (amount: number) => amount * 100;
 const answered = (...rows: string[]) => lines('loan_number,reference,kind,date,amount,same_as', ...rows);
@@ -82,6 +82,25 @@ describe.skipIf(!hasPostgres)('money that may have been told before', () => {
       payments_counted_to: '2027-01-05',
     });
     expect((await book.load({ events: file('') })).counts.events).toEqual(tally(0, 0, 2));
+  });
+
+  test.each([
+    ['its answer', () => ({ events: answered('L1,v77,credit,2027-01-04,100,new') })],
+    ["the lender's overdue amount", () => ({ loans: loans({ as_of: '2027-01-05', overdue_amount: '0' }) })],
+  ])('a held row keeps its loan behind through later nights, until %s comes', async (_, settling) => {
+    await book.load(BOOK);
+    const staff = await book.app().newUser({ role: 'staff' });
+    await postEvent(staff, (await book.loan()).id, 'credit', '2027-01-04', 100, { reference: 'CASH' });
+    expect((await book.load({ events: events('L1,V77,credit,2027-01-04,100,,') })).refused).toBe(1);
+
+    const nextNight = await book.load({ events: events('L1,V78,credit,2027-01-05,500,,') });
+    expect(nextNight.notes).toEqual([
+      expect.stringContaining('V77 of 4 Jan 2027 was held by an earlier import'),
+    ]);
+    expect((await book.loan()).payments_counted_to).toBe('2026-12-05');
+
+    expect((await book.load(settling())).notes).toEqual([]);
+    expect((await book.loan()).payments_counted_to).toBe('2027-01-05');
   });
 
   test("the file's amount and date replace a staff entry's, with a note", async () => {

@@ -98,6 +98,6 @@ export function loadLoans(run: Run, staged: StagedFiles, packed: PackedLoan[]): 
     );
     await completeRequests(tx, planned, now);
     await recordLoansSet(run, tx, planned);
-    await run.coverage.take(tx, planned, skippedWithEvents);
+    for (const note of await run.coverage.take(batch, planned, skippedWithEvents)) run.note(note);
   });
 }

@@ -1,5 +1,6 @@
-import { integer, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
-import { instant } from '../../platform/database/columns';
+import { date, index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { instant, primaryId } from '../../platform/database/columns';
+import { loans } from '../loans/tables';
 import type { FileKind } from './report';
 
 /** Every file that was imported, known by its bytes. */
@@ -25,4 +26,18 @@ export const importedRows = pgTable(
     digest: text().notNull(),
   },
   (table) => [primaryKey({ columns: [table.kind, table.key] })],
+);
+
+/** Rows of an events file that wait for `same_as`. Their loan's payments are counted no further meanwhile. */
+export const heldRows = pgTable(
+  'held_rows',
+  {
+    id: primaryId(),
+    loan_id: uuid()
+      .notNull()
+      .references(() => loans.id),
+    reference: text().notNull(),
+    date: date().notNull(),
+  },
+  (table) => [index().on(table.loan_id)],
 );
