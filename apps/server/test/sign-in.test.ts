@@ -10,7 +10,9 @@ import { startApp } from './support/app';
 let app, customer, sent, channels;
 let nextCode = () => '123456';
 beforeAll(async () => {
-  const sender = { send: async (to, code) => (sent.push({ mobile: to.mobile, code }), channels) };
+  const sender = {
+    send: async (to, code) => (sent.push({ mobile: to.mobile, code }), { channels, confirmed: true }),
+  };
   app = await startApp({ sender, newCode: () => nextCode() });
 });
 afterAll(() => app.stop());

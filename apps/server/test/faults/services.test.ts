@@ -88,6 +88,7 @@ describe.skipIf(!hasPostgres)('a server whose', () => {
     const customer = await site.addCustomer();
     channelsWill('send in silence', 'hang');
     const sent = await identify(customer);
+    expect(sent.body.confirmed).toBe(false);
     expect((await identify(customer)).body.code).toBe('resend_too_soon');
     expect((await verify(sent, site.sms.codeFor(customer.mobile))).status).toBe(200);
   });

@@ -13,6 +13,7 @@ export const identifyBody = z.object({
 export const challengeReply = z.object({
   challenge_id: id,
   sent_to: z.array(z.string()).describe('Where the code went, masked'),
+  confirmed: z.boolean().describe('False where no channel has answered yet. The code works if it arrives'),
   expires_in_seconds: z.int(),
   resend_in_seconds: z.int(),
 });

@@ -60,7 +60,7 @@ function CodeForm({ pending }: { pending: PendingCode }) {
     >
       <Card className="gap-4">
         <View className="gap-2">
-          <Text tone="muted">{t('code.sentTo')}</Text>
+          <Text tone="muted">{t(pending.unconfirmed ? 'code.triedTo' : 'code.sentTo')}</Text>
           <View className="flex-row flex-wrap gap-2">
             {pending.sentTo.map((each) => (
               <Chip key={each} label={each} tone="info" icon={isEmail(each) ? Mail : Smartphone} />
@@ -78,7 +78,11 @@ function CodeForm({ pending }: { pending: PendingCode }) {
           autoComplete="one-time-code"
           inputMode="numeric"
         />
-        {entry.resent && <Notice tone="success" message={t('code.resent')} />}
+        {pending.unconfirmed ? (
+          <Notice tone="warning" message={t('code.unconfirmed')} />
+        ) : (
+          entry.resent && <Notice tone="success" message={t('code.resent')} />
+        )}
         <Button variant="secondary" compact {...resend} />
       </Card>
       <DemoNotice about="code" />

@@ -22,6 +22,7 @@ export async function sendCode(identifier: string): Promise<void> {
     identifier,
     challengeId: challenge.challenge_id,
     sentTo: challenge.sent_to,
+    unconfirmed: !challenge.confirmed,
     sentAt,
     resendAt: sentAt + challenge.resend_in_seconds * 1000,
     expiresAt: sentAt + challenge.expires_in_seconds * 1000,

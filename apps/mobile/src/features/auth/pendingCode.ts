@@ -7,6 +7,8 @@ export interface PendingCode {
   identifier: string;
   challengeId: string;
   sentTo: string[];
+  /** No gateway has said that it took the code. */
+  unconfirmed: boolean;
   sentAt: number;
   resendAt: number;
   expiresAt: number;

@@ -91,7 +91,7 @@ export async function sendCode(
     return { customer, saved };
   });
 
-  const channels = await sender.send(customer, code);
+  const { channels, confirmed } = await sender.send(customer, code);
   if (channels.length === 0) {
     await db.delete(signInCodes).where(eq(signInCodes.challenge_hash, saved.challenge_hash));
     await refundCode(db, key, visitor.network);
@@ -106,6 +106,7 @@ export async function sendCode(
     sent_to: channels.map((channel) =>
       channel === 'mobile' ? maskMobile(customer.mobile ?? '') : maskEmail(customer.email ?? ''),
     ),
+    confirmed,
     expires_in_seconds: CODE_LIFE_MS / 1000,
     resend_in_seconds: RESEND_WAIT_MS / 1000,
   };

@@ -5,12 +5,19 @@ import { mailSender } from './mail';
 import { smsSender } from './sms';
 import { fillTemplate } from './template';
 
-export interface CodeSender {
+export interface SentCode {
   /**
-   * Gives the channels that accepted the code or, failing any, those that have not answered, since it may yet
-   * arrive by them. None means that it was certainly not sent. It never throws.
+   * The channels that accepted the code or, failing any, those that have not answered, since it may yet arrive by
+   * them. None means that it was certainly not sent.
    */
-  send(to: Record<Channel, string | null>, code: string): Promise<Channel[]>;
+  channels: Channel[];
+  /** Whether a channel accepted it. */
+  confirmed: boolean;
+}
+
+export interface CodeSender {
+  /** It never throws. */
+  send(to: Record<Channel, string | null>, code: string): Promise<SentCode>;
 }
 
 /** The app waits 10 s for a call, and the user should hear from us before that. A slow channel carries on. */
@@ -51,7 +58,8 @@ export function createCodeSender(
       const channelsThat = (outcome: Delivery['outcome']) =>
         CHANNELS.filter((channel) => outcomes.get(channel) === outcome);
       const accepted = channelsThat('accepted');
-      return accepted.length > 0 ? accepted : channelsThat('unknown');
+      const confirmed = accepted.length > 0;
+      return { channels: confirmed ? accepted : channelsThat('unknown'), confirmed };
     },
   };
 }
