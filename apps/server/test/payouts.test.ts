@@ -20,6 +20,7 @@ let app, staff, user, loanId;
 beforeAll(async () => void (app = await startApp()));
 afterAll(() => app.stop());
 beforeEach(async () => {
+  app.clock.set('2027-01-06T06:30:00Z');
   [staff, user] = [await app.newUser({ role: 'staff' }), await app.newUser()];
   loanId = await app.addLoan(user);
   await app.importEvents(loanId, ['disbursement', '2027-01-05', 600_000, 'FIRST']);
@@ -101,6 +102,20 @@ describe('Mark disbursed', () => {
     expect((await payOut(second, 'UTR2', { same_as: 'V-1' })).status).toBe(422);
     expect((await payOut(third, 'UTR3', { same_as: 'new' })).body.utr).toBe('UTR3');
     expect(await disbursed()).toBe(9_01_390_00);
+  });
+
+  test('asks about a like payout since the approval, however late the request is marked', async () => {
+    const approved = await at(APPROVED);
+    await filePays(100_000, 'BEFORE', '2027-01-05');
+    await filePays(100_690, 'V-1');
+    app.clock.set('2027-01-14T06:30:00Z');
+    [staff, user] = [await app.signIn(staff.customerId), await app.signIn(user.customerId)];
+    const today = { disbursed_on: '2027-01-14' };
+    expect(await payOut(approved, 'UTR1', today)).toMatchObject({ status: 409, body: { same_as: 'V-1' } });
+    expect((await payOut(approved, 'UTR1', { ...today, same_as: 'V-1' })).body.disbursed_on).toBe(
+      '2027-01-06',
+    );
+    expect(await disbursed()).toBe(8_00_690_00);
   });
 
   test('that would pass the sanctioned amount changes nothing', async () => {

@@ -94,6 +94,22 @@ test('the timeline has her note and a copy of each submit, and names staff only 
   });
 });
 
+test('an officer is not told which colleague decided on his own loan', async () => {
+  const officer = await app.newUser({ role: 'staff' });
+  const hisLoan = await app.addLoan(user, {}, { co_applicant_id: officer.id });
+  const { id } = await requestAt(user, staff, hisLoan, RETURNED);
+  const { body } = await officer.get(`/tranches/${id}`);
+  expect(body.events.map((event) => event.actor_name)).toEqual([null, null, null]);
+});
+
+test("a fee's currency must be a real one at submit, though a draft keeps a mistyped one", async () => {
+  const submitIn = async (fee_currency) => submit(user, await draft(user, loanId, { fee_currency }));
+  expect((await submitIn('UDS')).body.fields).toEqual({
+    fee_currency: 'UDS is not a currency code. Check it against the invoice',
+  });
+  expect([(await submitIn('chf')).status, (await submitIn('INR')).status]).toEqual([200, 200]);
+});
+
 test("the lender's four answers go out as news, with no amount, payee or remark", async () => {
   const [returned, rejected, paid] = [
     await at(RETURNED),
@@ -143,6 +159,7 @@ describe('proof of payment', () => {
     expect((await user.delete(`/attachments/${proof.id}`)).status).toBe(409);
     expect((await staff.delete(`/staff/proofs/${proof.id}`)).status).toBe(200);
     expect((await user.get(`/attachments/${proof.id}/file`)).status).toBe(404);
+    expect((await inboxOf(user))[0].title).toBe(`Request ${paid.number} disbursed`);
   });
 
   test("withdrawing cannot take a borrower's own file", async () => {

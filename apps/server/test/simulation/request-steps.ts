@@ -113,11 +113,16 @@ function somePayout({ chance, today, unique }, loan, request, hasRemark: boolean
   const isWellFormed = isExplained && date <= today() && date >= request.submittedOn;
   const utr = known?.reference.toLowerCase() ?? unique('UTR');
   const event = { kind: 'disbursement', reference: utr, date, amount };
+  const isSinceApproval = (other) =>
+    !isClaimed(loan, other) &&
+    other.date >= request.approvedOn &&
+    lookalikes(loan, { ...event, date: other.date }, 'staff').includes(other);
+  const hasTwin = lookalikes(loan, event, 'staff').length > 0 || payouts.some(isSinceApproval);
   return {
     known,
     event,
     body: { utr, disbursed_on: date, disbursed_amount: paid },
-    isDoubtful: !known && isWellFormed && lookalikes(loan, event, 'staff').length > 0,
+    isDoubtful: !known && isWellFormed && hasTwin,
     fits: isWellFormed && (known ? !isClaimed(loan, known) : canPayOut(loan, amount, today())),
   };
 }

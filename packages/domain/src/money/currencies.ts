@@ -13,7 +13,9 @@ export const USUAL_CURRENCIES = ['USD', 'GBP', 'EUR', 'CAD', 'AUD', 'NZD', 'SGD'
 
 export const isForeignCurrency = (code: string): boolean => FOREIGN_CURRENCIES.has(code);
 
-/** The usual currencies, then each other one that has been given a rate. */
+export const isCurrency = (code: string): boolean => code === 'INR' || isForeignCurrency(code);
+
+/** The usual currencies, then each other one that has a rate. An older release took a rate for any three letters. */
 export const currencyChoices = (rates: { currency: string }[] = []): string[] => [
-  ...new Set([...USUAL_CURRENCIES, ...rates.map(({ currency }) => currency)]),
+  ...new Set([...USUAL_CURRENCIES, ...rates.map(({ currency }) => currency).filter(isForeignCurrency)]),
 ];

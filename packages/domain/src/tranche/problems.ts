@@ -18,6 +18,7 @@ const MESSAGES = {
   iban_mistyped: 'This IBAN has a mistake in it. Check it against the invoice',
   bank_code_mistyped: 'Enter an IFSC such as SBIN0001234, or a SWIFT code of 8 or 11 characters',
   currency_missing: "Choose the fee's currency",
+  currency_unknown: '{{code}} is not a currency code. Check it against the invoice',
   needed_by_missing: 'Choose the date that you need it by',
   needed_by_past: 'Needed-by date must be today or later',
   needed_by_after_maturity: "Needed-by date must be before the loan's last due date, {{date}}",

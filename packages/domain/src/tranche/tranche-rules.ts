@@ -1,3 +1,4 @@
+import { isCurrency } from '../money/currencies';
 import { formatDay, type Day } from '../money/days';
 import { formatRupees, sumOf, type Paise } from '../money/money';
 import type { Product } from '../loan/products';
@@ -95,6 +96,14 @@ function accountProblem(account: string | null): Problem | undefined {
   return isMistypedIban(account) ? { code: 'iban_mistyped' } : undefined;
 }
 
+function currencyProblem({
+  fee_currency: code,
+  fee_foreign_amount: fee,
+}: RequestFields): Problem | undefined {
+  if (code === null) return fee === null ? undefined : { code: 'currency_missing' };
+  return isCurrency(code) ? undefined : { code: 'currency_unknown', values: { code } };
+}
+
 function neededByProblem(neededBy: Day | null, maturity: Day | null, localToday: Day): Problem | undefined {
   if (neededBy === null) return { code: 'needed_by_missing' };
   if (neededBy < localToday) return { code: 'needed_by_past' };
@@ -112,8 +121,7 @@ export function checkRequest(fields: RequestFields, loan: DrawableLoan, localTod
     payee_name: !isLegible(fields.payee_name) && { code: 'payee_name_missing' },
     payee_account_ref: accountProblem(fields.payee_account_ref),
     payee_bank_code: !!bankCode && !isBankCode(bankCode) && { code: 'bank_code_mistyped' },
-    fee_currency: fields.fee_foreign_amount !== null &&
-      fields.fee_currency === null && { code: 'currency_missing' },
+    fee_currency: currencyProblem(fields),
     needed_by: neededByProblem(fields.needed_by, loan.maturity_date, localToday),
   });
 }

@@ -1,6 +1,9 @@
 import { formatRupees, TRANCHE_STATUS_NAMES, type TrancheStatus } from '@edloan/domain';
 import type { Tranche } from '@edloan/domain/contract';
+import { and, eq, inArray } from 'drizzle-orm';
+import type { Db } from '../../platform/database/database';
 import type { NewAlert } from '../alerts/raise';
+import { alerts } from '../alerts/tables';
 import { loanName, partiesOf, type LoanParties } from '../loans/records';
 import type { TrancheRow } from './tables';
 
@@ -50,3 +53,11 @@ export const proofAlert = (loan: LoanParties, tranche: Alerted): NewAlert => ({
   title: `Proof of payment for request ${tranche.number}`,
   body: `Open the request to see it, or to share it with ${tranche.payee_name}.`,
 });
+
+/** For when the last proof is withdrawn, and the alerts would send her to look for nothing. */
+export async function removeProofAlerts(tx: Db, loan: LoanParties, tranche: Alerted): Promise<void> {
+  const { to, ref_id, title } = proofAlert(loan, tranche);
+  await tx
+    .delete(alerts)
+    .where(and(inArray(alerts.customer_id, to), eq(alerts.ref_id, ref_id), eq(alerts.title, title)));
+}

@@ -21,6 +21,7 @@ import type { NewEvent } from '../loans/plan-write';
 import { postEvent } from '../loans/post-event';
 import type { LockedRequest } from './access';
 import { tranches } from './tables';
+import { approvedAt } from './timeline';
 
 /** An event's fields, as a decision names them. */
 const DECISION_FIELDS: Record<string, string> = {
@@ -88,9 +89,12 @@ export async function payOut(
     same_as,
   };
   // postEvent would ask about the first that looks alike, but only one that no request has can be the answer.
-  const twin = unclaimedPayouts(journal, paid).find(
-    (each) => each.source === 'import' && looksAlike(each, told),
-  );
+  const unclaimed = unclaimedPayouts(journal, paid).filter(({ source }) => source === 'import');
+  // An officer who catches up a week later may leave the date at today, so any day since the approval will do.
+  const approvedOn = businessDay(await approvedAt(tx, tranche.id));
+  const twin =
+    unclaimed.find((each) => looksAlike(each, told)) ??
+    unclaimed.find((each) => each.date >= approvedOn && looksAlike(each, { ...told, date: each.date }));
   if (twin && !same_as) {
     const question = `This may be the same money as ${describeKnown(twin)}`;
     throw new Refusal('same_money', question, { same_as: twin.reference });

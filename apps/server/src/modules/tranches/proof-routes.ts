@@ -12,11 +12,13 @@ import type { Services } from '../../platform/services';
 import { raiseAlerts } from '../alerts/raise';
 import { markChanged } from '../loans/revision';
 import { findRequest, lockRequest, wrongState, type LockedRequest } from './access';
-import { proofAlert } from './alerts';
+import { proofAlert, removeProofAlerts } from './alerts';
 import { presentAttachment } from './present';
 import { attachments, tranches } from './tables';
 
 const isProof = eq(attachments.kind, 'proof');
+const countProofs = (tx: Db, trancheId: string) =>
+  tx.$count(attachments, and(eq(attachments.tranche_id, trancheId), isProof));
 
 /** A new version tells a phone that its saved copy of the request has fallen behind. */
 async function markProofsChanged(tx: Db, { loan, tranche }: LockedRequest, now: Date) {
@@ -50,10 +52,7 @@ export function proofRoutes(api: Api, services: Services): void {
         const locked = await lockRequest(tx, caller, tranche_id, 'decide');
         if (locked.tranche.status !== 'disbursed')
           throw wrongState(locked.tranche, 'it has no payout to prove');
-        if (
-          (await tx.$count(attachments, and(eq(attachments.tranche_id, tranche_id), isProof))) >=
-          MAX_ATTACHMENTS
-        )
+        if ((await countProofs(tx, tranche_id)) >= MAX_ATTACHMENTS)
           throw new Refusal('too_many_files', `A payout can have at most ${MAX_ATTACHMENTS} proofs`);
 
         const file = { file_key, file_name: upload.name, mime: upload.mime, size_bytes: upload.size };
@@ -86,6 +85,8 @@ export function proofRoutes(api: Api, services: Services): void {
         if (!proof) throw notFound();
         const locked = await lockRequest(tx, request.caller, proof.tranche_id, 'decide');
         await tx.delete(attachments).where(thisProof);
+        if ((await countProofs(tx, proof.tranche_id)) === 0)
+          await removeProofAlerts(tx, locked.loan, locked.tranche);
         await markProofsChanged(tx, locked, now);
         return proof.file_key;
       });

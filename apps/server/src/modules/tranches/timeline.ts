@@ -4,10 +4,11 @@ import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { onlyRow, type Db } from '../../platform/database/database';
 import type { Caller } from '../../platform/http/api';
 import { customers } from '../customers/tables';
-import { accountEvents } from '../loans/tables';
+import { hasParty } from '../loans/records';
+import { accountEvents, loans } from '../loans/tables';
 import { trancheEvents, type TrancheRow } from './tables';
 
-export type Viewer = Pick<Caller, 'role'>;
+export type Viewer = Pick<Caller, 'id' | 'role'>;
 
 /** For a query over `tranches`: when the request last came to this status. */
 export const lastMovedTo = (status: TrancheStatus): SQL<Date | null> =>
@@ -23,6 +24,13 @@ export async function firstSubmittedAt(db: Db, trancheId: string): Promise<Date>
     .orderBy(trancheEvents.serial)
     .limit(1);
   return onlyRow(await first).at;
+}
+
+/** For a request that has been approved, which happens only once. */
+export async function approvedAt(db: Db, trancheId: string): Promise<Date> {
+  const { at, tranche_id, to_status } = trancheEvents;
+  const approval = and(eq(tranche_id, trancheId), eq(to_status, 'approved'));
+  return onlyRow(await db.select({ at }).from(trancheEvents).where(approval)).at;
 }
 
 async function movesOf(db: Db, trancheId: string): Promise<TrancheEvent[]> {
@@ -63,8 +71,13 @@ async function cancellationOf(db: Db, tranche: TrancheRow, journal?: Journal): P
   }));
 }
 
+/** On a loan that they are party to, an officer is a borrower like any other. */
+const actsForLender = async (db: Db, viewer: Viewer, loanId: string) =>
+  viewer.role === 'staff' && (await db.$count(loans, and(eq(loans.id, loanId), hasParty(viewer.id)))) === 0;
+
 /** Oldest first. Staff see which colleague acted; to a borrower they are all the lender. */
 export async function timelineOf(db: Db, tranche: TrancheRow, viewer: Viewer, journal?: Journal) {
   const events = [...(await movesOf(db, tranche.id)), ...(await cancellationOf(db, tranche, journal))];
-  return viewer.role === 'staff' ? events : events.map((event) => ({ ...event, actor_name: null }));
+  if (await actsForLender(db, viewer, tranche.loan_id)) return events;
+  return events.map((event) => ({ ...event, actor_name: null }));
 }
