@@ -1,13 +1,13 @@
 import assert from 'node:assert/strict';
 import { billsOf } from '../lender/billing';
-import { disbursed, MOVEMENTS, standing, total } from './model';
+import { disbursed, MOVEMENTS, liveEvents, total } from './model';
 
 const printed = (row) =>
   [row.seq, row.due_date, row.amount, row.interest, row.principal, row.closing_balance].join();
 
 /** Prepayments, or parts of them, that found no balance to lower. */
 export const surplusOf = (loan, rows) =>
-  total(standing(loan, 'prepayment')) - total(rows, (row) => row.prepaid);
+  total(liveEvents(loan, 'prepayment')) - total(rows, (row) => row.prepaid);
 
 function checkPast(loan, rows, today: string) {
   // A closed loan's last day follows its payments.
@@ -53,7 +53,7 @@ function checkSums(loan, rows) {
 
 /** Where the stand-in lender can bill this loan, every row must be its row. Gives whether it could. */
 function checkAgainstLender(loan, rows) {
-  const movements = standing(loan, ...MOVEMENTS);
+  const movements = liveEvents(loan, ...MOVEMENTS);
   const isBillable =
     loan.isPlain &&
     !loan.closedOn &&

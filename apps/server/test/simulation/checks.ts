@@ -12,7 +12,7 @@ import {
   openRequests,
   plusDays,
   rateOn,
-  standing,
+  liveEvents,
   total,
 } from './model';
 
@@ -68,7 +68,7 @@ function checkBooks(loan, card, rows, today) {
     interest: row.amount - row.principal,
     capitalised: rows[index + 1]?.joined ?? 0,
   }));
-  const postings = standing(loan, 'disbursement', 'prepayment', 'credit', 'debit', 'charge', 'waiver').map(
+  const postings = liveEvents(loan, 'disbursement', 'prepayment', 'credit', 'debit', 'charge', 'waiver').map(
     ({ kind, date, amount }) => ({ kind: kind === 'debit' ? 'charge' : kind, date, amount }),
   );
   const { principal, overdue, charges, advance, deferred, nextDue } = booksOn(today, bills, postings);
@@ -143,7 +143,7 @@ function checkClosed(loan, card, rows, closedOn) {
   );
   const days = [
     loan.closedOn,
-    ...standing(loan, 'credit', 'prepayment', 'disbursement').map(({ date }) => date),
+    ...liveEvents(loan, 'credit', 'prepayment', 'disbursement').map(({ date }) => date),
   ];
   assert.ok(days.includes(closedOn) && closedOn <= loan.closedOn, `it closed on ${closedOn}`);
   for (const { due_date, status } of rows)

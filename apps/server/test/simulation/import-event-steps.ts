@@ -8,7 +8,7 @@ import {
   moved,
   plusDays,
   record,
-  standing,
+  liveEvents,
   takeOver,
 } from './model';
 import { runImport } from './run-import';
@@ -67,7 +67,7 @@ export async function importRequestPayout(world, loan) {
 /** The file brings what staff have entered, a little different: under the same reference, or under the bank's. */
 export async function importStaffEntry(world, loan) {
   const { chance, today } = world;
-  const entry = standing(loan, 'credit', 'charge', 'disbursement').findLast(
+  const entry = liveEvents(loan, 'credit', 'charge', 'disbursement').findLast(
     ({ source, wasRestored }) => source === 'staff' && !wasRestored,
   );
   if (!entry || loan.closedOn) return undefined;

@@ -10,7 +10,7 @@ import {
   rateOn,
   record,
   reshape,
-  standing,
+  liveEvents,
 } from './model';
 import { runImport } from './run-import';
 import { MODES } from './world';
@@ -123,7 +123,7 @@ export const importRows = importStep(({ chance, today, unique }, loan) => {
   const isPlain =
     loan.seen.rows.every((row) => row.deferred === 0 && row.amount > 0) &&
     ahead.every((row) => row.kind === 'emi') &&
-    standing(loan, ...MOVEMENTS).every(({ billedAfter }) => billedAfter < last?.due_date);
+    liveEvents(loan, ...MOVEMENTS).every(({ billedAfter }) => billedAfter < last?.due_date);
   const isQuiet =
     !loan.closedOn &&
     !loan.staysPlain &&

@@ -95,7 +95,7 @@ export const rateOn = (loan, day: string) =>
   loan.resets.findLast(({ from, rate }) => rate && from <= day)?.rate ??
   Math.round(loan.firstTerms.annual_rate * 100);
 
-export const standing = (loan, ...kinds) =>
+export const liveEvents = (loan, ...kinds) =>
   loan.events.filter((event) => kinds.includes(event.kind) && !event.target && !event.cancelledBy);
 
 const asPayment = (kind: string) => (kind === 'prepayment' ? 'credit' : kind);
@@ -110,7 +110,7 @@ export const lookalikes = (loan, { kind, amount, date }, source: 'staff' | 'impo
     );
   });
 
-export const disbursed = (loan) => total(standing(loan, 'disbursement'));
+export const disbursed = (loan) => total(liveEvents(loan, 'disbursement'));
 export const openRequests = (loan) => loan.requests.filter((request) => OPEN.includes(request.status));
 export const approved = (loan) => loan.requests.filter((request) => request.status === 'approved');
 export const isClaimed = (loan, payout) => loan.requests.some((request) => request.payout === payout);

@@ -15,7 +15,7 @@ import {
   plusDays,
   record,
   STAFF_MOVES,
-  standing,
+  liveEvents,
 } from './model';
 
 const EDITABLE = ['draft', 'returned'];
@@ -103,7 +103,7 @@ export const cancel = borrowerStep(
 
 /** A new UTR with what was really paid, or the UTR of a payout that the loan has, in the other letter case. */
 function somePayout({ chance, today, unique }, loan, request, hasRemark: boolean) {
-  const payouts = standing(loan, 'disbursement');
+  const payouts = liveEvents(loan, 'disbursement');
   const twin = payouts.find((event) => event.amount === request.amount);
   const known = chance.oneIn(10) ? payouts.at(-1) : chance.oneIn(5) ? undefined : twin;
   const date = plusDays(today(), loan.staysPlain ? 0 : chance.pick([0, 0, 0, -1, -3, -40, 1]));

@@ -1,5 +1,5 @@
 // Each gives an event to tell, with `isValid` false where the loan must refuse it, or undefined if it has none.
-import { canPayOut, notYetDue, openRequests, plusDays, standing } from './model';
+import { canPayOut, notYetDue, openRequests, plusDays, liveEvents } from './model';
 
 function someEvent({ chance, today, unique }, kind, amount) {
   return {
@@ -52,7 +52,7 @@ export function somePrepayment(world, loan) {
     ...someEvent(world, 'prepayment', amount),
     lowers: chance.pick([undefined, 'tenure', 'emi']),
   };
-  const wasLower = standing(loan, 'disbursement').some(({ billedAfter }) => billedAfter >= event.date);
+  const wasLower = liveEvents(loan, 'disbursement').some(({ billedAfter }) => billedAfter >= event.date);
   return {
     ...event,
     date: isWhole || wasLower || loan.hasLenderBalance ? today() : event.date,
