@@ -27,8 +27,12 @@ test('20,00,000 at 12% for 120 months gives EMI 28,694, interest 14,43,280 and t
   await expectAccessible(page);
 
   // A tenth of it: the commas that the app put there do not make it unreadable.
-  await field(page, 'Principal').press('End');
-  await field(page, 'Principal').press('Backspace');
+  const principal = field(page, 'Principal');
+  await principal.focus();
+  // The field selects its text a moment after it takes the focus.
+  await expect(principal).toHaveJSProperty('selectionStart', 0);
+  await principal.press('End');
+  await principal.press('Backspace');
   await expectQuote(page, '₹2,869', '₹1,44,280', '₹3,44,280');
 });
 

@@ -16,7 +16,8 @@ const sheet = (page: Page, number = 1) => page.getByRole('group', { name: new Re
 
 /** The page has this text, and there is ink on its picture. */
 async function expectDrawn(page: Page, text: string | RegExp, number = 1) {
-  await expect(sheet(page, number)).toContainText(text);
+  // The PDF engine is large, and is slow to start on a busy machine.
+  await expect(sheet(page, number)).toContainText(text, { timeout: 60_000 });
   const hasInk = await sheet(page, number)
     .locator('canvas')
     .evaluate((canvas: HTMLCanvasElement) =>

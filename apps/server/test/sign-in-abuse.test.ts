@@ -127,7 +127,7 @@ test('400 students behind one address all get a code and can try it, though its 
 
   expect((await phone.signIn()).status).toBe(200);
   expect((await device(undefined, '192.0.2.2').identify()).status).toBe(200);
-}, 60_000);
+});
 
 test('the whole service sends 500 codes a minute and CODES_PER_HOUR an hour, and known devices still get theirs', async () => {
   const phone = await knownDevice();
@@ -141,7 +141,7 @@ test('the whole service sends 500 codes a minute and CODES_PER_HOUR an hour, and
     'Too many people are signing in just now. Try again in 59 minutes',
   );
   expect((await phone.signIn()).status).toBe(200);
-}, 60_000);
+});
 
 test.each([
   ['this machine is believed as to the last address', '127.0.0.1', ['198.51.100.7, 192.0.2.9', '192.0.2.9']],

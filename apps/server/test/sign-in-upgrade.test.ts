@@ -37,4 +37,4 @@ test('the codes, locks and sessions of 0.1.0 carry over, and its devices are kno
   expect(await statusOf('/auth/identify', { identifier: '20000002' }, { 'x-device-id': 'his-phone' })).toBe(
     200,
   );
-}, 60_000);
+});
