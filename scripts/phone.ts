@@ -1,10 +1,10 @@
 // Starts the demo and, beside it, Expo's development server with the app pointed at that demo.
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { startServer } from '../apps/server/test/support/process';
+import { fromSource, startServer } from '../apps/server/test/support/process';
 import { onPath, succeeds } from './programs';
 
-const demo = await startServer('demo', { PORT: process.env.PORT });
+const demo = await startServer('demo', { PORT: process.env.PORT }, fromSource);
 console.log(demo.output());
 
 // The demo listens on loopback only. The iOS simulator shares that; Android gets there through adb.

@@ -5,13 +5,20 @@ process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 
 const lucide = path.dirname(require.resolve('lucide-react-native'));
 
+const SOURCE = String.raw`\.[jt]sx?$`;
+
 function project(platform) {
   const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  const [, babelOptions] = preset.transform[SOURCE];
   return {
     ...preset,
     rootDir: __dirname,
     roots: ['<rootDir>/__tests__'],
     testMatch: ['**/*.test.ts?(x)'],
+    transform: {
+      ...preset.transform,
+      [SOURCE]: ['<rootDir>/__tests__/support/transformer.js', babelOptions],
+    },
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFilesAfterEnv: ['<rootDir>/__tests__/support/setup.ts'],
     moduleNameMapper: {
@@ -26,4 +33,11 @@ function project(platform) {
   };
 }
 
-module.exports = { projects: [project('ios'), project('android')], testTimeout: 120_000, maxWorkers: 2 };
+module.exports = {
+  projects: [project('ios'), project('android')],
+  globalSetup: '<rootDir>/__tests__/support/global-setup.mjs',
+  globalTeardown: '<rootDir>/__tests__/support/global-teardown.mjs',
+  testTimeout: 120_000,
+  // A second worker would repeat the first one's transforms.
+  maxWorkers: 1,
+};

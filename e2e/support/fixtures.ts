@@ -1,10 +1,11 @@
 import { test as base, expect, type BrowserContext, type Page } from '@playwright/test';
-import { openDemos, type Demo } from './demos';
+import { demoAt, type Demo } from './demos';
+import { closeDemo, openDemo } from './hosted-demos';
 
 interface TestFixtures {
-  /** `test.use({ readOnly: true })` lets tests that change nothing share a demo, which saves its start-up. */
+  /** `test.use({ readOnly: true })` fails a test in which the app changes anything on the server. */
   readOnly: boolean;
-  /** A running demo that no other test has changed. */
+  /** A demo of the test's own. */
   demo: Demo;
   /** Opens another phone, with storage of its own. */
   newPage: () => Promise<Page>;
@@ -14,20 +15,15 @@ interface TestFixtures {
 
 const CHANGES_DEMO = /^(POST|PUT|PATCH|DELETE) \/(loans|tranches|attachments|staff|alert|auth\/logout)/;
 
-export const test = base.extend<TestFixtures, { demos: ReturnType<typeof openDemos> }>({
+export const test = base.extend<TestFixtures>({
   readOnly: [false, { option: true }],
 
-  demos: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
-    async ({}, use) => {
-      const demos = openDemos();
-      await use(demos);
-      await demos.stop();
-    },
-    { scope: 'worker' },
-  ],
-
-  demo: async ({ readOnly, demos }, use) => use(await (readOnly ? demos.shared() : demos.fresh())),
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
+  async demo({}, use) {
+    const url = await openDemo();
+    await use(demoAt(url));
+    await closeDemo(url);
+  },
 
   baseURL: ({ demo }, use) => use(demo.url),
 

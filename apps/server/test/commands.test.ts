@@ -1,6 +1,8 @@
 import { readFileSync } from 'node:fs';
 import https from 'node:https';
 import { describe, expect, it, onTestFinished } from 'vitest';
+import { demoApi } from '../../../e2e/support/api';
+import { BORROWER } from '../../../e2e/support/sessions';
 import { makeCertificate } from './support/certificate';
 import { createTestDatabase, hasPostgres } from './support/postgres';
 import { runCli, startServer } from './support/process';
@@ -59,14 +61,15 @@ describe('edloan serve refuses to start', () => {
 });
 
 describe('edloan demo', () => {
-  it('stays on loopback and off the database, whatever the settings say', async () => {
+  it('serves the sample book, on loopback and off the database, whatever the settings say', async () => {
     const demo = await start('demo', { ...unreachable(), HOST: '127.0.0.2' });
-    expect((await fetch(`${demo.url}/health`)).status).toBe(200);
+    const borrower = await demoApi(demo.url, BORROWER);
+    expect((await borrower.get('/loans')).items).not.toEqual([]);
     await expect(fetch(`http://127.0.0.2:${new URL(demo.url).port}/health`)).rejects.toThrow();
   });
 });
 
-describe.skipIf(!hasPostgres)('edloan serve', 'edloan import', () => {
+describe.skipIf(!hasPostgres)('edloan serve', () => {
   async function settings() {
     const [database, gateway] = await Promise.all([createTestDatabase(), startSmsGateway()]);
     onTestFinished(async () => void (await Promise.all([database.drop(), gateway.stop()])));

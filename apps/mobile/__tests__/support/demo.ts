@@ -1,14 +1,10 @@
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
-import path from 'node:path';
-
 import { apiClient } from '../../../../e2e/support/api';
+import { closeDemo, openDemo } from '../../../../e2e/support/hosted-demos';
 import { DEMO_CODE } from '../../../../e2e/support/sessions';
 import { untilLogoutEnds } from './network';
 
-/** Runs `edloan demo` as a child process for the tests of one file, or for each of them. */
-export function withDemo({ forEachTest = false } = {}) {
-  let server;
+/** A demo of their own for the tests of one file. */
+export function withDemo() {
   const sessions = new Map();
 
   const demo = {
@@ -30,28 +26,10 @@ export function withDemo({ forEachTest = false } = {}) {
     api: async (identifier: string) => apiClient(demo.url, (await demo.session(identifier)).token),
   };
 
-  (forEachTest ? beforeEach : beforeAll)(async () => {
-    sessions.clear();
-    server = spawn(process.execPath, ['--import', 'tsx', 'apps/server/src/cli.ts', 'demo'], {
-      cwd: path.join(__dirname, '../../../..'),
-      env: { PATH: process.env.PATH, PORT: '0' },
-    });
-    demo.url = await new Promise((resolve, reject) => {
-      let printed = '';
-      const read = (chunk) => {
-        printed += chunk;
-        const address = /http:\/\/127\.0\.0\.1:\d+(?=\D)/.exec(printed);
-        if (address) resolve(address[0]);
-      };
-      server.stdout.on('data', read);
-      server.stderr.on('data', read);
-      server.on('exit', () => reject(new Error(`The demo did not start:\n${printed}`)));
-    });
+  beforeAll(async () => {
+    demo.url = await openDemo();
   });
-
-  (forEachTest ? afterEach : afterAll)(async () => {
-    if (server.kill('SIGKILL')) await once(server, 'exit');
-  });
+  afterAll(() => closeDemo(demo.url));
 
   return demo;
 }
