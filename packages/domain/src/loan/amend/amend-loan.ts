@@ -1,35 +1,22 @@
-import { earlierDay, formatDay, type Day } from '../../money/days';
-import { formatRupees } from '../../money/money';
-import { RuleError } from '../../rule-error';
+import { earlierDay, type Day } from '../../money/days';
 import { timelineOf, type TermChange } from '../facts/changes';
 import { movesBalance } from '../facts/events';
-import type { BalanceFigures, LenderBalance, LoanFacts } from '../facts/facts';
+import type { LoanFacts } from '../facts/facts';
 import { journalOf } from '../facts/journal';
+import { scheduleOf } from '../position';
 import { foldSchedule, planOf, type LoanSchedule } from '../schedule/schedule';
 import { scheduleFactsOf } from '../schedule/schedule-facts';
+import { admitBalance, type BalanceDifference } from './admit-balance';
 import { admitDatedChanges, sameTerms, undatedChange } from './admit-changes';
 import { admitEvents, type Admitted } from './admit-events';
-import { refuseEvent, type Amendment, type Note } from './amendment';
+import { refuseEvent, type Amendment } from './amendment';
 import { admitLenderRows, checkLenderRows } from './check-lender-rows';
 import { checkPayouts, checkPrepayments, countsFromFor } from './check-movements';
 import { checkRowsLeft, checkTerms, notesOnChanges } from './check-terms';
 import { datedClosing } from './closing';
-import {
-  agrees,
-  BALANCE_TOLERANCE,
-  differs,
-  figuresOf,
-  isRecorded,
-  ledgerAsItStood,
-  withAdjustments,
-  withoutExplained,
-} from './lender-balance';
+import { withAdjustments } from './lender-balance';
 
-/** A lender's balance that did not agree with ours, and has become the loan's state. */
-export interface BalanceDifference {
-  theirs: LenderBalance;
-  ours: BalanceFigures;
-}
+export type { BalanceDifference };
 
 export interface Amended extends Admitted {
   facts: LoanFacts;
@@ -93,96 +80,63 @@ function earliestMoved(before: LoanFacts, { added }: Admitted, today: Day): Day 
   return reshapes ? null : added.reduce((day, { event }) => earlierDay(day, event.date), today);
 }
 
-function compareBalance(
-  facts: LoanFacts,
-  theirs: LenderBalance,
-  isFirstImport: boolean,
-): BalanceDifference | null {
-  const { as_of, outstanding_principal: principal } = theirs;
-  const isNil = principal !== undefined && principal <= BALANCE_TOLERANCE;
-  if (facts.closing && (as_of >= facts.closing.on || isNil)) return null;
-  const ours = figuresOf(ledgerAsItStood(facts, as_of));
-  const hasNoPayout = !facts.events.some((event) => event.kind === 'disbursement' && event.date <= as_of);
-  if ((isFirstImport || hasNoPayout) && differs(principal, ours.outstanding_principal)) {
-    const message =
-      `On ${formatDay(as_of)} your figure is ${formatRupees(principal ?? 0)} and ours is ${formatRupees(ours.outstanding_principal)}. ` +
-      "Check that the loan's events and changes are all there, or supply its own instalments";
-    throw new RuleError('balance_differs', message, { field: 'outstanding_principal' });
-  }
-  return agrees(theirs, ours) ? null : { theirs, ours };
-}
+const isFirstImport = (before: LoanFacts) => before.events.length === 0;
 
-/** The one way that a loan changes. Throws a RuleError, or gives the loan's facts with the new ones appended. */
-export function amendLoan(before: LoanFacts, amendment: Amendment, today: Day): Amended {
-  const { balance } = amendment;
-  if (balance && balance.as_of > today) {
-    throw new RuleError('future_date', 'The date cannot be in the future', { field: 'as_of' });
-  }
-  const isFirstImport = before.events.length === 0;
-  const admitted = admitToldEvents(before, amendment, today);
+/** Appends the changes, events and rows that are new. Gives `before` itself if none is. */
+function withNewFacts(before: LoanFacts, amendment: Amendment, { added }: Admitted, today: Day): LoanFacts {
   const dated = admitDatedChanges(before.changes, amendment.changes ?? []);
-  const newRows = admitLenderRows(before.given_rows, amendment.lenderRows ?? []);
-
+  const rows = admitLenderRows(before.given_rows, amendment.lenderRows ?? []);
   let facts = dated.length > 0 ? { ...before, changes: [...before.changes, ...dated] } : before;
-  if (isFirstImport || dated.length > 0) checkTerms(facts.terms, timelineOf(facts.terms, facts.changes));
   // A loans file that comes with a loan's first events is its opening terms, however often the bare loan was filed.
-  if (isFirstImport) facts = withFiledTerms(facts, amendment, today);
-  if (admitted.added.length > 0)
-    facts = { ...facts, events: [...before.events, ...admitted.added.map(({ event }) => event)] };
-  if (newRows) facts = { ...facts, given_rows: { rows: newRows, legacy: null } };
-  if (!isFirstImport) facts = withFiledTerms(facts, amendment, today);
-  const addedChanges = facts.changes.slice(before.changes.length);
-  if (addedChanges.length > dated.length) checkTerms(facts.terms, timelineOf(facts.terms, facts.changes));
-
-  if (facts !== before && facts.balances.length > 0) {
-    const since = addedChanges.length > 0 || newRows ? null : earliestMoved(before, admitted, today);
-    facts = { ...facts, balances: withAdjustments(facts, since) };
-  }
-  if (facts !== before || amendment.closed !== Boolean(before.closing))
-    facts = withClosing(facts, amendment, today);
-
-  const notes = [...admitted.notes];
-  let schedule =
-    facts === before ? null : checked(facts, admitted, addedChanges, newRows !== null, isFirstImport, notes);
-  const unbalanced = facts;
-  const difference = balance ? compareBalance(facts, balance, isFirstImport) : null;
-  if (balance && difference && !isRecorded(facts, balance)) {
-    facts = { ...facts, balances: [...facts.balances, { ...balance, recorded_on: today, adjustment: null }] };
-    facts = { ...facts, balances: withAdjustments(facts, balance.as_of) };
-  }
-  if (balance) facts = withoutExplained(facts, balance.as_of);
-  if (facts !== unbalanced) schedule = foldSchedule(planOf(scheduleFactsOf(facts)));
-  return {
-    ...admitted,
-    notes,
-    facts,
-    changed: facts !== before,
-    addedChanges,
-    hasNewRows: newRows !== null,
-    difference,
-    schedule,
-  };
+  if (isFirstImport(before)) facts = withFiledTerms(facts, amendment, today);
+  if (added.length > 0) facts = { ...facts, events: [...before.events, ...added.map(({ event }) => event)] };
+  if (rows) facts = { ...facts, given_rows: { rows, legacy: null } };
+  return isFirstImport(before) ? facts : withFiledTerms(facts, amendment, today);
 }
 
-/** Holds the amended loan to the rules that need its schedule, and gives that schedule. */
-function checked(
-  facts: LoanFacts,
-  { added }: Admitted,
-  changes: TermChange[],
-  hasNewRows: boolean,
-  isFirstImport: boolean,
-  notes: Note[],
-): LoanSchedule {
+/** Holds the amended loan to the rules that need its schedule. */
+function checkAmended(before: LoanFacts, facts: LoanFacts, { added }: Admitted) {
+  const changes = facts.changes.slice(before.changes.length);
   const journal = journalOf(facts.events);
   const plan = planOf(scheduleFactsOf(facts, journal));
   const schedule = foldSchedule(plan);
-  if (hasNewRows) notes.push(...checkLenderRows(plan));
+  const notes = facts.given_rows === before.given_rows ? [] : checkLenderRows(plan);
   checkPayouts(facts, added, journal, schedule);
   checkPrepayments(added, journal, plan, facts.closing ? foldSchedule(plan, { closing: null }) : schedule);
   const hasNewPayout = added.some(({ event }) => event.kind === 'disbursement');
   if ((changes.length > 0 || hasNewPayout) && !facts.closing) checkRowsLeft(changes, plan.timeline, schedule);
-  const [openedOn = null] = isFirstImport ? plan.facts.movements.map(({ date }) => date).sort() : [];
-  const hasOpeningTerms = facts.changes.length > changes.length;
-  notes.push(...notesOnChanges(changes, schedule, hasOpeningTerms ? null : openedOn));
-  return schedule;
+  const isOpening = isFirstImport(before) && before.changes.length === 0;
+  const [openedOn = null] = isOpening ? plan.facts.movements.map(({ date }) => date).sort() : [];
+  return { schedule, notes: [...notes, ...notesOnChanges(changes, schedule, openedOn)] };
+}
+
+/** The one way that a loan changes. Throws a RuleError, or gives the loan's facts with the new ones appended. */
+export function amendLoan(before: LoanFacts, amendment: Amendment, today: Day): Amended {
+  const admitted = admitToldEvents(before, amendment, today);
+  let facts = withNewFacts(before, amendment, admitted, today);
+  const addedChanges = facts.changes.slice(before.changes.length);
+  const hasNewRows = facts.given_rows !== before.given_rows;
+  if (isFirstImport(before) || addedChanges.length > 0)
+    checkTerms(facts.terms, timelineOf(facts.terms, facts.changes));
+
+  if (facts !== before && facts.balances.length > 0) {
+    const since = addedChanges.length > 0 || hasNewRows ? null : earliestMoved(before, admitted, today);
+    facts = { ...facts, balances: withAdjustments(facts, since) };
+  }
+  if (facts !== before || amendment.closed !== Boolean(before.closing))
+    facts = withClosing(facts, amendment, today);
+  const checked = facts === before ? null : checkAmended(before, facts, admitted);
+
+  const balanced = amendment.balance && admitBalance(facts, amendment.balance, isFirstImport(before), today);
+  const after = balanced?.facts ?? facts;
+  return {
+    ...admitted,
+    notes: [...admitted.notes, ...(checked?.notes ?? [])],
+    facts: after,
+    changed: after !== before,
+    addedChanges,
+    hasNewRows,
+    difference: balanced?.difference ?? null,
+    schedule: after === facts ? (checked?.schedule ?? null) : scheduleOf(after),
+  };
 }
