@@ -25,7 +25,8 @@ function closingPaymentDay(facts: LoanFacts, reportedOn: Day): Day | null {
   const positions = days
     .filter((day) => day >= (lastPayout ?? day))
     .map((day) => positionOn({ ...facts, closing: null }, day));
-  const paidOff = positions.find((position) => payoffOf(position) <= BALANCE_TOLERANCE);
+  const leftAtMost = (amount: number) => positions.find((position) => payoffOf(position) <= amount);
+  const paidOff = leftAtMost(0) ?? leftAtMost(BALANCE_TOLERANCE);
   const last = positions.at(-1);
   if (paidOff || !last) return paidOff?.today ?? null;
 
