@@ -48,6 +48,14 @@ test('a loan shows the terms in force today, and a change may be dated ahead or 
   expect(column(updated, 'amount', 4)).toEqual([1000, 1000, 1000, 1250]);
 });
 
+test("an update that leaves out one of its date's terms says so", () => {
+  const reset = amend(loan, '2027-02-01', { changes: [{ effective_from: '2027-04-05', annual_rate: '18' }] });
+  const { notes } = imported(reset, '2027-02-02', {
+    changes: [{ effective_from: '2027-04-05', tenure_months: 30 }],
+  });
+  expect(notes).toMatchObject([{ message: expect.stringContaining('annual_rate no longer applies') }]);
+});
+
 test('a first import with later changes and no opening terms says what it took for those', () => {
   const later = { effective_from: '2027-02-01', annual_rate: '12' };
   const notesOf = (changes) =>

@@ -12,7 +12,7 @@ import { SCHEDULE_TERMS, type ScheduleTerms } from '../facts/terms';
 import { scheduleOf } from '../position';
 import { monthDueAfter } from '../schedule/periods';
 import { isMonthly, rowsDueBy } from '../schedule/rows';
-import type { ToldChange } from './amendment';
+import type { Note, ToldChange } from './amendment';
 
 const CHANGEABLE = [...SCHEDULE_TERMS, 'emi'] as const;
 
@@ -32,6 +32,18 @@ export function admitDatedChanges(known: readonly TermChange[], told: readonly T
     const isKnown = before ? CHANGEABLE.every((name) => before[name] === added[name]) : terms.length === 0;
     latestOn.set(change.effective_from, added);
     return isKnown ? [] : added;
+  });
+}
+
+/** An update replaces the whole of its date's change, which a lender that sends one term a row would not expect. */
+export function notesOnUpdates(known: readonly TermChange[], added: readonly TermChange[]): Note[] {
+  return added.flatMap((change) => {
+    const { effective_from } = change;
+    const replaced = known.findLast((each) => !each.noticed_on && each.effective_from === effective_from);
+    const dropped = CHANGEABLE.filter((name) => replaced?.[name] !== undefined && change[name] === undefined);
+    if (change.noticed_on || !effective_from || dropped.length === 0) return [];
+    const message = `This replaces the change already loaded for its date, whose ${dropped.join(' and ')} no longer applies. To keep that, give all of a date's terms in one row`;
+    return { message, subject: { effective_from } };
   });
 }
 

@@ -7,7 +7,7 @@ import { scheduleOf } from '../position';
 import { foldSchedule, planOf, type LoanSchedule } from '../schedule/schedule';
 import { scheduleFactsOf } from '../schedule/schedule-facts';
 import { admitBalance, type BalanceDifference } from './admit-balance';
-import { admitDatedChanges, sameTerms, undatedChange } from './admit-changes';
+import { admitDatedChanges, notesOnUpdates, sameTerms, undatedChange } from './admit-changes';
 import { admitEvents, type Admitted } from './admit-events';
 import { refuseEvent, type Amendment } from './amendment';
 import { admitLenderRows, checkLenderRows } from './check-lender-rows';
@@ -107,7 +107,14 @@ function checkAmended(before: LoanFacts, facts: LoanFacts, { added }: Admitted) 
   if ((changes.length > 0 || hasNewPayout) && !facts.closing) checkRowsLeft(changes, plan.timeline, schedule);
   const isOpening = isFirstImport(before) && before.changes.length === 0;
   const [openedOn = null] = isOpening ? plan.facts.movements.map(({ date }) => date).sort() : [];
-  return { schedule, notes: [...notes, ...notesOnChanges(changes, schedule, openedOn)] };
+  return {
+    schedule,
+    notes: [
+      ...notes,
+      ...notesOnUpdates(before.changes, changes),
+      ...notesOnChanges(changes, schedule, openedOn),
+    ],
+  };
 }
 
 /** The one way that a loan changes. Throws a RuleError, or gives the loan's facts with the new ones appended. */
