@@ -79,6 +79,15 @@ test('a restart while she fetches her code comes back to the code screen', async
   expect(phone.keychain.has('pending-code')).toBe(false);
 });
 
+test('the code screen does not say that a code was sent when no gateway answered', async () => {
+  phone.alterReply = (url, reply) => (url === '/auth/identify' ? { ...reply, confirmed: false } : reply);
+  openApp(demo, '/sign-in');
+  fireEvent.changeText(await screen.findByLabelText('Customer ID, mobile or e-mail'), '10000002');
+  await press('Send code');
+  expect(await screen.findByText(/^We could not confirm that it was sent/)).toBeOnTheScreen();
+  expect(screen.queryByText(/We sent/)).toBeNull();
+});
+
 test('Profile shows the name that the lender has now, and keeps it for offline', async () => {
   const session = await demo.session(BORROWER);
   beginSession({ ...session, customer: { ...session.customer, name: 'Misspelt Name' } });
