@@ -24,6 +24,10 @@ test('Sign in opens the sign-in screen', async ({ page }) => {
 test('offline, the calculator opens, calculates and leads back', async ({ page, context }) => {
   const openCalculator = page.getByRole('button', { name: 'EMI calculator' });
   await expect(openCalculator).toBeVisible();
+  // The other screens arrive by themselves, just after the first is drawn.
+  await page.waitForFunction(() =>
+    performance.getEntriesByType('resource').some(({ name }) => /\/parts-\w+\.js$/.test(name)),
+  );
   await context.setOffline(true);
 
   await openCalculator.click();

@@ -38,5 +38,7 @@ export function startApp(loadWire: () => Promise<Wire>): void {
     watchIdleTime(),
     keepRemindersCurrent(),
     onceFirstScreenDrawn(() => stops.push(watchConnection())),
+    // Welcome calls no server, and its calculator must open offline too. A screen that needs this tries again.
+    onceFirstScreenDrawn(() => void loadWire().catch(() => undefined)),
   );
 }
