@@ -37,13 +37,15 @@ function mayModuleUse(from, to) {
 /** Both ends are paths from the repository's root, except that a package keeps its name. */
 const boundaries = [
   {
-    crossed: (from, to) => isRule(from) && !isRule(to),
-    message: 'The rules import nothing outside themselves.',
+    crossed: (from, to) => isRule(from) && !isRule(to) && to !== 'ibantools',
+    message: 'The rules import only one another, and ibantools for the formats of bank codes.',
   },
   {
     crossed: (from, to) =>
-      within(from, 'packages/domain/src') && !within(to, 'packages/domain/src') && !within(to, 'zod'),
-    message: 'The domain package runs on phones and servers alike, so it depends on zod alone.',
+      within(from, 'packages/domain/src') &&
+      !within(to, 'packages/domain/src') &&
+      !['zod', 'ibantools'].some((name) => within(to, name)),
+    message: 'The domain package runs on phones and servers alike, so it depends on zod and ibantools alone.',
   },
   {
     crossed: (from, to) => featureOf(from) && featureOf(to) && featureOf(from) !== featureOf(to),
