@@ -24,6 +24,8 @@ export default defineConfig({
       executablePath: findChromium(),
       args: [
         '--disable-gpu',
+        // A page lives for seconds, too short to repay compiling ahead or optimising.
+        '--js-flags=--max-lazy --no-maglev --no-turbofan',
         '--disable-quic',
         '--no-first-run',
         '--disable-background-networking',

@@ -51,5 +51,5 @@ test('with notifications refused, the settings say so until they are allowed', a
 
   phone.allowsNotifications = true;
   await press('Check again');
-  await waitFor(() => expect(screen.queryByText('Notifications are turned off')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Notifications are turned off')).not.toBeOnTheScreen());
 });

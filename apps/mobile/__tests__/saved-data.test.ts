@@ -180,5 +180,5 @@ test('a schedule whose fetch failed is dated by its own time, and fetched again 
   await waitFor(() => expect(queryClient.isFetching()).toBe(0));
   phone.alterReply = (_url, body) => body;
   await waitFor(() => expect(schedule().data.revision).toBeGreaterThan(revision));
-  await waitFor(() => expect(screen.queryByText(/^Last updated/)).toBeNull());
+  await waitFor(() => expect(screen.queryByText(/^Last updated/)).not.toBeOnTheScreen());
 });

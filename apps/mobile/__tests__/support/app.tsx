@@ -51,7 +51,8 @@ export async function signIn(identifier: string) {
   fireEvent.changeText(await screen.findByLabelText('Customer ID, mobile or e-mail'), identifier);
   await press('Send code');
   fireEvent.changeText(await screen.findByLabelText('6-digit code'), DEMO_CODE);
-  await waitFor(() => expect(screen.queryByLabelText('6-digit code')).toBeNull());
+  // Not toBeNull, which prints the whole tree of fibres at each try that fails.
+  await waitFor(() => expect(screen.queryByLabelText('6-digit code')).not.toBeOnTheScreen());
 }
 
 const tell = (listeners, event) => act(() => [...listeners].forEach((listener) => listener(event)));
