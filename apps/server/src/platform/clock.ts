@@ -1,4 +1,4 @@
-import { indiaDay, MINUTE_MS, type Day } from '@edloan/domain';
+import { indiaDay, MINUTE_MS, utcDay, type Day } from '@edloan/domain';
 
 export interface Clock {
   now(): Date;
@@ -26,7 +26,7 @@ function offsetMs(zone: string, ms: number): number {
 
 /** The calendar date in an IANA zone. */
 export function dayIn(zone: string, instant: Date): Day {
-  return new Date(instant.getTime() + offsetMs(zone, instant.getTime())).toISOString().slice(0, 10);
+  return utcDay(instant.getTime() + offsetMs(zone, instant.getTime()));
 }
 
 /** The instant, in milliseconds, at which a zone's clocks show that hour of that date. */

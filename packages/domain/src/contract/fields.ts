@@ -1,20 +1,27 @@
 import { z } from 'zod';
-import { isDay } from '../money/days';
-import { MAX_AMOUNT } from '../money/money';
+import { isDay, type Day } from '../money/days';
+import { MAX_AMOUNT, type Paise } from '../money/money';
+
+/** Brands what a schema gives, in its type alone. A transform would hide the field from OpenAPI and the serializer. */
+const branded = <Value>(schema: z.ZodType) => schema as z.ZodType<Value, Value>;
 
 export const id = z.guid('This is not a valid id');
-export const paise = z.int().describe('Paise');
-export const day = z
-  .string('Give the date as YYYY-MM-DD')
-  .refine(isDay, 'Give a real date as YYYY-MM-DD')
-  .meta({ format: 'date' });
+export const paise = branded<Paise>(z.int().describe('Paise'));
+export const day = branded<Day>(
+  z
+    .string('Give the date as YYYY-MM-DD')
+    .refine(isDay, 'Give a real date as YYYY-MM-DD')
+    .meta({ format: 'date' }),
+);
 export const timestamp = z.string().meta({ format: 'date-time' });
 export const version = z.int32('Send the version of the request that you last saw');
 
-export const amountInput = z
-  .int('The amount must be a whole number of paise')
-  .positive('Enter an amount above zero')
-  .max(MAX_AMOUNT, 'This amount is too large');
+export const amountInput = branded<Paise>(
+  z
+    .int('The amount must be a whole number of paise')
+    .positive('Enter an amount above zero')
+    .max(MAX_AMOUNT, 'This amount is too large'),
+);
 
 // A database cannot hold NUL or half a surrogate pair, and direction overrides can disguise a payee.
 const UNPRINTABLE = /(?![\t\n\r])\p{Cc}|\p{Cs}|[\u202d\u202e]/u;

@@ -1,5 +1,5 @@
 import type { Day } from '../money/days';
-import type { Paise } from '../money/money';
+import { asPaise, type Paise } from '../money/money';
 import { studyEnd, type LoanStatus } from './facts/terms';
 import { payoffOf, type LoanPosition } from './position';
 import { firstEmiOf, isMonthly, type DueAmount } from './schedule/rows';
@@ -47,18 +47,18 @@ export interface LoanBalances {
 
 /** How far each row of the schedule is paid, in the schedule's order. */
 export function rowProgressOf({ facts, schedule, ledger, today }: LoanPosition): RowProgress[] {
-  const { coveredOn, partCovered } = ledger;
+  const { coveredOn } = ledger;
   let { advance } = ledger;
   return schedule.rows.map(({ amount, due_date }, index) => {
     const paid_on = coveredOn[index] ?? (amount === 0 && due_date <= today ? due_date : null);
     if (paid_on) return { status: 'paid', paid_amount: amount, paid_on, left_to_pay: 0 };
-    const paid_amount = index === coveredOn.length ? partCovered : 0;
+    const paid_amount = index === coveredOn.length ? asPaise(ledger.partCovered) : 0;
     if (facts.closing) return { status: 'settled', paid_amount, paid_on: null, left_to_pay: 0 };
     if (due_date < today)
-      return { status: 'overdue', paid_amount, paid_on: null, left_to_pay: amount - paid_amount };
+      return { status: 'overdue', paid_amount, paid_on: null, left_to_pay: asPaise(amount - paid_amount) };
     const ahead = Math.min(advance, amount - paid_amount);
     advance -= ahead;
-    return { status: 'due', paid_amount, paid_on: null, left_to_pay: amount - paid_amount - ahead };
+    return { status: 'due', paid_amount, paid_on: null, left_to_pay: asPaise(amount - paid_amount - ahead) };
   });
 }
 
@@ -92,21 +92,22 @@ export function balancesOf(position: LoanPosition): LoanBalances {
   const last = rows.findLast((row) => row.amount > 0);
   return {
     status: !isOpen ? 'closed' : ledger.disbursed > 0 ? 'active' : 'sanctioned',
-    disbursed_amount: ledger.disbursed,
+    disbursed_amount: asPaise(ledger.disbursed),
     outstanding_principal: isOpen ? ledger.outstandingPrincipal : 0,
-    principal_paid:
+    principal_paid: asPaise(
       ledger.principalPaid + ledger.principalCredited + (isOpen ? 0 : ledger.outstandingPrincipal),
+    ),
     principal_settled: isOpen ? 0 : ledger.outstandingPrincipal,
-    interest_paid: ledger.interestPaid,
+    interest_paid: asPaise(ledger.interestPaid),
     overdue_amount,
     overdue_since,
     next_due,
     advance: isOpen ? ledger.advance : 0,
-    unpaid_charges: isOpen ? ledger.charges : 0,
+    unpaid_charges: isOpen ? asPaise(ledger.charges) : 0,
     deferred_interest: isOpen ? ledger.deferredInterest : 0,
     deferred_joins_on:
       rows.find(({ capitalised_on: day }) => day !== null && day > today)?.capitalised_on ?? null,
-    deferred_joined: ledger.capitalised + ledger.reclassified,
+    deferred_joined: asPaise(ledger.capitalised + ledger.reclassified),
     first_emi: studyEnd(terms) === null ? null : firstEmiOf(rows),
     emi: rows.find((row) => row.due_date >= today && isMonthly(row) && row.amount > 0)?.emi ?? null,
     last_instalment: last ? { due_date: last.due_date, amount: last.amount } : null,

@@ -1,5 +1,5 @@
 import { compareDays, daysBetween, laterDay, type Day } from '../money/days';
-import { sumOf, type Paise } from '../money/money';
+import { asPaise, sumOf, type Paise } from '../money/money';
 import { inStudyPeriod, type LoanStatus, type Terms } from './facts/terms';
 import { availableLimit, type DrawableLoan } from '../tranche/tranche-rules';
 
@@ -29,7 +29,7 @@ export function amountToPay(loan: Dues, today: Day): AmountToPay {
   const { overdue_amount: overdue, unpaid_charges: charges, next_due: next } = loan;
   const canWait = overdue + charges > 0 && next && !isSoon(next.due_date, laterDay(loan.as_of, today));
   const instalment = canWait ? null : next;
-  return { overdue, charges, instalment, total: overdue + charges + (instalment?.amount ?? 0) };
+  return { overdue, charges, instalment, total: asPaise(overdue + charges + (instalment?.amount ?? 0)) };
 }
 
 interface Watched extends Dues {
@@ -101,14 +101,14 @@ interface Measured extends Terms {
 
 /** What was written off at closing was never repaid. */
 export const principalRepaid = (loan: Pick<Measured, 'principal_paid' | 'principal_settled'>): Paise =>
-  loan.principal_paid - (loan.principal_settled ?? 0);
+  asPaise(loan.principal_paid - (loan.principal_settled ?? 0));
 
 /** How much of the sanctioned amount is drawn, during study; how much of the principal is repaid, after it. */
 export function progressOf(loan: Measured): Progress {
   const drawing =
     loan.status === 'sanctioned' || (loan.status === 'active' && inStudyPeriod(loan, loan.as_of));
   const part = drawing ? loan.disbursed_amount : principalRepaid(loan);
-  const whole = drawing ? loan.sanctioned_amount : loan.principal_paid + loan.outstanding_principal;
+  const whole = drawing ? loan.sanctioned_amount : asPaise(loan.principal_paid + loan.outstanding_principal);
   const share = (scale: number) => (whole > 0 ? Math.min((part * scale) / whole, scale) : 0);
   return {
     measure: drawing ? 'drawn' : 'repaid',
@@ -133,6 +133,6 @@ export function hasLimitToOffer(loan: Measured & { maturity_date: Day | null }):
 /** sanctioned − disbursed − requested = available, unless `excess` says how far that would fall below zero. */
 export function limitSumOf(loan: DrawableLoan): { requested: Paise; available: Paise; excess: Paise } {
   const requested = sumOf(loan.open_requests, (request) => request.amount);
-  const excess = Math.max(loan.disbursed_amount + requested - loan.sanctioned_amount, 0);
+  const excess = asPaise(Math.max(loan.disbursed_amount + requested - loan.sanctioned_amount, 0));
   return { requested, available: availableLimit(loan), excess };
 }

@@ -1,5 +1,5 @@
 import type { Day } from '../money/days';
-import type { Paise } from '../money/money';
+import { asPaise, type Paise } from '../money/money';
 import { termsOn, type TermSpan } from './facts/changes';
 import type { LoanEvent } from './facts/events';
 import { adjustmentsOf, type LoanFacts } from './facts/facts';
@@ -42,5 +42,5 @@ export function payoffOf({ facts, plan, schedule, ledger, today }: LoanPosition)
     const last = foldSchedule(plan, { closing: { on: today, legacy: false } }).rows.at(-1);
     return last?.kind === 'closing' ? last.interest : 0;
   };
-  return Math.max(ledger.totalOwed + (schedule.accrued ?? interestIfClosed()), 0);
+  return asPaise(Math.max(ledger.totalOwed + (schedule.accrued ?? interestIfClosed()), 0));
 }

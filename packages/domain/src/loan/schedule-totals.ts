@@ -1,11 +1,11 @@
 import { yearOf, type Day } from '../money/days';
-import { sumOf, type Paise } from '../money/money';
+import { asPaise, sumOf, type Paise } from '../money/money';
 import type { PrintedRow } from './facts/facts';
 import type { RowProgress } from './figures';
 
 type TrackedRow = PrintedRow & RowProgress & { prepaid: Paise };
 
-const neitherPaidNorOwed = (row: TrackedRow) => row.amount - row.paid_amount - row.left_to_pay;
+const neitherPaidNorOwed = (row: TrackedRow) => asPaise(row.amount - row.paid_amount - row.left_to_pay);
 
 /** The part of a row that is waiting to be met from an advance. */
 export const paidAhead = (row: TrackedRow): Paise => (row.status === 'settled' ? 0 : neitherPaidNorOwed(row));
@@ -52,7 +52,7 @@ export interface InstalmentSplit {
 export function splitOf(rows: readonly PrintedRow[]): InstalmentSplit {
   const total = sumOf(rows, (row) => row.amount);
   const principal = sumOf(rows, (row) => row.principal);
-  return { total, principal, interest: total - principal };
+  return { total, principal, interest: asPaise(total - principal) };
 }
 
 export interface YearTotals extends InstalmentSplit {
@@ -86,5 +86,7 @@ export function balancesOverTime(
   const points = rows.map((row) => ({ date: row.due_date, balance: row.closing_balance }));
   const [first] = rows;
   const date = payouts.map((payout) => payout.date).sort()[0];
-  return first && date ? [{ date, balance: first.closing_balance + first.principal }, ...points] : points;
+  return first && date
+    ? [{ date, balance: asPaise(first.closing_balance + first.principal) }, ...points]
+    : points;
 }

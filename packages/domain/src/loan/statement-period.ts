@@ -1,4 +1,4 @@
-import { addDays, addMonths, formatDay, indiaDay, yearOf, type Day } from '../money/days';
+import { addDays, addMonths, dayInMonth, formatDay, indiaDay, isDay, yearOf, type Day } from '../money/days';
 import type { FieldProblems } from '../rule-error';
 
 export const DOCUMENT_KINDS = ['statement', 'amortisation'] as const;
@@ -7,6 +7,12 @@ export interface StatementPeriod {
   period_from: Day;
   period_to: Day;
 }
+
+/** A period as a form holds it, where either end may be blank. */
+export type TypedPeriod = Record<keyof StatementPeriod, string>;
+
+export const hasBothDays = (period: TypedPeriod): period is StatementPeriod =>
+  isDay(period.period_from) && isDay(period.period_to);
 
 export function statementPeriodProblems(
   period: StatementPeriod,
@@ -26,7 +32,8 @@ export function lastThreeMonths(today: Day): StatementPeriod {
 /** The latest April-to-March year that has ended. */
 export function lastFinancialYear(today: Day): StatementPeriod {
   const endYear = yearOf(today) - (today.slice(5) < '04-01' ? 1 : 0);
-  return { period_from: `${endYear - 1}-04-01`, period_to: `${endYear}-03-31` };
+  const march = endYear * 12 + 2;
+  return { period_from: dayInMonth(march - 11, 1), period_to: dayInMonth(march, 31) };
 }
 
 /** `7 Oct 2026 to 6 Jan 2027` */

@@ -1,5 +1,5 @@
 import { addDays, compareDays, laterDay, type Day } from '../money/days';
-import type { Paise } from '../money/money';
+import { asPaise, type Paise } from '../money/money';
 import { EVENT_NAMES, type EventKind, type LoanEvent } from './facts/events';
 import { adjustmentsOf, type LoanFacts } from './facts/facts';
 import { meaningIn, type Journal } from './facts/journal';
@@ -54,20 +54,25 @@ function interestLines(rows: readonly ScheduleRow[]): Entry[] {
     const name = row.kind === 'closing' ? 'Interest up to closing' : `Interest, instalment ${row.seq}`;
     // A lender's rows may capitalise more than any row deferred.
     const ranUp = Math.max(deferred + (row.capitalised_on === row.due_date ? row.deferred : 0), 0);
-    const added = Math.max(row.capitalised - ranUp, 0);
+    const added = asPaise(Math.max(row.capitalised - ranUp, 0));
     deferred += row.deferred + added - row.capitalised;
     return [
       ownLine(row.capitalised_on ?? row.due_date, 'interest', 'Interest added to the principal', added),
-      ownLine(row.due_date, 'interest', name, row.amount - row.principal + row.deferred + row.rounding),
+      ownLine(
+        row.due_date,
+        'interest',
+        name,
+        asPaise(row.amount - row.principal + row.deferred + row.rounding),
+      ),
     ];
   });
 }
 
 function changeBy(event: LoanEvent, journal: Journal): Paise {
   const target = journal.targets.get(event);
-  if (target) return -changeBy(target, journal);
+  if (target) return asPaise(-changeBy(target, journal));
   if (event.reverses) return 0;
-  return ['credit', 'prepayment', 'waiver'].includes(event.kind) ? -event.amount : event.amount;
+  return ['credit', 'prepayment', 'waiver'].includes(event.kind) ? asPaise(-event.amount) : event.amount;
 }
 
 /** A closed loan owes nothing. A later entry is settled on its own day, so that no earlier statement changes. */
@@ -75,11 +80,11 @@ function settlements(lines: readonly Entry[], closedOn: Day): Entry[] {
   const leftOn = new Map<Day, Paise>();
   for (const line of lines) {
     const day = laterDay(closedOn, line.date);
-    leftOn.set(day, (leftOn.get(day) ?? 0) + line.change);
+    leftOn.set(day, asPaise((leftOn.get(day) ?? 0) + line.change));
   }
   return [...leftOn].map(([day, left]) => {
     const description = day === closedOn ? 'Settled when the loan closed' : 'Settled, as the loan is closed';
-    return ownLine(day, 'settlement', description, -left);
+    return ownLine(day, 'settlement', description, asPaise(-left));
   });
 }
 
@@ -118,7 +123,7 @@ export function buildStatement(
       opening = balance;
     } else {
       totals[line.kind] += line.change;
-      lines.push({ ...line, balance });
+      lines.push({ ...line, balance: asPaise(balance) });
     }
   }
 
@@ -127,12 +132,12 @@ export function buildStatement(
   return {
     period_from,
     period_to,
-    opening,
-    closing: balance,
+    opening: asPaise(opening),
+    closing: asPaise(balance),
     lines,
     totals,
-    interestPaid: Math.max(ledger.interestPaid - before.interestPaid, 0),
-    principalPaid: Math.max(ledger.principalPaid - before.principalPaid, 0),
+    interestPaid: asPaise(Math.max(ledger.interestPaid - before.interestPaid, 0)),
+    principalPaid: asPaise(Math.max(ledger.principalPaid - before.principalPaid, 0)),
     annualRate: terms.annual_rate,
     emi: toCome[0]?.emi ?? null,
     instalmentsLeft: toCome.length,

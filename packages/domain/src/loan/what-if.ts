@@ -1,5 +1,5 @@
 import { monthOf, type Day } from '../money/days';
-import { MAX_AMOUNT, sumOf, type Paise } from '../money/money';
+import { asPaise, MAX_AMOUNT, sumOf, type Paise } from '../money/money';
 import type { Lowers } from './facts/events';
 import { firstEmiOf, isMonthly, type DueAmount, type ScheduleRow } from './schedule/rows';
 import { buildSchedule } from './schedule/schedule';
@@ -31,7 +31,7 @@ export interface Effect {
 
 const endOf = (rows: readonly ScheduleRow[]) => rows.findLast((row) => row.amount > 0)?.due_date ?? null;
 const interestOf = (rows: readonly ScheduleRow[]) =>
-  sumOf(rows, (row) => row.amount - row.principal + row.deferred);
+  sumOf(rows, (row) => asPaise(row.amount - row.principal + row.deferred));
 
 /** Compares the rows due after `day`. */
 export function effectOf(before: readonly ScheduleRow[], rows: ScheduleRow[], day: Day): Effect {
@@ -57,7 +57,7 @@ export function effectOf(before: readonly ScheduleRow[], rows: ScheduleRow[], da
     emi,
     end,
     monthsMore: end.due_date && end.without ? monthOf(end.due_date) - monthOf(end.without) : 0,
-    interestMore: interestOf(rows) - interestOf(before),
+    interestMore: asPaise(interestOf(rows) - interestOf(before)),
   };
 }
 
@@ -75,13 +75,19 @@ export const previewTranche = (facts: ScheduleFacts, amount: Paise, date: Day): 
 
 /** What a prepayment on that day would do. It must not be above `prepayableOn` that day. */
 export const previewPrepayment = (facts: ScheduleFacts, amount: Paise, date: Day, lowers: Lowers): Effect =>
-  previewMovement(facts, { date, amount: -amount, lowers });
+  previewMovement(facts, { date, amount: asPaise(-amount), lowers });
 
 /** The balance not yet due: the most that can be prepaid on a day. */
 export function prepayableOn(facts: ScheduleFacts, day: Day): Paise {
-  const everything = { date: day, counts_from: day, amount: -MAX_AMOUNT, lowers: null, legacy: false };
+  const everything = {
+    date: day,
+    counts_from: day,
+    amount: asPaise(-MAX_AMOUNT),
+    lowers: null,
+    legacy: false,
+  };
   const { surplus } = buildSchedule({ ...facts, movements: [...facts.movements, everything] });
-  return MAX_AMOUNT - Math.max(...surplus.map(({ amount }) => amount));
+  return asPaise(MAX_AMOUNT - Math.max(...surplus.map(({ amount }) => amount)));
 }
 
 /** What a payout or a prepayment that has happened did, as things stood on its day. */

@@ -1,11 +1,11 @@
 import { parseScaled } from './decimal';
 import { exactEmi } from './emi';
-import { CRORE, formatRupees, LAKH, parseRupees, RUPEE, type Paise } from './money';
+import { asPaise, formatRupees, inRupees, parseRupees, type Paise } from './money';
 import { parseRate, rateMillionths } from './rate';
 import type { FieldProblems } from '../rule-error';
 
 export const CALCULATOR_LIMITS = {
-  principal: { min: 10_000 * RUPEE, max: 10 * CRORE },
+  principal: { min: inRupees(10_000), max: inRupees(10_00_00_000) },
   annualRate: { min: 10, max: 25 },
   months: { min: 1, max: 204 },
 } as const;
@@ -22,13 +22,13 @@ export interface Quote extends QuoteTerms {
   totalRepayment: Paise;
 }
 
-export const WORKED_EXAMPLE: QuoteTerms = { principal: 20 * LAKH, annualRate: '12', months: 120 };
+export const WORKED_EXAMPLE: QuoteTerms = { principal: inRupees(20_00_000), annualRate: '12', months: 120 };
 
 /** The totals are EMI × months. A real loan's last instalment differs, so its screens add up its own rows. */
 export function quoteEmi(terms: QuoteTerms): Quote {
   const emi = exactEmi(terms.principal, rateMillionths(terms.annualRate), terms.months);
-  const totalRepayment = emi * terms.months;
-  return { ...terms, emi, totalRepayment, totalInterest: totalRepayment - terms.principal };
+  const totalRepayment = asPaise(emi * terms.months);
+  return { ...terms, emi, totalRepayment, totalInterest: asPaise(totalRepayment - terms.principal) };
 }
 
 const within = (value: number, range: { min: number; max: number }) =>

@@ -1,5 +1,9 @@
 /** A calendar date, `YYYY-MM-DD`. Never a Date, so that no time zone can move it; compare with < and >. */
-export type Day = string;
+export type Day = string & { readonly brand: 'Day' };
+
+/** Marks text that is a date by construction, or that a form checks before it is sent. Other text needs `isDay`. */
+export const asDay = (text: string): Day => text as Day;
+
 /** Months since January of year 0. */
 export type Month = number;
 
@@ -10,7 +14,7 @@ const INDIA_OFFSET_MS = 330 * MINUTE_MS;
 export const MONTH_NAMES = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
 
 const ZERO = '0'.charCodeAt(0);
-const utcDay = (ms: number): Day => new Date(ms).toISOString().slice(0, 10);
+export const utcDay = (ms: number): Day => asDay(new Date(ms).toISOString().slice(0, 10));
 const twoDigits = (value: number) => String(value).padStart(2, '0');
 
 const twoDigitsAt = (day: Day, at: number) =>
@@ -34,7 +38,7 @@ export function dayInMonth(month: Month, date: number): Day {
 function spellDay(month: Month, date: number): Day {
   const year = Math.floor(month / 12);
   const lastDate = new Date(Date.UTC(year, (month % 12) + 1, 0)).getUTCDate();
-  return `${year}-${twoDigits((month % 12) + 1)}-${twoDigits(Math.min(date, lastDate))}`;
+  return asDay(`${year}-${twoDigits((month % 12) + 1)}-${twoDigits(Math.min(date, lastDate))}`);
 }
 
 /** Days since 1 March of year 0. Date.parse would take longer than all the rest of a row's arithmetic. */
@@ -46,10 +50,11 @@ function dayNumber(day: Day): number {
 }
 
 /** A real date from 1900 to 2199. */
-export function isDay(text: string): boolean {
+export function isDay(text: string): text is Day {
+  const day = asDay(text);
   return (
     /^(?:19|20|21)\d\d-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01])$/.test(text) &&
-    dayInMonth(monthOf(text), dateOf(text)) === text
+    dayInMonth(monthOf(day), dateOf(day)) === day
   );
 }
 

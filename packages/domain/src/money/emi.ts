@@ -1,16 +1,16 @@
 import { divideHalfUp, multiplyDivide, roundIfClear } from './decimal';
-import { RUPEE, type Paise } from './money';
+import { inRupees, RUPEE, type Paise } from './money';
 import { RATE_SCALE } from './rate';
 
 const MONTHLY_SCALE = 12 * RATE_SCALE;
 
 /** P·r·(1+r)^n / ((1+r)^n − 1) to the nearest rupee, exactly. */
 export function exactEmi(principal: Paise, millionths: number, months: number): Paise {
-  if (millionths === 0) return multiplyDivide(principal, 1, months * RUPEE) * RUPEE;
+  if (millionths === 0) return inRupees(multiplyDivide(principal, 1, months * RUPEE));
   const rate = millionths / MONTHLY_SCALE;
   const rupees = ((principal / RUPEE) * rate) / -Math.expm1(-months * Math.log1p(rate));
   const rounded = roundIfClear(rupees, rupees);
-  return rounded === null ? wholeNumberEmi(principal, millionths, months) : rounded * RUPEE;
+  return rounded === null ? wholeNumberEmi(principal, millionths, months) : inRupees(rounded);
 }
 
 function wholeNumberEmi(principal: Paise, millionths: number, months: number): Paise {
@@ -19,17 +19,17 @@ function wholeNumberEmi(principal: Paise, millionths: number, months: number): P
   const base = BigInt(MONTHLY_SCALE / common);
   const grown = (base + rise) ** BigInt(months);
   const divisor = base * (grown - base ** BigInt(months)) * BigInt(RUPEE);
-  return Number(divideHalfUp(BigInt(principal) * rise * grown, divisor)) * RUPEE;
+  return inRupees(Number(divideHalfUp(BigInt(principal) * rise * grown, divisor)));
 }
 
 /** A whole month's interest, to the rupee. */
 export function monthInterest(balance: Paise, millionths: number): Paise {
-  return multiplyDivide(balance, millionths, MONTHLY_SCALE * RUPEE) * RUPEE;
+  return inRupees(multiplyDivide(balance, millionths, MONTHLY_SCALE * RUPEE));
 }
 
 /** Interest by actual days, to the rupee. `rateDays` is the sum of each day's rate. */
 export function daysInterest(balance: Paise, rateDays: number): Paise {
-  return multiplyDivide(balance, rateDays, 365 * RATE_SCALE * RUPEE) * RUPEE;
+  return inRupees(multiplyDivide(balance, rateDays, 365 * RATE_SCALE * RUPEE));
 }
 
 /** An amount, and what it earns on: a rate for a whole month, and the sum of each other day's rate. */
@@ -57,7 +57,7 @@ export function mixedInterest(earnings: readonly Earning[]): Paise {
     );
     return Number(divideHalfUp(weighted, BigInt(WEIGHT_OF_A_RUPEE)));
   };
-  return Math.max(roundIfClear(sum, size) ?? exactly(), 0) * RUPEE;
+  return inRupees(Math.max(roundIfClear(sum, size) ?? exactly(), 0));
 }
 
 function greatestCommonDivisor(a: number, b: number): number {

@@ -1,6 +1,6 @@
 import { DAY_MS } from './days';
 import { formatScaled, multiplyDivide, parseScaled } from './decimal';
-import { MAX_AMOUNT, RUPEE, type Paise } from './money';
+import { asPaise, MAX_AMOUNT, RUPEE, type Paise } from './money';
 
 export const FX_RATE_LIFE_MS = 7 * DAY_MS;
 /** A currency seldom moves this far between two settings, and a slip of the finger nearly always does. */
@@ -36,5 +36,5 @@ export function estimateInRupees(foreignAmount: string, rate: string): Paise | n
   const rupeesEach = parseScaled(rate, FX_PLACES);
   if (fee === null || rupeesEach === null) return null;
   const paise = multiplyDivide(fee, rupeesEach, 10 ** (FEE_PLACES + FX_PLACES) / RUPEE);
-  return paise <= MAX_AMOUNT ? paise : null;
+  return paise <= MAX_AMOUNT ? asPaise(paise) : null;
 }

@@ -1,7 +1,10 @@
 import { parseScaled } from './decimal';
 
-/** A whole number of paise. */
-export type Paise = number;
+/** A whole number of paise. The brand keeps out counts, rates and rupees; zero is zero in any unit. */
+export type Paise = (number & { readonly brand: 'Paise' }) | 0;
+
+/** Marks the result of arithmetic on amounts, which the compiler sees as a plain number. */
+export const asPaise = (amount: number): Paise => amount as Paise;
 
 export const RUPEE = 100;
 export const LAKH = 100_000 * RUPEE;
@@ -9,10 +12,13 @@ export const CRORE = 100 * LAKH;
 /** Far above any loan, and low enough that sums of amounts stay exact. */
 export const MAX_AMOUNT = 10_000 * CRORE;
 
+/** A whole number of rupees as an amount: `inRupees(5_00_000)`. */
+export const inRupees = (rupees: number): Paise => asPaise(rupees * RUPEE);
+
 /** Reads rupees as people type or paste them: `5,00,000`, `500000.50`, `₹ 5,000`, `Rs. 5000/-`. */
 export function parseRupees(text: string): Paise | null {
   const paise = parseScaled(text.trim().replace(/^(?:₹|rs\.?|inr)|(?:\/-|inr)$/gi, ''), 2);
-  return paise !== null && paise <= MAX_AMOUNT ? paise : null;
+  return paise !== null && paise <= MAX_AMOUNT ? asPaise(paise) : null;
 }
 
 function split(amount: Paise): { rupees: number; paise: number } {
@@ -57,5 +63,5 @@ export function spokenRupees(amount: Paise, words: AmountWords): string {
 export function sumOf<Item>(items: readonly Item[], amountOf: (item: Item) => Paise): Paise {
   let total = 0;
   for (const item of items) total += amountOf(item);
-  return total;
+  return asPaise(total);
 }

@@ -1,7 +1,7 @@
-import { LAKH, RUPEE, type Paise } from './money';
+import { inRupees, RUPEE, type Paise } from './money';
 
 /** What most banks let one account send by UPI in a day. */
-export const USUAL_UPI_LIMIT: Paise = LAKH;
+export const USUAL_UPI_LIMIT = inRupees(1_00_000);
 
 interface UpiPayment {
   upiId: string;

@@ -1,5 +1,5 @@
 import { formatDay, type Day } from '../money/days';
-import { formatRupees, sumOf, type Paise } from '../money/money';
+import { asPaise, formatRupees, sumOf, type Paise } from '../money/money';
 import { isLegible } from './payee';
 import { problemsOf, type Problem } from './problems';
 import type { TrancheStatus } from './tranche-moves';
@@ -62,6 +62,9 @@ export function checkApproval(
 ): Problem | null {
   const promised = loan.open_requests.filter(({ id, status }) => status === 'approved' && id !== tranche.id);
   const left = loan.sanctioned_amount - loan.disbursed_amount - sumOf(promised, ({ amount }) => amount);
-  const overLimit: Problem = { code: 'over_limit', values: { limit: formatRupees(Math.max(left, 0)) } };
+  const overLimit: Problem = {
+    code: 'over_limit',
+    values: { limit: formatRupees(asPaise(Math.max(left, 0))) },
+  };
   return checkDrawing(loan, today) ?? ((tranche.amount ?? 0) > left ? overLimit : null);
 }

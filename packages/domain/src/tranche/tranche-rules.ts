@@ -1,6 +1,6 @@
 import { isCurrency } from '../money/currencies';
 import { formatDay, type Day } from '../money/days';
-import { formatRupees, sumOf, type Paise } from '../money/money';
+import { asPaise, formatRupees, sumOf, type Paise } from '../money/money';
 import type { Product } from '../loan/products';
 import type { LoanStatus } from '../loan/facts/terms';
 import { isBankCode, isLegible, isMistypedIban, type PayeeType } from './payee';
@@ -58,7 +58,7 @@ export function availableLimit(
 ): Paise {
   if (loan.status === 'closed') return 0;
   const requested = sumOf(loan.open_requests, (request) => request.amount);
-  return Math.max(loan.sanctioned_amount - loan.disbursed_amount - requested, 0);
+  return asPaise(Math.max(loan.sanctioned_amount - loan.disbursed_amount - requested, 0));
 }
 
 export type RequestBlock = Problem<

@@ -1,11 +1,13 @@
 import {
   type Day,
   type FieldProblems,
+  hasBothDays,
   isDay,
   lastFinancialYear,
   lastThreeMonths,
   type StatementPeriod,
   statementPeriodProblems,
+  type TypedPeriod,
 } from '@edloan/domain';
 import type { Loan } from '@edloan/domain/contract';
 import Download from 'lucide-react-native/icons/download';
@@ -26,15 +28,16 @@ import { useGetDocument } from './useGetDocument';
 const PRESETS = { lastThreeMonths, lastFinancialYear };
 const PRESET_NAMES = ['lastThreeMonths', 'lastFinancialYear'] as const;
 
-function problemsOf(period: StatementPeriod, today: Day): FieldProblems<keyof StatementPeriod> {
-  const blank = (['period_from', 'period_to'] as const).find((end) => !isDay(period[end]));
-  return blank ? { [blank]: i18n.t('documents:chooseDate') } : statementPeriodProblems(period, today);
+function problemsOf(period: TypedPeriod, today: Day): FieldProblems<keyof StatementPeriod> {
+  if (hasBothDays(period)) return statementPeriodProblems(period, today);
+  const blank = isDay(period.period_from) ? 'period_to' : 'period_from';
+  return { [blank]: i18n.t('documents:chooseDate') };
 }
 
 export function StatementCard({ loan: { id, as_of: today } }: { loan: Loan }) {
   const { t } = useTranslation('documents');
   const { get, ...status } = useGetDocument(id);
-  const [choice, setChoice] = useState<keyof typeof PRESETS | StatementPeriod>('lastThreeMonths');
+  const [choice, setChoice] = useState<keyof typeof PRESETS | TypedPeriod>('lastThreeMonths');
   // A range is often wrong between choosing its two ends, so it is judged only once asked for.
   const [asked, setAsked] = useState(false);
   const period = typeof choice === 'string' ? PRESETS[choice](today) : choice;
@@ -44,10 +47,10 @@ export function StatementCard({ loan: { id, as_of: today } }: { loan: Loan }) {
     value: period[name],
     max: today,
     error: asked ? problems[name] : undefined,
-    onChange: (day: Day) => setChoice({ ...period, [name]: day }),
+    onChange: (day: string) => setChoice({ ...period, [name]: day }),
   });
   function ask() {
-    const valid = Object.keys(problems).length === 0;
+    const valid = hasBothDays(period) && Object.keys(problems).length === 0;
     setAsked(!valid);
     if (valid) get({ kind: 'statement', ...period });
   }

@@ -1,4 +1,4 @@
-import type { InstalmentStatus } from '@edloan/domain';
+import type { InstalmentStatus, Paise } from '@edloan/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, Text as NativeText, View } from 'react-native';
 
@@ -73,7 +73,7 @@ export function FoldedRow({ widths, cells, status }: RowProps & { widths?: reado
   );
 }
 
-export function DeferredNote({ deferred }: { deferred: number }) {
+export function DeferredNote({ deferred }: { deferred: Paise }) {
   return (
     <NativeText className={`${QUIET} text-right`} style={FIGURES} maxFontSizeMultiplier={LARGEST_SCALE}>
       {deferredNote(deferred)}

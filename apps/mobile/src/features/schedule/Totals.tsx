@@ -1,4 +1,4 @@
-import type { ScheduleTotals } from '@edloan/domain';
+import { asPaise, type ScheduleTotals } from '@edloan/domain';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -12,7 +12,7 @@ import { Text } from '@/shared/ui/components/Text';
 export const TotalsStrip = memo(function TotalsStrip({ totals }: { totals: ScheduleTotals }) {
   const { t } = useTranslation('schedule');
   const figures = [
-    { label: t('totals.paid'), paise: totals.paid + totals.prepaid + totals.ahead, tone: 'success' },
+    { label: t('totals.paid'), paise: asPaise(totals.paid + totals.prepaid + totals.ahead), tone: 'success' },
     { label: t('totals.leftShort'), paise: totals.left, tone: 'navy' },
   ] as const;
   return (
@@ -36,7 +36,7 @@ export function TotalsCard({ totals }: { totals: ScheduleTotals }) {
       )}
       <FactRow label={t('totals.left')} paise={totals.left} />
       <Divider />
-      <FactRow label={t('totals.total')} paise={totals.total + totals.prepaid} tone="navy" />
+      <FactRow label={t('totals.total')} paise={asPaise(totals.total + totals.prepaid)} tone="navy" />
       <Text variant="small" tone="muted">
         {t('totals.progress', { paid: totals.paidCount, all: totals.count })}
       </Text>

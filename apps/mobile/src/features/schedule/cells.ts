@@ -1,4 +1,12 @@
-import { formatDay, formatRupees, INSTALMENT_STATUSES, RUPEE } from '@edloan/domain';
+import {
+  asDay,
+  asPaise,
+  formatDay,
+  formatRupees,
+  INSTALMENT_STATUSES,
+  RUPEE,
+  type Paise,
+} from '@edloan/domain';
 import type { Instalment } from '@edloan/domain/contract';
 
 import { sentences } from '@/shared/lib/display/sentences';
@@ -32,7 +40,7 @@ export function cellsOf(row: Instalment): Cells {
 }
 
 /** Under a row whose amount is less than its interest, so that its figures add up. */
-export const deferredNote = (deferred: number): string => t('deferred', { amount: formatRupees(deferred) });
+export const deferredNote = (deferred: Paise): string => t('deferred', { amount: formatRupees(deferred) });
 
 export function spokenRow(row: Instalment, cells: Cells): string {
   return sentences(
@@ -53,13 +61,13 @@ export function widestCells(rows: readonly Instalment[]): Cells {
     // A smaller amount with paise can be longer than a larger one without.
     const most = (withPaise: boolean) =>
       formatRupees(
-        Math.max(0, ...rows.map((row) => (row[field] % RUPEE > 0 === withPaise ? row[field] : 0))),
+        asPaise(Math.max(0, ...rows.map((row) => (row[field] % RUPEE > 0 === withPaise ? row[field] : 0)))),
       );
     return longest([most(true), most(false)]);
   };
   return {
     seq: String(rows.at(-1)?.seq ?? ''),
-    date: formatDay('2000-05-30'),
+    date: formatDay(asDay('2000-05-30')),
     status: longest(INSTALMENT_STATUSES.map((status) => t(`status.${status}`))),
     amount: amountCell(
       widest('amount'),

@@ -1,9 +1,11 @@
 import {
+  asPaise,
   compareDays,
   effectOfMovement,
   formatDay,
   formatRupees,
   type Movement,
+  type Paise,
   type Product,
   type RowMarks,
   type ScheduleFacts,
@@ -25,7 +27,7 @@ export interface MarkedRow {
   after?: Instalment;
 }
 
-const fromTo = (before: number, after: number) => ({
+const fromTo = (before: Paise, after: Paise) => ({
   before: formatRupees(before),
   after: formatRupees(after),
 });
@@ -55,7 +57,7 @@ function effectOnInstalments({ row, before, after }: MarkedRow, knowsEmis: boole
 function savingOf(facts: ScheduleFacts, prepayment: Movement): string | undefined {
   const { monthsMore, interestMore } = effectOfMovement(facts, prepayment);
   if (interestMore >= 0) return undefined;
-  const amount = formatRupees(-interestMore);
+  const amount = formatRupees(asPaise(-interestMore));
   return monthsMore < 0
     ? t('prepayment.sooner', { amount, time: formatMonths(-monthsMore) })
     : t('prepayment.saves', { amount });
@@ -72,7 +74,7 @@ export function markRemark(
     (key: 'payout.title' | 'prepayment.title') =>
     ({ amount, date }: Movement) => ({
       date,
-      title: t(key, { amount: formatRupees(Math.abs(amount)), date: formatDay(date) }),
+      title: t(key, { amount: formatRupees(asPaise(Math.abs(amount))), date: formatDay(date) }),
     });
   const titles = [
     ...changes.flatMap((change) =>

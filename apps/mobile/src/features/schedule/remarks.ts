@@ -1,4 +1,13 @@
-import { formatDay, formatRupees, paidAhead, type ScheduleTerms, studyEnd, sumOf } from '@edloan/domain';
+import {
+  asPaise,
+  formatDay,
+  formatRupees,
+  paidAhead,
+  type Paise,
+  type ScheduleTerms,
+  studyEnd,
+  sumOf,
+} from '@edloan/domain';
 import type { Instalment, Loan } from '@edloan/domain/contract';
 
 import { countedToNote } from '@/shared/lib/display/loan';
@@ -62,7 +71,7 @@ export const prepaymentRowRemark = ({ seq }: Instalment): Remark => ({
 });
 
 export function adjustmentRemark({ adjusted }: Instalment): Remark {
-  const amount = formatRupees(Math.abs(adjusted));
+  const amount = formatRupees(asPaise(Math.abs(adjusted)));
   return { kind: 'note', text: t(adjusted > 0 ? 'adjusted.up' : 'adjusted.down', { amount }) };
 }
 
@@ -76,7 +85,7 @@ export function advanceRemark(covered: Instalment[], { seq }: Instalment): Remar
   return { kind: 'advance', text: covered.length > 1 ? t('advance.many', span) : t('advance.one', span) };
 }
 
-export const settledRemark = (settled: number): Remark => ({
+export const settledRemark = (settled: Paise): Remark => ({
   kind: 'note',
   text: t('settled', { amount: formatRupees(settled) }),
 });

@@ -1,3 +1,4 @@
+import { asPaise } from '@edloan/domain';
 import type { Instalment } from '@edloan/domain/contract';
 import { useMemo, useState } from 'react';
 import { type LayoutChangeEvent, View } from 'react-native';
@@ -80,7 +81,7 @@ export function useLineSizes(rows: readonly Instalment[], lines: readonly Line[]
           </View>
           <View className={ROW_PADDING}>
             <View onLayout={record('deferred', 'height')}>
-              <DeferredNote deferred={Math.max(...rows.map((row) => row.deferred))} />
+              <DeferredNote deferred={asPaise(Math.max(...rows.map((row) => row.deferred)))} />
             </View>
           </View>
           {lines.map(

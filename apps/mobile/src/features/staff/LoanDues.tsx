@@ -1,4 +1,4 @@
-import { BALANCE_FIGURES, formatDay, formatRupees, isRepaid } from '@edloan/domain';
+import { asPaise, BALANCE_FIGURES, formatDay, formatRupees, isRepaid } from '@edloan/domain';
 import type { Loan } from '@edloan/domain/contract';
 import { useTranslation } from 'react-i18next';
 
@@ -44,7 +44,7 @@ export function LenderDifference({ loan: { lender_difference: difference } }: { 
       figure: t(`loan.figures.${name}`),
       theirs: formatRupees(theirs),
       ours: formatRupees(ours),
-      by: formatRupees(Math.abs(theirs - ours)),
+      by: formatRupees(asPaise(Math.abs(theirs - ours))),
     });
   });
   return (

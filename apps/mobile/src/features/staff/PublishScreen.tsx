@@ -3,9 +3,11 @@ import {
   type FieldProblems,
   fileProblem,
   formatDay,
+  hasBothDays,
   isDay,
   type StatementPeriod,
   statementPeriodProblems,
+  type TypedPeriod,
 } from '@edloan/domain';
 import { documentReply, type Loan } from '@edloan/domain/contract';
 import FileText from 'lucide-react-native/icons/file-text';
@@ -30,7 +32,7 @@ import { PublishedList } from './PublishedList';
 import { ToolForm } from './ToolForm';
 
 const PDF = 'application/pdf';
-type Statement = StatementPeriod & { file: PickedFile | null };
+type Statement = TypedPeriod & { file: PickedFile | null };
 
 function statementFileProblem(file: PickedFile | null): string | undefined {
   if (!file) return i18n.t('publish:noFile');
@@ -41,9 +43,9 @@ function statementFileProblem(file: PickedFile | null): string | undefined {
 
 function statementProblems({ file, ...period }: Statement, loan: Loan): FieldProblems {
   const missing = Object.entries(period).filter(([, day]) => !isDay(day));
-  const dates = missing.length
-    ? Object.fromEntries(missing.map(([name]) => [name, i18n.t('publish:noDate')]))
-    : statementPeriodProblems(period, loan.as_of);
+  const dates = hasBothDays(period)
+    ? statementPeriodProblems(period, loan.as_of)
+    : Object.fromEntries(missing.map(([name]) => [name, i18n.t('publish:noDate')]));
   return { ...dates, file: statementFileProblem(file) };
 }
 
@@ -81,7 +83,7 @@ function PublishForm({ loan }: { loan: Loan }) {
   );
   const publish = form.handleSubmit(({ file, ...period }) => {
     setProgress(0);
-    if (file)
+    if (file && hasBothDays(period))
       write.mutate(
         { file, ...period },
         {

@@ -1,4 +1,4 @@
-import { type EventKind, type FieldProblems, isDay, type Lowers, parseRupees } from '@edloan/domain';
+import { asDay, type EventKind, type FieldProblems, isDay, type Lowers, parseRupees } from '@edloan/domain';
 import type { AccountEvent, AccountEventBody } from '@edloan/domain/contract';
 
 import { i18n } from '@/shared/lib/i18n';
@@ -30,12 +30,12 @@ export interface PostingValues {
 
 export function postingOf(
   loanId: string,
-  { what, amount, reverses, lowers, ...rest }: PostingValues,
+  { what, amount, reverses, lowers, date, ...rest }: PostingValues,
 ): AccountEventBody {
   const figures = undoes(what)
     ? { amount: reverses?.amount ?? 0, reverses: reverses?.reference, cancels: reverses?.entry }
     : { amount: parseRupees(amount) ?? 0, lowers: what === 'prepayment' ? lowers : undefined };
-  return { loan_id: loanId, kind: KIND_OF[what], ...figures, ...rest };
+  return { loan_id: loanId, kind: KIND_OF[what], ...figures, date: asDay(date), ...rest };
 }
 
 /** What is missing. The loan's own rules are the server's to check. */

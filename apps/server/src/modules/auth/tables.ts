@@ -1,6 +1,6 @@
 import type { EraseReason } from '@edloan/domain';
-import { date, index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
-import { instant, primaryId } from '../../platform/database/columns';
+import { index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { day, instant, primaryId } from '../../platform/database/columns';
 import { customers } from '../customers/tables';
 
 const customerId = () =>
@@ -19,7 +19,7 @@ export const signIns = pgTable(
     /** The hash of a known device's id, or UNKNOWN_DEVICES. */
     counter: text().notNull().default(UNKNOWN_DEVICES),
     wrong_tries: integer().notNull().default(0),
-    tries_day: date(),
+    tries_day: day(),
     wrong_tries_that_day: integer().notNull().default(0),
     locked_until: instant(),
   },

@@ -15,7 +15,7 @@ import type { Api } from '../../platform/http/api';
 import { sendStoredFile } from '../../platform/http/download';
 import { writeOnce } from '../../platform/http/idempotency';
 import { PAGE_SIZE, pageOf, readSerialCursor } from '../../platform/http/paging';
-import { notFound, refuseIfProblems } from '../../platform/refusal';
+import { notFound, Refusal, refuseIfProblems } from '../../platform/refusal';
 import { spendAllowance } from '../../platform/rate-limit';
 import type { Services } from '../../platform/services';
 import { openWorkerPool } from '../../platform/worker-pool';
@@ -25,11 +25,14 @@ import { printJobFor, type PrintJob } from './print-job';
 import { FOLDER, presentDocument, recordDocument } from './records';
 import { documents } from './tables';
 
+const missing = (field: keyof StatementPeriod, message: string) =>
+  new Refusal('invalid', message, { fields: { [field]: message } });
+
 function periodOf({ kind, period_from, period_to }: DocumentBody, now: Date): StatementPeriod | null {
   if (kind !== 'statement') return null;
-  const period = { period_from: period_from ?? '', period_to: period_to ?? '' };
-  if (!period_from) refuseIfProblems({ period_from: 'Give the start date of the statement' });
-  if (!period_to) refuseIfProblems({ period_to: 'Give the end date of the statement' });
+  if (!period_from) throw missing('period_from', 'Give the start date of the statement');
+  if (!period_to) throw missing('period_to', 'Give the end date of the statement');
+  const period = { period_from, period_to };
   refuseIfProblems(statementPeriodProblems(period, businessDay(now)));
   return period;
 }

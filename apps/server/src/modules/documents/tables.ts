@@ -1,6 +1,6 @@
 import { DOCUMENT_KINDS } from '@edloan/domain';
-import { boolean, date, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { instant, primaryId, serial } from '../../platform/database/columns';
+import { boolean, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { day, instant, primaryId, serial } from '../../platform/database/columns';
 import { fileKey } from '../../platform/files/tables';
 import { loans } from '../loans/tables';
 
@@ -13,8 +13,8 @@ export const documents = pgTable(
       .notNull()
       .references(() => loans.id),
     kind: text({ enum: DOCUMENT_KINDS }).notNull(),
-    period_from: date(),
-    period_to: date(),
+    period_from: day(),
+    period_to: day(),
     file_key: fileKey(),
     size_bytes: integer().notNull(),
     published: boolean().notNull(),

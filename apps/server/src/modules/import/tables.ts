@@ -1,5 +1,5 @@
-import { date, index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
-import { instant, primaryId } from '../../platform/database/columns';
+import { index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { day, instant, primaryId } from '../../platform/database/columns';
 import { loans } from '../loans/tables';
 import type { FileKind } from './report';
 
@@ -37,7 +37,7 @@ export const heldRows = pgTable(
       .notNull()
       .references(() => loans.id),
     reference: text().notNull(),
-    date: date().notNull(),
+    date: day().notNull(),
   },
   (table) => [index().on(table.loan_id)],
 );

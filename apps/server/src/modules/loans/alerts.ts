@@ -13,6 +13,7 @@ import {
   type Day,
   type Effect,
   type LoanFacts,
+  type Paise,
   type TermChange,
 } from '@edloan/domain';
 import type { NewAlert } from '../alerts/raise';
@@ -73,7 +74,7 @@ const TOLD_TERMS = {
 const TOLD_NAMES = Object.keys(TOLD_TERMS) as (keyof typeof TOLD_TERMS)[];
 
 function describeEffect({ rows, following, fullEmi, emi, end }: Effect): string[] {
-  const fromTo = ({ amount, without }: { amount: number; without: number }) =>
+  const fromTo = ({ amount, without }: { amount: Paise; without: Paise }) =>
     amount === without
       ? `stays ${formatRupees(amount)}`
       : `goes from ${formatRupees(without)} to ${formatRupees(amount)}`;

@@ -16,7 +16,6 @@ import {
   boolean,
   check,
   primaryKey,
-  date,
   index,
   integer,
   json,
@@ -27,7 +26,7 @@ import {
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { instant, paise, primaryId } from '../../platform/database/columns';
+import { day, instant, paise, primaryId } from '../../platform/database/columns';
 import { customers } from '../customers/tables';
 import type { StoredRow } from './stored-rows';
 
@@ -47,7 +46,7 @@ export const loans = pgTable(
     product: text({ enum: PRODUCTS }).notNull(),
     security: text({ enum: SECURITIES }).notNull(),
     collateral_note: text(),
-    draw_until: date(),
+    draw_until: day(),
     draw_hold: text(),
     sanctioned_amount: paise().notNull(),
     // The terms as the loans file first gave them. Those in force follow from `loan_changes`.
@@ -55,17 +54,17 @@ export const loans = pgTable(
     tenure_months: smallint().notNull(),
     repayment_mode: text({ enum: REPAYMENT_MODES }).notNull(),
     due_day: smallint().notNull(),
-    moratorium_end: date(),
+    moratorium_end: day(),
     partial_amount: paise(),
     day_count: text({ enum: DAY_COUNTS }).notNull().default('monthly'),
-    first_due_date: date(),
+    first_due_date: day(),
     filed_terms: json().$type<ScheduleTerms>(),
     /** Only those that differed from ours. */
     lender_balances: json().$type<RecordedBalance[]>(),
-    closed_on: date(),
+    closed_on: day(),
     closing_reported: json().$type<Closing['reported']>(),
     /** Set while imports leave rows of this loan out, so that it is not said to be as current as the book. */
-    payments_counted_to: date(),
+    payments_counted_to: day(),
     /** No reminder falls due before this; the reminder job moves it on. */
     remind_at: instant(),
     /** When `remind_at` was set. If this is still to come, the clock was wrong then. */
@@ -102,7 +101,7 @@ export const accountEvents = pgTable(
     ...factColumns(),
     reference: text().notNull(),
     kind: text({ enum: EVENT_KINDS }).notNull(),
-    date: date().notNull(),
+    date: day().notNull(),
     amount: paise().notNull(),
     narration: text().notNull(),
     reverses: text(),
@@ -113,7 +112,7 @@ export const accountEvents = pgTable(
     /** The position of the staff entry that this event from the lender's file takes over. */
     replaces: integer(),
     cancels: integer(),
-    counts_from: date(),
+    counts_from: day(),
     legacy: boolean().notNull().default(false),
   },
   (table) => [
@@ -127,18 +126,18 @@ export const loanChanges = pgTable(
   'loan_changes',
   {
     ...factColumns(),
-    effective_from: date(),
-    noticed_on: date(),
+    effective_from: day(),
+    noticed_on: day(),
     annual_rate: text(),
     tenure_months: smallint(),
     repayment_mode: text({ enum: REPAYMENT_MODES }),
     due_day: smallint(),
-    moratorium_end: date(),
+    moratorium_end: day(),
     partial_amount: paise(),
     day_count: text({ enum: DAY_COUNTS }),
-    first_due_date: date(),
+    first_due_date: day(),
     emi: paise(),
-    held_due_date: date(),
+    held_due_date: day(),
   },
   (table) => [primaryKey({ columns: [table.loan_id, table.position] })],
 );
@@ -153,7 +152,7 @@ export const givenSchedules = pgTable(
 /** One row, once events have been imported: the last day that the lender's files have covered. */
 export const paymentFeed = pgTable('payment_feed', {
   id: boolean().primaryKey().default(true),
-  counted_to: date().notNull(),
+  counted_to: day().notNull(),
 });
 
 /** A loan number in any letter case names one loan. Queries must use this form to reach its index. */

@@ -18,7 +18,7 @@ export async function requestsToMatch(tx: Db, loanIds: string[]) {
         .select({
           ...{ id, loan_id, status, payee_name, version, payout_entry },
           number: sql<string>`${tranches.number}`,
-          amount: sql`${tranches.amount}`.mapWith(Number),
+          amount: sql`${tranches.amount}`.mapWith(tranches.amount),
           approvedAt: lastMovedTo('approved'),
         })
         .from(tranches)

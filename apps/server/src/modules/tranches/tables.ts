@@ -9,7 +9,6 @@ import {
 } from '@edloan/domain';
 import { inArray } from 'drizzle-orm';
 import {
-  date,
   index,
   integer,
   jsonb,
@@ -20,7 +19,7 @@ import {
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { instant, paise, primaryId, serial } from '../../platform/database/columns';
+import { day, instant, paise, primaryId, serial } from '../../platform/database/columns';
 import { fileKey } from '../../platform/files/tables';
 import { customers } from '../customers/tables';
 import { loans } from '../loans/tables';
@@ -52,7 +51,7 @@ export const tranches = pgTable(
     fee_currency: text(),
     fee_foreign_amount: numeric(),
     fx_rate: numeric(),
-    needed_by: date(),
+    needed_by: day(),
     status: status(),
     remark: text(),
     /** Once Disbursed: the entry on the loan that paid it, which has the reference, the date and the amount. */

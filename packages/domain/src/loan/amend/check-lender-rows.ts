@@ -1,5 +1,5 @@
 import { formatDay } from '../../money/days';
-import { formatRupees, sumOf } from '../../money/money';
+import { asPaise, formatRupees, sumOf } from '../../money/money';
 import { RuleError } from '../../rule-error';
 import type { GivenRows, PrintedRow } from '../facts/facts';
 import { PRINT_TOLERANCE } from '../given/printed-rows';
@@ -52,7 +52,7 @@ export function checkLenderRows({ facts, given }: Plan): Note[] {
   if (payouts.length === 0) refuse(last, 'seq', 'The loan has instalments but no disbursement');
 
   const disbursed = sumOf(payouts, ({ amount }) => amount);
-  const repaid = sumOf(given.rows, (row) => row.principal + row.prepaid);
+  const repaid = sumOf(given.rows, (row) => asPaise(row.principal + row.prepaid));
   const showsNoPayout = !given.rows.some((row) => row.disbursed > 0);
   if (repaid < disbursed && (last.closing_balance > 0 || showsNoPayout)) {
     refuse(

@@ -1,5 +1,5 @@
 import { formatDay, type Day } from '../../money/days';
-import { formatRupees, sumOf } from '../../money/money';
+import { asPaise, formatRupees, sumOf } from '../../money/money';
 import type { LoanEvent } from '../facts/events';
 import type { LoanFacts } from '../facts/facts';
 import type { Journal } from '../facts/journal';
@@ -42,7 +42,10 @@ export function checkPayouts(
         'over_sanction',
         'Bringing this payout back would pass the sanctioned amount',
       );
-    refuseTerm('sanctioned_amount', `It is less than the ${formatRupees(disbursed)} already disbursed`);
+    refuseTerm(
+      'sanctioned_amount',
+      `It is less than the ${formatRupees(asPaise(disbursed))} already disbursed`,
+    );
   }
   for (const { event, told } of fresh) {
     if (maturity !== null && (event.counts_from ?? event.date) >= maturity) {
@@ -50,7 +53,7 @@ export function checkPayouts(
       refuseEvent(told, 'date', 'loan_matured', message);
     }
     if (disbursed + event.amount > sanctioned) {
-      const message = `Only ${formatRupees(sanctioned - disbursed)} of the sanctioned amount is left to pay out`;
+      const message = `Only ${formatRupees(asPaise(sanctioned - disbursed))} of the sanctioned amount is left to pay out`;
       refuseEvent(told, 'amount', 'over_sanction', message);
     }
     disbursed += event.amount;
@@ -68,7 +71,7 @@ export function checkPrepayments(
     if (!prepayments.has(event)) continue;
     const excess = surplus.find((each) => each.date === event.date && !plan.given?.surplus.includes(each));
     if (excess && excess.amount <= event.amount) {
-      const message = `A prepayment cannot be more than the balance not yet due, which was ${formatRupees(event.amount - excess.amount)} on ${formatDay(event.date)}. Enter the rest as a payment`;
+      const message = `A prepayment cannot be more than the balance not yet due, which was ${formatRupees(asPaise(event.amount - excess.amount))} on ${formatDay(event.date)}. Enter the rest as a payment`;
       refuseEvent(told, 'amount', 'over_balance', message);
     }
     const { counts_from } = event;

@@ -1,5 +1,5 @@
 import { compareDays, type Day } from '../../money/days';
-import { RUPEE, type Paise } from '../../money/money';
+import { asPaise, inRupees, type Paise } from '../../money/money';
 import { movesBalance } from '../facts/events';
 import {
   BALANCE_FIGURES,
@@ -14,7 +14,7 @@ import type { Ledger } from '../payments/ledger';
 import { positionOn } from '../position';
 
 /** A lender's figure this close to ours changes nothing. */
-export const BALANCE_TOLERANCE = 10 * RUPEE;
+export const BALANCE_TOLERANCE = inRupees(10);
 
 export const differs = (theirs: Paise | undefined, ours: Paise): boolean =>
   theirs !== undefined && Math.abs(theirs - ours) > BALANCE_TOLERANCE;
@@ -28,8 +28,8 @@ export function ledgerAsItStood(facts: LoanFacts, day: Day): Ledger {
 
 export const figuresOf = (ledger: Ledger): BalanceFigures => ({
   outstanding_principal: ledger.outstandingPrincipal,
-  overdue_amount: ledger.unpaidRows,
-  unpaid_charges: ledger.charges,
+  overdue_amount: asPaise(ledger.unpaidRows),
+  unpaid_charges: asPaise(ledger.charges),
   advance: ledger.advance,
 });
 
@@ -46,13 +46,13 @@ export function isRecorded({ balances }: LoanFacts, balance: LenderBalance): boo
 function adjustmentTo(balance: LenderBalance, ledger: Ledger): Adjustment | null {
   const ours = figuresOf(ledger);
   if (agrees(balance, ours)) return null;
-  const gap = (name: keyof BalanceFigures) => (balance[name] ?? ours[name]) - ours[name];
+  const gap = (name: keyof BalanceFigures) => asPaise((balance[name] ?? ours[name]) - ours[name]);
   ledger.adjustOverdue(gap('overdue_amount'), balance.as_of);
   const adjustment: Adjustment = {
     date: balance.as_of,
     ours,
     // No more can be overdue than has been billed.
-    overdue: ledger.unpaidRows - ours.overdue_amount,
+    overdue: asPaise(ledger.unpaidRows - ours.overdue_amount),
     charges: gap('unpaid_charges'),
     advance: gap('advance'),
     reclassified: 0,
@@ -60,18 +60,19 @@ function adjustmentTo(balance: LenderBalance, ledger: Ledger): Adjustment | null
     capitalised: 0,
   };
 
-  const higherBy =
-    (balance.outstanding_principal ?? ledger.outstandingPrincipal) - ledger.outstandingPrincipal;
-  const fromDeferred = Math.min(Math.max(higherBy, 0), ledger.deferredInterest);
+  const higherBy = asPaise(
+    (balance.outstanding_principal ?? ledger.outstandingPrincipal) - ledger.outstandingPrincipal,
+  );
+  const fromDeferred = asPaise(Math.min(Math.max(higherBy, 0), ledger.deferredInterest));
   if (!differs(higherBy, fromDeferred)) return { ...adjustment, reclassified: fromDeferred };
   if (higherBy < 0 && balance.advance === undefined)
-    adjustment.advance = -Math.min(-higherBy, ledger.advance) + 0;
+    adjustment.advance = asPaise(-Math.min(-higherBy, ledger.advance) + 0);
   // Later rows are worked out from the lender's whole principal, with what it counted as that before.
   return {
     ...adjustment,
-    reclassified: -ledger.reclassified + 0,
-    principal: higherBy + ledger.reclassified,
-    capitalised: fromDeferred + ledger.reclassified,
+    reclassified: asPaise(-ledger.reclassified + 0),
+    principal: asPaise(higherBy + ledger.reclassified),
+    capitalised: asPaise(fromDeferred + ledger.reclassified),
   };
 }
 

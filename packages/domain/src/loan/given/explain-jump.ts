@@ -1,5 +1,5 @@
 import type { Day } from '../../money/days';
-import type { Paise } from '../../money/money';
+import { asPaise, type Paise } from '../../money/money';
 import type { Movement } from '../schedule/schedule-facts';
 import { PRINT_TOLERANCE } from './printed-rows';
 
@@ -8,8 +8,8 @@ export interface Explanation {
   movements: Movement[];
   /** What they leave over: capitalised interest, or rounding. Below zero, a fall that nothing accounts for. */
   rest: Paise;
-  /** How far `rest` is from both nothing and the interest deferred so far. */
-  doubt: Paise;
+  /** How far `rest` is from both nothing and the interest deferred so far. Infinity where it cannot be right. */
+  doubt: number;
 }
 
 /**
@@ -22,7 +22,7 @@ export function explainJump(
   deferred: Paise,
   due: Day,
 ): Explanation {
-  const doubtOf = (rest: Paise) =>
+  const doubtOf = (rest: number) =>
     rest < -PRINT_TOLERANCE ? Infinity : Math.min(Math.abs(rest), Math.abs(rest - deferred));
   let best = { run: candidates, count: 0, rest: jump, doubt: doubtOf(jump) };
   const datedByThen = candidates.filter((movement) => movement.date <= due);
@@ -32,7 +32,7 @@ export function explainJump(
       rest -= movement.amount;
       const doubt = doubtOf(rest);
       const isAllowed = movement.date <= due || doubt <= PRINT_TOLERANCE;
-      if (isAllowed && doubt < best.doubt) best = { run, count: index + 1, rest, doubt };
+      if (isAllowed && doubt < best.doubt) best = { run, count: index + 1, rest: asPaise(rest), doubt };
     });
   }
   return { movements: best.run.slice(0, best.count), rest: best.rest, doubt: best.doubt };

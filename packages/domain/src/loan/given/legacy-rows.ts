@@ -1,4 +1,4 @@
-import { sumOf, type Paise } from '../../money/money';
+import { asPaise, sumOf, type Paise } from '../../money/money';
 import { termsOn, type Timeline } from '../facts/changes';
 import type { GivenRow, LegacyState } from '../facts/facts';
 import { plainRow, type ScheduleRow } from '../schedule/rows';
@@ -44,8 +44,9 @@ export function readLegacyRows(
     );
     for (const payout of taken) reading.shownIn.set(payout, index);
     row.disbursed = sumOf(taken, (payout) => payout.amount);
-    row.deferred =
-      printedDeferral(stored) + (stored.seq === legacy.unprinted?.seq ? legacy.unprinted.amount : 0);
+    row.deferred = asPaise(
+      printedDeferral(stored) + (stored.seq === legacy.unprinted?.seq ? legacy.unprinted.amount : 0),
+    );
     row.capitalised = stored.capitalised ?? 0;
     row.capitalised_on = stored.capitalised_on ?? null;
     row.emi = stored.emi ?? null;

@@ -1,5 +1,5 @@
 import { addDays, compareDays, dayInMonth, daysBetween, monthOf, type Day } from '../../money/days';
-import { sumOf, type Paise } from '../../money/money';
+import { asPaise, sumOf, type Paise } from '../../money/money';
 import type { TermSpan, Timeline } from '../facts/changes';
 import type { PrintedRow } from '../facts/facts';
 import { inStudyPeriod } from '../facts/terms';
@@ -55,7 +55,7 @@ function matchPrepaymentRows(reading: Reading, facts: ScheduleFacts): void {
     if (payment) {
       // It is shown whichever rows are reworked, since the row that it pays is kept.
       reading.shownIn.set(payment, -1);
-      reading.surplus.push({ date: payment.date, amount: -payment.amount });
+      reading.surplus.push({ date: payment.date, amount: asPaise(-payment.amount) });
     }
     if (!payment && facts.cancelled_movements.some(pays)) reworkFrom(reading, addDays(row.due_date, -1));
     else reading.prepaymentRows.set(index, { ...prepaymentOfRow(row), lowers: payment?.lowers ?? 'tenure' });
@@ -100,7 +100,7 @@ export function readLenderRows(
 
   rows.forEach((row, index) => {
     const before = rows[index - 1];
-    const jump = row.closing_balance + row.principal - (before?.closing_balance ?? 0);
+    const jump = asPaise(row.closing_balance + row.principal - (before?.closing_balance ?? 0));
     const tooLongAgo = monthlyDates.at(-ROWS_TO_SHOW);
     if (isMonthly(row)) monthlyDates.push(row.due_date);
     let estimate = estimateDeferral(row, before, [], timeline);
@@ -111,7 +111,7 @@ export function readLenderRows(
           ? !tooLongAgo || movement.counts_from >= tooLongAgo
           : isNear(movement, row);
       const candidates = unshown.filter(mayShow);
-      const expected = deferred + row.deferred + estimate;
+      const expected = asPaise(deferred + row.deferred + estimate);
       let found = explainJump(jump, candidates, expected, row.due_date);
 
       const tolerance = PRINT_TOLERANCE + expected / 10;
@@ -119,7 +119,9 @@ export function readLenderRows(
         found.doubt > tolerance &&
         facts.cancelled_movements
           .filter(mayShow)
-          .map((cancelled) => explainJump(jump - cancelled.amount, candidates, expected, row.due_date))
+          .map((cancelled) =>
+            explainJump(asPaise(jump - cancelled.amount), candidates, expected, row.due_date),
+          )
           .find(({ doubt }) => doubt <= tolerance);
       if (withCancelled || found.doubt === Infinity) reworkFrom(reading, addDays(row.due_date, -1));
       if (withCancelled) found = withCancelled;
@@ -127,8 +129,8 @@ export function readLenderRows(
 
       for (const movement of found.movements) reading.shownIn.set(movement, index);
       unshown = unshown.filter((movement) => !reading.shownIn.has(movement));
-      row.disbursed = sumOf(found.movements, ({ amount }) => Math.max(amount, 0));
-      row.prepaid = sumOf(found.movements, ({ amount }) => Math.max(-amount, 0));
+      row.disbursed = sumOf(found.movements, ({ amount }) => asPaise(Math.max(amount, 0)));
+      row.prepaid = sumOf(found.movements, ({ amount }) => asPaise(Math.max(-amount, 0)));
       if (found.rest <= PRINT_TOLERANCE) row.rounding = found.rest;
       else row.capitalised = found.rest;
       // An EMI row starts its period with the interest capitalised; a study row adds its own when it falls due.

@@ -1,4 +1,4 @@
-import { RUPEE, type Paise } from '../../money/money';
+import { asPaise, RUPEE, type Paise } from '../../money/money';
 import type { PrintedRow } from '../facts/facts';
 import type { WaitingMovement } from '../schedule/intake';
 import type { ScheduleRow } from '../schedule/rows';
@@ -7,12 +7,12 @@ import type { ScheduleRow } from '../schedule/rows';
 export const PRINT_TOLERANCE = RUPEE;
 
 /** The interest that a row prints but does not ask for. */
-export const printedDeferral = (row: PrintedRow): Paise => row.interest + row.principal - row.amount;
+export const printedDeferral = (row: PrintedRow): Paise => asPaise(row.interest + row.principal - row.amount);
 
 export const prepaymentOfRow = ({ due_date, principal }: PrintedRow): WaitingMovement => ({
   date: due_date,
   counts_from: due_date,
-  amount: -principal,
+  amount: asPaise(-principal),
   lowers: 'tenure',
   legacy: false,
   isPrepaymentRow: true,

@@ -1,6 +1,6 @@
 import { addDays, dayInMonth, earlierDay, monthOf, type Day } from '../../money/days';
 import { exactEmi } from '../../money/emi';
-import { RUPEE } from '../../money/money';
+import { asPaise, RUPEE } from '../../money/money';
 import { startsBefore, termsOn, type TermSpan, type Timeline } from '../facts/changes';
 import type { WaitingMovement } from '../schedule/intake';
 import { firstPeriod, monthDueAfter, periodFrom, type PeriodDates } from '../schedule/periods';
@@ -46,13 +46,13 @@ function stateAfter(
   last: ScheduleRow,
   period: PeriodDates,
 ): FoldState {
-  let balance = 0;
+  let total = 0;
   let deferred = 0;
   for (const row of kept) {
-    balance += row.disbursed + row.capitalised + row.rounding - row.prepaid - row.principal;
+    total += row.disbursed + row.capitalised + row.rounding - row.prepaid - row.principal;
     deferred = Math.max(deferred + row.deferred - row.capitalised, 0);
   }
-  balance = Math.max(balance, 0);
+  const balance = asPaise(Math.max(total, 0));
 
   const lastMonthly = kept.findLast(isMonthly);
   const firstMonth = monthOf(kept.find(isMonthly)?.due_date ?? period.due);
@@ -71,9 +71,18 @@ function stateAfter(
 
   // Release 0.1 left the EMI unset after new terms. It must be set for a prepayment to keep it.
   if (emi === null && lastMonthly?.kind === 'emi' && deferred === 0 && endMonth >= period.month)
-    emi = Math.max(exactEmi(balance, terms.rate, endMonth - period.month + 1), RUPEE);
+    emi = asPaise(Math.max(exactEmi(balance, terms.rate, endMonth - period.month + 1), RUPEE));
 
-  return { seq: last.seq, balance, deferred, emi, firstMonth, endMonth, terms, estimated: given.isLenders };
+  return {
+    seq: last.seq,
+    balance,
+    deferred: asPaise(deferred),
+    emi,
+    firstMonth,
+    endMonth,
+    terms,
+    estimated: given.isLenders,
+  };
 }
 
 function periodAfter(
@@ -85,7 +94,7 @@ function periodAfter(
   const { due_day } = termsOn(timeline, last.due_date);
   const start = kept.findLast(isMonthly)?.due_date;
   if (!start) {
-    const sinceLastRow = {
+    const sinceLastRow: WaitingMovement = {
       date: last.due_date,
       counts_from: last.due_date,
       amount: 0,

@@ -1,6 +1,6 @@
 import { addMonths, monthOf } from '../../money/days';
 import { multiplyDivide } from '../../money/decimal';
-import { RUPEE, sumOf, type Paise } from '../../money/money';
+import { asPaise, RUPEE, sumOf, type Paise } from '../../money/money';
 import { termsOn, type Timeline } from '../facts/changes';
 import type { PrintedRow } from '../facts/facts';
 import { periodInterest, type DatedAmount } from '../schedule/interest';
@@ -23,7 +23,7 @@ export function estimateDeferral(
   const period = { start, due: row.due_date, month: monthOf(row.due_date), isBroken: false, terms };
   const interest = periodInterest(before?.closing_balance ?? 0, movements, period);
   const margin = row.amount === terms.partial_amount ? 1 : DAY_COUNT_MARGIN;
-  return interest > row.amount * margin ? interest - row.amount : 0;
+  return interest > row.amount * margin ? asPaise(interest - row.amount) : 0;
 }
 
 /**

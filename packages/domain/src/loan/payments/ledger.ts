@@ -1,58 +1,58 @@
 import type { Day } from '../../money/days';
-import type { Paise } from '../../money/money';
+import { asPaise, type Paise } from '../../money/money';
 import type { LoanEvent } from '../facts/events';
 import type { Adjustment } from '../facts/facts';
 import type { ScheduleRow } from '../schedule/rows';
 
-/** What is owed at the end of a day, and where the money received by then has gone. */
+/** What is owed at the end of a day, and where the money received by then has gone. The totals are in paise. */
 export class Ledger {
   /** How many rows have fallen due. */
   fallenCount = 0;
   /** The day that each covered row was covered. Rows are covered in order, so its length counts them. */
   readonly coveredOn: Day[] = [];
   /** Applied to the first row that is not covered. */
-  partCovered: Paise = 0;
+  partCovered = 0;
 
-  disbursed: Paise = 0;
-  capitalised: Paise = 0;
+  disbursed = 0;
+  capitalised = 0;
   /** Overdue principal included. */
-  principal: Paise = 0;
-  deferred: Paise = 0;
+  principal = 0;
+  deferred = 0;
   /** Of the rows that have fallen due. */
-  unpaidInterest: Paise = 0;
-  unpaidRows: Paise = 0;
-  charges: Paise = 0;
+  unpaidInterest = 0;
+  unpaidRows = 0;
+  charges = 0;
   /** Received before it was due. */
-  paidAhead: Paise = 0;
+  paidAhead = 0;
   /** Waived or credited before it was due. It covers rows as a payment does, but never counts as paid. */
-  creditedAhead: Paise = 0;
+  creditedAhead = 0;
   /** Deferred interest that the lender's balance counts as principal. */
-  reclassified: Paise = 0;
+  reclassified = 0;
 
-  interestPaid: Paise = 0;
-  principalPaid: Paise = 0;
+  interestPaid = 0;
+  principalPaid = 0;
   /** Principal that was covered by something other than a payment. */
-  principalCredited: Paise = 0;
+  principalCredited = 0;
   /** How much each lender's balance changed all that is owed. */
   readonly adjusted: { date: Day; amount: Paise }[] = [];
 
   constructor(private readonly rows: readonly ScheduleRow[]) {}
 
   get advance(): Paise {
-    return this.paidAhead + this.creditedAhead;
+    return asPaise(this.paidAhead + this.creditedAhead);
   }
 
   get outstandingPrincipal(): Paise {
-    return Math.max(this.principal + this.reclassified, 0);
+    return asPaise(Math.max(this.principal + this.reclassified, 0));
   }
 
   get deferredInterest(): Paise {
-    return Math.max(this.deferred - this.reclassified, 0);
+    return asPaise(Math.max(this.deferred - this.reclassified, 0));
   }
 
   /** A statement's balance. Below zero, the lender owes it. */
   get totalOwed(): Paise {
-    return this.principal + this.deferred + this.unpaidInterest + this.charges - this.advance;
+    return asPaise(this.principal + this.deferred + this.unpaidInterest + this.charges - this.advance);
   }
 
   billRowsDueBy(day: Day): void {
@@ -126,7 +126,7 @@ export class Ledger {
       Math.max(this.reclassified + adjustment.reclassified, 0),
       deferred - capitalised,
     );
-    this.adjusted.push({ date: adjustment.date, amount: this.totalOwed - before });
+    this.adjusted.push({ date: adjustment.date, amount: asPaise(this.totalOwed - before) });
   }
 
   /** The oldest instalment due first, then charges. */
@@ -136,14 +136,14 @@ export class Ledger {
     this.paidAhead = this.payCharges(this.cover(this.paidAhead, day, true));
   }
 
-  private payCharges(money: Paise): Paise {
+  private payCharges(money: number): number {
     const spent = Math.min(money, this.charges);
     this.charges -= spent;
     return money - spent;
   }
 
   /** Applies money to the rows that have fallen due, interest before principal, and gives what is left. */
-  private cover(money: Paise, day: Day, isPayment: boolean): Paise {
+  private cover(money: number, day: Day, isPayment: boolean): number {
     let left = money;
     for (let row; this.coveredOn.length < this.fallenCount && (row = this.rows[this.coveredOn.length]);) {
       const spent = Math.min(left, row.amount - this.partCovered);
@@ -164,7 +164,7 @@ export class Ledger {
   }
 
   /** Takes cover off the latest rows, and gives what could not be taken. */
-  private uncover(money: Paise): Paise {
+  private uncover(money: number): number {
     let left = money;
     while (left > 0 && (this.partCovered > 0 || this.coveredOn.length > 0)) {
       const isPartCovered = this.partCovered > 0;

@@ -1,5 +1,5 @@
 import { addDays, type Day } from '../../money/days';
-import type { Paise } from '../../money/money';
+import { asPaise, type Paise } from '../../money/money';
 import { inStudyPeriod } from '../facts/terms';
 import type { DatedAmount, Period } from './interest';
 import { inCountingOrder, type Movement, type ScheduleFacts } from './schedule-facts';
@@ -76,9 +76,9 @@ function takeBefore(waiting: Waiting, until: Day, period: Period, before: Balanc
   /** As much of a signed amount as the balance can bear. */
   function apply(date: Day, amount: Paise, keepsSurplus = true): Paise {
     const applied = Math.max(amount, -balance);
-    if (applied !== amount && keepsSurplus) waiting.surplus.push({ date, amount: applied - amount });
+    if (applied !== amount && keepsSurplus) waiting.surplus.push({ date, amount: asPaise(applied - amount) });
     balance += applied;
-    return applied + 0;
+    return asPaise(applied + 0);
   }
 
   for (let next; (next = hasMovement(waiting, until) && waiting.movements.pop());) {
@@ -92,7 +92,7 @@ function takeBefore(waiting: Waiting, until: Day, period: Period, before: Balanc
   }
   for (let next; (next = hasAdjustment(waiting, until) && waiting.adjustments.pop());) {
     intake.adjusted += apply(next.date, next.principal);
-    intake.capitalised = Math.min(intake.capitalised + next.capitalised, before.deferred);
+    intake.capitalised = asPaise(Math.min(intake.capitalised + next.capitalised, before.deferred));
   }
   return intake;
 }

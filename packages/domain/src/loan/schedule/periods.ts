@@ -1,3 +1,4 @@
+import type { Paise } from '../../money/money';
 import { dayInMonth, monthOf, type Day, type Month } from '../../money/days';
 import { startsAfter, startsBefore, termsOn, type TermSpan, type Timeline } from '../facts/changes';
 import type { Period } from './interest';
@@ -55,7 +56,7 @@ export class TermsCursor {
   }
 
   /** Moves on to the terms in force on the day before `due`, and gives the lender's EMI if one came on the way. */
-  advance(due: Day): number | null {
+  advance(due: Day): Paise | null {
     let lenderEmi = null;
     while (this.next && startsBefore(this.next, due)) {
       this.terms = this.next;

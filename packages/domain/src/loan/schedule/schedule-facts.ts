@@ -1,5 +1,5 @@
 import { compareDays, type Day } from '../../money/days';
-import type { Paise } from '../../money/money';
+import { asPaise, type Paise } from '../../money/money';
 import type { TermChange } from '../facts/changes';
 import { movesBalance, type Lowers } from '../facts/events';
 import { adjustmentsOf, type Adjustment, type GivenRows, type LoanFacts } from '../facts/facts';
@@ -43,7 +43,7 @@ export function scheduleFactsOf(facts: LoanFacts, journal: Journal = journalOf(f
     const isPayout = event.kind === 'disbursement';
     (cancelledBy ? cancelled_movements : movements).push({
       date: event.date,
-      amount: isPayout ? event.amount : -event.amount,
+      amount: isPayout ? event.amount : asPaise(-event.amount),
       counts_from: event.counts_from ?? event.date,
       lowers: isPayout ? null : (event.lowers ?? 'tenure'),
       legacy: Boolean(event.legacy) && !cancelledBy?.legacy,

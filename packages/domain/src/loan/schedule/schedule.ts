@@ -1,6 +1,7 @@
 import { compareDays, dayInMonth, monthOf, type Day, type Month } from '../../money/days';
-import type { Paise } from '../../money/money';
+import { asPaise, type Paise } from '../../money/money';
 import { latestTerms, timelineOf, type Timeline } from '../facts/changes';
+import type { PrintedRow } from '../facts/facts';
 import { readGivenRows } from '../given/read-given-rows';
 import type { Reading } from '../given/reading';
 import { resumeAfter } from '../given/resume';
@@ -67,13 +68,14 @@ function startAfresh({ timeline, given }: Plan, waiting: Waiting): FoldStart | n
 function pushPrepaymentRows(rows: ScheduleRow[], state: FoldState, intake: Intake, { terms }: Period): void {
   for (const { isPrepaymentRow, date, amount } of intake.movements) {
     if (!isPrepaymentRow) continue;
-    const closing_balance = Math.max((rows.at(-1)?.closing_balance ?? 0) + amount, 0);
-    const printed = {
+    const closing_balance = asPaise(Math.max((rows.at(-1)?.closing_balance ?? 0) + amount, 0));
+    const principal = asPaise(-amount);
+    const printed: PrintedRow = {
       seq: ++state.seq,
       due_date: date,
-      amount: -amount,
+      amount: principal,
       interest: 0,
-      principal: -amount,
+      principal,
       closing_balance,
     };
     rows.push(plainRow(printed, 'prepayment', terms.annual_rate));
@@ -109,10 +111,10 @@ export function foldSchedule(plan: Plan, stops: Stops = { closing: plan.facts.cl
   const accrued = start && foldFrom(start, waiting, plan.timeline, stops, resumed?.isFinal ?? false);
 
   for (const { date, amount, isPrepaymentRow } of waiting.movements) {
-    if (amount < 0 && !isPrepaymentRow) waiting.surplus.push({ date, amount: -amount });
+    if (amount < 0 && !isPrepaymentRow) waiting.surplus.push({ date, amount: asPaise(-amount) });
   }
   for (const { date, principal } of waiting.adjustments) {
-    if (principal < 0) waiting.surplus.push({ date, amount: -principal });
+    if (principal < 0) waiting.surplus.push({ date, amount: asPaise(-principal) });
   }
   const firstMonth = start?.state.firstMonth ?? null;
   const maturity = firstMonth === null ? null : maturityOf(plan, rows, firstMonth);

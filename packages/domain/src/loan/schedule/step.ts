@@ -1,6 +1,6 @@
 import { dayInMonth, daysBetween, type Day, type Month } from '../../money/days';
 import { daysInterest, exactEmi, monthInterest } from '../../money/emi';
-import { RUPEE, sumOf, type Paise } from '../../money/money';
+import { asPaise, RUPEE, sumOf, type Paise } from '../../money/money';
 import type { TermSpan } from '../facts/changes';
 import { inStudyPeriod } from '../facts/terms';
 import type { Intake } from './intake';
@@ -53,12 +53,18 @@ function endAfterPrepaying(
   const prepayments = intake.movements.filter((movement) => movement.lowers === 'tenure');
   if (prepayments.length === 0) return state.endMonth;
   const { terms } = state;
-  const balance = Math.max(opening + sumOf(prepayments, (each) => each.amount), 0);
+  const balance = asPaise(Math.max(opening + sumOf(prepayments, (each) => each.amount), 0));
   const interest =
     terms.day_count === 'monthly'
       ? monthInterest(balance, terms.rate)
       : periodInterest(opening, prepayments, { ...period, terms: { ...terms, before: null } });
-  return monthCleared(balance - Math.max(emi - interest, 0), period.month, emi, terms, state.endMonth);
+  return monthCleared(
+    asPaise(balance - Math.max(emi - interest, 0)),
+    period.month,
+    emi,
+    terms,
+    state.endMonth,
+  );
 }
 
 /** Whether the formula sets the EMI again in this row. */
@@ -75,7 +81,7 @@ function resetsEmi({ terms: before }: FoldState, intake: Intake, { terms }: Peri
 export function nextRow(state: FoldState, intake: Intake, period: Period): ScheduleRow {
   const { terms, month, lenderEmi = null } = period;
   const isStudyDate = inStudyPeriod(terms, period.due);
-  const openingBeforeCapitalising = state.balance + intake.adjusted;
+  const openingBeforeCapitalising = asPaise(state.balance + intake.adjusted);
   if (state.emi !== null && !isStudyDate && intake.prepaid > 0) {
     state.endMonth = endAfterPrepaying(state, state.emi, openingBeforeCapitalising, intake, period);
   }
@@ -85,43 +91,45 @@ export function nextRow(state: FoldState, intake: Intake, period: Period): Sched
   }
 
   const isStudyRow = isStudyDate && month < state.endMonth;
-  const deferredSoFar = state.deferred - intake.capitalised;
+  const deferredSoFar = asPaise(state.deferred - intake.capitalised);
   const capitalised = isStudyRow ? 0 : deferredSoFar;
-  const opening = openingBeforeCapitalising + capitalised;
-  const balance = opening + intake.disbursed - intake.repaid;
+  const opening = asPaise(openingBeforeCapitalising + capitalised);
+  const balance = asPaise(opening + intake.disbursed - intake.repaid);
   const interest = periodInterest(opening, intake.movements, period);
 
-  let principal = 0;
-  let deferred = 0;
+  let principal: Paise = 0;
+  let deferred: Paise = 0;
   if (isStudyRow) {
     state.emi = null;
     if (terms.repayment_mode === 'partial_interest')
-      deferred = Math.max(interest - (terms.partial_amount ?? 0), 0);
+      deferred = asPaise(Math.max(interest - (terms.partial_amount ?? 0), 0));
   } else {
     if (takesLenderEmi) {
       state.emi = lenderEmi;
       state.endMonth = monthCleared(
-        balance - Math.max(lenderEmi - interest, 0),
+        asPaise(balance - Math.max(lenderEmi - interest, 0)),
         month,
         lenderEmi,
         terms,
         state.endMonth,
       );
     } else if (state.emi === null || resetsEmi(state, intake, period)) {
-      state.emi = Math.max(exactEmi(balance, terms.rate, Math.max(state.endMonth - month + 1, 1)), RUPEE);
+      state.emi = asPaise(
+        Math.max(exactEmi(balance, terms.rate, Math.max(state.endMonth - month + 1, 1)), RUPEE),
+      );
     }
     const isLevel = takesLenderEmi || terms.day_count === 'actual_365';
     const share = state.emi - (isLevel ? interest : monthInterest(balance, terms.rate));
-    principal = month >= state.endMonth ? balance : Math.min(Math.max(share, 0), balance);
+    principal = month >= state.endMonth ? balance : asPaise(Math.min(Math.max(share, 0), balance));
   }
 
-  state.balance = balance - principal;
-  state.deferred = deferredSoFar - capitalised + deferred;
+  state.balance = asPaise(balance - principal);
+  state.deferred = asPaise(deferredSoFar - capitalised + deferred);
   state.terms = terms;
   return {
     seq: ++state.seq,
     due_date: period.due,
-    amount: principal + interest - deferred,
+    amount: asPaise(principal + interest - deferred),
     interest,
     principal,
     closing_balance: state.balance,
@@ -141,16 +149,20 @@ export function nextRow(state: FoldState, intake: Intake, period: Period): Sched
 
 /** The row that ends a loan within a period: the whole balance, as if prepaid on that day, and the interest to it. */
 export function closingRow(state: FoldState, intake: Intake, period: Period, day: Day): ScheduleRow {
-  const capitalised = state.deferred - intake.capitalised;
+  const capitalised = asPaise(state.deferred - intake.capitalised);
   const earnsInterest = !inStudyPeriod(period.terms, period.due);
-  const opening = state.balance + intake.adjusted + (earnsInterest ? capitalised : 0);
+  const opening = asPaise(state.balance + intake.adjusted + (earnsInterest ? capitalised : 0));
   const balance = opening + intake.disbursed - intake.repaid;
-  const interest = periodInterest(opening, [...intake.movements, { date: day, amount: -balance }], period);
-  const principal = balance + (earnsInterest ? 0 : capitalised);
+  const interest = periodInterest(
+    opening,
+    [...intake.movements, { date: day, amount: asPaise(-balance) }],
+    period,
+  );
+  const principal = asPaise(balance + (earnsInterest ? 0 : capitalised));
   return {
     seq: state.seq + 1,
     due_date: day,
-    amount: principal + interest,
+    amount: asPaise(principal + interest),
     interest,
     principal,
     closing_balance: 0,

@@ -1,4 +1,5 @@
 import {
+  asPaise,
   type Day,
   type Effect,
   formatDay,
@@ -59,7 +60,7 @@ function Sooner({ effect, today, clears }: { effect: Effect; today: Day; clears:
     <OutcomeCard
       title={t(clears ? 'prepay.clears' : 'prepay.sooner')}
       gain={{ label: t('prepay.timeSaved'), value: t('terms.months', { count: Math.abs(monthsMore) }) }}
-      interestSaved={-interestMore}
+      interestSaved={asPaise(-interestMore)}
       measure={t('prepay.ends')}
       before={bar(end.without)}
       after={bar(end.due_date)}
@@ -85,7 +86,7 @@ function LowerEmi({ effect }: { effect: Effect }) {
     <OutcomeCard
       title={t('prepay.lower')}
       gain={{ label: t('prepay.newEmi'), paise: emi.amount }}
-      interestSaved={-interestMore}
+      interestSaved={asPaise(-interestMore)}
       measure={t('prepay.emi')}
       before={bar(emi.without)}
       after={bar(emi.amount)}

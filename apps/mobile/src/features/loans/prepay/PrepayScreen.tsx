@@ -1,4 +1,5 @@
 import {
+  asPaise,
   formatFigure,
   formatRupees,
   LAKH,
@@ -30,7 +31,7 @@ import { WaitingScreen } from '@/shared/ui/connected/WaitingScreen';
 import { useLoanIdentity } from '../LoanIdentity';
 import { Outcomes } from './Outcomes';
 
-const ROUND_AMOUNTS = [0.1, 0.5, 1, 5, 10, 50].map((lakhs) => lakhs * LAKH);
+const ROUND_AMOUNTS = [0.1, 0.5, 1, 5, 10, 50].map((lakhs) => asPaise(lakhs * LAKH));
 const MOST_SUGGESTED = 3;
 
 /** Works out a prepayment on the phone, from the schedule's facts. It sends nothing. */

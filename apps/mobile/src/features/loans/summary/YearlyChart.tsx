@@ -1,4 +1,4 @@
-import { formatRupees, splitOf, sumOf, totalsByYear } from '@edloan/domain';
+import { asPaise, formatRupees, splitOf, sumOf, totalsByYear } from '@edloan/domain';
 import type { Schedule } from '@edloan/domain/contract';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -44,7 +44,11 @@ export function YearlyChart({ rows }: { rows: Schedule['items'] }) {
       )}
       chart={(plots) => (
         <>
-          <ChartFrame label={title} highest={Math.max(...years.map((year) => year.total))} marks={marks}>
+          <ChartFrame
+            label={title}
+            highest={asPaise(Math.max(...years.map((year) => year.total)))}
+            marks={marks}
+          >
             {(area) => plots && <plots.StackedPlot area={area} bars={bars} />}
           </ChartFrame>
           <View aria-hidden className="flex-row flex-wrap justify-center gap-x-5">

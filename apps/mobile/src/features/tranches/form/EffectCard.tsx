@@ -1,4 +1,5 @@
 import {
+  asPaise,
   type Effect,
   formatDay,
   formatRupees,
@@ -82,7 +83,7 @@ const Figures = memo(function Figures({ loan, amount }: { loan: Loan; amount: Pa
   return (
     <>
       {facts && <Instalments effect={previewTranche(facts, amount, loan.as_of)} />}
-      <FactRow label={t('preview.limitLeft')} paise={loan.available_limit - amount} />
+      <FactRow label={t('preview.limitLeft')} paise={asPaise(loan.available_limit - amount)} />
       <Footnote>
         {facts ? t('preview.basis', { date: formatDay(loan.as_of) }) : t('preview.unknown')}
       </Footnote>

@@ -1,4 +1,5 @@
 import {
+  asDay,
   checkDecision,
   type Day,
   type FieldProblems,
@@ -44,7 +45,7 @@ interface Doubt {
 function bodyOf({ status, seen }: Pending, details: Details): DecisionBody {
   const payout = status === 'disbursed' && {
     utr: details.utr,
-    disbursed_on: details.disbursed_on || null,
+    disbursed_on: details.disbursed_on ? asDay(details.disbursed_on) : null,
     disbursed_amount: parseRupees(details.disbursed_amount),
   };
   return { status, version: seen.version, remark: details.remark, ...payout };

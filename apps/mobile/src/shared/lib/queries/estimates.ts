@@ -1,3 +1,4 @@
+import type { Paise } from '@edloan/domain';
 import { type Loan, type Schedule, scheduleReply } from '@edloan/domain/contract';
 
 /**
@@ -8,4 +9,4 @@ export const usableFacts = (schedule: Schedule | undefined): Schedule['facts'] |
   scheduleReply.shape.facts.safeParse(schedule?.facts).success ? schedule?.facts : undefined;
 
 /** A copy that 0.1.0 saved has no payoff, and too little to work one out from. */
-export const knownPayoff = (loan: Loan): number | undefined => loan.payoff_amount;
+export const knownPayoff = (loan: Loan): Paise | undefined => loan.payoff_amount;

@@ -1,6 +1,6 @@
 // Brings what release 0.1.0 saved up to today's shapes, so that it opens offline until it can be fetched again.
 // The types here are today's, and hold only for the fields that 0.1.0 also had. The result is checked.
-import { inStudyPeriod, meaningOf, referenceKey } from '@edloan/domain';
+import { asPaise, inStudyPeriod, meaningOf, referenceKey, sumOf, type Paise } from '@edloan/domain';
 import type {
   AccountEvent,
   Instalment,
@@ -23,7 +23,7 @@ const eachItem = <Item>(list: Pages<Item>, upgrade: (item: Item) => Item): Pages
 });
 
 /** 0.1.0 saved no EMI. It is read off the middle row to come, as the first and the last can differ from it. */
-function emiOf(loan: Loan, { items, prepayments }: Schedule): number | null {
+function emiOf(loan: Loan, { items, prepayments }: Schedule): Paise | null {
   const coming = items.filter(({ seq, due_date }) => due_date >= loan.as_of && !prepayments.includes(seq));
   const full = coming.filter(({ due_date }) => !inStudyPeriod(loan, due_date));
   return full[Math.floor((full.length - 1) / 2)]?.amount ?? null;
@@ -60,9 +60,9 @@ function upgradeSchedule(schedule: Schedule, loan: Loan): Schedule {
     return {
       ...row,
       kind: schedule.prepayments.includes(row.seq) ? 'prepayment' : study ? 'study' : 'emi',
-      disbursed: payouts.reduce((sum, { amount }) => sum + amount, 0),
+      disbursed: sumOf(payouts, ({ amount }) => amount),
       prepaid: 0,
-      deferred: Math.max(0, row.interest + row.principal - row.amount),
+      deferred: asPaise(Math.max(0, row.interest + row.principal - row.amount)),
       adjusted: 0,
       emi: study ? null : emi,
       annual_rate: loan.annual_rate,

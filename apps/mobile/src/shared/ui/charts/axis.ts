@@ -1,4 +1,4 @@
-import { CRORE, formatRupees, LAKH, type Paise, RUPEE } from '@edloan/domain';
+import { asPaise, CRORE, formatRupees, LAKH, type Paise, RUPEE } from '@edloan/domain';
 
 import { i18n } from '@/shared/lib/i18n';
 
@@ -9,7 +9,9 @@ export function axisTicks(highest: Paise): Paise[] {
   const least = Math.max(highest / MOST_STEPS, 10 * RUPEE);
   const power = 10 ** Math.floor(Math.log10(least));
   const step = power * ([1, 2, 2.5, 5].find((multiple) => multiple * power >= least) ?? 10);
-  return Array.from({ length: Math.max(Math.ceil(highest / step), 1) + 1 }, (_, index) => index * step);
+  return Array.from({ length: Math.max(Math.ceil(highest / step), 1) + 1 }, (_, index) =>
+    asPaise(index * step),
+  );
 }
 
 /** `₹7.5 lakh`. Ticks are round, so nothing is lost. */

@@ -1,4 +1,4 @@
-import { formatRupees } from '@edloan/domain';
+import { formatRupees, type Paise } from '@edloan/domain';
 
 import { amountInWords } from '@/shared/lib/display/speech';
 
@@ -6,7 +6,7 @@ import { phoneLabel } from './phoneLabel';
 import { Text, type TextProps } from './Text';
 
 interface AmountProps extends Omit<TextProps, 'children' | 'numberOfLines' | 'adjustsFontSizeToFit'> {
-  paise: number;
+  paise: Paise;
 }
 
 const LONGEST_DISPLAY = '₹9,99,99,999'.length;

@@ -1,4 +1,4 @@
-import { formatDay } from '@edloan/domain';
+import { asDay, formatDay } from '@edloan/domain';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import Calendar from 'lucide-react-native/icons/calendar';
 import { useState } from 'react';
@@ -29,7 +29,7 @@ export function DateField(props: DateFieldProps) {
   const { label, value, onChange, onBlur, min, max, hint, error, disabled, ref } = props;
   const { t } = useTranslation();
   const [dayInSheet, setDayInSheet] = useState<string | null>(null);
-  const shown = value ? formatDay(value) : t('chooseDate');
+  const shown = value ? formatDay(asDay(value)) : t('chooseDate');
   const range = {
     minimumDate: min ? localNoon(min) : undefined,
     maximumDate: max ? localNoon(max) : undefined,

@@ -1,9 +1,10 @@
+import type { Paise } from '@edloan/domain';
 import { Amount } from './Amount';
 import { Text, type TextTone, type TextVariant } from './Text';
 
 /** A label with either an amount or ready text. */
 export type FactProps = { label: string; variant?: TextVariant; tone?: TextTone } & (
-  { paise: number; value?: undefined } | { value: string; paise?: undefined }
+  { paise: Paise; value?: undefined } | { value: string; paise?: undefined }
 );
 
 export function FactValue({ paise, value, variant = 'strong', tone }: FactProps) {

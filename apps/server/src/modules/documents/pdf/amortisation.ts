@@ -1,4 +1,5 @@
 import {
+  asPaise,
   formatDay,
   formatRupees,
   groupBy,
@@ -31,7 +32,7 @@ const MODES: Record<RepaymentMode, string> = {
 /** Interest is what the instalment asks for, so that on every row it and the principal add up to the instalment. */
 const FIGURES = {
   Instalment: (row: ScheduleRow) => row.amount,
-  Interest: (row: ScheduleRow) => row.amount - row.principal,
+  Interest: (row: ScheduleRow) => asPaise(row.amount - row.principal),
   Principal: (row: ScheduleRow) => row.principal,
   Deferred: (row: ScheduleRow) => row.deferred,
 };
@@ -41,7 +42,7 @@ type Move = [amount: Paise, what: string];
 const worded = (moves: Move[]): string[] =>
   moves
     .filter(([amount]) => amount !== 0)
-    .map(([amount, what]) => `${signOf(amount)} ${formatRupees(Math.abs(amount))} ${what}`);
+    .map(([amount, what]) => `${signOf(amount)} ${formatRupees(asPaise(Math.abs(amount)))} ${what}`);
 
 /** One line for each payout or prepayment, unless the lender's rows take them in at other dates than ours would. */
 function datedMoves(total: Paise, movements: Movement[], what: string): Move[] {
@@ -56,7 +57,7 @@ function remarksOn(row: ScheduleRow, movements: Movement[] = []): string[] {
   const moves: Move[] = [
     ...datedMoves(row.disbursed, movements, 'paid out'),
     [row.capitalised, 'of deferred interest joins the principal'],
-    ...datedMoves(-row.prepaid, movements, 'prepaid'),
+    ...datedMoves(asPaise(-row.prepaid), movements, 'prepaid'),
     [row.adjusted, "to agree with the lender's balance"],
     [row.rounding, "of rounding in the lender's schedule"],
   ];
@@ -71,9 +72,9 @@ function remarksOn(row: ScheduleRow, movements: Movement[] = []): string[] {
 function principalSum(rows: readonly ScheduleRow[]): string | false {
   const parts: Move[] = [
     [sumOf(rows, (row) => row.capitalised), 'of capitalised interest'],
-    [-sumOf(rows, (row) => row.prepaid), 'prepaid'],
-    [sumOf(rows, (row) => row.adjusted + row.rounding), 'of adjustments'],
-    [-(rows.at(-1)?.closing_balance ?? 0), 'left after the last row'],
+    [asPaise(-sumOf(rows, (row) => row.prepaid)), 'prepaid'],
+    [sumOf(rows, (row) => asPaise(row.adjusted + row.rounding)), 'of adjustments'],
+    [asPaise(-(rows.at(-1)?.closing_balance ?? 0)), 'left after the last row'],
   ];
   const terms = worded(parts);
   const [paidOut, principal] = [sumOf(rows, (row) => row.disbursed), sumOf(rows, FIGURES.Principal)];

@@ -1,4 +1,5 @@
 import {
+  asPaise,
   buildStatement,
   formatDay,
   formatRupees,
@@ -36,7 +37,7 @@ const ALWAYS_SHOWN: StatementLineKind[] = ['disbursement', 'interest', 'charge',
 
 function rowOf({ date, description, narration, reference, change, balance }: StatementLine): Row {
   const details = [description, narration, reference && `Ref. ${reference}`].filter(Boolean).join(' · ');
-  const sides = change < 0 ? ['', formatRupees(-change)] : [formatRupees(change), ''];
+  const sides = change < 0 ? ['', formatRupees(asPaise(-change))] : [formatRupees(change), ''];
   return { cells: [formatDay(date), details, ...sides, formatRupees(balance)] };
 }
 
@@ -47,7 +48,7 @@ export function writeStatement(paper: Paper, { loanFacts }: PrintJob, period: St
     .filter((kind) => totals[kind] !== 0 || ALWAYS_SHOWN.includes(kind))
     .map((kind): [string, string] => [
       `${signOf(totals[kind] || (kind === 'credit' ? -1 : 1))} ${TOTALS[kind]}`,
-      formatRupees(Math.abs(totals[kind])),
+      formatRupees(asPaise(Math.abs(totals[kind]))),
     ]);
   const lastDay = formatDay(period.period_to);
   facts(paper, [
@@ -63,8 +64,8 @@ export function writeStatement(paper: Paper, { loanFacts }: PrintJob, period: St
     ['Principal paid in this period', formatRupees(statement.principalPaid)],
   ]);
 
-  const debits = sumOf(lines, ({ change }) => Math.max(change, 0));
-  const credits = sumOf(lines, ({ change }) => Math.max(-change, 0));
+  const debits = sumOf(lines, ({ change }) => asPaise(Math.max(change, 0)));
+  const credits = sumOf(lines, ({ change }) => asPaise(Math.max(-change, 0)));
   table(paper, COLUMNS, [
     { bold: true, cells: [formatDay(period.period_from), 'Opening balance', '', '', formatRupees(opening)] },
     ...(lines.length > 0 ? lines.map(rowOf) : [{ band: 'There were no entries in this period.' }]),

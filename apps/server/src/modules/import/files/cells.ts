@@ -4,6 +4,7 @@ import {
   parseEmail,
   parseRate,
   parseRupees,
+  type Day,
   type Paise,
 } from '@edloan/domain';
 import { textInput } from '@edloan/domain/contract';
@@ -115,7 +116,7 @@ export function signedRupees(text: string): { size: Paise; sign: Sign | null } {
 }
 
 /** A negative principal is a lender's way to print deferred interest. It repays nothing, and the balance shows the rise. */
-export const principal: CellReader<number> = (text) => {
+export const principal: CellReader<Paise> = (text) => {
   const { size, sign } = signedRupees(text);
   return sign === '-' ? 0 : size;
 };
@@ -136,7 +137,7 @@ export const rate: CellReader<string> = (text) => {
 export const wholeNumber: CellReader<number> = (text) =>
   /^\d{1,9}(?:\.0+)?$/.test(text) ? Number(text) : refuse('is not a whole number');
 
-export const date: CellReader<string> = (text, { order }) => readDate(text, order);
+export const date: CellReader<Day> = (text, { order }) => readDate(text, order);
 
 export function oneOf<Option extends string>(
   options: readonly Option[],

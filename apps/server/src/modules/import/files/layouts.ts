@@ -9,6 +9,7 @@ import {
   PRODUCTS,
   REPAYMENT_MODES,
   SECURITIES,
+  type Paise,
 } from '@edloan/domain';
 import { CellError, quoted, type FileKind } from '../report';
 import * as cell from './cells';
@@ -129,7 +130,7 @@ export type Cells<Kind extends FileKind> = { line: number } & {
 
 /** A row whose cells agree: an event's amount has been checked against its kind, and has no sign. */
 export type Row<Kind extends FileKind> = Kind extends 'events'
-  ? Omit<Cells<Kind>, 'amount' | 'narration'> & { amount: number; narration: string }
+  ? Omit<Cells<Kind>, 'amount' | 'narration'> & { amount: Paise; narration: string }
   : Cells<Kind>;
 
 /** Optional columns of which a file needs at least one. */

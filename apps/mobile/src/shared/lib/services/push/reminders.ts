@@ -1,4 +1,4 @@
-import { formatDay, MAX_LOCAL_REMINDERS, REMINDER_HOUR, remindersFrom } from '@edloan/domain';
+import { formatDay, MAX_LOCAL_REMINDERS, REMINDER_HOUR, remindersFrom, type Day } from '@edloan/domain';
 import pLimit from 'p-limit';
 
 import { localDay } from '../../display/time';
@@ -10,7 +10,7 @@ import { pushChannel } from '.';
 import type { LocalReminder } from './channel';
 
 // With no zone written, a date and time is read as the device's own.
-const morningOf = (day: string) => new Date(`${day}T${String(REMINDER_HOUR).padStart(2, '0')}:00:00`);
+const morningOf = (day: Day) => new Date(`${day}T${String(REMINDER_HOUR).padStart(2, '0')}:00:00`);
 
 /** Undefined until there is enough to go on: the reminders already set then stay. */
 function remindersInCache(): LocalReminder[] | undefined {
