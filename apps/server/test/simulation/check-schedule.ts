@@ -43,11 +43,9 @@ function checkSums(loan, rows) {
     'the rows miss a payout',
   );
   assert.ok(surplusOf(loan, rows) >= 0, 'the rows count a prepayment twice');
-  // The lender's rows may repay more than was paid out and deferred, which then counts as capitalised too.
-  const uncapitalised = total(rows, (row) => row.deferred - row.joined);
   if (!loan.hasLenderBalance)
     assert.equal(
-      loan.hasLenderRows ? Math.max(uncapitalised, 0) : uncapitalised,
+      total(rows, (row) => row.deferred - row.joined),
       0,
       'deferred interest is lost',
     );

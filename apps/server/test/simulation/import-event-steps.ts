@@ -77,7 +77,11 @@ export async function importStaffEntry(world, loan) {
   const told = {
     kind: entry.kind,
     date,
-    amount: isPayout ? Math.ceil((entry.amount * chance.between(97, 100)) / 100) : entry.amount,
+    // A lender does not restate a payout that its own rows may show.
+    amount:
+      isPayout && !loan.hasLenderRows
+        ? Math.ceil((entry.amount * chance.between(97, 100)) / 100)
+        : entry.amount,
     reference: chance.oneIn(2) ? entry.reference : world.unique('BANK'),
   };
   const isRenamed = told.reference !== entry.reference;

@@ -1,5 +1,6 @@
 // These answer as the steps in request-steps.ts do.
 import assert from 'node:assert/strict';
+import { surplusOf } from './check-schedule';
 import {
   addReset,
   disbursed,
@@ -121,6 +122,7 @@ export const importRows = importStep(({ chance, today, unique }, loan) => {
   const ahead = loan.seen.rows.slice(rows.length);
   const last = rows.at(-1);
   const isPlain =
+    surplusOf(loan, loan.seen.rows) === 0 &&
     loan.seen.rows.every((row) => row.deferred === 0 && row.amount > 0) &&
     ahead.every((row) => row.kind === 'emi') &&
     liveEvents(loan, ...MOVEMENTS).every(({ billedAfter }) => billedAfter < last?.due_date);
