@@ -68,11 +68,22 @@ function interestLines(rows: readonly ScheduleRow[]): Entry[] {
   });
 }
 
+/** Whether an event that cancels nothing raises or lowers what is owed. */
+const SIGNS: Record<EventKind, 1 | 0 | -1> = {
+  disbursement: 1,
+  charge: 1,
+  debit: 1,
+  credit: -1,
+  prepayment: -1,
+  waiver: -1,
+  correction: 0,
+};
+
 function changeBy(event: LoanEvent, journal: Journal): Paise {
   const target = journal.targets.get(event);
   if (target) return asPaise(-changeBy(target, journal));
   if (event.reverses) return 0;
-  return ['credit', 'prepayment', 'waiver'].includes(event.kind) ? asPaise(-event.amount) : event.amount;
+  return asPaise(SIGNS[event.kind] * event.amount);
 }
 
 /** A closed loan owes nothing. A later entry is settled on its own day, so that no earlier statement changes. */

@@ -87,6 +87,8 @@ export class Ledger {
       this.charges -= ofCharges;
       this.creditedAhead += amount - ofCharges;
     } else {
+      // A correction never counts by itself, so it does not come here.
+      kind satisfies 'charge' | 'debit' | 'correction';
       this.charges += amount;
     }
     this.spendAdvance(date);
