@@ -9,7 +9,8 @@ import { startMailServer } from '../apps/server/test/support/mail-server';
 import { startPostgres } from '../apps/server/test/support/postgres';
 import { runCli, startServer, type Installation } from '../apps/server/test/support/process';
 import { apiClient, demoApi } from '../e2e/support/api';
-import { BORROWER } from '../e2e/support/sessions';
+import { BORROWER, STAFF } from '../e2e/support/sessions';
+import { publishStatement } from '../e2e/support/statements';
 
 const BOOK = {
   customers: 'customer_id,name,mobile,email,type\n20000001,Asha Rao,9876543210,asha@student.example,student',
@@ -47,6 +48,8 @@ async function checkDemo(installation: Installation) {
   // A PDF needs the worker and the fonts, neither of which start-up touches.
   const document = await api.post(`/loans/${loan.id}/documents`, { kind: 'amortisation' });
   assert.match((await download(`${demo.url}/documents/${document.id}/file`, api.token)).body, /^%PDF-/);
+  // An uploaded PDF is opened by another worker, with WebAssembly of its own.
+  await publishStatement(await demoApi(demo.url, STAFF), loan.id);
   await demo.stop();
 }
 
