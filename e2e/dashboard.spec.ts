@@ -13,6 +13,7 @@ import {
   THREE_LOANS,
 } from './support/loans';
 import { button } from './support/requests';
+import { goOfflineOnceLoaded } from './support/offline';
 
 const PARENT = '10000004';
 const attention = (page) => region(page, 'Needs your attention');
@@ -70,14 +71,13 @@ test.describe('the sample book', () => {
 
   test('what is overdue leads to one total, the whole loan number and the ways to pay, offline too', async ({
     page,
-    context,
   }) => {
     await signIn(page, OVERDUE);
     await untilFetchedAhead(page);
     await page.route('**/about', (call) => call.abort());
     await page.reload();
     await expect(loanCard(page)).toBeVisible();
-    await context.setOffline(true);
+    await goOfflineOnceLoaded(page);
 
     await button(page, /₹5,104 overdue/).click();
     await expect(region(page, 'Total to pay')).toHaveText(

@@ -1,4 +1,5 @@
 import { expect, expectAccessible, test } from './support';
+import { goOfflineOnceLoaded } from './support/offline';
 
 test.use({ readOnly: true });
 test.beforeEach(({ page }) => page.goto('/app/'));
@@ -21,14 +22,10 @@ test('Sign in opens the sign-in screen', async ({ page }) => {
   await expect(page.getByRole('textbox', { name: 'Customer ID, mobile or e-mail' })).toBeVisible();
 });
 
-test('offline, the calculator opens, calculates and leads back', async ({ page, context }) => {
+test('offline, the calculator opens, calculates and leads back', async ({ page }) => {
   const openCalculator = page.getByRole('button', { name: 'EMI calculator' });
   await expect(openCalculator).toBeVisible();
-  // The other screens arrive by themselves, just after the first is drawn.
-  await page.waitForFunction(() =>
-    performance.getEntriesByType('resource').some(({ name }) => /\/parts-\w+\.js$/.test(name)),
-  );
-  await context.setOffline(true);
+  await goOfflineOnceLoaded(page);
 
   await openCalculator.click();
   await page.getByRole('textbox', { name: 'Principal' }).fill('1000000');

@@ -1,7 +1,7 @@
 // A program that opens and closes demos for a whole suite. `edloan demo` needs about ten seconds of CPU to make its
 // database and play the sample book. Here a closed demo's database goes to the next, refilled from a copy of the book.
 import { sql } from 'drizzle-orm';
-import Fastify from 'fastify';
+import Fastify, { type FastifyInstance } from 'fastify';
 import { buildDemo } from '../../src/demo/build-demo';
 import { loadSampleBook } from '../../src/demo/sample-book';
 import { openMemoryDatabase } from '../../src/demo/stand-in';
@@ -40,6 +40,12 @@ async function refill(database: Database) {
   dayOfCopy.set(database, today);
 }
 
+function listen(app: Pick<FastifyInstance, 'server' | 'listen'>) {
+  // Jest blocks for a minute or more while it transforms, and would then reuse a connection that had timed out.
+  app.server.keepAliveTimeout = 0;
+  return app.listen({ host: '127.0.0.1', port: 0 });
+}
+
 const idle: Database[] = [];
 const closers = new Map<string, () => Promise<void>>();
 const host = Fastify();
@@ -49,7 +55,7 @@ host.post('/open', async () => {
   await refill(database);
   const options = { checkReplies: true, logger: { level: 'error', stream: process.stderr } };
   const demo = await buildDemo(database, readDemoSettings({}), options);
-  const url = await demo.listen({ host: '127.0.0.1', port: 0 });
+  const url = await listen(demo);
   closers.set(url, async () => {
     closers.delete(url);
     const closed = demo.close();
@@ -66,4 +72,4 @@ host.post<{ Body: { url: string } }>('/close', async ({ body }) => {
 });
 
 process.on('disconnect', () => process.exit());
-process.send?.(await host.listen({ host: '127.0.0.1', port: 0 }));
+process.send?.(await listen(host));
