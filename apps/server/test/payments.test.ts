@@ -129,6 +129,15 @@ test('a new rate stays in the history, and tells her its effect once', async () 
   ]);
 });
 
+test("a new rate's alert leaves out what the same night's prepayment did", async () => {
+  const events = [
+    { kind: 'prepayment', reference: 'PRE', date: '2027-01-05', amount: 300_000_00, narration: '' },
+  ];
+  await app.importFacts(loanId, { events, changes: [{ effective_from: '2027-01-05', annual_rate: '13' }] });
+  // Half the loan is left: ₹3,000 a month at 12%, and ₹3,250 at 13%.
+  expect((await inboxOf(user))[0].body).toMatch(/from ₹3,000 to ₹3,250.*from ₹4,760 to ₹4,928/);
+});
+
 test("only staff see how the lender's balance differed", async () => {
   await app.importFacts(loanId, { balance: { as_of: '2027-01-05', unpaid_charges: 590_00 } });
   expect(await loanOf(user, loanId)).toMatchObject({ unpaid_charges: 590_00, lender_difference: null });

@@ -103,7 +103,10 @@ function changeAlerts(loan: LoanParties, { before, amended }: Happened, today: D
     );
     const [first] = names;
     if (!first) return [];
-    const effect = effectOf(scheduleOf(before).rows, amended.schedule?.rows ?? [], day);
+    // The night's other facts are on both sides, or a prepayment would make a higher rate seem to lower the EMI.
+    const changes = amended.facts.changes.filter((other) => other !== change);
+    const without = scheduleOf({ ...amended.facts, changes, given_rows: before.given_rows });
+    const effect = effectOf(without.rows, amended.schedule?.rows ?? [], day);
     const since = change.noticed_on ? 'From your next instalment' : `From ${formatDay(from)}`;
     const what = `${since}, ${names.map((name) => TOLD_TERMS[name].say(change)).join(' and ')}, on ${loanName(loan)}.`;
     const { title } = TOLD_TERMS[first];
