@@ -40,4 +40,6 @@ module.exports = {
   testTimeout: 120_000,
   // A second worker would repeat the first one's transforms.
   maxWorkers: 1,
+  // With a limit, that worker is a child process. Jest ends it, so a timer that the app leaves cannot hold up the run.
+  workerIdleMemoryLimit: '2GB',
 };
