@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { amendLoan, balancesOf, newLoan, positionOn, scheduleOf } from '../src';
+import { addMonths, amendLoan, balancesOf, newLoan, positionOn, scheduleOf } from '../src';
 
 const TERMS = {
   sanctioned_amount: 20_00_000_00,
@@ -80,4 +80,27 @@ test('a new tenure leaves the rows that showed an earlier one', () => {
     '2026-06-10',
   );
   expect(printed(scheduleOf(longer).rows.slice(0, 6))).toEqual(lenderRows.slice(0, 6));
+});
+
+test('a tenure that the rows do not show leaves the rows reworked before it as they were', () => {
+  // Equal principal, so any one of its early instalments would clear the loan before its last row.
+  const lenderRows = Array.from({ length: 24 }, (_, index) => {
+    const [principal, interest] = [50_000_00, (24 - index) * 500_00];
+    const row = { seq: index + 1, due_date: addMonths('2026-01-05', index), amount: principal + interest };
+    return { ...row, interest, principal, closing_balance: (23 - index) * principal };
+  });
+  const changes = [{ effective_from: '2026-02-05', annual_rate: '18' }];
+  const loan = amend(
+    newLoan({ ...TERMS, tenure_months: 24 }),
+    { events: [PAYOUT], lenderRows, changes },
+    '2026-06-10',
+  );
+  const longer = amend(
+    loan,
+    { changes: [{ effective_from: '2026-06-10', tenure_months: 36 }] },
+    '2026-06-10',
+  );
+  // ₹11 lakh over the 22 rows that the lender had left, at 1.5% a month.
+  expect(scheduleOf(longer).rows[2].amount).toBe(59_074_00);
+  expect(scheduleOf(longer).rows.slice(0, 6)).toEqual(scheduleOf(loan).rows.slice(0, 6));
 });

@@ -21,6 +21,7 @@ export function readGivenRows(given: GivenRows, facts: ScheduleFacts, timeline: 
     // What the rows defer must be reckoned by the terms that they were printed under.
     const [first, ...later] = timeline;
     reading = readBy([first, ...later.filter((span) => startsBefore(span, unshown))]);
+    reading.unshownChange = unshown;
     reworkFrom(reading, unshown);
   }
   for (const { date } of facts.adjustments) reworkFrom(reading, date);

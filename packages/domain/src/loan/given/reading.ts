@@ -17,6 +17,8 @@ export interface Reading {
   surplus: DatedAmount[];
   /** The rows due after this day are out of date. Null if they all hold. */
   reworkFrom: Day | null;
+  /** The date of the first change of terms that the rows do not show. */
+  unshownChange?: Day;
   /** The first row whose balance falls with no prepayment to account for it. */
   unexplainedFall: ScheduleRow | null;
 }

@@ -28,15 +28,17 @@ function countKept({ rows, reworkFrom }: Reading, closedOn: Day | undefined): nu
 }
 
 /** Whether a fact after the row `last` can have moved the end of the rows that follow it. */
-function movesEnd(later: ScheduleRow[], last: ScheduleRow, timeline: Timeline): boolean {
+function movesEnd(later: ScheduleRow[], last: ScheduleRow, shown: readonly TermSpan[]): boolean {
   const jumps = (row: ScheduleRow, index: number) => {
     const opening = (later[index - 1] ?? last).closing_balance + row.capitalised;
     return (
       row.kind === 'prepayment' || Math.abs(row.closing_balance + row.principal - opening) > PRINT_TOLERANCE
     );
   };
-  const setsEnd = ({ change }: TermSpan) => change?.tenure_months !== undefined || change?.emi !== undefined;
-  return later.some(jumps) || timeline.some((span) => !startsBefore(span, last.due_date) && setsEnd(span));
+  // A tenure within one of the rows' count passes as shown, though it may have come after them.
+  const setsEnd = ({ change, before, tenure_months }: TermSpan) =>
+    change?.emi !== undefined || Math.abs(tenure_months - (before?.tenure_months ?? tenure_months)) > 1;
+  return later.some(jumps) || shown.some((span) => !startsBefore(span, last.due_date) && setsEnd(span));
 }
 
 function stateAfter(
@@ -63,7 +65,9 @@ function stateAfter(
 
   // The lender's rows say where the loan ends, unless a fact among those dropped had moved that.
   const lastGiven = given.isLenders ? dropped.at(-1) : undefined;
-  const wasMovedLater = lastGiven && movesEnd(dropped, last, timeline);
+  const { unshownChange } = given;
+  const shown = unshownChange ? timeline.filter((span) => startsBefore(span, unshownChange)) : timeline;
+  const wasMovedLater = lastGiven && movesEnd(dropped, last, shown);
   let endMonth = tenureEnd(firstMonth, terms);
   if (lastGiven && !wasMovedLater) endMonth = monthOf(lastGiven.due_date);
   else if (lastGiven && emi !== null)
