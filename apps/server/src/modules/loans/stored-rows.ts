@@ -1,8 +1,8 @@
 import type { Day, GivenRow, Paise, PrintedRow } from '@edloan/domain';
 
 /**
- * The format of `given_schedules.rows`: a change to it needs a migration. Names would triple the size of what each
- * read of the loan parses. Only the rows that release 0.1 fixed have the last three.
+ * The format of `given_schedules.rows`: a change to it needs a migration. It is the one that release 0.1 stored, so
+ * the upgrade copies those rows untouched, and only they have the last three values.
  */
 export type StoredRow = [
   seq: number,

@@ -2,8 +2,6 @@ import fastJson, { type Schema } from 'fast-json-stringify';
 import type { FastifySerializerCompiler } from 'fastify';
 import { z } from 'zod';
 
-const OUR_OWN_TEXT = ['uuid', 'date', 'date-time'];
-
 function compile(schema: z.ZodType): (reply: unknown) => string {
   const described = z.toJSONSchema(schema, {
     target: 'draft-7',
@@ -13,17 +11,14 @@ function compile(schema: z.ZodType): (reply: unknown) => string {
         Object.assign(node, node.anyOf[0], { nullable: true });
         delete node.anyOf;
       }
-      // Ids, dates and statuses are never a user's text, so they need no escaping.
-      if (node.type === 'string' && (node.enum || OUR_OWN_TEXT.includes(node.format ?? '')))
-        node.format = 'unsafe';
     },
   });
   return fastJson(described as Schema);
 }
 
 /**
- * Writes a reply from its schema: over twice as quick as JSON.stringify for a schedule, and no field outside the
- * contract can get out. `check` also holds each reply to the contract, which is slow.
+ * Writes a reply from its schema, so no field outside the contract can get out.
+ * `check` also holds each reply to the contract, which is slow.
  */
 export function replySerializer(check: boolean): FastifySerializerCompiler<z.ZodType> {
   return ({ schema }) => {
