@@ -7,6 +7,9 @@ const lucide = path.dirname(require.resolve('lucide-react-native'));
 
 const SOURCE = String.raw`\.[jt]sx?$`;
 
+/** What these test has no code for either platform, so one preset is enough. */
+const SAME_ON_BOTH = ['/api-client.test', '/devices.test', '/saved-data.test'];
+
 function project(platform) {
   const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
   const [, babelOptions] = preset.transform[SOURCE];
@@ -15,6 +18,7 @@ function project(platform) {
     rootDir: __dirname,
     roots: ['<rootDir>/__tests__'],
     testMatch: ['**/*.test.ts?(x)'],
+    testPathIgnorePatterns: platform === 'ios' ? [] : SAME_ON_BOTH,
     transform: {
       ...preset.transform,
       [SOURCE]: ['<rootDir>/__tests__/support/transformer.js', babelOptions],
