@@ -104,3 +104,32 @@ test('a tenure that the rows do not show leaves the rows reworked before it as t
   expect(scheduleOf(longer).rows[2].amount).toBe(59_074_00);
   expect(scheduleOf(longer).rows.slice(0, 6)).toEqual(scheduleOf(loan).rows.slice(0, 6));
 });
+
+test('a payout and a prepayment that one row shows are both cancelled, and neither becomes interest', () => {
+  const later = [event('disbursement', '2026-02-10', 3_00_000), event('prepayment', '2026-02-20', 50_000)];
+  const events = [PAYOUT, ...later];
+  const loan = amend(newLoan(TERMS), { events, lenderRows: printedRows({}, events) }, '2026-06-30');
+  const corrections = later.map(({ reference, amount }) => {
+    return {
+      kind: 'correction',
+      date: '2026-06-30',
+      amount,
+      reference: `undo ${reference}`,
+      reverses: reference,
+    };
+  });
+  expect(printed(scheduleOf(amend(loan, { events: corrections }, '2026-06-30')).rows)).toEqual(
+    printedRows({}),
+  );
+});
+
+test('rows that a low EMI leaves without principal still show an earlier end of study', () => {
+  const terms = { ...TERMS, repayment_mode: 'simple_interest', moratorium_end: '2026-03-31' };
+  const changes = [
+    { effective_from: '2026-01-10', moratorium_end: '2026-01-31' },
+    { effective_from: '2026-05-10', emi: 1000_00 },
+  ];
+  const loan = amend(newLoan(terms), { events: [PAYOUT], changes }, '2026-06-30');
+  const lenderRows = printed(scheduleOf(loan).rows);
+  expect(scheduleOf(amend(loan, { lenderRows }, '2026-06-30')).rows[1].estimated).toBe(false);
+});

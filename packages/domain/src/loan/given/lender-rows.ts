@@ -115,13 +115,12 @@ export function readLenderRows(
       let found = explainJump(jump, candidates, expected, row.due_date);
 
       const tolerance = PRINT_TOLERANCE + expected / 10;
+      const cancelled = facts.cancelled_movements.filter(mayShow).map(({ amount }) => amount);
+      // The row may show any one of those since cancelled, or all of them.
       const withCancelled =
         found.doubt > tolerance &&
-        facts.cancelled_movements
-          .filter(mayShow)
-          .map((cancelled) =>
-            explainJump(asPaise(jump - cancelled.amount), candidates, expected, row.due_date),
-          )
+        [...cancelled, sumOf(cancelled, (amount) => amount)]
+          .map((amount) => explainJump(asPaise(jump - amount), candidates, expected, row.due_date))
           .find(({ doubt }) => doubt <= tolerance);
       if (withCancelled || found.doubt === Infinity) reworkFrom(reading, addDays(row.due_date, -1));
       if (withCancelled) found = withCancelled;

@@ -89,7 +89,11 @@ function fitsStudyTerms(row: ScheduleRow, terms: ScheduleTerms): boolean {
 
 /** Lenders differ on which side of the study's end a row near it falls, so one row may be out. */
 const showsStudyTerms: Judge = ({ before, after, rows }) => {
-  const misfits = (terms: ScheduleTerms) => rows.filter(({ row }) => !fitsStudyTerms(row, terms)).length;
+  // A row after both study periods says nothing of either, though a low EMI may leave it no principal.
+  const telling = rows.filter(
+    ({ row }) => inStudyPeriod(before, row.due_date) || inStudyPeriod(after, row.due_date),
+  );
+  const misfits = (terms: ScheduleTerms) => telling.filter(({ row }) => !fitsStudyTerms(row, terms)).length;
   return rows.length === 0 ? null : misfits(after) === 0 || (misfits(after) === 1 && misfits(before) > 1);
 };
 
