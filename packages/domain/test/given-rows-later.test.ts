@@ -1,18 +1,8 @@
 import { expect, test } from 'vitest';
 import { addMonths, amendLoan, balancesOf, newLoan, positionOn, scheduleOf } from '../src';
+import { event, termsWith } from './support';
 
-const TERMS = {
-  sanctioned_amount: 20_00_000_00,
-  annual_rate: '12',
-  tenure_months: 12,
-  repayment_mode: 'full_emi',
-  due_day: 5,
-  moratorium_end: null,
-  partial_amount: null,
-  day_count: 'monthly',
-  first_due_date: null,
-};
-const event = (kind, date, rupees) => ({ kind, date, amount: rupees * 100, reference: `${kind} ${date}` });
+const TERMS = termsWith({ sanctioned_amount: 20_00_000_00 });
 const PAYOUT = event('disbursement', '2025-12-05', 12_00_000);
 const amend = (facts, amendment, today) => amendLoan(facts, { source: 'import', ...amendment }, today).facts;
 const printed = (rows) =>

@@ -1,4 +1,11 @@
-import { changesInForce, scheduleFactsOf, termsOn, timelineOf, type TermChange } from '@edloan/domain';
+import {
+  changesInForce,
+  openingDayOf,
+  scheduleFactsOf,
+  termsOn,
+  timelineOf,
+  type TermChange,
+} from '@edloan/domain';
 import { idParams, termChangeListReply, type TermChangeReply } from '@edloan/domain/contract';
 import { eq } from 'drizzle-orm';
 import type { Api } from '../../platform/http/api';
@@ -37,9 +44,7 @@ const setsAnything = ({
 /** The terms on the day of the first payout, and then each change since. */
 function historyOf(loan: LoanRecord, recordedAt: Date[]): TermChangeReply[] {
   const facts = factsOf(loan);
-  const [openedOn = null] = scheduleFactsOf(facts)
-    .movements.map(({ date }) => date)
-    .sort();
+  const openedOn = openingDayOf(scheduleFactsOf(facts).movements);
   const timeline = timelineOf(facts.terms, facts.changes);
   const opening = openedOn
     ? termsOn(timeline, openedOn)

@@ -5,7 +5,7 @@ import type { LoanFacts } from '../facts/facts';
 import { journalOf } from '../facts/journal';
 import { scheduleOf } from '../position';
 import { foldSchedule, planOf, type LoanSchedule } from '../schedule/schedule';
-import { scheduleFactsOf } from '../schedule/schedule-facts';
+import { openingDayOf, scheduleFactsOf } from '../schedule/schedule-facts';
 import { admitBalance, type BalanceDifference } from './admit-balance';
 import { admitDatedChanges, notesOnUpdates, sameTerms, undatedChange } from './admit-changes';
 import { admitEvents, type Admitted } from './admit-events';
@@ -106,7 +106,7 @@ function checkAmended(before: LoanFacts, facts: LoanFacts, { added }: Admitted) 
   const hasNewPayout = added.some(({ event }) => event.kind === 'disbursement');
   if ((changes.length > 0 || hasNewPayout) && !facts.closing) checkRowsLeft(changes, plan.timeline, schedule);
   const isOpening = isFirstImport(before) && before.changes.length === 0;
-  const [openedOn = null] = isOpening ? plan.facts.movements.map(({ date }) => date).sort() : [];
+  const openedOn = isOpening ? openingDayOf(plan.facts.movements) : null;
   return {
     schedule,
     notes: [

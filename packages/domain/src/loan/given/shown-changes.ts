@@ -4,7 +4,7 @@ import { RATE_SCALE } from '../../money/rate';
 import type { TermSpan, Timeline } from '../facts/changes';
 import { inStudyPeriod, studyEnd, type ScheduleTerms } from '../facts/terms';
 import { isMonthly, type ScheduleRow } from '../schedule/rows';
-import type { Movement } from '../schedule/schedule-facts';
+import { openingDayOf, type Movement } from '../schedule/schedule-facts';
 import { PRINT_TOLERANCE, printedDeferral } from './printed-rows';
 
 /** How many rows after a change are looked at. A lender may apply it a row late. */
@@ -118,7 +118,7 @@ export function firstUnshownChange(
   movements: readonly Movement[],
 ): Day | null {
   if (timeline.length === 1) return null;
-  const openedOn = movements.map((movement) => movement.date).sort()[0];
+  const openedOn = openingDayOf(movements);
   if (!openedOn) return null;
   const monthly = all
     .map((row, index) => ({ row, previous: all[index - 1] }))

@@ -34,6 +34,10 @@ export interface ScheduleFacts {
 export const inCountingOrder = (a: Movement, b: Movement): number =>
   compareDays(a.counts_from, b.counts_from) || b.amount - a.amount;
 
+/** The day of a loan's first payout. Terms dated on or before it are the opening ones. */
+export const openingDayOf = (movements: readonly Movement[]): Day | null =>
+  movements.map(({ date }) => date).sort()[0] ?? null;
+
 export function scheduleFactsOf(facts: LoanFacts, journal: Journal = journalOf(facts.events)): ScheduleFacts {
   const movements: Movement[] = [];
   const cancelled_movements: Movement[] = [];
