@@ -123,3 +123,28 @@ test('rows that a low EMI leaves without principal still show an earlier end of 
   const lenderRows = printed(scheduleOf(loan).rows);
   expect(scheduleOf(amend(loan, { lenderRows }, '2026-06-30')).rows[1].estimated).toBe(false);
 });
+
+test.each([
+  ['a month longer', 13, []],
+  ['a month shorter', 11, []],
+  ['longer, before a prepayment that the rows show', 24, [event('prepayment', '2026-04-10', 1000)]],
+])('rows as many as the old tenure do not show one that is %s', (_, tenure_months, prepayments) => {
+  const events = [PAYOUT, ...prepayments];
+  const changes = [{ effective_from: '2026-03-10', tenure_months }];
+  const lenderRows = printedRows({}, events);
+  const { rows } = scheduleOf(amend(newLoan(TERMS), { events, lenderRows, changes }, '2026-06-30'));
+  expect(rows).toHaveLength(tenure_months);
+  expect(rows.findIndex((row) => row.estimated)).toBe(3);
+});
+
+test("rows that a later EMI of the lender's has shortened still show the tenure before it", () => {
+  const changes = [
+    { effective_from: '2026-01-10', tenure_months: 36 },
+    { effective_from: '2026-05-10', emi: 60_000_00 },
+  ];
+  const loan = amend(newLoan(TERMS), { events: [PAYOUT], changes }, '2026-06-30');
+  const lenderRows = printed(scheduleOf(loan).rows);
+  expect(lenderRows.length).toBeLessThan(30);
+  const { rows } = scheduleOf(amend(loan, { lenderRows }, '2026-06-30'));
+  expect(rows.filter((row) => row.estimated)).toEqual([]);
+});

@@ -19,6 +19,7 @@ interface Evidence {
   rows: { row: ScheduleRow; previous: ScheduleRow | undefined }[];
   isLatest: boolean;
   all: readonly ScheduleRow[];
+  timeline: Timeline;
 }
 
 /** Whether the rows show the new value. Null where they cannot tell. */
@@ -52,24 +53,32 @@ const showsRate: Judge = ({ before, after, rows, isLatest }) => {
   return voters === 0 ? null : votes >= 0;
 };
 
-const showsTenure: Judge = ({ after, all, isLatest }) => {
-  const last = all.at(-1);
-  if (!isLatest) return null;
-  if (last?.closing_balance !== 0) return false;
-  const spare = after.tenure_months - all.filter(isMonthly).length;
-  const wasShortened =
+const asksFor = (row: ScheduleRow, emi: number) => Math.abs(row.amount - emi) <= PRINT_TOLERANCE;
+
+/** Whether the rows show a prepayment or a lender's EMI, with the change or since, that can end them early. */
+function mayEndEarly({ after, all, timeline }: Evidence): boolean {
+  const rows = all.filter((row) => after.from === null || row.due_date > after.from);
+  const emis = timeline.slice(timeline.indexOf(after)).flatMap((span) => span.change?.emi ?? []);
+  return (
     after.change?.emi !== undefined ||
-    all.some(
-      (row) => (row.prepaid > 0 || row.kind === 'prepayment') && row.due_date > (after.from ?? row.due_date),
-    );
-  return Math.abs(spare) <= 1 || (spare > 0 && wasShortened);
+    rows.some((row) => row.prepaid > 0 || row.kind === 'prepayment' || emis.some((emi) => asksFor(row, emi)))
+  );
+}
+
+const showsTenure: Judge = (evidence) => {
+  const { before, after, all, isLatest } = evidence;
+  if (!isLatest) return null;
+  const count = all.filter(isMonthly).length;
+  if (all.at(-1)?.closing_balance !== 0 || count === before.tenure_months) return false;
+  const spare = after.tenure_months - count;
+  return Math.abs(spare) <= 1 || (spare > 0 && mayEndEarly(evidence));
 };
 
 const showsEmi: Judge = ({ after, rows }) => {
   const emi = after.change?.emi ?? 0;
   if (rows[0]?.row.kind === 'study') return true;
   const judged = rows.slice(0, ROWS_JUDGED);
-  return judged.length === 0 ? null : judged.some(({ row }) => Math.abs(row.amount - emi) <= PRINT_TOLERANCE);
+  return judged.length === 0 ? null : judged.some(({ row }) => asksFor(row, emi));
 };
 
 const showsDueDay: Judge = ({ after, rows }) =>
@@ -139,7 +148,7 @@ export function firstUnshownChange(
       let start = end;
       while (start > 0 && (!from || (monthly[start - 1]?.row.due_date ?? from) > from)) start--;
       const rows = monthly.slice(start, end);
-      if (judge({ before, after, rows, isLatest: !showsLater, all }) ?? showsLater) {
+      if (judge({ before, after, rows, isLatest: !showsLater, all, timeline }) ?? showsLater) {
         [showsLater, end] = [true, start];
       } else if (first === null || (from ?? openedOn) < first) {
         first = from ?? openedOn;
