@@ -148,3 +148,19 @@ test("rows that a later EMI of the lender's has shortened still show the tenure 
   const { rows } = scheduleOf(amend(loan, { lenderRows }, '2026-06-30'));
   expect(rows.filter((row) => row.estimated)).toEqual([]);
 });
+
+test('a prepayment is found in its row, though staff back-dated a payout to before it', () => {
+  const events = [
+    PAYOUT,
+    event('prepayment', '2026-02-20', 5_00_000),
+    event('disbursement', '2026-03-05', 2000),
+  ];
+  const backDated = { source: 'staff', events: [event('disbursement', '2026-02-01', 1_00_000)] };
+  const loan = amend(amend(newLoan(TERMS), { events }, '2026-03-10'), backDated, '2026-03-10');
+  const lenderRows = printed(scheduleOf(loan).rows);
+  const { rows } = scheduleOf(amend(loan, { lenderRows }, '2026-03-10'));
+  expect(rows.slice(2, 4)).toMatchObject([
+    { prepaid: 5_00_000_00, disbursed: 0, estimated: false },
+    { prepaid: 0, disbursed: 1_02_000_00, estimated: false },
+  ]);
+});

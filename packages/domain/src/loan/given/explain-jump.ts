@@ -1,6 +1,6 @@
 import type { Day } from '../../money/days';
 import { asPaise, type Paise } from '../../money/money';
-import type { Movement } from '../schedule/schedule-facts';
+import { inCountingOrder, type Movement } from '../schedule/schedule-facts';
 import { PRINT_TOLERANCE } from './printed-rows';
 
 /** What a row's jump in the balance is taken to be. */
@@ -14,7 +14,8 @@ export interface Explanation {
 
 /**
  * The movements that best account for a row's jump. `candidates` are in date order, and a row shows a run of them
- * from one end or the other. One dated after the row counts only if it fits exactly.
+ * from one end or the other, or in the order that they count, which differs where staff back-dated one. One dated
+ * after the row counts only if it fits exactly.
  */
 export function explainJump(
   jump: Paise,
@@ -26,7 +27,7 @@ export function explainJump(
     rest < -PRINT_TOLERANCE ? Infinity : Math.min(Math.abs(rest), Math.abs(rest - deferred));
   let best = { run: candidates, count: 0, rest: jump, doubt: doubtOf(jump) };
   const datedByThen = candidates.filter((movement) => movement.date <= due);
-  for (const run of [candidates, datedByThen.reverse()]) {
+  for (const run of [candidates, datedByThen.reverse(), [...candidates].sort(inCountingOrder)]) {
     let rest = jump;
     run.forEach((movement, index) => {
       rest -= movement.amount;
