@@ -24,15 +24,15 @@ export const yearOf = (day: Day): number => twoDigitsAt(day, 0) * 100 + twoDigit
 export const monthOf = (day: Day): Month => yearOf(day) * 12 + twoDigitsAt(day, 5) - 1;
 export const dateOf = (day: Day): number => twoDigitsAt(day, 8);
 
-// Schedules ask for the same few thousand dates over and over.
-const spelledDays = new Map<number, Day>();
+const FIRST_MONTH = 1900 * 12;
+const MONTHS_SPELLED = 350 * 12;
+// Schedules ask for the same few thousand dates over and over. They are kept by date, and then by month.
+const spelledDays: (Day | undefined)[][] = [];
 
 /** That date of the month, or the month's last day if it is shorter. */
 export function dayInMonth(month: Month, date: number): Day {
-  const key = month * 32 + date;
-  let day = spelledDays.get(key);
-  if (day === undefined) spelledDays.set(key, (day = spellDay(month, date)));
-  return day;
+  const months = (spelledDays[date] ??= new Array<undefined>(MONTHS_SPELLED));
+  return (months[month - FIRST_MONTH] ??= spellDay(month, date));
 }
 
 function spellDay(month: Month, date: number): Day {
@@ -41,12 +41,14 @@ function spellDay(month: Month, date: number): Day {
   return asDay(`${year}-${twoDigits((month % 12) + 1)}-${twoDigits(Math.min(date, lastDate))}`);
 }
 
+const quotient = (whole: number, divisor: number) => (whole / divisor) | 0;
+
 /** Days since 1 March of year 0. Date.parse would take longer than all the rest of a row's arithmetic. */
-function dayNumber(day: Day): number {
+export function dayNumber(day: Day): number {
   const monthsSinceMarch = monthOf(day) - 2;
-  const year = Math.floor(monthsSinceMarch / 12);
-  const leapDays = Math.floor(year / 4) - Math.floor(year / 100) + Math.floor(year / 400);
-  return 365 * year + leapDays + Math.floor((153 * (monthsSinceMarch % 12) + 2) / 5) + dateOf(day);
+  const year = quotient(monthsSinceMarch, 12);
+  const leapDays = quotient(year, 4) - quotient(year, 100) + quotient(year, 400);
+  return 365 * year + leapDays + quotient(153 * (monthsSinceMarch % 12) + 2, 5) + dateOf(day);
 }
 
 /** A real date from 1900 to 2199. */

@@ -44,20 +44,19 @@ const WEIGHT_OF_A_RUPEE = 365 * MONTHLY_SCALE * RUPEE;
 
 /** Months and days together, rounded once to the rupee, and never below zero. */
 export function mixedInterest(earnings: readonly Earning[]): Paise {
-  let [sum, size] = [0, 0];
+  let sum = 0;
+  let size = 0;
   for (const earning of earnings) {
     const rupees = (earning.amount * weightOf(earning)) / WEIGHT_OF_A_RUPEE;
     sum += rupees;
     size += Math.abs(rupees);
   }
-  const exactly = () => {
-    const weighted = earnings.reduce(
-      (total, each) => total + BigInt(each.amount) * BigInt(weightOf(each)),
-      0n,
-    );
-    return Number(divideHalfUp(weighted, BigInt(WEIGHT_OF_A_RUPEE)));
-  };
-  return inRupees(Math.max(roundIfClear(sum, size) ?? exactly(), 0));
+  return inRupees(Math.max(roundIfClear(sum, size) ?? wholeNumberRupees(earnings), 0));
+}
+
+function wholeNumberRupees(earnings: readonly Earning[]): number {
+  const weighted = earnings.reduce((total, each) => total + BigInt(each.amount) * BigInt(weightOf(each)), 0n);
+  return Number(divideHalfUp(weighted, BigInt(WEIGHT_OF_A_RUPEE)));
 }
 
 function greatestCommonDivisor(a: number, b: number): number {

@@ -15,7 +15,9 @@ export function parseRate(text: string): string | null {
 const knownRates = new Map<string, number>();
 
 export function rateMillionths(annualRate: string): number {
-  const millionths = knownRates.get(annualRate) ?? parseScaled(annualRate, RATE_PLACES);
+  const known = knownRates.get(annualRate);
+  if (known !== undefined) return known;
+  const millionths = parseScaled(annualRate, RATE_PLACES);
   if (millionths === null) {
     throw new RuleError('bad_rate', 'The rate must be a percentage, such as 11.5', { field: 'annual_rate' });
   }

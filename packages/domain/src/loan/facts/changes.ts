@@ -64,8 +64,13 @@ function withoutDatedTerms(
   return kept;
 }
 
+function followsInOrder(change: TermChange, index: number, all: readonly TermChange[]): boolean {
+  return !change.noticed_on && (index === 0 || byEffectiveDate(all[index - 1] ?? change, change) < 0);
+}
+
 /** The changes that count, in date order. A later one for the same date is an update of the earlier. */
-export function changesInForce<Change extends TermChange>(changes: readonly Change[]): Change[] {
+export function changesInForce<Change extends TermChange>(changes: readonly Change[]): readonly Change[] {
+  if (changes.every(followsInOrder)) return changes;
   const latestOn = new Map<Day | null, Change>();
   for (const change of changes) if (!change.noticed_on) latestOn.set(change.effective_from, change);
   const recorded = changes.filter(

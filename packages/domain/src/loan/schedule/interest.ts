@@ -1,4 +1,4 @@
-import { daysBetween, type Day, type Month } from '../../money/days';
+import { dayNumber, daysBetween, type Day, type Month } from '../../money/days';
 import { daysInterest, mixedInterest, monthInterest } from '../../money/emi';
 import type { Paise } from '../../money/money';
 import { startsAfter, type TermSpan } from '../facts/changes';
@@ -12,6 +12,8 @@ export interface Period {
   isBroken: boolean;
   /** Those in force on its last day. */
   terms: TermSpan;
+  /** Whether they are those of the period before, as most are. */
+  keepsTerms?: boolean;
   /** The lender's own EMI, if a change in this period gave one. */
   lenderEmi?: Paise | null;
 }
@@ -23,15 +25,15 @@ export interface DatedAmount {
 }
 
 /** The sum of each day's rate, from a day to the end of a period. It walks back, since the day is seldom far off. */
-function rateDays(from: Day, { due, terms }: Period): number {
+function rateDays(from: number, end: number, terms: TermSpan): number {
   let total = 0;
-  let until = due;
-  let span = terms;
-  for (; span.before && span.from !== null && span.from > from; span = span.before) {
-    total += span.rate * daysBetween(span.from, until);
-    until = span.from;
+  let until = end;
+  for (let span: TermSpan | null = terms; span && until > from; span = span.before) {
+    const since = span.before && span.from ? Math.max(dayNumber(span.from), from) : from;
+    total += span.rate * (until - since);
+    until = since;
   }
-  return from < until ? total + span.rate * daysBetween(from, until) : total;
+  return total;
 }
 
 function rateOn(day: Day, terms: TermSpan): number {
@@ -47,22 +49,31 @@ function rateOn(day: Day, terms: TermSpan): number {
 export function periodInterest(opening: Paise, movements: readonly DatedAmount[], period: Period): Paise {
   const { start, due, isBroken, terms } = period;
   const byMonths = terms.day_count === 'monthly' && !isBroken;
-  if (movements.length === 0 && !startsAfter(terms, start)) {
-    return byMonths
-      ? monthInterest(opening, terms.rate)
-      : daysInterest(opening, terms.rate * daysBetween(start, due));
-  }
+  if (movements.length > 0 || !period.keepsTerms)
+    return changingInterest(opening, movements, period, byMonths);
+  return byMonths
+    ? monthInterest(opening, terms.rate)
+    : daysInterest(opening, terms.rate * daysBetween(start, due));
+}
 
+function changingInterest(
+  opening: Paise,
+  movements: readonly DatedAmount[],
+  { start, due, terms }: Period,
+  byMonths: boolean,
+): Paise {
+  const from = dayNumber(start);
+  const end = dayNumber(due);
   const monthRate = byMonths ? rateOn(start, terms) : 0;
   const firstDay = {
     amount: opening,
     monthRate,
-    rateDays: rateDays(start, period) - monthRate * daysBetween(start, due),
+    rateDays: rateDays(from, end, terms) - monthRate * (end - from),
   };
   const earnings = [firstDay];
   for (const { date, amount } of movements) {
     if (date === start) firstDay.amount += amount;
-    else earnings.push({ amount, monthRate: 0, rateDays: rateDays(date, period) });
+    else earnings.push({ amount, monthRate: 0, rateDays: rateDays(dayNumber(date), end, terms) });
   }
   return mixedInterest(earnings);
 }

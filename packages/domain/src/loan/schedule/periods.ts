@@ -40,8 +40,8 @@ export function firstPeriod(payout: Movement, timeline: Timeline, printedDue?: D
 }
 
 /** The period that starts on a due date and ends in `month`. `dueDay` is the one in force at its start. */
-export function periodFrom(start: Day, month: Month, dueDay: number, timeline: Timeline | null): PeriodDates {
-  const due = (timeline && heldDate(timeline, start, month)) ?? dayInMonth(month, dueDay);
+export function periodFrom(start: Day, month: Month, dueDay: number, timeline: Timeline): PeriodDates {
+  const due = heldDate(timeline, start, month) ?? dayInMonth(month, dueDay);
   return { start, due, month, isBroken: false };
 }
 
@@ -65,35 +65,45 @@ export class TermsCursor {
     }
     return lenderEmi;
   }
-
-  /** The due day in force on `day`, which is the day after those passed so far. */
-  dueDayOn(day: Day): number {
-    return this.next?.from === day ? termsOn(this.timeline, day).due_day : this.terms.due_day;
-  }
 }
 
 /** Gives a loan's periods in turn. */
 export class Periods {
   private readonly cursor: TermsCursor;
-  private readonly withHeldDates: Timeline | null;
+  private readonly dueDayMoves: boolean;
   private last: Period | null = null;
 
   constructor(
-    timeline: Timeline,
+    private readonly timeline: Timeline,
     private readonly first: PeriodDates,
     dueBefore: Day | undefined,
   ) {
     this.cursor = new TermsCursor(timeline);
     if (dueBefore) this.cursor.advance(dueBefore);
-    this.withHeldDates = timeline.some((span) => span.change?.held_due_date) ? timeline : null;
+    this.dueDayMoves = timeline.some(({ change }) => change?.due_day ?? change?.held_due_date);
   }
 
   next(): Period {
     const { last, cursor } = this;
-    const { start, due, month, isBroken } = last
-      ? periodFrom(last.due, last.month + 1, cursor.dueDayOn(last.due), this.withHeldDates)
-      : this.first;
+    const month = last ? last.month + 1 : this.first.month;
+    const due = last ? this.dueIn(month, last.due) : this.first.due;
     const lenderEmi = cursor.advance(due);
-    return (this.last = { start, due, month, isBroken, terms: cursor.terms, lenderEmi });
+    const { terms } = cursor;
+    return (this.last = {
+      start: last ? last.due : this.first.start,
+      due,
+      month,
+      isBroken: !last && this.first.isBroken,
+      terms,
+      keepsTerms: terms === last?.terms,
+      lenderEmi,
+    });
+  }
+
+  private dueIn(month: Month, start: Day): Day {
+    const { timeline, cursor } = this;
+    return this.dueDayMoves
+      ? periodFrom(start, month, termsOn(timeline, start).due_day, timeline).due
+      : dayInMonth(month, cursor.terms.due_day);
   }
 }
