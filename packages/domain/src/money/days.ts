@@ -14,7 +14,6 @@ const INDIA_OFFSET_MS = 330 * MINUTE_MS;
 export const MONTH_NAMES = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
 
 const ZERO = '0'.charCodeAt(0);
-export const utcDay = (ms: number): Day => asDay(new Date(ms).toISOString().slice(0, 10));
 const twoDigits = (value: number) => String(value).padStart(2, '0');
 
 const twoDigitsAt = (day: Day, at: number) =>
@@ -39,6 +38,11 @@ function spellDay(month: Month, date: number): Day {
   const year = Math.floor(month / 12);
   const lastDate = new Date(Date.UTC(year, (month % 12) + 1, 0)).getUTCDate();
   return asDay(`${year}-${twoDigits((month % 12) + 1)}-${twoDigits(Math.min(date, lastDate))}`);
+}
+
+export function utcDay(ms: number): Day {
+  const date = new Date(ms);
+  return dayInMonth(date.getUTCFullYear() * 12 + date.getUTCMonth(), date.getUTCDate());
 }
 
 const quotient = (whole: number, divisor: number) => (whole / divisor) | 0;
