@@ -9,15 +9,25 @@ import { replay } from './payments/replay';
 import { foldSchedule, planOf, type LoanSchedule, type Plan } from './schedule/schedule';
 import { scheduleFactsOf } from './schedule/schedule-facts';
 
-/** A loan at the end of a day. The dashboard, the schedule and the statement all read this. */
-export interface LoanPosition<Event extends LoanEvent = LoanEvent> {
-  facts: LoanFacts<Event>;
-  today: Day;
+/** A schedule, with the steps that led to it from a loan's facts. */
+export interface Folded<Event extends LoanEvent = LoanEvent> {
   journal: Journal<Event>;
   plan: Plan;
+  schedule: LoanSchedule;
+}
+
+export function foldFacts<Event extends LoanEvent>(facts: LoanFacts<Event>, accrualDay?: Day): Folded<Event> {
+  const journal = journalOf(facts.events);
+  const plan = planOf(scheduleFactsOf(facts, journal));
+  return { journal, plan, schedule: foldSchedule(plan, { closing: plan.facts.closing, accrualDay }) };
+}
+
+/** A loan at the end of a day. The dashboard, the schedule and the statement all read this. */
+export interface LoanPosition<Event extends LoanEvent = LoanEvent> extends Folded<Event> {
+  facts: LoanFacts<Event>;
+  today: Day;
   /** Those in force today. */
   terms: TermSpan;
-  schedule: LoanSchedule;
   ledger: Ledger;
 }
 
@@ -26,14 +36,12 @@ export function positionOn<Event extends LoanEvent>(
   facts: LoanFacts<Event>,
   today: Day,
 ): LoanPosition<Event> {
-  const journal = journalOf(facts.events);
-  const plan = planOf(scheduleFactsOf(facts, journal));
-  const schedule = foldSchedule(plan, { closing: plan.facts.closing, accrualDay: today });
+  const { journal, plan, schedule } = foldFacts(facts, today);
   const ledger = replay(schedule, journal.live, adjustmentsOf(facts), today);
   return { facts, today, journal, plan, terms: termsOn(plan.timeline, today), schedule, ledger };
 }
 
-export const scheduleOf = (facts: LoanFacts): LoanSchedule => foldSchedule(planOf(scheduleFactsOf(facts)));
+export const scheduleOf = (facts: LoanFacts): LoanSchedule => foldFacts(facts).schedule;
 
 /** All that would be owed if the whole balance were prepaid today. */
 export function payoffOf({ facts, plan, schedule, ledger, today }: LoanPosition): Paise {

@@ -1,7 +1,7 @@
 import { monthOf, type Day } from '../money/days';
 import { asPaise, MAX_AMOUNT, sumOf, type Paise } from '../money/money';
 import type { Lowers } from './facts/events';
-import { firstEmiOf, isMonthly, type DueAmount, type ScheduleRow } from './schedule/rows';
+import { firstEmiOf, isMonthly, rowsDueBy, type DueAmount, type ScheduleRow } from './schedule/rows';
 import { buildSchedule } from './schedule/schedule';
 import type { Movement, ScheduleFacts } from './schedule/schedule-facts';
 
@@ -33,21 +33,21 @@ const endOf = (rows: readonly ScheduleRow[]) => rows.findLast((row) => row.amoun
 const interestOf = (rows: readonly ScheduleRow[]) =>
   sumOf(rows, (row) => asPaise(row.amount - row.principal + row.deferred));
 
+const monthlyAfter = (rows: readonly ScheduleRow[], day: Day) =>
+  rows.slice(rowsDueBy(rows, day).length).filter(isMonthly);
+
 /** Compares the rows due after `day`. */
 export function effectOf(before: readonly ScheduleRow[], rows: ScheduleRow[], day: Day): Effect {
-  const aheadBefore = before.filter((row) => row.due_date > day);
-  const without = new Map(aheadBefore.filter(isMonthly).map((row) => [row.due_date, row]));
+  const [aheadBefore, ahead] = [monthlyAfter(before, day), monthlyAfter(rows, day)];
+  const without = ({ due_date }: DueAmount) => aheadBefore.find((row) => row.due_date === due_date);
   const changeIn = (row: DueAmount | undefined): InstalmentChange | null =>
-    row
-      ? { due_date: row.due_date, amount: row.amount, without: without.get(row.due_date)?.amount ?? 0 }
-      : null;
-  const ahead = rows.filter((row) => isMonthly(row) && row.due_date > day);
-  const firstChanged = ahead.findIndex((row) => row.amount !== without.get(row.due_date)?.amount);
-  const [first, following] = firstChanged < 0 ? [] : ahead.slice(firstChanged);
+    row ? { due_date: row.due_date, amount: row.amount, without: without(row)?.amount ?? 0 } : null;
+  const firstChanged = ahead.findIndex((row) => row.amount !== without(row)?.amount);
+  const [first, following] = firstChanged < 0 ? [] : ahead.slice(firstChanged, firstChanged + 2);
 
   const level = firstEmiOf(ahead.filter((row) => row.amount > 0));
-  const levelBefore = level && (without.get(level.due_date)?.emi ?? firstEmiOf(aheadBefore)?.amount);
-  const emi = level && { ...level, without: levelBefore ?? 0 };
+  const levelBefore = level && (without(level)?.emi ?? firstEmiOf(aheadBefore)?.amount);
+  const emi = level && { due_date: level.due_date, amount: level.amount, without: levelBefore ?? 0 };
   const end = { due_date: endOf(rows), without: endOf(before) };
   return {
     rows,

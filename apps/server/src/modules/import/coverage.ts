@@ -31,11 +31,11 @@ export class Coverage {
     );
     const behind = skippedWithEvents.flatMap((loan) => (loan.payments_counted_to ? [] : loan.id));
     const caughtUp: string[] = [];
-    for (const { groups, write, counts } of planned) {
+    for (const { groups, write, told, counts } of planned) {
       const asOf = groups.loans?.rows[0]?.as_of;
       if (asOf) this.#see(asOf);
       // A file of the morning's payouts says nothing of that day's payments.
-      for (const event of write.told) if (isPayment(event)) this.#see(event.date);
+      for (const event of told) if (isPayment(event)) this.#see(event.date);
       const wasBehind = Boolean(write.stored?.payments_counted_to);
       const hasHeldRow = counts.events.refused > 0 || unanswered.has(write.id);
       if (hasHeldRow && !wasBehind) behind.push(write.id);

@@ -33,9 +33,12 @@ export async function trackHeldRows(batch: Batch, planned: PlannedLoan[]): Promi
   const unanswered = new Map<string, Problem[]>();
 
   for (const loan of planned) {
-    const { id: loan_id, told, amended } = loan.write;
+    const {
+      told,
+      write: { id: loan_id },
+    } = loan;
     const earlier = earlierByLoan.get(loan_id) ?? [];
-    const held = told.filter((_, place) => amended.outcomes[place]?.result === 'held');
+    const held = loan.held.flatMap(({ place }) => told[place] ?? []);
     for (const row of held.filter((each) => !isAmong(earlier, each)))
       added.push({ loan_id, reference: row.reference, date: row.date });
     for (const row of earlier.filter((each) => !isAmong(held, each))) {

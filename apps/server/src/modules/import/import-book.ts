@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import type { Clock } from '../../platform/clock';
 import { batchesOn } from '../../platform/database/bulk';
 import type { Postgres } from '../../platform/database/postgres';
@@ -146,6 +147,7 @@ export async function importBook(
   const noRows = () => ({ added: 0, changed: 0, left: 0, refused: 0 });
   const run: Run = {
     inBatch: batchesOn(pool),
+    inTurn: pLimit(1),
     clock,
     dryRun: options.dryRun ?? false,
     bookIsEmpty: schema === 'empty',

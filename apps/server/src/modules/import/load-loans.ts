@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { RuleError } from '@edloan/domain';
 import type { Db } from '../../platform/database/database';
 import { lockLoans, readLoans, type LoanRecord } from '../loans/records';
@@ -13,6 +14,7 @@ import type { Problem } from './report';
 import type { Run } from './run';
 import type { StagedFiles } from './stage';
 
+const LOANS_BETWEEN_PAUSES = 8;
 const NO_FIGURES = { outstanding_principal: null, overdue_amount: null, unpaid_charges: null, advance: null };
 
 /** What the database holds that a batch's rows are about. */
@@ -45,7 +47,7 @@ function plan(run: Run, groups: LoanGroups, book: Book, now: Date): PlannedLoan 
   const planned = planLoan(groups, { row, parties, stored }, requests, now);
   const overtakenAt = run.places.loans?.overtakenAt;
   const isOvertaken = stored && overtakenAt && stored.updated_at >= overtakenAt;
-  if (!isOvertaken || !planned.write.amended.difference) return planned;
+  if (!isOvertaken || !planned.difference) return planned;
   // An old file's balance knows nothing of what was back-dated since, and would undo it.
   groups.loans?.notes.push(locate(groups, {}, UNDONE_NOTE));
   return planLoan(groups, { row: { ...row, ...NO_FIGURES }, parties, stored }, requests, now);
@@ -66,6 +68,25 @@ function tryLoan(run: Run, groups: LoanGroups, book: Book, now: Date): PlannedLo
   return presentIn(groups).map(({ file, line }) => ({ file, line, column: 'loan_number', cause }));
 }
 
+async function planBatch(run: Run, told: LoanGroups[], book: Book, now: Date) {
+  const planned: PlannedLoan[] = [];
+  const skippedWithEvents: LoanRecord[] = [];
+  for (const [index, groups] of told.entries()) {
+    // The other batches need this thread to send each of their statements, and PostgreSQL would wait for it.
+    if (index % LOANS_BETWEEN_PAUSES === 0) await setImmediate();
+    const stored = book.loans.get(groups.key);
+    const result = tryLoan(run, groups, book, now);
+    if (Array.isArray(result)) {
+      reportSkipped(run, groups, result);
+      if (stored && groups.events) skippedWithEvents.push(stored);
+    } else {
+      reportLoaded(run, result);
+      planned.push(result);
+    }
+  }
+  return { planned, skippedWithEvents };
+}
+
 /** Adds and amends a batch of loans in one transaction, so that each ends up wholly old or wholly new. */
 export function loadLoans(run: Run, staged: StagedFiles, packed: PackedLoan[]): Promise<void> {
   return run.inBatch(async (batch) => {
@@ -76,19 +97,7 @@ export function loadLoans(run: Run, staged: StagedFiles, packed: PackedLoan[]): 
     const book = await readBook(run, tx, run.bookIsEmpty ? [] : told);
 
     const now = run.clock.now();
-    const planned: PlannedLoan[] = [];
-    const skippedWithEvents: LoanRecord[] = [];
-    for (const groups of told) {
-      const stored = book.loans.get(groups.key);
-      const result = tryLoan(run, groups, book, now);
-      if (Array.isArray(result)) {
-        reportSkipped(run, groups, result);
-        if (stored && groups.events) skippedWithEvents.push(stored);
-      } else {
-        reportLoaded(run, result);
-        planned.push(result);
-      }
-    }
+    const { planned, skippedWithEvents } = await run.inTurn(() => planBatch(run, told, book, now));
 
     if (run.dryRun) return;
     await writeLoans(

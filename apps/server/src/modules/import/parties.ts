@@ -2,7 +2,7 @@ import { and, like } from 'drizzle-orm';
 import { isAnyOf } from '../../platform/database/bulk';
 import type { Db } from '../../platform/database/database';
 import { customers } from '../customers/tables';
-import type { LoanDetails } from '../loans/plan-write';
+import type { LoanDetails } from '../loans/details';
 import { partiesOf, type LoanRecord } from '../loans/records';
 import { loans } from '../loans/tables';
 import { refuseColumn } from './checks';

@@ -1,13 +1,17 @@
 import {
   answerSameAs,
   BALANCE_FIGURES,
+  journalOf,
   matchPayouts,
+  type Amended,
   type Amendment,
+  type BalanceDifference,
   type LenderBalance,
   type Note,
   type Terms,
 } from '@edloan/domain';
-import { detailsOf, planWrite, type LoanDetails, type LoanWrite, type NewEvent } from '../loans/plan-write';
+import { detailsOf, sameDetails, type LoanDetails } from '../loans/details';
+import { planWrite, type LoanWrite, type NewEvent, type PlannedWrite } from '../loans/plan-write';
 import type { LoanRecord } from '../loans/records';
 import type { PaidRequests, RequestToMatch } from '../tranches/imported-payouts';
 import { checkReferences, checkSequence, refuseColumn } from './checks';
@@ -15,11 +19,15 @@ import type { Row } from './files/layouts';
 import type { LoanFile, LoanGroups } from './loan-groups';
 import type { Parties } from './parties';
 import type { Counts } from './report';
-import { differs, givenOr } from './rows';
+import { givenOr } from './rows';
 
 export interface PlannedLoan extends PaidRequests {
   groups: LoanGroups;
   write: LoanWrite;
+  told: readonly NewEvent[];
+  /** The told events that wait for `same_as`, by their place, with the reference of what each may repeat. */
+  held: { place: number; message: string; other?: string }[];
+  difference: BalanceDifference | null;
   notes: Note[];
   /** The rows of the changes file that the loan did not have. */
   newChanges: Row<'changes'>[];
@@ -78,7 +86,7 @@ function writeFor(
   events: NewEvent[],
   source: LoanSource,
   now: Date,
-): LoanWrite {
+): PlannedWrite {
   const facts: Amendment<NewEvent> = {
     source: 'import',
     changes: changes?.rows.map(changeIn),
@@ -94,16 +102,24 @@ function writeFor(
   return planWrite(stored ? { stored, details, amendment } : { details, amendment }, now);
 }
 
-function loanRowChanged({ stored, details, before, amended }: LoanWrite): boolean {
+function loanRowChanged({ write: { stored, details }, before, amended }: PlannedWrite): boolean {
   const { terms, filed_terms, closing } = amended.facts;
   return (
     stored !== undefined &&
-    (differs(details, stored) ||
+    (!sameDetails(details, stored) ||
       terms !== before.terms ||
       filed_terms !== before.filed_terms ||
       Boolean(closing) !== Boolean(before.closing) ||
       amended.difference !== null)
   );
+}
+
+function heldIn({ outcomes, facts }: Amended): PlannedLoan['held'] {
+  return outcomes.flatMap((outcome, place) => {
+    if (outcome.result !== 'held') return [];
+    const other = facts.events.findLast(({ entry }) => entry === outcome.entry)?.reference;
+    return { place, message: outcome.message, other };
+  });
 }
 
 /** What the files would do to one loan. Throws a RuleError. */
@@ -116,28 +132,33 @@ export function planLoan(
   checkSequence(groups.instalments?.rows ?? []);
   const rows = groups.events?.rows ?? [];
   const mayPayRequest = requests.length > 0 || rows.some((row) => row.request);
-  const events = mayPayRequest ? answerSameAs(requests, source.stored?.events ?? [], rows) : rows;
-  const write = writeFor(groups, events, source, now);
-  const { stored, before, amended } = write;
+  const events = mayPayRequest
+    ? answerSameAs(requests, source.stored?.readAppended().events ?? [], rows)
+    : rows;
+  const planned = writeFor(groups, events, source, now);
+  const { write, before, amended } = planned;
   checkReferences(amended.added, before.events);
   const { completions = [], notes = [] } = mayPayRequest ? matchPayouts(requests, events, amended) : {};
 
-  const datesOf = (changes: typeof before.changes) =>
-    changes.flatMap((change) => (change.noticed_on ? [] : change.effective_from));
-  const [knownDates, newDates] = [datesOf(before.changes), datesOf(amended.addedChanges)];
-  const newChanges = groups.changes?.rows.filter((row) => newDates.includes(row.effective_from)) ?? [];
-  const updates = newChanges.filter((row) => knownDates.includes(row.effective_from)).length;
+  const isAmong = (changes: typeof before.changes) => (row: Row<'changes'>) =>
+    changes.some((change) => !change.noticed_on && change.effective_from === row.effective_from);
+  const newChanges = groups.changes?.rows.filter(isAmong(amended.addedChanges)) ?? [];
+  const updates = newChanges.filter(isAmong(before.changes)).length;
   const told = (result: string) => amended.outcomes.filter((outcome) => outcome.result === result).length;
   const newRows = amended.hasNewRows ? (groups.instalments?.rows.length ?? 0) : 0;
   const hadSchedule = before.events.length > 0;
   return {
     groups,
     write,
+    told: events,
+    held: heldIn(amended),
+    difference: amended.difference,
     completions,
+    journal: completions.length > 0 ? journalOf(amended.facts.events) : undefined,
     notes: [...amended.notes, ...notes],
     newChanges,
     counts: {
-      loans: { added: Number(!stored), changed: Number(loanRowChanged(write)), refused: 0 },
+      loans: { added: Number(!write.stored), changed: Number(loanRowChanged(planned)), refused: 0 },
       changes: { added: newChanges.length - updates, changed: updates, refused: 0 },
       events: { added: told('added'), changed: told('took_over'), refused: told('held') },
       instalments: { added: hadSchedule ? 0 : newRows, changed: hadSchedule ? newRows : 0, refused: 0 },

@@ -25,8 +25,10 @@ function describeDifference(loanNumber: string, { theirs, ours }: BalanceDiffere
 }
 
 /** Counts the rows of a loan that loads, and says what in it was held, differed or is worth a note. */
-export function reportLoaded(run: Run, { groups, write, notes, counts }: PlannedLoan): void {
-  const { outcomes, difference, facts } = write.amended;
+export function reportLoaded(
+  run: Run,
+  { groups, write, held, difference, notes, counts }: PlannedLoan,
+): void {
   for (const kind of LOAN_FILES) {
     const [total, { added, changed, refused }] = [run.counts[kind], counts[kind]];
     total.added += added;
@@ -37,12 +39,10 @@ export function reportLoaded(run: Run, { groups, write, notes, counts }: Planned
   }
   for (const { subject, message } of notes) run.note(locate(groups, subject, message));
 
-  outcomes.forEach((outcome, event) => {
-    if (outcome.result !== 'held') return;
-    const other = facts.events.findLast(({ entry }) => entry === outcome.entry)?.reference;
-    const cause = `${outcome.message}. This row was held: send it again with same_as set to ${other} if it is, or to ${NOT_THE_SAME} if it is not`;
-    run.refuse(locate(groups, { event }, cause));
-  });
+  for (const { place, message, other } of held) {
+    const cause = `${message}. This row was held: send it again with same_as set to ${other} if it is, or to ${NOT_THE_SAME} if it is not`;
+    run.refuse(locate(groups, { event: place }, cause));
+  }
   if (difference) {
     run.differences++;
     run.refuse(locate(groups, {}, describeDifference(write.details.loan_number, difference)));

@@ -1,3 +1,4 @@
+import type { LimitFunction } from 'p-limit';
 import type { Clock } from '../../platform/clock';
 import type { InBatch } from '../../platform/database/bulk';
 import type { Coverage } from './coverage';
@@ -7,6 +8,8 @@ import type { Counts, FileKind, Problem } from './report';
 /** What the steps of one import share. */
 export interface Run {
   inBatch: InBatch;
+  /** Batches are worked out one at a time, so that PostgreSQL has the others meanwhile. */
+  inTurn: LimitFunction;
   clock: Clock;
   dryRun: boolean;
   /** A dry run on a database with no tables, from which nothing can be read. */

@@ -1,17 +1,17 @@
 import {
+  buildSchedule,
   effectOf,
   EVENT_NAMES,
   formatDay,
   formatRupees,
-  journalOf,
   laterDay,
   meaningIn,
-  scheduleOf,
   termsOn,
   timelineOf,
   type Amended,
   type Day,
   type Effect,
+  type Folded,
   type LoanFacts,
   type Paise,
   type TermChange,
@@ -22,6 +22,7 @@ import { loanName, partiesOf, type LoanParties } from './records';
 interface Happened {
   before: LoanFacts;
   amended: Amended;
+  folded: Folded;
   told: readonly { narration: string }[];
 }
 
@@ -31,15 +32,13 @@ function activityAlert(loan: LoanParties, alert: Pick<NewAlert, 'title' | 'body'
 
 function eventAlerts(
   loan: LoanParties,
-  { before, amended, told }: Happened,
+  { before, amended, folded, told }: Happened,
   newsFrom: Day | null,
 ): NewAlert[] {
-  if (amended.added.length === 0) return [];
-  const journal = journalOf(amended.facts.events);
   return amended.added.flatMap(({ event, told: place }) => {
     const staffEntry = before.events[event.entry];
     if (staffEntry?.amount === event.amount || (newsFrom && event.date < newsFrom)) return [];
-    const meaning = meaningIn(journal, event);
+    const meaning = meaningIn(folded.journal, event);
     const what = `${formatRupees(event.amount)} on ${formatDay(event.date)}, ${loanName(loan)}.`;
     const more = staffEntry
       ? `It was first entered as ${formatRupees(staffEntry.amount)}.`
@@ -90,10 +89,10 @@ function describeEffect({ rows, following, fullEmi, emi, end }: Effect): string[
   ].flatMap((sentence) => sentence || []);
 }
 
-function changeAlerts(loan: LoanParties, { before, amended }: Happened, today: Day): NewAlert[] {
+function changeAlerts(loan: LoanParties, { before, amended, folded }: Happened, today: Day): NewAlert[] {
   if (amended.addedChanges.length === 0 || before.closing) return [];
   const timeline = timelineOf(before.terms, before.changes);
-  const after = timelineOf(amended.facts.terms, amended.facts.changes);
+  const { facts, timeline: after } = folded.plan;
   return amended.addedChanges.flatMap((change) => {
     const from = change.effective_from ?? today;
     const day = laterDay(from, today);
@@ -104,9 +103,9 @@ function changeAlerts(loan: LoanParties, { before, amended }: Happened, today: D
     const [first] = names;
     if (!first) return [];
     // The night's other facts are on both sides, or a prepayment would make a higher rate seem to lower the EMI.
-    const changes = amended.facts.changes.filter((other) => other !== change);
-    const without = scheduleOf({ ...amended.facts, changes, given_rows: before.given_rows });
-    const effect = effectOf(without.rows, amended.schedule?.rows ?? [], day);
+    const changes = facts.changes.filter((other) => other !== change);
+    const without = buildSchedule({ ...facts, changes, given_rows: before.given_rows });
+    const effect = effectOf(without.rows, folded.schedule.rows, day);
     const since = change.noticed_on ? 'From your next instalment' : `From ${formatDay(from)}`;
     const what = `${since}, ${names.map((name) => TOLD_TERMS[name].say(change)).join(' and ')}, on ${loanName(loan)}.`;
     const { title } = TOLD_TERMS[first];

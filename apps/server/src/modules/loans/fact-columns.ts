@@ -1,8 +1,9 @@
 // An old loan has hundreds of facts, and nearly all are plain payments and rates. Read as one JSON object each, they
 // cost PostgreSQL twice the time and the server four times the bytes. So each list comes as columns, and only the
 // unusual facts come whole.
-import type { Day, EventKind, LoanEvent, Paise, TermChange } from '@edloan/domain';
+import type { Day, EventKind, LoanEvent, LoanFacts, Paise, TermChange } from '@edloan/domain';
 import { sql } from 'drizzle-orm';
+import { readGiven, type StoredSchedule } from './stored-rows';
 import { loans } from './tables';
 
 interface EventColumns {
@@ -35,7 +36,7 @@ function readEvents({ references, kinds, dates, amounts, legacy_count, unusual }
   return events;
 }
 
-export const eventsOfLoan = sql`(
+const EVENTS = sql`(
   select json_build_object(
     'references', json_agg(reference), 'kinds', json_agg(kind), 'dates', json_agg(date), 'amounts', json_agg(amount),
     'legacy_count', count(*) filter (where legacy),
@@ -45,7 +46,7 @@ export const eventsOfLoan = sql`(
     select position, coalesce(replaces, position) as entry, reference, kind, date, amount, reverses, lowers, source,
       cancels, counts_from, legacy
     from account_events where loan_id = ${loans.id} order by position
-  ) event)`.mapWith(readEvents);
+  ) event)`;
 
 interface ChangeColumns {
   dates: (Day | null)[] | null;
@@ -63,7 +64,7 @@ function readChanges({ dates, rates, unusual }: ChangeColumns): TermChange[] {
   return changes;
 }
 
-export const changesOfLoan = sql`(
+const CHANGES = sql`(
   select json_build_object('dates', json_agg(effective_from), 'rates', json_agg(annual_rate),
     'unusual', json_strip_nulls(json_agg(change) filter (where num_nonnulls(noticed_on, tenure_months, repayment_mode,
       due_day, moratorium_end, partial_amount, day_count, first_due_date, emi, held_due_date) > 0)))
@@ -71,4 +72,26 @@ export const changesOfLoan = sql`(
     select position, effective_from, noticed_on, annual_rate, tenure_months, repayment_mode, due_day, moratorium_end,
       partial_amount, day_count, first_due_date, emi, held_due_date
     from loan_changes where loan_id = ${loans.id} order by position
-  ) change)`.mapWith(readChanges);
+  ) change)`;
+
+const LATEST_SCHEDULE = sql`given_schedules where loan_id = ${loans.id} order by position desc limit 1`;
+
+/** The facts that are kept in tables of their own. */
+export type AppendedFacts = Pick<LoanFacts, 'events' | 'changes' | 'given_rows'>;
+
+function readAppended(text: string): AppendedFacts {
+  const [events, changes, given]: [EventColumns, ChangeColumns, StoredSchedule | null] = JSON.parse(text);
+  return {
+    events: readEvents(events),
+    changes: readChanges(changes),
+    given_rows: given && readGiven(given),
+  };
+}
+
+/** They stay text until they are wanted: holding a whole batch's as objects costs an import a fifth of its time. */
+export const appendedFacts = sql`json_build_array(${EVENTS}, ${CHANGES}, (
+  select to_json(latest) from (select rows, legacy from ${LATEST_SCHEDULE}) latest))::text`.mapWith(
+  (text: string) => () => readAppended(text),
+);
+
+export const latestSchedulePosition = sql<number | null>`(select position from ${LATEST_SCHEDULE})`;

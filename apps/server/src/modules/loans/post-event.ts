@@ -1,7 +1,7 @@
-import { currentEntries, type LoanEvent } from '@edloan/domain';
+import { currentEntries, type Amended, type LoanEvent } from '@edloan/domain';
 import type { Db } from '../../platform/database/database';
 import { notFound, Refusal } from '../../platform/refusal';
-import type { LoanWrite, NewEvent } from './plan-write';
+import type { NewEvent } from './plan-write';
 import type { LoanRecord } from './records';
 import { writeAmendment } from './write';
 
@@ -9,7 +9,7 @@ export interface Posted {
   /** The new event, or the one that the loan had already. */
   event: LoanEvent;
   repeat: boolean;
-  amended: LoanWrite['amended'];
+  amended: Amended;
 }
 
 /** An officer's entry on a locked loan. Where it may be money that the loan already has, it is refused with a question. */

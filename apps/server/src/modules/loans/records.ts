@@ -1,18 +1,10 @@
-import {
-  isOpen,
-  loanEnding,
-  OPEN_STATUSES,
-  type Day,
-  type LegacyState,
-  type LoanFacts,
-} from '@edloan/domain';
+import { isOpen, loanEnding, OPEN_STATUSES, type Day, type LoanFacts } from '@edloan/domain';
 import type { RequestBrief } from '@edloan/domain/contract';
 import { eq, getTableColumns, or, sql, type SQL } from 'drizzle-orm';
 import { isAnyOf } from '../../platform/database/bulk';
 import type { Db } from '../../platform/database/database';
 import { customers } from '../customers/tables';
-import { changesOfLoan, eventsOfLoan } from './fact-columns';
-import { readRow, type StoredRow } from './stored-rows';
+import { appendedFacts, latestSchedulePosition } from './fact-columns';
 import { loanNumberKey, loans } from './tables';
 
 type LiveRequest = RequestBrief & { dismissed_by: string[] };
@@ -35,12 +27,8 @@ export function selectLoans(db: Db, { withOtherNumbers = true } = {}) {
       borrower_name: customers.name,
       borrower_customer_id: customers.customer_id,
       other_numbers: withOtherNumbers ? OTHER_NUMBERS : sql<string[]>`'{}'::text[]`,
-      events: eventsOfLoan,
-      changes: changesOfLoan,
-      given: sql<{ position: number; rows: StoredRow[]; legacy: LegacyState | null } | null>`(
-        select to_json(latest) from (
-          select position, rows, legacy from given_schedules where loan_id = ${loans.id} order by position desc limit 1
-        ) latest)`,
+      readAppended: appendedFacts,
+      schedule_position: latestSchedulePosition,
       book_counted_to: sql<Day | null>`(select counted_to::text from payment_feed)`,
       requests: sql<LiveRequest[] | null>`(
         select json_agg(request) from (
@@ -70,7 +58,8 @@ export function partiesOf(loan: Pick<LoanParties, 'customer_id' | 'co_applicant_
 }
 
 export function factsOf(loan: LoanRecord): LoanFacts {
-  const { given, closed_on } = loan;
+  const { closed_on } = loan;
+  const { events, changes, given_rows } = loan.readAppended();
   return {
     terms: {
       sanctioned_amount: loan.sanctioned_amount,
@@ -84,12 +73,9 @@ export function factsOf(loan: LoanRecord): LoanFacts {
       first_due_date: loan.first_due_date,
     },
     filed_terms: loan.filed_terms,
-    changes: loan.changes,
-    events: loan.events,
-    given_rows: given && {
-      rows: given.rows.map((row) => readRow(row, given.legacy !== null)),
-      legacy: given.legacy,
-    },
+    changes,
+    events,
+    given_rows,
     balances: loan.lender_balances ?? [],
     closing: closed_on === null ? null : { on: closed_on, reported: loan.closing_reported },
   };

@@ -1,4 +1,4 @@
-import type { Day, GivenRow, Paise, PrintedRow } from '@edloan/domain';
+import type { Day, GivenRow, GivenRows, LegacyState, Paise, PrintedRow } from '@edloan/domain';
 
 /**
  * The format of `given_schedules.rows`: a change to it needs a migration. It is the one that release 0.1 stored, so
@@ -25,9 +25,19 @@ export const storeRow = (row: PrintedRow): StoredRow => [
   row.closing_balance,
 ];
 
-export function readRow(stored: StoredRow, isLegacy: boolean): GivenRow {
+function readRow(stored: StoredRow, isLegacy: boolean): GivenRow {
   const [seq, due_date, amount, interest, principal, closing_balance, emi, capitalised, capitalised_on] =
     stored;
   const printed = { seq, due_date, amount, interest, principal, closing_balance };
   return isLegacy ? { ...printed, emi, capitalised, capitalised_on } : printed;
 }
+
+export interface StoredSchedule {
+  rows: StoredRow[];
+  legacy: LegacyState | null;
+}
+
+export const readGiven = ({ rows, legacy }: StoredSchedule): GivenRows => ({
+  rows: rows.map((row) => readRow(row, legacy !== null)),
+  legacy,
+});

@@ -96,7 +96,7 @@ async function recordsOf(db: Db, rows: Awaited<ReturnType<typeof selectRequests>
   return rows.flatMap(({ tranche, approvedAt }) => {
     const loan = loansById.get(tranche.loan_id);
     if (!loan) return [];
-    const journal = journalOf(loan.events);
+    const journal = journalOf(loan.readAppended().events);
     const payout = payoutFields(tranche, journal);
     return {
       ...tranche,

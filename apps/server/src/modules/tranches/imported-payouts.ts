@@ -1,4 +1,4 @@
-import { groupBy, journalOf, payoutFields, type Completion } from '@edloan/domain';
+import { groupBy, payoutFields, type Completion, type Journal } from '@edloan/domain';
 import { and, ne, sql } from 'drizzle-orm';
 import { businessDay } from '../../platform/clock';
 import { batchWithin, isAnyOf } from '../../platform/database/bulk';
@@ -37,13 +37,15 @@ export type RequestToMatch = NonNullable<
 >[number];
 
 export interface PaidRequests {
-  write: Pick<LoanWrite, 'id' | 'stored' | 'details' | 'amended'>;
+  write: LoanWrite;
   completions: readonly Completion<RequestToMatch>[];
+  /** The loan's, where it completes any. */
+  journal: Journal | undefined;
 }
 
 /** Makes these requests Disbursed, with their events and alerts, in the transaction that wrote their payouts. */
 export async function completeRequests(tx: Db, paid: readonly PaidRequests[], now: Date): Promise<void> {
-  const moves = paid.flatMap(({ write, completions }) =>
+  const moves = paid.flatMap(({ write, completions, journal }) =>
     completions.map(({ tranche, payout_entry }) => {
       const loan = { id: write.id, ...write.details, other_numbers: write.stored?.other_numbers ?? [] };
       const version = tranche.version + 1;
@@ -55,7 +57,7 @@ export async function completeRequests(tx: Db, paid: readonly PaidRequests[], no
         version,
         updated_at: now,
       } as const;
-      const payout = payoutFields(set, journalOf(write.amended.facts.events));
+      const payout = payoutFields(set, journal);
       return { loan, set, alert: moveAlert(loan, { ...tranche, ...set, ...payout }) };
     }),
   );

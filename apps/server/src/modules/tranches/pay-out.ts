@@ -50,7 +50,7 @@ export async function payOut(
   { officer, decision, asked, now }: PayOut,
 ) {
   const today = businessDay(now);
-  const events = loan.events;
+  const { events } = loan.readAppended();
   const journal = journalOf(events);
   const paid = await tx
     .select({ number: tranches.number, payout_entry: tranches.payout_entry })

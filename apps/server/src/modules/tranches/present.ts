@@ -14,7 +14,7 @@ type AttachmentRow = typeof attachments.$inferSelect;
 export async function journalsFor(db: Db, rows: TrancheRow[]): Promise<Map<string, Journal>> {
   const ids = rows.flatMap((row) => (row.payout_entry === null ? [] : row.loan_id));
   const found = ids.length > 0 ? await selectLoans(db).where(isAnyOf(loans.id, ids)) : [];
-  return new Map(found.map((loan) => [loan.id, journalOf(loan.events)]));
+  return new Map(found.map((loan) => [loan.id, journalOf(loan.readAppended().events)]));
 }
 
 /** A payout's reference, date and amount are the loan's facts, so a request reads them from its journal. */

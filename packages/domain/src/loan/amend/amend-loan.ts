@@ -2,10 +2,9 @@ import { earlierDay, type Day } from '../../money/days';
 import { timelineOf, type TermChange } from '../facts/changes';
 import { movesBalance } from '../facts/events';
 import type { LoanFacts } from '../facts/facts';
-import { journalOf } from '../facts/journal';
-import { scheduleOf } from '../position';
-import { foldSchedule, planOf, type LoanSchedule } from '../schedule/schedule';
-import { openingDayOf, scheduleFactsOf } from '../schedule/schedule-facts';
+import { foldFacts, type Folded } from '../position';
+import { foldSchedule } from '../schedule/schedule';
+import { openingDayOf } from '../schedule/schedule-facts';
 import { admitBalance, type BalanceDifference } from './admit-balance';
 import { admitDatedChanges, notesOnUpdates, sameTerms, undatedChange } from './admit-changes';
 import { admitEvents, type Admitted } from './admit-events';
@@ -26,7 +25,7 @@ export interface Amended extends Admitted {
   hasNewRows: boolean;
   difference: BalanceDifference | null;
   /** Null when nothing changed. */
-  schedule: LoanSchedule | null;
+  folded: Folded | null;
 }
 
 function admitToldEvents(
@@ -97,9 +96,8 @@ function withNewFacts(before: LoanFacts, amendment: Amendment, { added }: Admitt
 /** Holds the amended loan to the rules that need its schedule. */
 function checkAmended(before: LoanFacts, facts: LoanFacts, { added }: Admitted) {
   const changes = facts.changes.slice(before.changes.length);
-  const journal = journalOf(facts.events);
-  const plan = planOf(scheduleFactsOf(facts, journal));
-  const schedule = foldSchedule(plan);
+  const folded = foldFacts(facts);
+  const { journal, plan, schedule } = folded;
   const notes = facts.given_rows === before.given_rows ? [] : checkLenderRows(plan);
   checkPayouts(facts, added, journal, schedule);
   checkPrepayments(added, journal, plan, facts.closing ? foldSchedule(plan, { closing: null }) : schedule);
@@ -108,7 +106,7 @@ function checkAmended(before: LoanFacts, facts: LoanFacts, { added }: Admitted) 
   const isOpening = isFirstImport(before) && before.changes.length === 0;
   const openedOn = isOpening ? openingDayOf(plan.facts.movements) : null;
   return {
-    schedule,
+    folded,
     notes: [
       ...notes,
       ...notesOnUpdates(before.changes, changes),
@@ -137,13 +135,14 @@ export function amendLoan(before: LoanFacts, amendment: Amendment, today: Day): 
   const balanced = amendment.balance && admitBalance(facts, amendment.balance, isFirstImport(before), today);
   const after = balanced?.facts ?? facts;
   return {
-    ...admitted,
+    outcomes: admitted.outcomes,
+    added: admitted.added,
     notes: [...admitted.notes, ...(checked?.notes ?? [])],
     facts: after,
     changed: after !== before,
     addedChanges,
     hasNewRows,
     difference: balanced?.difference ?? null,
-    schedule: after === facts ? (checked?.schedule ?? null) : scheduleOf(after),
+    folded: after === facts ? (checked?.folded ?? null) : foldFacts(after),
   };
 }

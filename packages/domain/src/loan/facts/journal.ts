@@ -62,9 +62,10 @@ export function journalOf<Event extends LoanEvent>(events: readonly Event[]): Jo
   const byEntry = lazily(() => new Map(entries.map((event) => [event.entry, event])));
   const pinnedBy = new Map(cancellers.map((event) => [event.cancels, event]));
   const named = new Set(cancellers.map((event) => referenceKey(event.reverses ?? '')));
-  const byReference = groupBy(
-    entries.filter((event) => named.has(referenceKey(event.reference))).sort(latestFirst),
-    (event) => referenceKey(event.reference),
+  const amounts = new Set(cancellers.map((event) => event.amount));
+  const mayBeNamed = (event: Event) => amounts.has(event.amount) && named.has(referenceKey(event.reference));
+  const byReference = groupBy(entries.filter(mayBeNamed).sort(latestFirst), (event) =>
+    referenceKey(event.reference),
   );
   const paymentsByAmount = lazily(() =>
     groupBy(entries.filter(isPayment).sort(latestFirst), (event) => event.amount),
