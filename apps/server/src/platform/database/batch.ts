@@ -8,8 +8,11 @@ import { sql, type SQL } from 'drizzle-orm';
 export const anyOfKeys = (type: 'uuid' | 'text'): SQL =>
   sql`any((select ${sql.placeholder('keys')}::${sql.raw(type)}[])::${sql.raw(type)}[])`;
 
+/** Few enough that PostgreSQL works on some while the server answers others. */
+const KEYS_FOR_A_STATEMENT = 10;
+
 /**
- * Answers the look-ups of one turn of the event loop with one statement: under load a round trip to the database
+ * Answers the look-ups of one turn of the event loop together: under load a round trip to the database
  * costs more than the work. Nothing is kept from one statement to the next, so no answer is stale.
  */
 export function batchLookups<Row>(
@@ -21,7 +24,7 @@ export function batchLookups<Row>(
       const rows = await statement.execute({ keys });
       return keys.map((key) => rows.filter((row) => answers(row, key)));
     },
-    { cache: false, maxBatchSize: 25, batchScheduleFn: setImmediate },
+    { cache: false, maxBatchSize: KEYS_FOR_A_STATEMENT, batchScheduleFn: setImmediate },
   );
   return (key) => loader.load(key);
 }
