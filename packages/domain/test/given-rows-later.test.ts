@@ -11,6 +11,13 @@ const printed = (rows) =>
   });
 const printedRows = (terms, events = [PAYOUT]) =>
   printed(scheduleOf(amend(newLoan({ ...TERMS, ...terms }), { events }, '2026-06-30')).rows);
+const equalPrincipalRows = (count) =>
+  Array.from({ length: count }, (_, index) => {
+    const principal = PAYOUT.amount / count;
+    const interest = ((count - index) * principal) / 100;
+    const row = { seq: index + 1, due_date: addMonths('2026-01-05', index), amount: principal + interest };
+    return { ...row, interest, principal, closing_balance: (count - 1 - index) * principal };
+  });
 
 test('a rate that the rows do not show leaves the interest that they had deferred before it', () => {
   const terms = { repayment_mode: 'partial_interest', partial_amount: 2000_00, moratorium_end: '2026-06-30' };
@@ -74,11 +81,7 @@ test('a new tenure leaves the rows that showed an earlier one', () => {
 
 test('a tenure that the rows do not show leaves the rows reworked before it as they were', () => {
   // Equal principal, so any one of its early instalments would clear the loan before its last row.
-  const lenderRows = Array.from({ length: 24 }, (_, index) => {
-    const [principal, interest] = [50_000_00, (24 - index) * 500_00];
-    const row = { seq: index + 1, due_date: addMonths('2026-01-05', index), amount: principal + interest };
-    return { ...row, interest, principal, closing_balance: (23 - index) * principal };
-  });
+  const lenderRows = equalPrincipalRows(24);
   const changes = [{ effective_from: '2026-02-05', annual_rate: '18' }];
   const loan = amend(
     newLoan({ ...TERMS, tenure_months: 24 }),
@@ -163,4 +166,26 @@ test('a prepayment is found in its row, though staff back-dated a payout to befo
     { prepaid: 5_00_000_00, disbursed: 0, estimated: false },
     { prepaid: 0, disbursed: 1_02_000_00, estimated: false },
   ]);
+});
+
+test('rows whose interest is the new rate, to the rupee, show it, though the old rate is nearer', () => {
+  const terms = { ...TERMS, annual_rate: '12' };
+  const changes = [{ effective_from: '2026-01-05', annual_rate: '12.5' }];
+  // At either rate, ₹1,000 earns ₹10 a month.
+  const lenderRows = Array.from({ length: 12 }, (_, index) => {
+    const principal = index === 11 ? 1000_00 : 0;
+    const row = { seq: index + 1, due_date: addMonths('2026-01-05', index), amount: principal + 10_00 };
+    return { ...row, interest: 10_00, principal, closing_balance: 1000_00 - principal };
+  });
+  const events = [event('disbursement', '2025-12-05', 1000)];
+  const { rows } = scheduleOf(amend(newLoan(terms), { events, changes, lenderRows }, '2026-06-30'));
+  expect(printed(rows)).toEqual(lenderRows);
+});
+
+test("falling instalments that only pass near a lender's EMI do not show it", () => {
+  const changes = [{ effective_from: '2026-02-10', emi: 1_09_000_50 }];
+  const lenderRows = equalPrincipalRows(12);
+  expect(lenderRows[3].amount).toBe(1_09_000_00);
+  const { rows } = scheduleOf(amend(newLoan(TERMS), { events: [PAYOUT], changes, lenderRows }, '2026-06-30'));
+  expect(rows[2]).toMatchObject({ amount: 1_09_000_50, estimated: true });
 });

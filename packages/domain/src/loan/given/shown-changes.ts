@@ -45,8 +45,10 @@ const showsRate: Judge = ({ before, after, rows, isLatest }) => {
     const daily = share / Math.max(daysBetween(previous.due_date, row.due_date), 1);
     const toNew = distanceTo(after.rate, share, daily);
     const toOld = distanceTo(before.rate, share, daily);
-    const tolerance = RATE_TOLERANCE + (12 * RUPEE * RATE_SCALE) / balance;
-    const fits = toNew < toOld && (!isLatest || toNew <= tolerance);
+    const aRupeeAMonth = (12 * RUPEE * RATE_SCALE) / balance;
+    // On a small balance, rounding alone can put a row nearer to the old rate.
+    const isNearer = toNew < toOld || toNew <= aRupeeAMonth / 2;
+    const fits = isNearer && (!isLatest || toNew <= RATE_TOLERANCE + aRupeeAMonth);
     votes += fits ? 1 : -1;
     if (++voters === ROWS_JUDGED) break;
   }
@@ -78,7 +80,10 @@ const showsEmi: Judge = ({ after, rows }) => {
   const emi = after.change?.emi ?? 0;
   if (rows[0]?.row.kind === 'study') return true;
   const judged = rows.slice(0, ROWS_JUDGED);
-  return judged.length === 0 ? null : judged.some(({ row }) => asksFor(row, emi));
+  // Instalments that fall month by month pass near many amounts, so one that is only near must repeat.
+  const isEmi = ({ row, previous }: Evidence['rows'][number]) =>
+    row.amount === emi || (asksFor(row, emi) && row.amount === previous?.amount);
+  return judged.length === 0 ? null : judged.some(isEmi);
 };
 
 const showsDueDay: Judge = ({ after, rows }) =>
