@@ -1,14 +1,12 @@
 import type { InstalmentStatus, Paise } from '@edloan/domain';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, Text as NativeText, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Text } from '@/shared/ui/components/Text';
-import { typeScale } from '@/shared/ui/theme';
 
 import { type Cells, COLUMNS, deferredNote, type Field } from './cells';
+import { RowText } from './RowText';
 
-const FIGURES = StyleSheet.create({ text: { fontVariant: ['tabular-nums'] } }).text;
-const LARGEST_SCALE = typeScale.label.largest / typeScale.label.size;
 const QUIET = 'font-regular text-label text-muted';
 const looks: Record<Field, string> = {
   seq: QUIET,
@@ -39,11 +37,7 @@ interface RowProps {
 }
 
 export function Cell({ field, cells, status }: RowProps & { field: Field }) {
-  return (
-    <NativeText className={lookOf(field, status)} style={FIGURES} maxFontSizeMultiplier={LARGEST_SCALE}>
-      {cells[field]}
-    </NativeText>
-  );
+  return <RowText className={lookOf(field, status)}>{cells[field]}</RowText>;
 }
 
 export const COLUMN_GAP = 6;
@@ -59,26 +53,21 @@ export function FoldedRow({ widths, cells, status }: RowProps & { widths?: reado
   return (
     <View className="flex-row" style={{ gap: COLUMN_GAP }}>
       {COLUMNS.map(([upper, lower], index) => (
-        <NativeText
+        <RowText
           key={upper}
           className={`${lookOf(upper, status)} ${lower ? 'grow text-right' : ''}`}
-          style={[FIGURES, { width: widths?.[index] }]}
-          maxFontSizeMultiplier={LARGEST_SCALE}
+          width={widths?.[index]}
         >
           {lower ? `${cells[upper]}\n` : cells[upper]}
-          {lower && <NativeText className={lookOf(lower, status)}>{cells[lower]}</NativeText>}
-        </NativeText>
+          {lower && <RowText className={lookOf(lower, status)}>{cells[lower]}</RowText>}
+        </RowText>
       ))}
     </View>
   );
 }
 
 export function DeferredNote({ deferred }: { deferred: Paise }) {
-  return (
-    <NativeText className={`${QUIET} text-right`} style={FIGURES} maxFontSizeMultiplier={LARGEST_SCALE}>
-      {deferredNote(deferred)}
-    </NativeText>
-  );
+  return <RowText className={`${QUIET} text-right`}>{deferredNote(deferred)}</RowText>;
 }
 
 const LABELLED = ['date', 'amount', 'interest', 'principal', 'balance'] as const;
@@ -90,7 +79,7 @@ export function StackedRow(row: RowProps) {
   return (
     <>
       <View className={SPREAD}>
-        <Text variant="label" style={FIGURES}>
+        <Text variant="label" style={{ fontVariant: ['tabular-nums'] }}>
           {t('numbered', { seq: row.cells.seq })}
         </Text>
         <Cell field="status" {...row} />

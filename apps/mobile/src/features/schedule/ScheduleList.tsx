@@ -1,6 +1,15 @@
 import type { ScheduleTotals } from '@edloan/domain';
 import type { Instalment } from '@edloan/domain/contract';
-import { memo, type Ref, useCallback, useImperativeHandle, useMemo, useRef, useState } from 'react';
+import {
+  memo,
+  type PropsWithChildren,
+  type Ref,
+  useCallback,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, useWindowDimensions, View } from 'react-native';
 
@@ -17,6 +26,9 @@ import type { LineSizes } from './useLineSizes';
 const NO_PADDING = {};
 /** The share of the window's height that the list fills, at most. */
 const LIST_SHARE = 0.7;
+
+/** react-native-web draws the view around every row again whenever a row is added. These rows need none. */
+const CELL = Platform.OS === 'web' ? ({ children }: PropsWithChildren) => children : undefined;
 
 export interface ScheduleScroller {
   jumpTo: (row: Instalment) => void;
@@ -98,6 +110,7 @@ export const ScheduleList = memo(function ScheduleList(props: ScheduleListProps)
       contentContainerStyle={NO_PADDING}
       data={lines}
       renderItem={renderItem}
+      CellRendererComponent={CELL}
       getItemLayout={getItemLayout}
       initialScrollIndex={Math.min(opensAt, lines.length - 1)}
       initialNumToRender={Math.ceil((windowHeight * LIST_SHARE) / rowHeight)}

@@ -1,6 +1,6 @@
 import { nextToPay, totalsOf, yearOf } from '@edloan/domain';
 import type { Instalment } from '@edloan/domain/contract';
-import { useCallback, useMemo, useRef, useState } from 'react';
+import { memo, useCallback, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import { columnNames } from './cells';
@@ -12,6 +12,14 @@ import { TotalsCard, TotalsStrip } from './Totals';
 import type { LineSizes } from './useLineSizes';
 
 const placeOf = (row: Instalment) => `${yearOf(row.due_date)} ${stageOf(row)}`;
+
+const ColumnNames = memo(function ColumnNames({ widths }: Pick<LineSizes, 'widths'>) {
+  return (
+    <View aria-hidden className={widths ? `border-navy bg-navy ${ROW_PADDING}` : 'h-0.5 bg-navy'}>
+      {widths && <FoldedRow cells={columnNames()} widths={widths} />}
+    </View>
+  );
+});
 
 interface ScheduleTableProps {
   rows: readonly Instalment[];
@@ -45,9 +53,7 @@ export function ScheduleTable({ rows, lines, sizes }: ScheduleTableProps) {
           {!widths && <TotalsCard totals={totals} />}
         </JumpBar>
       )}
-      <View aria-hidden className={widths ? `border-navy bg-navy ${ROW_PADDING}` : 'h-0.5 bg-navy'}>
-        {widths && <FoldedRow cells={columnNames()} widths={widths} />}
-      </View>
+      <ColumnNames widths={widths} />
       <ScheduleList
         ref={list}
         lines={lines}
