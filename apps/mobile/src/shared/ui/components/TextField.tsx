@@ -1,5 +1,5 @@
 import { getLocales } from 'expo-localization';
-import { type Ref, useId, useState } from 'react';
+import { type Ref, startTransition, useId, useState } from 'react';
 import { Platform, TextInput, type TextInputProps, View } from 'react-native';
 
 import { palette, typeScale } from '../theme';
@@ -49,7 +49,8 @@ export function TextField({
           onChangeText={onChange}
           onFocus={() => setFocused(true)}
           onBlur={() => {
-            setFocused(false);
+            // Whatever took the focus is drawn first.
+            startTransition(() => setFocused(false));
             onBlur?.();
           }}
           placeholderTextColor={palette.muted}
