@@ -61,6 +61,20 @@ test.describe(() => {
     await expect(borrower).toHaveURL('/app/loans');
   });
 
+  for (const [customer, home] of [
+    [BORROWER, '/app/loans'],
+    [STAFF, '/app/queue'],
+  ] as const) {
+    test(`signed in, a start with no address or an unknown one leads to ${home}`, async ({ page }) => {
+      await signIn(page, customer);
+      for (const path of ['/app/', '/app/nowhere']) {
+        await page.goto(path);
+        await expect(page).toHaveURL(home);
+        await expect(page.getByRole('main')).toContainText('₹');
+      }
+    });
+  }
+
   test('signed out, every other address leads to Welcome', async ({ page }) => {
     for (const path of [
       'loans',

@@ -124,6 +124,18 @@ test.describe('the sample book', () => {
     await expect(current).toHaveText('Summary');
   });
 
+  test('under another tab it takes no focus, and it comes back where it was scrolled to', async ({
+    page,
+  }) => {
+    await openLoan(page, BORROWER, 'Summary');
+    const prepay = page.locator('button', { hasText: 'What if I prepay?' });
+    await prepay.scrollIntoViewIfNeeded();
+    await tab(page, 'Calculator').click();
+    await expect(prepay).toBeHidden();
+    await tab(page, 'Loans').click();
+    await expect(prepay).toBeInViewport();
+  });
+
   test("another customer's loan is not found", async ({ page, demo }) => {
     const [theirs] = (await (await demo.api(OVERDUE)).get('/loans')).items;
     await signIn(page, BORROWER);

@@ -6,7 +6,9 @@ import { lockSession } from '@/shared/lib/session/state';
 
 import {
   BORROWER,
+  closeApp,
   currentPath,
+  openApp,
   openAppAs,
   phone,
   setAppState,
@@ -65,6 +67,15 @@ test('a tap on a reminder opens its loan', async () => {
   await openWithReminders(BORROWER, [1]);
   const { id } = await firstLoan(BORROWER);
   tapNotification(phone.scheduled[0]);
+  await waitFor(() => expect(currentPath()).toBe(`/loans/${id}`));
+});
+
+test('a tap on a reminder starts a closed app on its loan', async () => {
+  await openWithReminders(BORROWER, [1]);
+  const { id } = await firstLoan(BORROWER);
+  closeApp();
+  tapNotification(phone.scheduled[0]);
+  openApp(demo);
   await waitFor(() => expect(currentPath()).toBe(`/loans/${id}`));
 });
 

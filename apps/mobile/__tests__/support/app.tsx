@@ -6,6 +6,7 @@ import { store } from 'expo-router/build/global-state/router-store';
 import { getMockContext } from 'expo-router/testing-library';
 import { AppState } from 'react-native';
 
+import { firstScreenDrawn } from '@/shared/lib/device/firstScreen';
 import { beginSession } from '@/shared/lib/session/state';
 import { stopApp } from '@/shared/lib/start';
 
@@ -20,6 +21,7 @@ export function closeApp() {
   app?.unmount();
   app = undefined;
   stopApp();
+  firstScreenDrawn.setState(false);
 }
 
 /** Starts the real app, routes and all. A second call is a kill and a restart: only storage carries over. */

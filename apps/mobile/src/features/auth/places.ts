@@ -10,7 +10,7 @@ export interface Place {
 }
 
 const PLACE = 'session/place';
-const TABS = '(tabs)';
+export const TABS = '(tabs)';
 /** In the order in which they lead to one another. */
 const SIGNED_OUT_ONLY = ['welcome', 'sign-in', 'code'];
 const WRITES = /^request\//;

@@ -1,7 +1,12 @@
-import { BottomTabBarHeightCallbackContext, type BottomTabBarProps } from 'expo-router/js-tabs';
+import {
+  BottomTabBarHeightCallbackContext,
+  type BottomTabBarProps,
+  type BottomTabNavigationOptions,
+} from 'expo-router/js-tabs';
 import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { palette } from '../theme';
 import { type Glyph, Icon } from './Icon';
@@ -14,8 +19,13 @@ export const tabIcon = (icon: Glyph) =>
     return <Icon icon={icon} size={22} tone={focused ? 'navy' : 'muted'} />;
   };
 
+export interface TabBarProps extends Pick<BottomTabBarProps, 'state' | 'navigation'> {
+  descriptors: Record<string, { options: BottomTabNavigationOptions }>;
+}
+
 /** For `<Tabs tabBar={(props) => <TabBar {...props} />}>`. Reads `title`, `tabBarIcon`, `tabBarBadge` and `href: null`. */
-export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps) {
+export function TabBar({ state, descriptors, navigation }: TabBarProps) {
+  const insets = useSafeAreaInsets();
   const { t } = useTranslation();
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
 

@@ -12,8 +12,9 @@ import { pathOf, useAbout, useUnreadCount } from '@/shared/lib/queries';
 import { pushChannel } from '@/shared/lib/services/push';
 import { useSession } from '@/shared/lib/session';
 
-import { TabBar, tabIcon } from '../components/TabBar';
+import { TabBar, type TabBarProps, tabIcon } from '../components/TabBar';
 import { Text } from '../components/Text';
+import { tabsLayout } from './scenes';
 
 const icons = {
   loans: tabIcon(GraduationCap),
@@ -33,6 +34,13 @@ function DemoStrip() {
   );
 }
 
+const tabBar = (props: TabBarProps) => (
+  <>
+    <DemoStrip />
+    <TabBar {...props} />
+  </>
+);
+
 export function MainTabs() {
   const { t } = useTranslation();
   const isStaff = useSession().role === 'staff';
@@ -50,14 +58,11 @@ export function MainTabs() {
 
   return (
     <Tabs
+      initialRouteName={isStaff ? 'queue' : 'loans'}
       backBehavior="history"
       screenOptions={{ headerShown: false }}
-      tabBar={(props) => (
-        <>
-          <DemoStrip />
-          <TabBar {...props} />
-        </>
-      )}
+      tabBar={tabBar}
+      layout={tabsLayout(tabBar)}
     >
       <Tabs.Screen name="loans" options={{ ...tab('loans'), ...(isStaff && { href: null }) }} />
       <Tabs.Screen name="queue" options={{ ...tab('queue'), ...(!isStaff && { href: null }) }} />

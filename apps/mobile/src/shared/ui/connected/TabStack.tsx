@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 
 import { palette } from '../theme';
+import { stackLayout } from './scenes';
 
 export const stackOptions = {
   // Each screen draws its own title bar.
@@ -11,5 +12,5 @@ export const stackOptions = {
 };
 
 export function TabStack() {
-  return <Stack screenOptions={stackOptions} />;
+  return <Stack layout={stackLayout} screenOptions={stackOptions} />;
 }
