@@ -8,7 +8,7 @@ import {
   previewTranche,
 } from '@edloan/domain';
 import type { Loan } from '@edloan/domain/contract';
-import { memo, useDeferredValue, useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -91,9 +91,8 @@ const Figures = memo(function Figures({ loan, amount }: { loan: Loan; amount: Pa
   );
 });
 
-/** The figures follow a key press, and do not hold it up. */
 function TypedFigures({ form, loan }: Omit<SectionProps, 'disabled'>) {
-  return <Figures loan={loan} amount={useDeferredValue(useFieldValue(form, 'amount'))} />;
+  return <Figures loan={loan} amount={useFieldValue(form, 'amount')} />;
 }
 
 /** What the tranche does to her instalments, worked out on the phone by the function that makes the real schedule. */

@@ -1,6 +1,6 @@
 import type { Loan } from '@edloan/domain/contract';
-import { useEffect, useState } from 'react';
-import { useForm, type UseFormReturn, useWatch } from 'react-hook-form';
+import { startTransition, useEffect, useState } from 'react';
+import { useForm, type UseFormReturn } from 'react-hook-form';
 
 import { rulesResolver } from '@/shared/lib/forms/resolver';
 
@@ -83,9 +83,16 @@ export function useRequestForm(id: string, loan: Loan): RequestFormState {
   return form;
 }
 
-/** What one field means. It draws again only when that changes, and reads no other field. */
-export const useFieldValue = <Name extends FieldName>({ control }: RequestFormState, name: Name) =>
-  readField(name, useWatch({ control, name: name as FieldName, exact: true }));
+/** What one field means, for showing elsewhere. It follows a key press, and does not hold it up. */
+export function useFieldValue<Name extends FieldName>(form: RequestFormState, name: Name) {
+  const [text, setText] = useState(() => form.getValues()[name]);
+  useEffect(() => {
+    const follow = () => startTransition(() => setText(form.getValues()[name]));
+    follow();
+    return form.subscribe({ name, exact: true, formState: { values: true }, callback: follow });
+  }, [form, name]);
+  return readField(name, text);
+}
 
 /** Fills fields for the user, and clears any error that this mends. */
 export function fillIn(form: RequestFormState, values: Partial<TypedFields>): void {
