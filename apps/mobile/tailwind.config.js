@@ -7,6 +7,4 @@ module.exports = {
   // The app is light only; nothing sets the class.
   darkMode: 'class',
   theme: tailwindTheme,
-  // Otherwise some fifty variables are set on every element, for the browser to work out each time.
-  experimental: { optimizeUniversalDefaults: true },
 };
