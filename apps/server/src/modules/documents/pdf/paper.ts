@@ -14,7 +14,7 @@ export const INK = {
 };
 export const MARGIN = 40;
 /** Of A4, between the margins. */
-const WIDTH = 515;
+export const WIDTH = 515;
 const FOOTER_ROOM = 20;
 
 export interface Style {
@@ -70,8 +70,6 @@ export function printPages(
     lang: 'en-IN',
     info: { Title: about.title, Author: about.author, CreationDate: about.at },
   });
-  // A table copies its cells' options deeply, so it is given the font's name.
-  paper.registerFont('bold', fontFor('Plain', 'bold'));
   write(paper);
 
   const { count } = paper.bufferedPageRange();
