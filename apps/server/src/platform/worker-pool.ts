@@ -16,6 +16,8 @@ export function openWorkerPool<Job, Result>(name: string, jobs: string) {
     ...workerEntry(name),
     minThreads: 0,
     maxThreads: 1,
+    // Where cores are short, a dashboard goes first.
+    niceIncrement: 10,
     idleTimeout: 60 * MINUTE_MS,
   });
   // A thread that fails between jobs is replaced. Unheard, its fault would end the server.
