@@ -17,7 +17,7 @@ const NOT_APP_SOURCE = /^(\..*|node_modules|dist|android|ios|test|__tests__|expo
 
 /** One letter outside Latin-1, in a licence comment, has a browser hold the whole script at two bytes a letter. */
 const inAscii = (script: string) =>
-  script.replace(/\P{ASCII}/gu, (letter) => `\\u{${letter.codePointAt(0)?.toString(16)}}`);
+  script.replace(/[\x80-\uffff]/g, (unit) => `\\u${unit.charCodeAt(0).toString(16).padStart(4, '0')}`);
 
 function exportWebApp() {
   console.error('Building the web app…');
