@@ -1,15 +1,34 @@
 // An old loan has hundreds of facts, and nearly all are plain payments and rates. Read as one JSON object each, they
 // cost PostgreSQL twice the time and the server four times the bytes. So each list comes as columns, and only the
-// unusual facts come whole.
-import type { Day, EventKind, LoanEvent, LoanFacts, Paise, TermChange } from '@edloan/domain';
+// unusual facts come whole. Dates come as counts of days, since JSON.parse is slowest on short text.
+import {
+  DAY_MS,
+  utcDay,
+  type Day,
+  type EventKind,
+  type LoanEvent,
+  type LoanFacts,
+  type Paise,
+  type TermChange,
+} from '@edloan/domain';
 import { sql } from 'drizzle-orm';
 import { readGiven, type StoredSchedule } from './stored-rows';
 import { loans } from './tables';
 
+const EPOCH = sql`date '1970-01-01'`;
+const knownDays = new Map<number, Day>();
+
+function dayAfterEpoch(count: number): Day {
+  let day = knownDays.get(count);
+  if (!day) knownDays.set(count, (day = utcDay(count * DAY_MS)));
+  return day;
+}
+
 interface EventColumns {
   references: string[] | null;
-  kinds: EventKind[];
-  dates: Day[];
+  /** Null for a credit. */
+  kinds: (EventKind | null)[];
+  dates: number[];
   amounts: Paise[];
   /** Release 0.1's events come first. */
   legacy_count: number;
@@ -21,8 +40,8 @@ function readEvents({ references, kinds, dates, amounts, legacy_count, unusual }
     return {
       entry,
       reference,
-      kind: kinds[entry] as EventKind,
-      date: dates[entry] as Day,
+      kind: kinds[entry] ?? 'credit',
+      date: dayAfterEpoch(dates[entry] as number),
       amount: amounts[entry] as Paise,
       reverses: null,
       lowers: null,
@@ -38,8 +57,8 @@ function readEvents({ references, kinds, dates, amounts, legacy_count, unusual }
 
 const EVENTS = sql`(
   select json_build_object(
-    'references', json_agg(reference), 'kinds', json_agg(kind), 'dates', json_agg(date), 'amounts', json_agg(amount),
-    'legacy_count', count(*) filter (where legacy),
+    'references', json_agg(reference), 'kinds', json_agg(nullif(kind, 'credit')),
+    'dates', array_agg(date - ${EPOCH}), 'amounts', array_agg(amount), 'legacy_count', count(*) filter (where legacy),
     'unusual', json_agg(event) filter (where source <> 'import' or entry <> position
       or num_nonnulls(reverses, lowers, cancels, counts_from) > 0))
   from (
@@ -49,14 +68,14 @@ const EVENTS = sql`(
   ) event)`;
 
 interface ChangeColumns {
-  dates: (Day | null)[] | null;
+  dates: (number | null)[] | null;
   rates: (string | null)[];
   unusual: (Partial<TermChange> & { position: number })[] | null;
 }
 
 function readChanges({ dates, rates, unusual }: ChangeColumns): TermChange[] {
-  const changes = (dates ?? []).map((effective_from, position): TermChange => ({
-    effective_from,
+  const changes = (dates ?? []).map((date, position): TermChange => ({
+    effective_from: date === null ? null : dayAfterEpoch(date),
     annual_rate: rates[position] ?? undefined,
   }));
   for (const { position, ...change } of unusual ?? [])
@@ -65,7 +84,7 @@ function readChanges({ dates, rates, unusual }: ChangeColumns): TermChange[] {
 }
 
 const CHANGES = sql`(
-  select json_build_object('dates', json_agg(effective_from), 'rates', json_agg(annual_rate),
+  select json_build_object('dates', array_agg(effective_from - ${EPOCH}), 'rates', json_agg(annual_rate),
     'unusual', json_strip_nulls(json_agg(change) filter (where num_nonnulls(noticed_on, tenure_months, repayment_mode,
       due_day, moratorium_end, partial_amount, day_count, first_due_date, emi, held_due_date) > 0)))
   from (
