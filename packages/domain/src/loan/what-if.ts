@@ -39,7 +39,8 @@ const monthlyAfter = (rows: readonly ScheduleRow[], day: Day) =>
 /** Compares the rows due after `day`. */
 export function effectOf(before: readonly ScheduleRow[], rows: ScheduleRow[], day: Day): Effect {
   const [aheadBefore, ahead] = [monthlyAfter(before, day), monthlyAfter(rows, day)];
-  const without = ({ due_date }: DueAmount) => aheadBefore.find((row) => row.due_date === due_date);
+  const byDate = new Map(aheadBefore.map((row) => [row.due_date, row]));
+  const without = ({ due_date }: DueAmount) => byDate.get(due_date);
   const changeIn = (row: DueAmount | undefined): InstalmentChange | null =>
     row ? { due_date: row.due_date, amount: row.amount, without: without(row)?.amount ?? 0 } : null;
   const firstChanged = ahead.findIndex((row) => row.amount !== without(row)?.amount);
