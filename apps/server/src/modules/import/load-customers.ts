@@ -1,12 +1,13 @@
 import { and, like, or } from 'drizzle-orm';
 import { isAnyOf } from '../../platform/database/bulk';
 import type { Db } from '../../platform/database/database';
+import { differs } from '../../platform/differs';
 import { signOutEverywhere } from '../auth/sign-out';
 import { customers, type CustomerRow } from '../customers/tables';
 import type { Row } from './files/layouts';
 import { digestOfRow, findSuperseded, recordSet, UNDONE_NOTE, type Said } from './history';
 import type { Problem } from './report';
-import { differs, givenOr, lostZeros, lostZerosCause, type Group } from './rows';
+import { givenOr, lostZeros, lostZerosCause, type Group } from './rows';
 import type { Run } from './run';
 
 type Values = Pick<CustomerRow, 'name' | 'mobile' | 'email' | 'type' | 'on_book'>;

@@ -10,7 +10,8 @@ import {
   type Note,
   type Terms,
 } from '@edloan/domain';
-import { detailsOf, sameDetails, type LoanDetails } from '../loans/details';
+import { differs } from '../../platform/differs';
+import { detailsOf, type LoanDetails } from '../loans/details';
 import { planWrite, type LoanWrite, type NewEvent, type PlannedWrite } from '../loans/plan-write';
 import type { LoanRecord } from '../loans/records';
 import type { PaidRequests, RequestToMatch } from '../tranches/imported-payouts';
@@ -106,7 +107,7 @@ function loanRowChanged({ write: { stored, details }, before, amended }: Planned
   const { terms, filed_terms, closing } = amended.facts;
   return (
     stored !== undefined &&
-    (!sameDetails(details, stored) ||
+    (differs(details, stored) ||
       terms !== before.terms ||
       filed_terms !== before.filed_terms ||
       Boolean(closing) !== Boolean(before.closing) ||

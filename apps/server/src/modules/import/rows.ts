@@ -137,9 +137,6 @@ export const givenOr = <Value>(
   stored: Value | null | undefined,
 ): Value | null => (given === undefined ? (stored ?? null) : given);
 
-export const differs = <Values extends object>(next: Values, stored: NoInfer<Values>): boolean =>
-  (Object.keys(next) as (keyof Values)[]).some((name) => next[name] !== stored[name]);
-
 /** Whether a spreadsheet could have made `given` out of `stored`, by taking it for a number. */
 export const lostZeros = (given: string, stored: string): boolean =>
   given !== stored && /^0+\d+$/.test(stored) && stored.replace(/^0+/, '') === given;

@@ -23,6 +23,3 @@ export const detailsOf = (loan: LoanDetails): LoanDetails => ({
   draw_until: loan.draw_until,
   draw_hold: loan.draw_hold,
 });
-
-export const sameDetails = (details: LoanDetails, stored: LoanDetails): boolean =>
-  (Object.keys(details) as (keyof LoanDetails)[]).every((name) => details[name] === stored[name]);

@@ -9,9 +9,10 @@ import {
   type ToldEvent,
 } from '@edloan/domain';
 import { businessDay } from '../../platform/clock';
+import { differs } from '../../platform/differs';
 import type { NewAlert } from '../alerts/raise';
 import { alertsFor } from './alerts';
-import { sameDetails, type LoanDetails } from './details';
+import type { LoanDetails } from './details';
 import { factsOf, type LoanRecord } from './records';
 import { rowsToWrite, type RowsToWrite } from './rows-to-write';
 
@@ -47,7 +48,7 @@ export function planWrite(request: WriteRequest, now: Date): PlannedWrite {
   const before = request.stored ? factsOf(request.stored) : newLoan(request.amendment.terms);
   const amended = amendLoan(before, amendment, today);
   const told = amendment.events ?? [];
-  const changed = !stored || amended.changed || !sameDetails(details, stored);
+  const changed = !stored || amended.changed || differs(details, stored);
 
   // A loan's history is no news, whether it comes with the loan or in a later file.
   const isHistory = amendment.source === 'import' && before.events.length === 0;
